@@ -1,0 +1,32 @@
+import { DAY, SECOND } from './time.js';
+
+export const MEGABYTE = 1024 * 1024;
+
+// Input past one of these is refused. Each is well above what people really bring.
+export const MAX_FEED_BYTES = 20 * MEGABYTE;
+export const MAX_PAGE_BYTES = 10 * MEGABYTE;
+export const MAX_PDF_BYTES = 100 * MEGABYTE;
+export const MAX_PDF_PAGES = 2000;
+export const MAX_IMPORT_BYTES = 100 * MEGABYTE;
+export const MAX_IMPORT_ROWS = 200_000;
+export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
+export const MAX_NESTING = 500;
+
+export const REQUEST_TIMEOUT = 15 * SECOND;
+export const FEEDS_AT_ONCE = 6;
+export const POST_LIFETIME = 14 * DAY;
+export const SNOOZE_LENGTH = 7 * DAY;
+
+export const MIN_ARTICLE_WORDS = 150;
+export const MIN_FULL_POST_WORDS = 300;
+
+export const PICKS_PER_DAY = 3;
+export const PICK_TRIES_PER_DAY = 50;
+export const NEW_POSTS_SHOWN = 10;
+export const MAX_QUEUE_LENGTH = 100;
+export const MAX_FOLDER_NAME_LENGTH = 60;
+
+export const RATE = { min: 0.75, max: 3, step: 0.05 };
+export const SKIP_SECONDS = 15;
+export const SLEEP_MINUTES = [15, 30, 60];
+export const END_OF_ITEM = 'endOfItem';

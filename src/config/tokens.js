@@ -1,0 +1,65 @@
+export const palettes = {
+  light: {
+    ground: '#F0F0F0',
+    card: '#FFFFFF',
+    divider: '#E7E7E7',
+    text: '#333333',
+    secondary: '#666666',
+    faint: '#666666',
+    accent: '#7A5C45',
+    onAccent: '#FFFFFF',
+    danger: '#A13D2D',
+    tint: '#EFEBE9',
+    outline: '#D9D0C9',
+    sheet: '#F0F0F0',
+    scrim: 'rgba(0, 0, 0, 0.5)',
+    shadow: '0 2px 4px rgba(0, 0, 0, 0.1)',
+    spoken: '#1C1C1E',
+    dimmed: '#707070',
+  },
+  dark: {
+    ground: '#000000',
+    card: '#1C1C1E',
+    divider: '#38383A',
+    text: '#FFFFFF',
+    secondary: '#DACCBD',
+    faint: '#B6BCBE',
+    accent: '#CDADA0',
+    onAccent: '#1C1C1E',
+    danger: '#D6AD9D',
+    tint: '#312D2E',
+    outline: '#4D4644',
+    sheet: '#101012',
+    scrim: 'rgba(0, 0, 0, 0.5)',
+    shadow: '0 2px 4px rgba(0, 0, 0, 0.3)',
+    spoken: '#FFFFFF',
+    dimmed: '#9A9A9E',
+  },
+};
+
+export const space = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24, margin: 32 };
+
+export const radius = { input: 8, card: 12, dialog: 16, sheet: 20, round: 999 };
+
+export const typeScale = {
+  display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
+  header: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
+  section: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  title: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  detail: { fontSize: 14, lineHeight: 20 },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 16 },
+};
+
+export const READING_FONT = 'Literata';
+export const READING_SIZE = { min: 14, max: 30, step: 2 };
+export const contentColumn = {
+  width: '100%',
+  maxWidth: 680,
+  alignSelf: 'center',
+  paddingHorizontal: space.gutter,
+};
+export const TOUCH_TARGET = 44;
