@@ -1,0 +1,43 @@
+import { AppError } from '../../i18n/AppError.js';
+import { isMediaType, resolveAddress } from '../../text/addresses.js';
+import { parseDate } from '../../text/parseDate.js';
+import { plainTextAsMarkup, tidyTitle } from './fields.js';
+
+const asText = (value) =>
+  typeof value === 'string' || typeof value === 'number' ? `${value}` : '';
+
+export function parseJsonFeed(json, feedUrl) {
+  const feed = parseJson(json);
+  if (!asText(feed.version).includes('jsonfeed') || !Array.isArray(feed.items)) {
+    throw new AppError('notAFeed');
+  }
+  return {
+    title: tidyTitle(asText(feed.title)),
+    homeUrl: resolveAddress(asText(feed.home_page_url), feedUrl),
+    entries: feed.items
+      .filter((item) => item && typeof item === 'object')
+      .map((item) => readItem(item, feedUrl)),
+  };
+}
+
+function parseJson(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw new AppError(json.includes('jsonfeed') ? 'feedCutShort' : 'notAFeed');
+  }
+}
+
+function readItem(item, feedUrl) {
+  const link = asText(item.url) || asText(item.external_url);
+  return {
+    guid: asText(item.id) || null,
+    url: resolveAddress(link, feedUrl) ?? resolveAddress(asText(item.id)),
+    title: tidyTitle(asText(item.title)),
+    publishedAt: parseDate(asText(item.date_published)) ?? parseDate(asText(item.date_modified)),
+    hasMedia: [item.attachments].flat().some((file) => isMediaType(asText(file?.mime_type))),
+    readMarkup: () =>
+      asText(item.content_html) ||
+      plainTextAsMarkup(asText(item.content_text) || asText(item.summary)),
+  };
+}

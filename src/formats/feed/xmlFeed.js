@@ -1,0 +1,109 @@
+import { AppError } from '../../i18n/AppError.js';
+import { isMediaType, resolveAddress } from '../../text/addresses.js';
+import { parseDate } from '../../text/parseDate.js';
+import { findField, readAttribute, readBody, readTitle, readValue } from './fields.js';
+import { parseXml } from './xmlTree.js';
+
+// RSS 2.0, RSS 1.0 and Atom borrow each other's fields, so one list of names serves them all.
+const ROOT = /^(?:\w+:)?(?:rss|feed|rdf)$/;
+const TITLES = ['title', 'dc:title', 'atom:title'];
+const GUIDS = ['guid', 'id'];
+const FULL_BODIES = ['content:encoded', 'content', 'atom:content', 'a10:content'];
+const SUMMARIES = ['description', 'summary', 'dc:description', 'atom:summary', 'itunes:summary'];
+const DATES = [
+  ...['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date'],
+  ...['created', 'dcterms:created'],
+  ...['updated', 'atom:updated', 'a10:updated', 'modified', 'dcterms:modified'],
+];
+
+export function parseXmlFeed(xml, feedUrl) {
+  const root = findRoot(parseXml(xml));
+  if (!root) throw new AppError('notAFeed');
+  if (!root.isClosed) throw new AppError('feedCutShort');
+  if (root.name.endsWith(':feed')) dropPrefix(root, root.name.slice(0, -'feed'.length));
+  const channel =
+    root.name === 'feed' ? root : root.children.find(({ name }) => name === 'channel');
+  if (!channel) throw new AppError('notAFeed');
+
+  const base = baseOf(channel, channel === root ? feedUrl : baseOf(root, feedUrl));
+  const homeUrl = readLink(channel, base);
+  return {
+    title: readTitle(findField(channel, TITLES)),
+    homeUrl,
+    entries: findEntries(root, []).map((entry) => readEntry(entry, base ?? homeUrl)),
+  };
+}
+
+// A server's warnings, printed above the feed, can leave tags open around it.
+function findRoot(element) {
+  if (ROOT.test(element.name)) return element;
+  if (element.name === 'html') return undefined;
+  return element.children.map(findRoot).find(Boolean);
+}
+
+function dropPrefix(element, prefix) {
+  if (element.name.startsWith(prefix)) element.name = element.name.slice(prefix.length);
+  for (const child of element.children) dropPrefix(child, prefix);
+}
+
+// An entry that is never closed holds the ones after it.
+function findEntries(parent, found) {
+  for (const child of parent.children) {
+    const isEntry = child.name === 'item' || child.name === 'entry';
+    if (isEntry) found.push(child);
+    if (child.children.length > 0) findEntries(child, found);
+  }
+  return found;
+}
+
+function readEntry(entry, feedBase) {
+  const guidField = findField(entry, GUIDS);
+  const guid = readValue(guidField) || readAttribute(entry, 'rdf:about') || null;
+  const guidIsLink = guidField?.attributes.isPermaLink !== 'false';
+  return {
+    guid,
+    url: readLink(entry, baseOf(entry, feedBase)) ?? (guidIsLink ? resolveAddress(guid) : null),
+    title: readTitle(findField(entry, TITLES)),
+    publishedAt: readDate(entry),
+    hasMedia: entry.children.some(isMedia),
+    readMarkup: () => readLongestBody(entry),
+  };
+}
+
+function readLongestBody(entry) {
+  const full = findField(entry, FULL_BODIES);
+  const summary = findField(entry, SUMMARIES);
+  const isStub = summary?.source.length > 2 * full?.source.length;
+  return (!isStub && readBody(full)) || readBody(summary);
+}
+
+function readDate(entry) {
+  for (const name of DATES) {
+    const date = parseDate(readValue(findField(entry, [name])));
+    if (date) return date;
+  }
+  return null;
+}
+
+// Atom lists replies, enclosures and other renderings as links too. No rel means "alternate".
+function readLink(parent, base) {
+  let other = null;
+  for (const link of parent.children) {
+    if (link.name !== 'link' && link.name !== 'atom:link') continue;
+    const { rel = 'alternate', type = 'html' } = link.attributes;
+    if (rel !== 'alternate') continue;
+    const url = resolveAddress(readAttribute(link, 'href') ?? readValue(link), baseOf(link, base));
+    if (url && link.name === 'link' && type.includes('html')) return url;
+    other ??= url;
+  }
+  return other;
+}
+
+function baseOf(element, outerBase) {
+  return resolveAddress(readAttribute(element, 'xml:base'), outerBase) ?? outerBase;
+}
+
+function isMedia({ name, attributes }) {
+  const isEnclosure = name === 'enclosure' || attributes.rel === 'enclosure';
+  return name === 'yt:videoid' || (isEnclosure && isMediaType(attributes.type));
+}

@@ -1,0 +1,58 @@
+import { READING_SIZE } from '../config/tokens.js';
+import { clampRate } from './pace.js';
+
+export const APPEARANCES = ['system', 'light', 'dark'];
+export const MAX_PRONUNCIATION_LENGTH = 60;
+const MINUTES_IN_A_DAY = 24 * 60;
+
+export const defaultPrefs = {
+  rate: 1,
+  voiceId: null,
+  pronunciations: [],
+  appearance: 'system',
+  textSize: 18,
+  isReminderOn: false,
+  // Minutes after local midnight.
+  reminderTime: 8 * 60,
+  suggestionsShown: false,
+  hasSamples: false,
+  isOnboarded: false,
+  firstVersion: null,
+};
+
+const isBoolean = (value) => typeof value === 'boolean';
+const isTextOrNull = (value) => value === null || typeof value === 'string';
+const isBetween = (min, max) => (value) => Number.isInteger(value) && value >= min && value <= max;
+const isTerm = (value) =>
+  typeof value === 'string' && value.trim() !== '' && value.length <= MAX_PRONUNCIATION_LENGTH;
+
+const CHECKS = new Map(
+  Object.entries({
+    rate: Number.isFinite,
+    voiceId: isTextOrNull,
+    pronunciations: (list) =>
+      Array.isArray(list) && list.every((pair) => isTerm(pair?.written) && isTerm(pair.said)),
+    appearance: (value) => APPEARANCES.includes(value),
+    textSize: isBetween(READING_SIZE.min, READING_SIZE.max),
+    isReminderOn: isBoolean,
+    reminderTime: isBetween(0, MINUTES_IN_A_DAY - 1),
+    suggestionsShown: isBoolean,
+    hasSamples: isBoolean,
+    isOnboarded: isBoolean,
+    firstVersion: isTextOrNull,
+  }),
+);
+
+/** Those of `prefs` that make sense, whether they come from a screen, storage or a backup. */
+export function validPrefs(prefs) {
+  const valid = Object.fromEntries(
+    Object.entries(prefs).filter(([name, value]) => CHECKS.get(name)?.(value)),
+  );
+  return 'rate' in valid ? { ...valid, rate: clampRate(valid.rate) } : valid;
+}
+
+/** One list from two. Where both have a word, the `preferred` way of saying it is kept. */
+export function mergePronunciations(preferred, others) {
+  const taken = new Set(preferred.map(({ written }) => written.toLowerCase()));
+  return [...preferred, ...others.filter(({ written }) => !taken.has(written.toLowerCase()))];
+}

@@ -1,0 +1,53 @@
+import { hostOf, withoutTrailingPunctuation } from './addresses.js';
+
+const WEB_ADDRESS = String.raw`(?:https?:\/\/|\bwww\.)[^\s<>"“”]+`;
+const SILENT = [
+  String.raw`\[(?:\d+(?:[,–-] ?\d+)*|note \d+|citation needed|edit)\]`,
+  String.raw`(?<=[.,;:!?”])[¹²³⁰⁴-⁹]+`,
+  String.raw`(?![©®™])[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F\u20E3]+`,
+  // Engines obey <tags> and [[commands]], which an article must not be able to give.
+  String.raw`<(?=[a-z\/?!])|(?<=[a-z"'\/])>|\[{2,}|\]{2,}|[\u0000-\u0008\u000B-\u001F]`,
+].join('|');
+
+const escapeForRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+
+/**
+ * Makes a function that turns written text into `{ text, toWritten }`: what the voice should say,
+ * and a map from an offset in that back to the written text.
+ */
+export function createSpokenForm(pronunciations) {
+  const sayings = new Map(pronunciations.map(({ written, said }) => [written.toLowerCase(), said]));
+  const longestFirst = [...sayings.keys()].sort((a, b) => b.length - a.length);
+  const terms = longestFirst.map(escapeForRegExp).join('|') || '(?!)';
+  const pattern = new RegExp(
+    String.raw`(${WEB_ADDRESS})|(?<![\p{L}\d])(${terms})(?![\p{L}\d])|${SILENT}`,
+    'giu',
+  );
+
+  return (written) => {
+    const edits = [];
+    let growth = 0;
+    const text = written.replace(pattern, (found, address, term, at) => {
+      const said = address
+        ? sayAddress(address)
+        : (sayings.get(term?.toLowerCase()) ?? term ?? ' ');
+      const spokenStart = at + growth;
+      growth += said.length - found.length;
+      edits.push({ at, spokenStart, spokenEnd: spokenStart + said.length, growth });
+      return said;
+    });
+    return { text, toWritten: (offset) => writtenOffset(edits, offset) };
+  };
+}
+
+function sayAddress(found) {
+  const address = withoutTrailingPunctuation(found);
+  const host = hostOf(/^https?:\/\//i.test(address) ? address : `https://${address}`);
+  return host + found.slice(address.length);
+}
+
+function writtenOffset(edits, offset) {
+  const edit = edits.findLast(({ spokenStart }) => spokenStart <= offset);
+  if (!edit) return offset;
+  return offset < edit.spokenEnd ? edit.at : offset - edit.growth;
+}
