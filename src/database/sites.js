@@ -1,0 +1,39 @@
+import { insertRows, LIST, updateRow } from './statements.js';
+
+const toSite = (row) => ({
+  ...row,
+  playFirst: row.playFirst === 1,
+  saveEvery: row.saveEvery === 1,
+});
+
+export async function listSites(db) {
+  return (await db.all('SELECT * FROM sites ORDER BY title COLLATE NOCASE')).map(toSite);
+}
+
+export async function findSites(db, ids) {
+  return (await db.all(`SELECT * FROM sites WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(
+    toSite,
+  );
+}
+
+export async function findSite(db, id) {
+  const [site = null] = await findSites(db, [id]);
+  return site;
+}
+
+export async function hasSites(db) {
+  return (await db.first('SELECT 1 FROM sites LIMIT 1')) !== null;
+}
+
+export function insertSites(db, sites) {
+  return insertRows(db, 'sites', sites);
+}
+
+export function updateSite(db, id, fields) {
+  return updateRow(db, 'sites', id, fields);
+}
+
+/** Its posts go with it. */
+export function deleteSite(db, id) {
+  return db.run('DELETE FROM sites WHERE id = ?', [id]);
+}

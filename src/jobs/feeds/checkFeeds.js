@@ -1,0 +1,68 @@
+import { MAX_FEED_BYTES } from '../../config/limits.js';
+import { deleteExpiredPosts } from '../../database/posts.js';
+import { findSite, listSites, updateSite } from '../../database/sites.js';
+import { parseFeed } from '../../formats/feed/parseFeed.js';
+import { retryTime } from '../../rules/siteHealth.js';
+import { storeFeed } from './storeFeed.js';
+
+const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
+const SAFE_HEADER_VALUE = /^[ -~]{1,500}$/;
+
+/** Expires old posts and checks every feed. A second call joins the one that is running. */
+export function refreshFeeds(app) {
+  return app.once('refresh', async () => {
+    await deleteExpiredPosts(app.db, app.clock.now());
+    // Longest unchecked first, since the system may end a background refresh early.
+    const sites = (await listSites(app.db)).sort((a, b) => a.lastCheckedAt - b.lastCheckedAt);
+    await checkSites(
+      app,
+      sites.map(({ id }) => id),
+    );
+  });
+}
+
+/** Stores each feed as it arrives. Only a failure to store is thrown, and only at the end. */
+export async function checkSites(app, ids) {
+  const checks = ids.map((id) => app.once(`check ${id}`, () => checkSite(app, id)));
+  await Promise.allSettled(checks);
+  await Promise.all(checks);
+}
+
+async function checkSite(app, id) {
+  const result = await app.feedTurn(async () => {
+    const site = await findSite(app.db, id);
+    const isDue = site && site.retryAt <= app.clock.now() && (await app.network.isOnline());
+    return isDue ? { site, response: await requestFeed(app, site).catch(() => null) } : null;
+  });
+  if (!result) return;
+
+  const { site, response } = result;
+  const now = app.clock.now();
+  const success = { lastCheckedAt: now, lastSuccessAt: now, failCount: 0, retryAt: null };
+  const feed = response?.ok && readFeed(response);
+  if (feed) {
+    const { etag, lastModified } = response;
+    await storeFeed(app, id, feed, { ...success, etag, lastModified });
+  } else if (response?.status === 304) {
+    await updateSite(app.db, id, success);
+  } else if (response || (await app.network.isOnline())) {
+    const retryAt = retryTime(response?.retryAfter, now);
+    await updateSite(app.db, id, { lastCheckedAt: now, failCount: site.failCount + 1, retryAt });
+  }
+}
+
+export function requestFeed(app, { feedUrl, etag, lastModified }) {
+  const headers = { Accept: ACCEPT };
+  if (SAFE_HEADER_VALUE.test(etag ?? '')) headers['If-None-Match'] = etag;
+  if (SAFE_HEADER_VALUE.test(lastModified ?? '')) headers['If-Modified-Since'] = lastModified;
+  return app.http.get(feedUrl, { headers, maxBytes: () => MAX_FEED_BYTES });
+}
+
+/** The feed in a response, or null if its body is anything but a whole feed. */
+export function readFeed(response) {
+  try {
+    return parseFeed(response.text(), response.url);
+  } catch {
+    return null;
+  }
+}

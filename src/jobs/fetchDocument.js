@@ -1,0 +1,38 @@
+import { MAX_FEED_BYTES, MAX_PDF_BYTES } from '../config/limits.js';
+import { readPage } from '../formats/article/readPage.js';
+import { AppError } from '../i18n/AppError.js';
+import { isMediaAddress, isMediaType } from '../text/addresses.js';
+
+const STATE_OF_STATUS = { 401: 'paywall', 402: 'paywall', 404: 'gone', 410: 'gone' };
+
+/** The article at `url`, as `{ state, title?, siteName?, text? }`. Every failure is a state. */
+export async function fetchDocument(app, url) {
+  if (isMediaAddress(url)) return { state: 'media' };
+  try {
+    const response = await requestDocument(app, url);
+    return response ? await readDocument(app, response) : { state: 'noConnection' };
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    return { state: error.code === 'media' ? 'media' : 'tooLarge' };
+  }
+}
+
+/** The response, or null when the site can't be reached. */
+export async function requestDocument(app, url) {
+  try {
+    return await app.http.get(url, { headers: { Accept: 'text/html, */*;q=0.8' }, maxBytes });
+  } catch (error) {
+    if (error.code === 'unreachable') return null;
+    throw error;
+  }
+}
+
+function maxBytes(contentType) {
+  if (isMediaType(contentType)) throw new AppError('media');
+  return /^text\/|xml|json/i.test(contentType) ? MAX_FEED_BYTES : MAX_PDF_BYTES;
+}
+
+export async function readDocument(app, response) {
+  if (!response.ok) return { state: STATE_OF_STATUS[response.status] ?? 'loadFailed' };
+  return readPage(response.text(), response.url);
+}

@@ -1,0 +1,45 @@
+import { findArticlesAt } from '../database/articles.js';
+import { AppError } from '../i18n/AppError.js';
+import { addressKey, findAddress, isMediaAddress } from '../text/addresses.js';
+import { readFeed } from './feeds/checkFeeds.js';
+import { describeFeed, findLinkedFeed, guessFeed } from './feeds/discoverFeed.js';
+import { readDocument, requestDocument } from './fetchDocument.js';
+
+/**
+ * What can be done with a pasted or shared link, as `{ url, isOffline, feed, page, isSaved }`.
+ * `feed` is there when something can be followed, and `page` when the link may be an article.
+ */
+export async function lookUpLink(app, input) {
+  const typed = findAddress(input);
+  if (!typed) throw new AppError('invalidAddress');
+  if (isMediaAddress(typed)) throw new AppError('media');
+
+  const isOffline = !(await app.network.isOnline());
+  const { url, response } = isOffline ? { url: typed } : await reach(app, typed, input);
+  const isSaved = (await findArticlesAt(app.db, [addressKey(url)])).length > 0;
+  const found = { url, isOffline, isSaved, feed: null, page: null };
+  if (!response) return { ...found, page: { state: 'noConnection' } };
+
+  const feed = response.ok && readFeed(response);
+  if (feed) return { ...found, feed: await describeFeed(app, feed, url, response) };
+
+  const page = await readDocument(app, response);
+  if (page.state === 'media') throw new AppError('media');
+  return { ...found, page: { ...page, url: response.url } };
+}
+
+/** The feed of the site that a looked-up page is on, or null. It can take a few more requests. */
+export async function findFeedOfPage(app, { url, state, feeds = [] }) {
+  if (!url) return null;
+  const section = state === 'ok' ? undefined : url;
+  return (await findLinkedFeed(app, url, feeds)) ?? guessFeed(app, url, section);
+}
+
+// An address typed without its scheme may belong to a site that has no https.
+async function reach(app, url, input) {
+  const response = await requestDocument(app, url);
+  if (response || /https?:\/\//i.test(input)) return { url, response };
+  const plain = url.replace(/^https:/, 'http:');
+  const second = await requestDocument(app, plain);
+  return second ? { url: plain, response: second } : { url };
+}
