@@ -1,0 +1,83 @@
+import { MEGABYTE, REQUEST_TIMEOUT } from '../config/limits.js';
+import { AppError } from '../i18n/AppError.js';
+import { mayFollowLink, resolveAddress } from '../text/addresses.js';
+import { decodeText } from '../text/decoding.js';
+
+/**
+ * Http
+ * `get(url, { headers, maxBytes })` resolves, for any status, to `{ ok, status, url, contentType,
+ * etag, lastModified, retryAfter, bytes, text() }`. `maxBytes(contentType)` gives the size cap.
+ * It rejects with the AppError `unreachable` or `tooLarge`.
+ */
+export function createHttp({ fetch, clock }) {
+  async function get(url, options) {
+    const controller = new AbortController();
+    let cancelDeadline;
+    // An aborted request may never settle on a phone, so the deadline rejects by itself.
+    const deadline = new Promise((_, reject) => {
+      cancelDeadline = clock.after(REQUEST_TIMEOUT, () => reject(new AppError('unreachable')));
+    });
+    try {
+      const response = await Promise.race([request(url, options, controller.signal), deadline]);
+      // An error page's body is never read, and iOS would go on downloading it.
+      if (response.status >= 400) controller.abort();
+      return response;
+    } catch (cause) {
+      controller.abort();
+      throw cause instanceof AppError ? cause : new AppError('unreachable', {}, { cause });
+    } finally {
+      cancelDeadline();
+    }
+  }
+
+  async function request(url, { headers, maxBytes }, signal) {
+    if (!resolveAddress(url)) throw new AppError('unreachable');
+    const response = await fetch(url, {
+      // iOS would otherwise answer from its own cache.
+      headers: { 'Cache-Control': 'no-cache', ...headers },
+      credentials: 'omit',
+      signal,
+    });
+    const finalUrl = response.url || url;
+    if (finalUrl !== url && !mayFollowLink(finalUrl, url)) throw new AppError('unreachable');
+
+    const { ok, status } = response;
+    const contentType = response.headers.get('content-type') ?? '';
+    const bytes =
+      ok && response.body ? await readBody(response, maxBytes(contentType)) : new Uint8Array();
+    return {
+      ok,
+      status,
+      url: finalUrl,
+      contentType,
+      etag: response.headers.get('etag'),
+      lastModified: response.headers.get('last-modified'),
+      retryAfter: response.headers.get('retry-after'),
+      bytes,
+      text: () => decodeText(bytes, contentType),
+    };
+  }
+
+  return { get };
+}
+
+async function readBody({ body, headers }, maxBytes) {
+  const tooLarge = () => new AppError('tooLarge', { megabytes: maxBytes / MEGABYTE });
+  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
+  if (promised > maxBytes) throw tooLarge();
+
+  const reader = body.getReader();
+  const chunks = [];
+  let size = 0;
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    chunks.push({ chunk: part.value, offset: size });
+    size += part.value.length;
+    if (size > maxBytes) throw tooLarge();
+  }
+  // Android can report a dropped download as a finished one.
+  if (size < promised) throw new AppError('unreachable');
+
+  const bytes = new Uint8Array(size);
+  for (const { chunk, offset } of chunks) bytes.set(chunk, offset);
+  return bytes;
+}

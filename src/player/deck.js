@@ -1,0 +1,158 @@
+import { readEntitlement } from '../database/entitlement.js';
+import { t } from '../i18n/index.js';
+import { loadItem, prepareItem } from '../jobs/fullText.js';
+import { mayListen } from '../rules/freeGate.js';
+import { obstacleOf } from '../rules/fullText.js';
+import { createSpokenForm } from '../text/spokenForm.js';
+import { createBookmark } from './bookmark.js';
+import { createNarrator } from './narrator.js';
+import { isActive } from './playback.js';
+import { readScript } from './script.js';
+import { findVoiceId } from './voices.js';
+
+/**
+ * Plays one item at a time. Every way of starting speech comes through `play`, and so through the
+ * free gate. `onEnd` is called when the item, or the reason it can't be read, has been spoken.
+ */
+export function createDeck(context, onEnd) {
+  const { app, playback, getPrefs, onError } = context;
+  const narrator = createNarrator(app);
+  // Each command takes a new turn, and work begun in an earlier turn is abandoned.
+  let turn = 0;
+  let bookmark = null;
+  let needsAnnouncing = false;
+  let voiceId = null;
+
+  function silence() {
+    turn += 1;
+    narrator.stop();
+    bookmark?.storeIfMoved();
+  }
+
+  function eject() {
+    silence();
+    bookmark = null;
+  }
+
+  /** Puts an item on the deck, silent until `play`. */
+  function cue(item, { announce = false, ...state }) {
+    eject();
+    needsAnnouncing = announce;
+    const place = { position: item.position, sentence: null, word: null };
+    playback.update({ item, ...place, isStarted: false, problem: null, ...state });
+  }
+
+  function pause(problem = null) {
+    silence();
+    if (playback.state.item) playback.update({ status: 'paused', problem });
+  }
+
+  async function play() {
+    if (!playback.state.item) return;
+    silence();
+    const myTurn = turn;
+    const isCurrent = () => turn === myTurn;
+    playback.update({ status: 'loading', problem: null });
+    try {
+      const { item, problem } = await getReady(playback.state, isCurrent);
+      if (!isCurrent()) return;
+      if (problem) return pause(problem);
+      if (!item) return onEnd();
+      if (obstacleOf(item)) return explainObstacle(item);
+      if (bookmark?.item.text !== item.text) open(item);
+      speak();
+    } catch (error) {
+      if (isCurrent()) pause();
+      onError(error);
+    }
+  }
+
+  async function getReady({ item: cued, isStarted }, isCurrent) {
+    // An item that has begun may finish, even if the plan has lapsed since.
+    const isAllowed = isStarted || mayListen(await readEntitlement(app.db), cued, app.clock.now());
+    if (!isAllowed) return { problem: 'gated' };
+    voiceId = await findVoiceId(app, getPrefs().voiceId);
+    if (!voiceId) return { problem: 'noVoice' };
+    // The audio session comes before the fetch, since it is what keeps a locked phone awake.
+    if (isCurrent()) await app.playerControls.activate();
+    return { item: await prepareItem(app, cued.id) };
+  }
+
+  function open(item) {
+    const { text, ...listed } = item;
+    bookmark = createBookmark(context, item);
+    playback.update({ item: listed });
+    bookmark.show(item.position);
+  }
+
+  function speak() {
+    const { item, onSentence, onWord, finish } = bookmark;
+    const { position, isStarted } = playback.state;
+    const intro = [];
+    if (!isStarted && needsAnnouncing) intro.push(t('spoken.next', item));
+    if (!isStarted && item.fetchState === 'summaryOnly') intro.push(t('spoken.summaryOnly'));
+    playback.update({ status: 'playing' });
+    narrate(
+      { intro, text: item.text, from: position },
+      {
+        onSentence,
+        onWord,
+        onEnd() {
+          finish();
+          onEnd();
+        },
+      },
+    );
+  }
+
+  function explainObstacle({ text, ...item }) {
+    bookmark = null;
+    playback.update({ status: 'playing', item });
+    const reason = t(`reason.${obstacleOf(item)}`);
+    narrate({ intro: [t('spoken.skipping', { title: item.title, reason })] }, { onEnd });
+  }
+
+  function narrate(passage, listener, voice = voiceId) {
+    const { rate, pronunciations } = getPrefs();
+    const script = readScript(passage, createSpokenForm(pronunciations));
+    narrator.start(
+      script,
+      { voiceId: voice, rate },
+      { onFail: () => pause('engine'), ...listener },
+    );
+  }
+
+  /** Moves to the offset that `locate(text, position)` gives, and plays on if it was playing. */
+  async function seek(locate) {
+    if (!bookmark) await openStored();
+    if (!bookmark) return;
+    const { status, position } = playback.state;
+    narrator.stop();
+    bookmark.show(locate(bookmark.item.text, position));
+    bookmark.storeIfMoved();
+    needsAnnouncing = false;
+    if (status === 'playing') speak();
+  }
+
+  /** Loads the cued item's stored text, so that its place can be shown and moved while paused. */
+  async function openStored() {
+    const { item: cued } = playback.state;
+    const item = cued && (await loadItem(app, cued.id));
+    if (!bookmark && item && playback.state.item === cued && !obstacleOf(item)) open(item);
+  }
+
+  /** Says a line that belongs to no item, such as a voice's preview. */
+  async function say(line, chosenVoiceId = getPrefs().voiceId) {
+    pause();
+    const myTurn = turn;
+    const voice = await findVoiceId(app, chosenVoiceId);
+    if (voice && turn === myTurn) narrate({ intro: [line] }, { onEnd() {} }, voice);
+  }
+
+  /** Lets a new rate, voice or pronunciation take effect from the current word. */
+  async function applyPrefs() {
+    if (isActive(playback.state)) await play();
+  }
+
+  return { cue, eject, openStored, play, pause, seek, say, applyPrefs };
+}
