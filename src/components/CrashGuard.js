@@ -1,0 +1,24 @@
+import { Component } from 'react';
+import { t } from '../i18n/index.js';
+import FullStop from './FullStop.js';
+
+/** Catches a crash while drawing. Data and playback live outside React, so a restart loses neither. */
+export default class CrashGuard extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    const restart = () => this.setState({ hasCrashed: false });
+    return (
+      <FullStop
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('crash.restart'), onPress: restart }}
+      />
+    );
+  }
+}

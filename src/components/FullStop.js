@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { paletteStyles } from '../context/appearance.js';
+import Column from './Column.js';
+import EmptyState from './EmptyState.js';
+
+/** Fills the screen when the app itself can't be shown. */
+export default function FullStop({ title, message, action }) {
+  const styles = useSheet();
+  return (
+    <View role="alert" style={styles.ground}>
+      <Column style={styles.centre}>
+        <EmptyState icon="leaf-outline" title={title} message={message} actions={[action]} />
+      </Column>
+    </View>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  ground: { flex: 1, backgroundColor: palette.card },
+  centre: { flexGrow: 1, justifyContent: 'center' },
+}));

@@ -1,0 +1,129 @@
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH_TARGET } from '../config/tokens.js';
+import { t } from '../i18n/index.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import IconButton from './IconButton.js';
+import Tappable from './Tappable.js';
+
+/**
+ * A post or article in a list. `status` is `{ icon, label }`. `shortcuts` are `{ label, run }`:
+ * screen readers always get them, and `showsShortcuts` draws them as buttons too.
+ */
+export default function ItemCard({
+  item,
+  when,
+  length,
+  status,
+  isPlaying,
+  shortcuts,
+  showsShortcuts,
+  onOpen,
+  onPlay,
+  onMenu,
+}) {
+  const { title, siteName, summary } = item;
+  const actions = [...shortcuts, { label: t('item.more'), run: onMenu }];
+  const labelFor = (action) => t('item.actionOn', { action, title });
+  return (
+    <Card role="article" aria-label={title}>
+      <Tappable
+        style={styles.body}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ label }) => label === nativeEvent.actionName)?.run()
+        }
+        onPress={onOpen}
+        onLongPress={onMenu}
+      >
+        <View style={styles.source}>
+          <AppText variant="tag" tone="accent" numberOfLines={1} style={styles.fill}>
+            {siteName}
+          </AppText>
+          <AppText variant="caption" tone="faint">
+            {when}
+          </AppText>
+        </View>
+        <AppText
+          variant="strong"
+          tone={item.listenState === 'heard' ? 'faint' : 'text'}
+          numberOfLines={3}
+        >
+          {title}
+        </AppText>
+        {Boolean(summary) && (
+          <AppText variant="detail" tone="secondary" numberOfLines={2}>
+            {summary}
+          </AppText>
+        )}
+      </Tappable>
+      <View style={styles.footer}>
+        <View style={styles.facts}>
+          {onPlay && (
+            <Button
+              kind="plain"
+              isSmall
+              icon={isPlaying ? 'pause' : 'play'}
+              label={length}
+              aria-label={labelFor(t(isPlaying ? 'player.pause' : 'player.play'))}
+              onPress={onPlay}
+            />
+          )}
+          {status && (
+            <View style={styles.status}>
+              <Icon name={status.icon} size={15} tone="faint" />
+              <AppText variant="caption" tone="faint" style={styles.shrink}>
+                {status.label}
+              </AppText>
+            </View>
+          )}
+          <View style={styles.shortcuts}>
+            {showsShortcuts &&
+              shortcuts.map(({ label, run }) => (
+                <Button
+                  key={label}
+                  kind="plain"
+                  isSmall
+                  label={label}
+                  aria-label={labelFor(label)}
+                  onPress={run}
+                />
+              ))}
+          </View>
+        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          size={20}
+          tone="faint"
+          label={labelFor(t('item.more'))}
+          onPress={onMenu}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.tiny, paddingHorizontal: space.gutter, paddingTop: 14 },
+  source: { flexDirection: 'row', gap: space.small },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: space.tiny,
+    paddingBottom: 2,
+  },
+  facts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  status: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.tiny,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.medium,
+  },
+  shortcuts: { flexDirection: 'row', marginLeft: 'auto' },
+});

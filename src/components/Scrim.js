@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { usePalette } from '../context/appearance.js';
+
+/** Dims the app behind a sheet or dialog. A tap outside, or the system's Back, closes it. */
+export default function Scrim({ label, onClose, children }) {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      style={StyleSheet.absoluteFill}
+      onAccessibilityEscape={onClose}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
+        onPress={onClose}
+      />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Provider, useSelector } from 'react-redux';
+import FullStop from '../components/FullStop.js';
+import { READING_FONT } from '../config/tokens.js';
+import { AppearanceProvider } from '../context/appearance.js';
+import { explain } from '../i18n/AppError.js';
+import { t } from '../i18n/index.js';
+import { openStore } from '../store/openStore.js';
+
+/** Provides the store and the chosen appearance. Nothing paints until they and the fonts load. */
+export default function Launch({ services, children }) {
+  const [hasFonts, fontError] = useFonts({ [READING_FONT]: Literata_400Regular, ...Ionicons.font });
+  const [{ store, error }, setOutcome] = useState({});
+  const isOpening = !store && !error;
+  const isReady = !isOpening && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    if (!isOpening) return;
+    openStore(services).then(
+      (opened) => setOutcome({ store: opened }),
+      (failure) => setOutcome({ error: explain(failure) }),
+    );
+  }, [services, isOpening]);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (error) {
+    return (
+      <FullStop
+        title={t('launch.failed')}
+        message={error}
+        action={{ label: t('common.tryAgain'), onPress: () => setOutcome({}) }}
+      />
+    );
+  }
+  return (
+    <Provider store={store}>
+      <ChosenAppearance>{children}</ChosenAppearance>
+    </Provider>
+  );
+}
+
+function ChosenAppearance({ children }) {
+  return (
+    <AppearanceProvider choice={useSelector(({ prefs }) => prefs.appearance)}>
+      {children}
+    </AppearanceProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import Snackbar from '../components/Snackbar.js';
+import { SECOND } from '../config/time.js';
+import { undoLast } from '../store/commands/items.js';
+import { noticeDismissed } from '../store/shell.js';
+
+const UNDO_TIME = 10 * SECOND;
+const readingTime = (message) => 2 * SECOND + 60 * message.length;
+
+// High enough to clear the reader's controls, or the tabs and the now-playing bar.
+function selectClearance({ shell, playback }) {
+  if (shell.reader.isOpen) return 172;
+  return playback.item ? 134 : 76;
+}
+
+export default function Notice() {
+  const dispatch = useDispatch();
+  const notice = useSelector(({ shell }) => shell.notice);
+  const bottom = useSelector(selectClearance) + useSafeAreaInsets().bottom;
+
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    const time = notice.canUndo ? UNDO_TIME : readingTime(notice.message);
+    const timer = setTimeout(() => dispatch(noticeDismissed()), time);
+    return () => clearTimeout(timer);
+  }, [dispatch, notice]);
+
+  if (!notice) return null;
+  return (
+    <Snackbar
+      message={notice.message}
+      bottom={bottom}
+      onUndo={notice.canUndo && (() => dispatch(undoLast()))}
+    />
+  );
+}

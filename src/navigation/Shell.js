@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { paletteStyles, usePalette, useScheme } from '../context/appearance.js';
+import { rootNavigation } from './rootNavigation.js';
+import Notice from './Notice.js';
+import Overlay from './Overlay.js';
+import ScreenStack from './ScreenStack.js';
+import { useRouteWhile } from './useRouteWhile.js';
+
+/** Arranges the screens for the window's size, with sheets and notices above them. */
+export default function Shell() {
+  const styles = useSheet();
+  const isDark = useScheme() === 'dark';
+  const theme = useNavigationTheme(isDark);
+  const { left, right } = useSafeAreaInsets();
+  const overlay = useSelector(({ shell }) => shell.overlay);
+  const isReading = useSelector(({ shell }) => shell.reader.isOpen);
+  const [isReady, setIsReady] = useState(false);
+
+  useRouteWhile('Reader', isReady && isReading);
+
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <View
+        role="main"
+        aria-hidden={overlay !== null}
+        style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
+      >
+        <View style={styles.pane}>
+          <ScreenStack />
+        </View>
+      </View>
+      {overlay && <Overlay {...overlay} />}
+      <Notice />
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(isDark) {
+  const { ground, card } = usePalette();
+  return useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: ground, card } };
+  }, [isDark, ground, card]);
+}
+
+const useSheet = paletteStyles((palette) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: palette.card },
+  pane: { flex: 1, overflow: 'hidden' },
+}));

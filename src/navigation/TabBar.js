@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import AppText from '../components/AppText.js';
+import Icon from '../components/Icon.js';
+import Tappable from '../components/Tappable.js';
+import { paletteStyles } from '../context/appearance.js';
+import Dock from './Dock.js';
+import { TABS } from './tabList.js';
+
+export default function TabBar({ state, navigation }) {
+  const styles = useSheet();
+  return (
+    <Dock>
+      <View role="tablist" style={styles.bar}>
+        {TABS.map(({ name, title, icon }, index) => {
+          const isSelected = index === state.index;
+          const tone = isSelected ? 'accent' : 'faint';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
+              <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.4}>
+                {title}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Dock>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  bar: { flexDirection: 'row', minHeight: 64, borderTopWidth: 1, borderTopColor: palette.divider },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+}));

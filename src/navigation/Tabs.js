@@ -1,0 +1,15 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import TabBar from './TabBar.js';
+import { TABS } from './tabList.js';
+
+const { Navigator, Screen } = createBottomTabNavigator();
+
+export default function Tabs() {
+  return (
+    <Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, screen }) => (
+        <Screen key={name} name={name} component={screen} />
+      ))}
+    </Navigator>
+  );
+}

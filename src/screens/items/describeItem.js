@@ -1,0 +1,46 @@
+import { t } from '../../i18n/index.js';
+import { needsFetch, obstacleOf } from '../../rules/fullText.js';
+import { isSnoozed } from '../../rules/listenState.js';
+import { minutesLeft } from '../../rules/pace.js';
+import { formatDate } from '../../text/calendar.js';
+
+/** Whether pressing Play could lead to hearing the item. */
+export function mayPlay(item, isOnline) {
+  return !obstacleOf(item) || (isOnline && needsFetch(item));
+}
+
+export const hasOriginal = (item) => Boolean(item.url) || item.kind === 'pdf';
+
+export function describeLength(item, rate) {
+  if (obstacleOf(item)) return t('player.play');
+  const minutes = minutesLeft(item, rate);
+  return t(item.position > 0 ? 'item.minutesLeft' : 'item.minutes', { minutes });
+}
+
+/** Heard, dropped or snoozed, as `{ icon, label }`, or null. */
+export function describeStanding(item, now) {
+  if (item.listenState === 'heard') return { icon: 'checkmark-circle', label: t('item.heard') };
+  if (item.listenState === 'dropped')
+    return { icon: 'remove-circle-outline', label: t('item.dropped') };
+  if (isSnoozed(item, now)) {
+    return {
+      icon: 'time-outline',
+      label: t('item.snoozedUntil', { date: formatDate(item.snoozedUntil) }),
+    };
+  }
+  return null;
+}
+
+/** The one fact about an item that matters most, in the same form. */
+export function describeStatus(item, { now, isOnline }) {
+  const standing = describeStanding(item, now);
+  if (standing) return standing;
+  if (needsFetch(item) && !isOnline)
+    return { icon: 'cloud-offline-outline', label: t('reason.noConnection') };
+  if (item.fetchState === 'failed')
+    return { icon: 'alert-circle-outline', label: t(`reason.${item.readState}`) };
+  if (item.kind === 'post' && item.isSaved) return { icon: 'bookmark', label: t('item.saved') };
+  if (item.fetchState === 'summaryOnly')
+    return { icon: 'cut-outline', label: t('item.summaryOnly') };
+  return null;
+}

@@ -1,0 +1,29 @@
+import { useDispatch } from 'react-redux';
+import Page from '../../components/Page.js';
+import { t } from '../../i18n/index.js';
+import { useFoldersQuery } from '../../store/queries.js';
+import { overlayOpened } from '../../store/shell.js';
+import Shelf from './Shelf.js';
+
+export default function Library() {
+  const dispatch = useDispatch();
+  return (
+    <Page
+      title={t('library.title')}
+      actions={[
+        {
+          icon: 'folder-open-outline',
+          caption: t('folder.new'),
+          onPress: () => dispatch(overlayOpened('folderName')),
+        },
+        {
+          icon: 'add-circle-outline',
+          caption: t('add.short'),
+          onPress: () => dispatch(overlayOpened('add')),
+        },
+      ]}
+    >
+      <Shelf folderId={null} folders={useFoldersQuery().data} />
+    </Page>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import Card from '../../components/Card.js';
+import EmptyState from '../../components/EmptyState.js';
+import LongList from '../../components/LongList.js';
+import QueryState from '../../components/QueryState.js';
+import Row from '../../components/Row.js';
+import SearchField from '../../components/SearchField.js';
+import Segments from '../../components/Segments.js';
+import { t } from '../../i18n/index.js';
+import { useArticlesInfiniteQuery } from '../../store/queries.js';
+import { overlayOpened } from '../../store/shell.js';
+import { formatDate } from '../../text/calendar.js';
+import ItemRow from '../items/ItemRow.js';
+import { usePages } from '../items/usePages.js';
+
+const FILTERS = ['all', 'unheard', 'heard', 'snoozed'];
+
+/** The `folders`, then the saves of one folder or of the Library's top level. */
+export default function Shelf({ folderId, folders }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const [filter, setFilter] = useState('all');
+  const search = typed.trim();
+  const query = useArticlesInfiniteQuery({ folderId, filter, search });
+  const { items, loadMore } = usePages(query);
+  const rows = useMemo(
+    () => (folders && !search ? [...folders, ...items] : items),
+    [folders, search, items],
+  );
+  const emptiness = whyEmpty({ search, filter, folderId });
+  const add = { label: t('add.link'), icon: 'link', onPress: () => dispatch(overlayOpened('add')) };
+
+  function renderRow(row) {
+    if (row.kind) return <ItemRow item={row} when={formatDate(row.date)} />;
+    return (
+      <Card>
+        <Row
+          icon="folder"
+          title={row.name}
+          lines={2}
+          mark="chevron-forward"
+          onPress={() => navigation.navigate('Folder', { id: row.id })}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <LongList
+      rows={rows}
+      getItemType={(row) => (row.kind ? 'item' : 'folder')}
+      renderRow={renderRow}
+      header={
+        <>
+          <SearchField label={t('library.search')} value={typed} onChange={setTyped} />
+          <Segments
+            label={t('library.filter')}
+            choices={FILTERS}
+            labelOf={(name) => t(`library.${name}`)}
+            chosen={filter}
+            onChoose={setFilter}
+          />
+        </>
+      }
+      empty={
+        <QueryState query={query}>
+          <EmptyState
+            icon={search ? 'search' : 'library-outline'}
+            title={t(`library.${emptiness}`)}
+            message={t(`library.${emptiness}Detail`)}
+            actions={[emptiness === 'empty' && add]}
+          />
+        </QueryState>
+      }
+      onEndReached={loadMore}
+    />
+  );
+}
+
+function whyEmpty({ search, filter, folderId }) {
+  if (search) return 'noMatch';
+  if (filter !== 'all') return 'noneFiltered';
+  return folderId ? 'emptyFolder' : 'empty';
+}

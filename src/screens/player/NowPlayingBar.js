@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../components/AppText.js';
+import IconButton from '../../components/IconButton.js';
+import IconTile from '../../components/IconTile.js';
+import Tappable from '../../components/Tappable.js';
+import { space } from '../../config/tokens.js';
+import { paletteStyles } from '../../context/appearance.js';
+import { t } from '../../i18n/index.js';
+import { togglePlayback } from '../../store/commands/listening.js';
+import { selectIsSpeaking, selectPlayingItem } from '../../store/playback.js';
+import { overlayOpened, readerOpened } from '../../store/shell.js';
+
+const selectPercent = ({ playback: { item, position } }) =>
+  item?.textLength ? Math.round((position / item.textLength) * 100) : 0;
+
+export default function NowPlayingBar() {
+  const styles = useSheet();
+  const dispatch = useDispatch();
+  const item = useSelector(selectPlayingItem);
+  const percent = useSelector(selectPercent);
+  const problem = useSelector(({ playback }) => playback.problem);
+  const isPlaying = useSelector((state) => selectIsSpeaking(state, item?.id));
+  if (!item) return null;
+
+  return (
+    <View role="region" aria-label={t('player.nowPlaying')} style={styles.bar}>
+      <View style={styles.track}>
+        <View style={[styles.progress, { width: `${percent}%` }]} />
+      </View>
+      <View style={styles.row}>
+        <Tappable style={styles.item} onPress={() => dispatch(readerOpened(item.id))}>
+          <IconTile name="headset" />
+          <View style={styles.words}>
+            <AppText variant="label" numberOfLines={1}>
+              {item.title}
+            </AppText>
+            <AppText variant="caption" tone={problem ? 'danger' : 'secondary'} numberOfLines={1}>
+              {problem ? t(`lockScreen.${problem}`) : item.siteName}
+            </AppText>
+          </View>
+        </Tappable>
+        <IconButton
+          icon="list"
+          label={t('player.upNext')}
+          onPress={() => dispatch(overlayOpened('upNext'))}
+        />
+        <IconButton
+          icon={isPlaying ? 'pause' : 'play'}
+          size={24}
+          label={t(isPlaying ? 'player.pause' : 'player.play')}
+          onPress={() => dispatch(togglePlayback())}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  bar: { backgroundColor: palette.card },
+  track: { height: 2, backgroundColor: palette.divider },
+  progress: { height: 2, backgroundColor: palette.accent },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.medium,
+    paddingRight: space.small,
+    paddingVertical: 6,
+  },
+  item: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,99 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Banner from '../../components/Banner.js';
+import Column from '../../components/Column.js';
+import EmptyState from '../../components/EmptyState.js';
+import Page from '../../components/Page.js';
+import Waiting from '../../components/Waiting.js';
+import { paletteStyles } from '../../context/appearance.js';
+import { t } from '../../i18n/index.js';
+import { needsFetch } from '../../rules/fullText.js';
+import { fetchText, fetchTextAgain } from '../../store/commands/items.js';
+import { overlayOpened, selectIsOnline } from '../../store/shell.js';
+import { hasOriginal, mayPlay } from '../items/describeItem.js';
+import { useItemActions } from '../items/useItemActions.js';
+import FollowAlong from './FollowAlong.js';
+import Headline from './Headline.js';
+import Transport from './Transport.js';
+
+export default function OpenItem({ item: { text, ...item }, exit }) {
+  const styles = useSheet();
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const isInPlayer = useSelector(({ playback }) => playback.item?.id === item.id);
+  const [isRetrying, setIsRetrying] = useState(false);
+  const { save, snooze, drop, openOriginal } = useItemActions(item);
+
+  useEffect(() => {
+    dispatch(fetchText(item.id));
+  }, [dispatch, item.id, isOnline]);
+
+  async function retry() {
+    setIsRetrying(true);
+    await dispatch(fetchTextAgain(item.id));
+    setIsRetrying(false);
+  }
+
+  const isFetching = isRetrying || (isOnline && item.fetchState === 'pending');
+  const reason = needsFetch(item) && !isOnline ? 'noConnection' : item.readState;
+  const remedies = [
+    hasOriginal(item) && { label: openOriginal.label, onPress: openOriginal.run },
+    item.url && { label: t('common.tryAgain'), disabled: !isOnline, onPress: retry },
+  ];
+
+  function renderShortfall() {
+    if (isFetching) return <Waiting message={t('reader.fetching')} />;
+    if (item.fetchState === 'full') return null;
+    const why = t(`reason.${reason}`);
+    if (!text) {
+      return (
+        <EmptyState
+          icon="volume-mute-outline"
+          title={why}
+          message={t(`reason.${reason}Detail`)}
+          actions={remedies}
+        />
+      );
+    }
+    return (
+      <Banner
+        message={reason === 'nonEnglish' ? why : t('reader.summaryOnly', { why })}
+        actions={remedies}
+      />
+    );
+  }
+
+  const headline = <Headline item={item}>{renderShortfall()}</Headline>;
+  const inBar = ({ icon, label, run }, caption = label) => ({ icon, label, caption, onPress: run });
+
+  return (
+    <Page
+      {...exit}
+      role="region"
+      aria-label={t('reader.title')}
+      style={styles.paper}
+      actions={[
+        !item.isSaved && inBar(save),
+        inBar(snooze),
+        inBar(drop),
+        hasOriginal(item) && inBar(openOriginal, t('reader.original')),
+        {
+          icon: 'ellipsis-horizontal',
+          caption: t('reader.more'),
+          onPress: () => dispatch(overlayOpened('itemMenu', { item })),
+        },
+      ]}
+    >
+      {text ? (
+        <FollowAlong key={text.length} item={item} text={text} header={headline} />
+      ) : (
+        <Column>{headline}</Column>
+      )}
+      {(isInPlayer || (mayPlay(item, isOnline) && Boolean(text))) && <Transport item={item} />}
+    </Page>
+  );
+}
+
+const useSheet = paletteStyles((palette) => ({
+  paper: { backgroundColor: palette.card },
+}));

@@ -1,0 +1,27 @@
+import { memo } from 'react';
+import { useSelector } from 'react-redux';
+import Paragraph from '../../components/Paragraph.js';
+
+/** Watches only the highlights that fall inside it, so a spoken word redraws one paragraph. */
+function SpokenParagraph({ itemId, ...paragraph }) {
+  const { start, end } = paragraph;
+  const inside =
+    (name) =>
+    ({ playback }) => {
+      const range = playback.item?.id === itemId && playback[name];
+      return range && range.start < end && range.end > start ? range : null;
+    };
+  return (
+    <Paragraph
+      {...paragraph}
+      size={useSelector(({ prefs }) => prefs.textSize)}
+      isDimmed={useSelector(
+        ({ playback }) => playback.item?.id === itemId && playback.sentence !== null,
+      )}
+      sentence={useSelector(inside('sentence'))}
+      word={useSelector(inside('word'))}
+    />
+  );
+}
+
+export default memo(SpokenParagraph);

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import RateControl from '../../components/RateControl.js';
+import Row from '../../components/Row.js';
+import RowGroup from '../../components/RowGroup.js';
+import { space } from '../../config/tokens.js';
+import { t } from '../../i18n/index.js';
+import { voiceInUse } from '../../rules/voices.js';
+import { changePrefs } from '../../store/commands/settings.js';
+import { selectPrefs } from '../../store/prefs.js';
+import { useVoicesQuery } from '../../store/queries.js';
+
+export default function ListeningSettings() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const prefs = useSelector(selectPrefs);
+  const { data: voices } = useVoicesQuery();
+  const voiceName = voices && (voiceInUse(voices, prefs.voiceId)?.name ?? t('voices.none'));
+
+  return (
+    <RowGroup title={t('settings.listening')}>
+      <Row
+        icon="mic-outline"
+        title={t('voices.title')}
+        detail={voiceName}
+        mark="chevron-forward"
+        onPress={() => navigation.navigate('Voices')}
+      />
+      <RateControl
+        rate={prefs.rate}
+        style={styles.rate}
+        onChange={(rate) => dispatch(changePrefs({ rate }))}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { padding: space.small, paddingLeft: space.gutter },
+});

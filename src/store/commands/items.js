@@ -1,0 +1,81 @@
+import { updateArticle } from '../../database/articles.js';
+import { deleteFolder } from '../../database/folders.js';
+import { t } from '../../i18n/index.js';
+import { prepareItem } from '../../jobs/fullText.js';
+import { nameFolder } from '../../jobs/library/folders.js';
+import { saveLink, savePost } from '../../jobs/library/save.js';
+import * as tidy from '../../jobs/library/tidy.js';
+import { preparePicks } from '../../jobs/picks.js';
+import { recordProgress } from '../../jobs/progress.js';
+import { noticeDismissed, noticeShown, readerClosed } from '../shell.js';
+import { command, request } from './command.js';
+
+export const updatePicks = command(({ app }) => preparePicks(app));
+
+export const fetchText = command(({ app }, id) => prepareItem(app, id));
+
+export const fetchTextAgain = command(({ app, player }, id) =>
+  player.whileUnloaded(id, () => prepareItem(app, id, { retry: true })),
+);
+
+/** Tells the listener, and gets the new save ready to play offline. */
+export const announceSave = (id) => (dispatch) => {
+  dispatch(noticeShown(t('notice.saved')));
+  dispatch(fetchText(id));
+  dispatch(updatePicks());
+};
+
+export const keepLink = command(async ({ app, dispatch }, url, page) => {
+  dispatch(announceSave(await saveLink(app, url, page)));
+});
+
+export const keepPost = command(async ({ app, dispatch }, id) => {
+  await savePost(app, id);
+  dispatch(announceSave(id));
+});
+
+const setAside = (job, noticeKey) =>
+  command(async ({ app, player, pending, dispatch, getState }, target) => {
+    const { ids, undo } = await job(app, target);
+    pending.undo = undo;
+    dispatch(noticeShown(t(noticeKey), true));
+    const removal = player.remove(ids);
+    // By now the reader has followed the player on to its next item, if it had one.
+    if (ids.includes(getState().shell.reader.id)) dispatch(readerClosed());
+    await removal;
+  });
+
+export const snoozeItem = setAside(tidy.snoozeItem, 'notice.snoozed');
+export const dropItem = setAside(tidy.dropItem, 'notice.dropped');
+export const deleteItem = setAside(tidy.deleteItem, 'notice.deleted');
+export const passPost = setAside(tidy.passPost, 'notice.passed');
+export const passDay = setAside(tidy.passDay, 'notice.dayPassed');
+
+export const undoLast = command(async ({ pending, dispatch }) => {
+  dispatch(noticeDismissed());
+  await pending.undo();
+});
+
+export const endSnooze = command(async ({ app, dispatch }, id) => {
+  await updateArticle(app.db, id, { snoozedUntil: null });
+  dispatch(updatePicks());
+});
+
+export const markHeard = command(({ app, player }, id) =>
+  Promise.all([player.remove([id]), recordProgress(app, id, { position: 0, isHeard: true })]),
+);
+
+export const bringBack = command(async ({ app, player, dispatch }, id) => {
+  await player.whileUnloaded(id, () => tidy.bringBack(app, id));
+  dispatch(updatePicks());
+});
+
+export const moveItem = command(async ({ app, dispatch }, id, folder) => {
+  await updateArticle(app.db, id, { folderId: folder?.id ?? null });
+  dispatch(noticeShown(t('notice.moved', { folder: folder?.name ?? t('library.title') })));
+});
+
+export const openOriginal = command(({ app }, item) => app.links.open(item.url));
+
+export const saveFolder = request(({ app }, name, id) => nameFolder(app, name, id));
+export const removeFolder = command(({ app }, id) => deleteFolder(app.db, id));
