@@ -8,7 +8,7 @@ import { createSqlite } from '../src/device/sqlite.js';
 import { withDemoSites } from './demo/demoFetch.js';
 import { becomeOnlyTab } from './onlyTab.js';
 import DevPanel from './panel/DevPanel.js';
-import { hasBrowserVoices, withoutVariants } from './standIns/browserVoices.js';
+import { preferBrowserVoices } from './standIns/browserVoices.js';
 import { createBrowserLinks } from './standIns/links.js';
 import { createSwitchableNetwork } from './standIns/network.js';
 import { createLocalControls } from './standIns/playerControls.js';
@@ -16,29 +16,26 @@ import { relayFetch } from './standIns/relayFetch.js';
 import { shiftedNow } from './standIns/shiftedTime.js';
 import { createTimedSpeech } from './standIns/timedSpeech.js';
 
-async function start() {
-  const [hasVoices] = await Promise.all([hasBrowserVoices(), becomeOnlyTab()]);
-  const clock = createClock(shiftedNow);
-  const services = {
-    clock,
-    http: createHttp({ fetch: withDemoSites(relayFetch, clock), clock }),
-    links: createBrowserLinks(),
-    network: createSwitchableNetwork(),
-    playerControls: createLocalControls(),
-    prefsStorage: AsyncStorage,
-    speech: hasVoices ? withoutVariants(createSpeech({ clock })) : createTimedSpeech({ clock }),
-    sqlite: createSqlite(),
-  };
-  // For the console and the browser tests.
-  window.earleaf = services;
+const clock = createClock(shiftedNow);
+const services = {
+  clock,
+  http: createHttp({ fetch: withDemoSites(relayFetch, clock), clock }),
+  links: createBrowserLinks(),
+  network: createSwitchableNetwork(),
+  playerControls: createLocalControls(),
+  prefsStorage: AsyncStorage,
+  speech: preferBrowserVoices(createSpeech({ clock }), createTimedSpeech({ clock })),
+  sqlite: createSqlite(),
+};
+// For the console and the browser tests.
+window.earleaf = services;
 
-  registerRootComponent(function EarleafInBrowser() {
-    return (
-      <App services={services}>
-        <DevPanel services={services} isSilent={!hasVoices} />
-      </App>
-    );
-  });
+function EarleafInBrowser() {
+  return (
+    <App services={services}>
+      <DevPanel services={services} />
+    </App>
+  );
 }
 
-start();
+becomeOnlyTab().then(() => registerRootComponent(EarleafInBrowser));

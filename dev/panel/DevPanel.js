@@ -5,17 +5,18 @@ import Icon from '../../src/components/Icon.js';
 import Tappable from '../../src/components/Tappable.js';
 import { paletteStyles } from '../../src/context/appearance.js';
 import { selectPlayingItem } from '../../src/store/playback.js';
+import { hasBrowserVoices } from '../standIns/browserVoices.js';
 import DevTools from './DevTools.js';
 
 /** A sliver at the screen's edge that opens the dev tools. */
-export default function DevPanel({ services, isSilent }) {
+export default function DevPanel({ services }) {
   const styles = useSheet();
   const [isOpen, setIsOpen] = useState(false);
   const hasItem = useSelector(selectPlayingItem) !== null;
 
   return (
     <>
-      {isSilent && hasItem && (
+      {hasItem && !hasBrowserVoices() && (
         <AppText
           testID="dev-only"
           variant="caption"

@@ -1,22 +1,23 @@
-// Browsers fill their list of voices a moment after loading, or never.
-const VOICES_ARRIVE_WITHIN = 1000;
-
-export async function hasBrowserVoices() {
-  const synthesis = window.speechSynthesis;
-  if (synthesis?.getVoices().length === 0) {
-    await new Promise((resolve) => {
-      synthesis.addEventListener('voiceschanged', resolve, { once: true });
-      setTimeout(resolve, VOICES_ARRIVE_WITHIN);
-    });
-  }
-  return (synthesis?.getVoices() ?? []).some(
-    ({ lang, localService }) => localService && lang.startsWith('en'),
-  );
+/** Browsers fill their list of voices some time after it is first asked for, or never. */
+export function hasBrowserVoices() {
+  const voices = window.speechSynthesis?.getVoices() ?? [];
+  return voices.some(({ lang, localService }) => localService && lang.startsWith('en'));
 }
 
-/** eSpeak lists each voice in a hundred variants, named like "English+Alex". */
-export function withoutVariants(speech) {
-  const listVoices = async () =>
-    (await speech.listVoices()).filter(({ name }) => !name.includes('+'));
-  return { ...speech, listVoices };
+/** Speech in the browser's own voices when it has some, and in the `silent` one when it has none. */
+export function preferBrowserVoices(browser, silent) {
+  let engine = hasBrowserVoices() ? browser : silent;
+  return {
+    silent,
+    async listVoices() {
+      const best = hasBrowserVoices() ? browser : silent;
+      // eSpeak lists each voice in a hundred variants, named like "English+Alex".
+      return (await best.listVoices()).filter(({ name }) => !name.includes('+'));
+    },
+    speak(text, options) {
+      engine = silent.voices.some(({ id }) => id === options.voiceId) ? silent : browser;
+      engine.speak(text, options);
+    },
+    stop: () => engine.stop(),
+  };
 }

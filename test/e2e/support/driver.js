@@ -69,7 +69,7 @@ export function createDriver(page, web) {
     expectTitles: (titles) => expect.poll(app.titles).toEqual(titles),
 
     sentence: async () => (await page.getByTestId(/^(word|sentence)$/).allTextContents()).join(' '),
-    spoken: () => page.evaluate(() => window.earleaf.speech.spoken),
+    spoken: () => page.evaluate(() => window.earleaf.speech.silent.spoken),
     remote: (command) =>
       page.evaluate((name) => window.earleaf.playerControls.press(name), command),
     setOnline: (isOnline) =>
