@@ -1,4 +1,9 @@
+import importStrings from './importStrings.js';
+import phoneStrings from './phoneStrings.js';
+
 export default {
+  ...importStrings,
+  ...phoneStrings,
   // Shared
   'common.back': 'Back',
   'common.cancel': 'Cancel',
