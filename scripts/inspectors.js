@@ -1,6 +1,7 @@
 import { markupToText } from '../src/formats/article/markupToText.js';
 import { readPage } from '../src/formats/article/readPage.js';
 import { parseFeed } from '../src/formats/feed/parseFeed.js';
+import { readImport } from '../src/formats/readImport.js';
 import { decodeText } from '../src/text/decoding.js';
 import { splitSentences } from '../src/text/sentences.js';
 
@@ -22,6 +23,12 @@ export const inspectors = {
   page(bytes, { url, contentType }) {
     const { state, title, text, feeds } = readPage(decodeText(bytes, contentType), url);
     return { state, title, text, feeds };
+  },
+
+  import(bytes) {
+    const { feeds, articles, duplicates, failed } = readImport(bytes);
+    const dated = articles.map((article) => ({ ...article, savedAt: isoDate(article.savedAt) }));
+    return { feeds, articles: dated, duplicates, failed };
   },
 
   sentences(bytes, { contentType }) {

@@ -1,0 +1,93 @@
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { MAX_NESTING } from '../../config/limits.js';
+import { AppError } from '../../i18n/AppError.js';
+import { describeList } from './labels.js';
+import { forEachTag } from './tags.js';
+
+const OPENING_LENGTH = 16_384;
+const SIGNS_OF_EXPORT = [
+  /<!doctype\s+netscape-bookmark/i,
+  /<title>\s*(?:pocket|instapaper|read it later)\W+export\s*</i,
+  /<a\s[^<>]*\b(?:add_date|time_added)\s*=/i,
+];
+const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
+const PAGE_FURNITURE = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
+
+const ATTRIBUTE = /\s*([^\s=>]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/y;
+const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.ReadingList/i;
+const NO_LIST = { folder: null, isArchived: false };
+
+/**
+ * Adds each link of an HTML export to `tally`. Pocket and Instapaper write a list under each
+ * heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
+ */
+export function readHtmlExport(html, tally) {
+  if (!isExport(html.slice(0, OPENING_LENGTH))) throw new AppError('importIsPage');
+  const openFolders = [];
+  let section = NO_LIST;
+  let nextFolder = null;
+  let itemTag = null;
+  let row = 0;
+
+  function addLink(source) {
+    const { href, date, tags, text } = readElement(source);
+    const isInDescription = itemTag === 'dd' && !date;
+    // Firefox lists its own searches, such as Most Visited, as place: links.
+    if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
+    const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
+    tally.addArticle({
+      row: (row += 1),
+      link: decodeHTMLAttribute(href),
+      title: text,
+      date,
+      isArchived: list.isArchived || tags.includes('linkding:archived'),
+      folder: list.folder,
+    });
+  }
+
+  function openFolder() {
+    if (openFolders.length >= MAX_NESTING) throw new AppError('tooDeep');
+    const parent = openFolders[openFolders.length - 1] ?? NO_LIST;
+    openFolders.push({
+      folder: nextFolder?.folder ?? parent.folder,
+      isArchived: nextFolder?.isArchived || parent.isArchived,
+    });
+    nextFolder = null;
+    itemTag = null;
+  }
+
+  forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
+    if (tag === 'a') addLink(source);
+    else if (tag === 'dt' || tag === 'dd' || tag === 'li') itemTag = tag;
+    else if (tag === 'dl') openFolder();
+    else if (tag === '/dl') openFolders.pop();
+    else if (tag[0] === 'h') {
+      section = BROWSER_OWN_FOLDER.test(source) ? NO_LIST : describeList(readElement(source).text);
+      nextFolder = tag === 'h1' ? null : section;
+    }
+  });
+  if (row === 0) throw new AppError('noSavedLinks');
+}
+
+function isExport(opening) {
+  if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
+  return BARE_LIST.test(opening) && !PAGE_FURNITURE.test(opening);
+}
+
+function readElement(source) {
+  const element = { href: '', date: '', tags: '', text: '' };
+  let end = 0;
+  ATTRIBUTE.lastIndex = 0;
+  for (let found = ATTRIBUTE.exec(source); found; found = ATTRIBUTE.exec(source)) {
+    const name = found[1].toLowerCase();
+    const value = found[2] ?? found[3] ?? found[4] ?? '';
+    if (name === 'href' || name === 'tags') element[name] = value;
+    else if (name === 'add_date' || name === 'time_added') element.date = value;
+    end = ATTRIBUTE.lastIndex;
+  }
+  const textStart = source.indexOf('>', end) + 1;
+  const text = textStart > 0 ? source.slice(textStart) : '';
+  // "Using <div>" is a title that wasn't escaped, but "<b>New</b>" is markup.
+  element.text = decodeHTML(text.includes('</') ? text.replace(/<[^<>]*>/g, '') : text);
+  return element;
+}

@@ -1,0 +1,36 @@
+import { tidyName } from '../../text/words.js';
+
+const wordSet = (words) => new Set(words.trim().split(/\s+/));
+
+const ARCHIVES = wordSet('archive archived readarchive');
+// Safari marks its own lists by name alone, in the language of the Mac.
+const OTHER_BUILT_IN_LISTS = wordSet(`
+  unread starred liked unsorted unlabeled unfiled uncategorized inbox mylist saves
+  bookmarks bookmarksbar bookmarkbar bookmarkstoolbar bookmarkstoolbarfolder bookmarksmenu
+  otherbookmarks mobilebookmarks unsortedbookmarks readinglist
+  favorites favourites favoritesbar favouritesbar otherfavorites otherfavourites mobilefavorites
+  favoris menusignets favoriten lesezeichenmenü favoritos preferiti favorieten
+`);
+
+/** A column name or keyword, whatever its case, spacing and punctuation. */
+export function keywordOf(text) {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+}
+
+/** A title or folder name on one line, with accents that macOS stored apart joined again. */
+export function tidyLabel(text) {
+  const label = tidyName(text.trim());
+  return /[\u0300-\u036f]/.test(label) ? label.normalize() : label;
+}
+
+/** What being in the old app's list `name` means, as `{ folder, isArchived }`. */
+export function describeList(name) {
+  const label = tidyLabel(name);
+  const keyword = keywordOf(label);
+  const isArchived = ARCHIVES.has(keyword);
+  const isFolder = label && !isArchived && !OTHER_BUILT_IN_LISTS.has(keyword);
+  return { folder: isFolder ? label : null, isArchived };
+}

@@ -1,0 +1,68 @@
+import { DAY, SECOND } from '../../config/time.js';
+import { AppError } from '../../i18n/AppError.js';
+import { dateOrderOf, parseDate } from '../../text/parseDate.js';
+
+// A number is a date only in the one unit that puts it between these.
+const EARLIEST = Date.UTC(1990, 0);
+const LATEST = Date.UTC(2100, 0);
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+const CHROME_EPOCH = Date.UTC(1601, 0);
+const UNITS = [
+  (seconds) => seconds * SECOND,
+  (milliseconds) => milliseconds,
+  (microseconds) => microseconds / 1e3,
+  (nanoseconds) => nanoseconds / 1e6,
+  (microseconds) => CHROME_EPOCH + microseconds / 1e3,
+  (days) => SPREADSHEET_EPOCH + Math.round((days * DAY) / SECOND) * SECOND,
+];
+
+const NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i;
+const GROUPED_NUMBER = /^(\d{1,3}(?:[,.'’\s]\d{3}){2,})(?:[.,]0\d?)?$/;
+const EXPONENT_FORM = /^\d(?:[.,](\d+))?e\+?\d+$/i;
+const DECIMALS_TO_THE_SECOND = 9;
+
+/** A cell or attribute, in words or as a number of any usual unit, in milliseconds. Else null. */
+export function readSavedDate(written, order) {
+  const text = written.trim();
+  const digits = NUMBER.test(text) ? text : GROUPED_NUMBER.exec(text)?.[1].replace(/\D/g, '');
+  if (digits) {
+    const number = Number(digits.replace(',', '.'));
+    for (let index = 0; index < UNITS.length; index += 1) {
+      const time = UNITS[index](number);
+      if (time >= EARLIEST && time < LATEST) return Math.floor(time);
+    }
+  }
+  return parseDate(text, order);
+}
+
+/**
+ * The entries whose timestamp a spreadsheet cut to 1.6E+09. That is exact only in a file that writes
+ * its other timestamps to the last digit in the same form.
+ */
+export function findRoundedDates(entries) {
+  const suspects = entries.filter(({ date }) => EXPONENT_FORM.test(date.trim()));
+  const keepsDigits = ({ date }) =>
+    EXPONENT_FORM.exec(date.trim())[1]?.length >= DECIMALS_TO_THE_SECOND;
+  return new Set(suspects.some(keepsDigits) ? [] : suspects);
+}
+
+/**
+ * Makes a function from one of `entries` to its date. 03/04/2025 is read in the `chosenOrder`, else
+ * in the order that the file's other dates show, else in the exporting app's usual one.
+ */
+export function createDateReader(entries, chosenOrder) {
+  let shownOrders;
+  function orderFor({ row, date, usualDateOrder }) {
+    shownOrders ??= new Set(entries.map((entry) => dateOrderOf(entry.date)));
+    const isDayFirst = shownOrders.has('dayFirst');
+    if (isDayFirst !== shownOrders.has('monthFirst')) return isDayFirst ? 'dayFirst' : 'monthFirst';
+    if (usualDateOrder && !isDayFirst) return usualDateOrder;
+    throw new AppError('ambiguousDates', { row, value: date.trim() });
+  }
+
+  return (entry) => {
+    const time = readSavedDate(entry.date, chosenOrder);
+    if (time !== null || dateOrderOf(entry.date) !== 'either') return time;
+    return parseDate(entry.date, orderFor(entry));
+  };
+}
