@@ -1,0 +1,137 @@
+import { Inflate } from 'fflate';
+import { CHARACTERS, DIGITS, KINDS, SPACE } from './characters.js';
+import { asDictionary } from './Dictionary.js';
+import { undoPrediction } from './prediction.js';
+
+// Deflate expands a thousandfold at most, so a slice this small can't overshoot the limit by much.
+const SLICE_BYTES = 16 * 1024;
+const LONGEST_DEFLATE_BLOCK = 64 * 1024;
+const ZLIB_HEADER_BYTES = 2;
+const LZW = { clear: 256, end: 257, firstFree: 258, codes: 4096 };
+
+const FILTERS = new Map([
+  ['FlateDecode', inflate],
+  ['Fl', inflate],
+  ['LZWDecode', decodeLzw],
+  ['LZW', decodeLzw],
+  ['ASCII85Decode', decodeAscii85],
+  ['A85', decodeAscii85],
+  ['ASCIIHexDecode', decodeHex],
+  ['AHx', decodeHex],
+  ['RunLengthDecode', decodeRuns],
+  ['RL', decodeRuns],
+]);
+
+/** Undoes a stream's filters. `count` hears of all output before it is kept, and may throw. */
+export function applyFilters(packed, stream, count) {
+  const settingsList = stream.list('DecodeParms');
+  return stream.list('Filter').reduce((input, name, index) => {
+    if (name === 'Crypt') return input;
+    if (!FILTERS.has(name)) throw new Error('A filter is not one for text');
+    const settings = asDictionary(settingsList[index]);
+    const output = new Output(count);
+    FILTERS.get(name)(input, output, settings);
+    return undoPrediction(output.bytes.subarray(0, output.length), settings);
+  }, packed);
+}
+
+class Output {
+  constructor(count) {
+    this.count = count;
+    this.bytes = new Uint8Array(0);
+    this.length = 0;
+  }
+
+  write(part) {
+    this.count(part.length);
+    const length = this.length + part.length;
+    if (length > this.bytes.length) {
+      const grown = new Uint8Array(Math.max(length, Math.ceil(this.length * 1.5)));
+      grown.set(this.bytes);
+      this.bytes = grown;
+    }
+    this.bytes.set(part, this.length);
+    this.length = length;
+  }
+}
+
+// The zlib wrapper is passed over, since files with a wrong or missing checksum are common.
+function inflate(input, output) {
+  let unanswered = 0;
+  const inflater = new Inflate((part) => {
+    unanswered = part.length > 0 ? 0 : unanswered + SLICE_BYTES;
+    output.write(part);
+  });
+  // Input that stops giving output is junk after the end, which the inflater would only hoard.
+  for (
+    let at = ZLIB_HEADER_BYTES;
+    at < input.length && unanswered <= LONGEST_DEFLATE_BLOCK;
+    at += SLICE_BYTES
+  )
+    inflater.push(input.subarray(at, at + SLICE_BYTES));
+}
+
+// Each entry of the table is a stretch of earlier output: one phrase and the next one's first byte.
+function decodeLzw(input, output, settings) {
+  const earlyChange = settings.number('EarlyChange', 1) ? 1 : 0;
+  let starts = [];
+  let bits = 0;
+  let bitCount = 0;
+  for (const byte of input) {
+    bits = (bits << 8) | byte;
+    bitCount += 8;
+    const highestCode = LZW.firstFree + starts.length - 1 + earlyChange;
+    const width = 32 - Math.clz32(Math.min(highestCode, LZW.codes - 1));
+    if (bitCount < width) continue;
+    bitCount -= width;
+    const code = (bits >> bitCount) & ((1 << width) - 1);
+    if (code === LZW.end) return;
+    if (starts.length < LZW.codes) starts.push(output.length);
+    const entry = code - LZW.firstFree;
+    if (code === LZW.clear) starts = [];
+    else if (entry < 0) output.write([code]);
+    else if (entry + 1 < starts.length) {
+      output.write(output.bytes.subarray(starts[entry], starts[entry + 1]));
+      output.write([output.bytes[starts[entry + 1]]]);
+    } else throw new Error('An LZW code is not in the table');
+  }
+}
+
+function decodeAscii85(input, output) {
+  let value = 0;
+  let digits = 0;
+  const flush = (size) => {
+    output.write([value >>> 24, value >>> 16, value >>> 8, value].slice(0, size));
+    value = digits = 0;
+  };
+  for (let at = 0; at < input.length && CHARACTERS[input[at]] !== '~'; at += 1) {
+    if (CHARACTERS[input[at]] === 'z') flush(4);
+    else if (KINDS[input[at]] !== SPACE) {
+      value = value * 85 + input[at] - 33;
+      if ((digits += 1) === 5) flush(4);
+    }
+  }
+  if (digits === 0) return;
+  value = (value + 1) * 85 ** (5 - digits) - 1;
+  flush(digits - 1);
+}
+
+function decodeHex(input, output) {
+  const bytes = new Uint8Array(Math.ceil(input.length / 2));
+  let digits = 0;
+  for (let at = 0; at < input.length && CHARACTERS[input[at]] !== '>'; at += 1) {
+    if (Number.isNaN(DIGITS[input[at]])) continue;
+    bytes[digits >> 1] |= DIGITS[input[at]] << (digits % 2 ? 0 : 4);
+    digits += 1;
+  }
+  output.write(bytes.subarray(0, Math.ceil(digits / 2)));
+}
+
+function decodeRuns(input, output) {
+  for (let at = 0; at < input.length && input[at] !== 128;) {
+    const size = input[at];
+    if (size < 128) output.write(input.subarray(at + 1, at + size + 2));
+    else output.write(new Uint8Array(257 - size).fill(input[at + 1]));
+    at += size < 128 ? size + 2 : 2;
+  }
+}

@@ -1,0 +1,98 @@
+import { uprightBox } from '../content/geometry.js';
+import { isLegible } from '../legibility.js';
+import { findBlocks } from './blocks.js';
+import { fragmentText } from './fragmentText.js';
+import { surveyMargins, withoutFurniture } from './furniture.js';
+import { findLines } from './lines.js';
+import { createParagraphBuilder } from './paragraphs.js';
+import { inReadingOrder } from './readingOrder.js';
+import { addTo, commonest } from './tally.js';
+
+// Left and right pages have different headers, so a page is compared with two on each side.
+const NEARBY_PAGES = 2;
+// Less sideways text than this is a stamp in the margin or the label of an axis.
+const FEWEST_SIDEWAYS_LINES = 3;
+const HEADING_SIZE = 1.15;
+const LONGEST_HEADING = 160;
+
+/** Takes pages one at a time and lays each out as soon as its neighbours are known. */
+export class Manuscript {
+  constructor() {
+    this.builder = createParagraphBuilder();
+    this.recentPages = [];
+    this.pageCount = 0;
+    this.charactersBySize = new Map();
+    this.boldCharacters = 0;
+    this.legibleCharacters = 0;
+    this.illegibleCharacters = 0;
+  }
+
+  /** Gives how many characters of the page could be made out. */
+  addPage(fragments, corners) {
+    const before = this.legibleCharacters;
+    const [main, ...others] = this.sortByDirection(fragments, corners);
+    const blocks = findBlocks(findLines(main.fragments));
+    const sideways = others
+      .map((direction) => findLines(direction.fragments))
+      .filter((lines) => lines.length >= FEWEST_SIDEWAYS_LINES)
+      .flatMap(findBlocks);
+    this.pageCount += 1;
+    const margins = surveyMargins(blocks, main.box);
+    this.recentPages.push({ number: this.pageCount, blocks, sideways, margins });
+    if (this.recentPages.length > 2 * NEARBY_PAGES + 1) this.recentPages.shift();
+    if (this.pageCount > NEARBY_PAGES) this.layOut(this.recentPages.at(-1 - NEARBY_PAGES));
+    return this.legibleCharacters - before;
+  }
+
+  /** The whole text, as `[{ text, isHeading, size, page }]`. */
+  finish() {
+    for (const page of this.recentPages.slice(-NEARBY_PAGES)) this.layOut(page);
+    const bodySize = commonest(this.charactersBySize);
+    const isBoldRare = this.boldCharacters < this.legibleCharacters / 2;
+    const standsOut = ({ size, isBold, isRow }) =>
+      size > bodySize * HEADING_SIZE || (isBold && isBoldRare && !isRow && size > bodySize - 1);
+    return this.builder.paragraphs
+      .filter(({ text }) => text !== '')
+      .map((paragraph) => {
+        const { text, size, page } = paragraph;
+        return { text, size, page, isHeading: standsOut(paragraph) && readsAsHeading(text) };
+      });
+  }
+
+  // The page's legible fragments by the way they run, the direction with most text first.
+  sortByDirection(fragments, corners) {
+    const directions = [0, 1, 2, 3].map((turns) => {
+      return { box: uprightBox(corners, turns), fragments: [], characters: 0 };
+    });
+    for (const fragment of fragments) {
+      const direction = directions[fragment.turns];
+      if (!isOnPage(fragment, direction.box)) continue;
+      if (!isLegible(fragment)) {
+        this.illegibleCharacters += fragment.text.length;
+        continue;
+      }
+      const { length } = (fragment.text = fragmentText(fragment));
+      if (length > 0) direction.fragments.push(fragment);
+      direction.characters += length;
+      this.legibleCharacters += length;
+      if (fragment.isBold) this.boldCharacters += length;
+      addTo(this.charactersBySize, Math.round(fragment.size * 2) / 2, length);
+    }
+    return directions.sort((a, b) => b.characters - a.characters);
+  }
+
+  layOut(page) {
+    const body = withoutFurniture(page, this.recentPages, commonest(this.charactersBySize));
+    for (const block of [...inReadingOrder(body), ...page.sideways])
+      this.builder.addBlock(block, page.number);
+  }
+}
+
+function isOnPage({ left, right, y, size }, box) {
+  const isWithin = right >= box.left && left <= box.right && y >= box.top && y <= box.bottom;
+  return isWithin && size > 0 && size < box.bottom - box.top;
+}
+
+function readsAsHeading(text) {
+  return text.length <= LONGEST_HEADING && !/[.,;]$/.test(text) && /\p{L}{2}/u.test(text);
+}

@@ -1,0 +1,88 @@
+// Furniture is what a printer calls running headers, footers and page numbers.
+
+const MARGIN = 0.18;
+const MOST_LINES = 5;
+const LARGEST_TYPE = 1.3;
+const PAGE_NUMBER =
+  /^[-–—[(| ]*(?:page |p\. ?)?(?:\d{1,3}|(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3}))(?: ?(?:of|\/) ?\d+)?[-–—\])| ]*$/i;
+const NUMBERS = /\d+|\b[ivx]+$|^[ivx]+\b/g;
+// Each is compared with those of nearby pages. More than this in the margins is not furniture.
+const MOST_CANDIDATES = 40;
+
+/** What `withoutFurniture` compares between pages: the short blocks near the edges. */
+export function surveyMargins(blocks, box) {
+  const across = (box.right - box.left) * MARGIN;
+  const down = (box.bottom - box.top) * MARGIN;
+  const isInMargin = (block) =>
+    block.bottom < box.top + down ||
+    block.top > box.bottom - down ||
+    block.right < box.left + across * 1.4 ||
+    block.left > box.right - across * 1.4;
+  const distanceToEdge = (block) => Math.min(block.top - box.top, box.bottom - block.bottom);
+  const candidates = blocks
+    .filter((block) => block.lines.length <= MOST_LINES && isInMargin(block))
+    .sort((a, b) => distanceToEdge(a) - distanceToEdge(b))
+    .slice(0, MOST_CANDIDATES)
+    .map((block) => ({ block, marks: block.lines.map(toMark) }));
+  const outline = blocks.map(({ lines }) => lines[0].text).join('\n');
+  return {
+    candidates,
+    marks: candidates.flatMap(({ marks }) => marks),
+    outline: outline.replace(/\d+/g, '#'),
+  };
+}
+
+function toMark({ text, y, size, isRow }) {
+  const numbers = (text.match(NUMBERS) ?? []).map(Number);
+  return { y, size, isRow, numbers, wording: text.replace(NUMBERS, '#') };
+}
+
+/** A page's blocks, less those outside its body that number it or recur on the pages nearby. */
+export function withoutFurniture(page, nearby, bodySize) {
+  // On copies of one page everything recurs, which says nothing.
+  const others = nearby.filter((other) => other.margins.outline !== page.margins.outline);
+  const recurs = (mark) =>
+    mark.size < bodySize * LARGEST_TYPE &&
+    others.some(({ margins, number }) =>
+      margins.marks.some((other) => isSameMark(mark, other, number - page.number)),
+    );
+  const suspects = new Set(
+    page.margins.candidates
+      .filter(({ block, marks }) => isPageNumber(block) || marks.every(recurs))
+      .map(({ block }) => block),
+  );
+  const body = page.blocks.filter((block) => !suspects.has(block));
+  return page.blocks.filter((block) => !suspects.has(block) || !isOutside(block, body));
+}
+
+const isPageNumber = ({ lines }) => lines.length === 1 && PAGE_NUMBER.test(lines[0].text);
+
+function isSameMark(a, b, pagesApart) {
+  if (Math.abs(a.y - b.y) > a.size / 2 || Math.abs(a.size - b.size) > a.size / 5) return false;
+  const countsPages = (from, to) => to - from === pagesApart;
+  if (a.wording === b.wording) {
+    const changed = a.numbers.filter((number, index) => number !== b.numbers[index]);
+    if (changed.every(Number.isNaN)) return true;
+    if (changed.length > 2) return false;
+    return a.numbers.some((number, index) => countsPages(number, b.numbers[index]));
+  }
+  // A header that names the section changes its words, but the number set apart still counts.
+  if (!a.isRow && !b.isRow) return false;
+  return endNumbers(a).some((from) => endNumbers(b).some((to) => countsPages(from, to)));
+}
+
+function endNumbers({ wording, numbers }) {
+  return [
+    wording.startsWith('# ') ? numbers[0] : NaN,
+    wording.endsWith(' #') ? numbers.at(-1) : NaN,
+  ];
+}
+
+function isOutside(block, body) {
+  return (
+    body.every((other) => other.bottom > block.top) ||
+    body.every((other) => other.top < block.bottom) ||
+    body.every((other) => other.left > block.right) ||
+    body.every((other) => other.right < block.left)
+  );
+}
