@@ -1,6 +1,7 @@
 import { markupToText } from '../src/formats/article/markupToText.js';
 import { readPage } from '../src/formats/article/readPage.js';
 import { parseFeed } from '../src/formats/feed/parseFeed.js';
+import { readPdf } from '../src/formats/pdf/readPdf.js';
 import { readImport } from '../src/formats/readImport.js';
 import { decodeText } from '../src/text/decoding.js';
 import { splitSentences } from '../src/text/sentences.js';
@@ -23,6 +24,11 @@ export const inspectors = {
   page(bytes, { url, contentType }) {
     const { state, title, text, feeds } = readPage(decodeText(bytes, contentType), url);
     return { state, title, text, feeds };
+  },
+
+  async pdf(bytes) {
+    const { state, title, text } = await readPdf(bytes);
+    return { state, title, text };
   },
 
   import(bytes) {

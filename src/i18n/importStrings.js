@@ -28,6 +28,7 @@ export default {
   'import.noAddress': 'It has no web address.',
   'import.notAnAddress': 'Its link isn’t a web address.',
   'import.unclosedQuote': 'It has a quotation mark that is never closed.',
+  'import.extraCells': 'It has more cells than the table has columns.',
   'import.roundedDate':
     'A spreadsheet rounded its date to {date}. Import the file as the other app exported it.',
   'import.cutShort': 'The file stops before its end, so sites after this one may be missing.',

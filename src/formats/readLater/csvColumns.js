@@ -5,8 +5,7 @@ import { readSavedDate } from './savedDates.js';
 const SAMPLE_LENGTH = 65_536;
 const SAMPLE_ROWS = 40;
 const LONGEST_COLUMN_NAME = 40;
-// A quote after a space opens a cell only if the space is part of the separator.
-const DELIMITERS = [', ', '; ', '\t ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 
 // The likeliest name comes first: Matter's "Saved" is a yes or no, beside a column of dates.
 const COLUMN_NAMES = Object.entries({
@@ -33,17 +32,15 @@ const nameOf = (cell) =>
  */
 export function findLayout(text) {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const tables = DELIMITERS.filter(
-    (delimiter) => delimiter === '\t' || sample.includes(delimiter),
-  ).map((delimiter) => ({ delimiter, rows: previewRows(sample, delimiter, SAMPLE_ROWS) }));
+  const tables = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    rows: previewRows(sample, delimiter, SAMPLE_ROWS),
+  }));
   return best(tables.flatMap(layoutsByName)) ?? best(tables.flatMap(layoutsByContent));
 }
 
 function best(layouts) {
-  return layouts.reduce(
-    (winner, next) => (next.score > winner.score ? next : winner),
-    layouts[0] ?? null,
-  );
+  return layouts.sort((a, b) => b.score - a.score)[0] ?? null;
 }
 
 function layoutsByName({ delimiter, rows }) {

@@ -2,6 +2,7 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { forEachRow } from './csvRows.js';
 import { describeList, keywordOf } from './labels.js';
+import { readSavedDate } from './savedDates.js';
 import { tooManyRows } from './tally.js';
 
 // A spreadsheet may save its whole empty sheet below the data, but nothing saves more.
@@ -9,7 +10,7 @@ const MOST_EMPTY_ROWS = 2 ** 20;
 
 /** Adds each row of a table to `tally`. `layout` is from findLayout. */
 export function readCsvExport(text, layout, tally) {
-  const { delimiter, headerRow, width, columns, usualDateOrder } = layout;
+  const { delimiter, headerRow, columns, usualDateOrder } = layout;
   const listOf = remembering(describeList);
   const saysArchived = archiveTest(columns);
   const looksMerged = (cells) => holdsOtherRows(cells, layout);
@@ -20,23 +21,23 @@ export function readCsvExport(text, layout, tally) {
   forEachRow(text, { delimiter, looksMerged }, (cells, hasStrayQuote) => {
     row += 1;
     if (row - filledRows > MOST_EMPTY_ROWS) throw tooManyRows();
-    const link = cellAt(cells, columns.link);
+    const link = cellAt(cells, columns.link).trim();
     if (row === headerRow) linkHeading = link || null;
     // Parts that were joined into one file each bring their header.
     if (row <= headerRow || link === linkHeading) return;
-    if (!link.trim() && !cells.join('').trim()) return;
+    if (!link && !cells.join('').trim()) return;
     filledRows += 1;
 
-    if (hasStrayQuote && (cells.length !== width || link.includes('"'))) {
-      tally.addFailure(row, cells.join(delimiter), t('import.unclosedQuote'));
+    const fault = findFault(cells, hasStrayQuote, layout);
+    if (fault) {
+      tally.addFailure(row, cells.join(delimiter), fault);
       return;
     }
-    const title = cellAt(cells, columns.title);
     const list = listOf(cellAt(cells, columns.folder));
     tally.addArticle({
       row,
       link,
-      title: title || link ? title : cells.join(' '),
+      title: cellAt(cells, columns.title) || (link ? '' : cells.join(' ')),
       date: cellAt(cells, columns.date),
       isArchived: list.isArchived || saysArchived(cells),
       folder: list.folder,
@@ -50,13 +51,23 @@ function cellAt(cells, index) {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
+// Cells that have slipped out of their columns would give half a link, or the wrong date.
+function findFault(cells, hasStrayQuote, { width, columns }) {
+  if (hasStrayQuote && (cells.length !== width || cellAt(cells, columns.link).includes('"'))) {
+    return t('import.unclosedQuote');
+  }
+  const hasSlipped =
+    overflows(cells, width) && !readSavedDate(cellAt(cells, columns.date), 'dayFirst');
+  return hasSlipped ? t('import.extraCells') : null;
+}
+
+function overflows(cells, width) {
+  return cells.length > width && cells.slice(width).join('').trim() !== '';
+}
+
 // An inch mark in a later title can close a stray quote, and then the CSV itself is valid.
 function holdsOtherRows(cells, { delimiter, width, columns }) {
-  if (cells.length > width)
-    return (
-      cells.some((cell) => cell.includes('\n') && cell.includes(delimiter)) &&
-      cells[width].trim() !== ''
-    );
+  if (overflows(cells, width)) return cells.some((cell) => cell.includes('\n'));
   const title = cellAt(cells, columns.title);
   const hasRowInTitle = title.includes('\n') && title.includes(delimiter) && title.includes('://');
   return hasRowInTitle || cellAt(cells, columns.link).trim().includes('\n');

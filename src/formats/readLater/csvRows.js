@@ -5,7 +5,7 @@ const MOST_RETRIES = 2;
 
 /** The cells of the first rows of `text`. */
 export function previewRows(text, delimiter, count) {
-  return Papa.parse(withUnixLineEnds(text), { delimiter, newline: '\n', preview: count }).data;
+  return Papa.parse(evenOut(text, delimiter), { delimiter, newline: '\n', preview: count }).data;
 }
 
 /**
@@ -40,9 +40,13 @@ export function forEachRow(text, { delimiter, looksMerged }, visit) {
     }
   }
 
-  read(withUnixLineEnds(text), 0);
+  read(evenOut(text, delimiter), 0);
 }
 
-function withUnixLineEnds(text) {
-  return text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text;
+// Papa takes one kind of line end in a file, and sees no opening quote after a space.
+function evenOut(text, delimiter) {
+  const lines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+  if (!lines.includes(`${delimiter} "`)) return lines;
+  const gapBeforeQuote = `[${delimiter}] (?="(?:"")*(?!")|""(?:[${delimiter}]|$))`;
+  return lines.replace(new RegExp(gapBeforeQuote, 'gm'), delimiter);
 }

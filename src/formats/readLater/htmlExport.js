@@ -1,6 +1,7 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
+import { t } from '../../i18n/index.js';
 import { describeList } from './labels.js';
 import { forEachTag } from './tags.js';
 
@@ -14,6 +15,7 @@ const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
 const PAGE_FURNITURE = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
 
 const ATTRIBUTE = /\s*([^\s=>]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/y;
+const RUNS_INTO_ATTRIBUTE = /\s\w+=$/;
 const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.ReadingList/i;
 const NO_LIST = { folder: null, isArchived: false };
 
@@ -34,9 +36,14 @@ export function readHtmlExport(html, tally) {
     const isInDescription = itemTag === 'dd' && !date;
     // Firefox lists its own searches, such as Most Visited, as place: links.
     if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
+    row += 1;
+    if (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href)) {
+      tally.addFailure(row, text || href, t('import.unclosedQuote'));
+      return;
+    }
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
     tally.addArticle({
-      row: (row += 1),
+      row,
       link: decodeHTMLAttribute(href),
       title: text,
       date,

@@ -12,6 +12,8 @@ const OTHER_BUILT_IN_LISTS = wordSet(`
   favoris menusignets favoriten lesezeichenmenü favoritos preferiti favorieten
 `);
 
+const ALREADY_TIDY = /^[ -~¡-ÿ‐-…]{0,200}$/;
+
 /** A column name or keyword, whatever its case, spacing and punctuation. */
 export function keywordOf(text) {
   return text
@@ -22,8 +24,8 @@ export function keywordOf(text) {
 
 /** A title or folder name on one line, with accents that macOS stored apart joined again. */
 export function tidyLabel(text) {
-  const label = tidyName(text.trim());
-  return /[\u0300-\u036f]/.test(label) ? label.normalize() : label;
+  const label = text.trim();
+  return ALREADY_TIDY.test(label) && !label.includes('  ') ? label : tidyName(label).normalize();
 }
 
 /** What being in the old app's list `name` means, as `{ folder, isArchived }`. */

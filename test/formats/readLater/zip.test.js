@@ -1,0 +1,80 @@
+import { Zip, ZipDeflate, zipSync } from 'fflate';
+import { MAX_UNPACKED_BYTES } from '../../../src/config/limits.js';
+import { t } from '../../../src/i18n/index.js';
+import { expectResultOrRefusal } from '../../support/damage.js';
+import { bytesOf, read, refusalOf } from './importing.js';
+
+const part = (...titles) =>
+  ['title,url', ...titles.map((title) => `${title},https://example.com/${title}`)].join('\n');
+
+function zip(files, options) {
+  const entries = Object.entries(files).map(([name, text]) => [name, bytesOf(text)]);
+  return zipSync(Object.fromEntries(entries), { mtime: '2025-03-04T12:00', ...options });
+}
+
+function claimingSize(bytes, size) {
+  const copy = Buffer.from(bytes);
+  copy.writeUInt32LE(size, 22);
+  copy.writeUInt32LE(size, copy.lastIndexOf('PK\x01\x02') + 24);
+  return copy;
+}
+
+const POCKET = zip({
+  'part_000001.csv': `${part('B', 'C')}\nNote,`,
+  'part_000000.csv': part('A', 'B'),
+  'annotations/part_000000.json': '[]',
+  '__MACOSX/._part_000000.csv': '\0\x05',
+  'content_1.html': '<html><p>A saved article</p></html>',
+});
+
+test('reads every part in order, and names the part of a failed row', () => {
+  expect(read(POCKET)).toMatchObject({
+    articles: [{ title: 'A' }, { title: 'B' }, { title: 'C' }],
+    duplicates: 1,
+    failed: [{ row: 4, value: 'part_000001.csv: Note' }],
+  });
+});
+
+test('reads a ZIP that was written as a stream', () => {
+  const chunks = [];
+  const stream = new Zip((_, chunk) => chunks.push(chunk));
+  const file = new ZipDeflate('part_000000.csv');
+  stream.add(file);
+  file.push(bytesOf(part('A')), true);
+  stream.end();
+  expect(read(Buffer.concat(chunks)).articles).toMatchObject([{ title: 'A' }]);
+});
+
+test('lists a part that can’t be read, and keeps the others', () => {
+  expect(read(zip({ 'a.csv': 'tag,uses\nbirds,3', 'b.csv': part('B') }))).toMatchObject({
+    articles: [{ title: 'B' }],
+    failed: [{ value: 'a.csv', reason: t('error.noLinkColumn') }],
+  });
+});
+
+test.each([
+  ['a workbook', zip({ 'xl/workbook.xml': '<workbook/>' }), 'importIsWorkbook'],
+  ['one with no export', zip({ 'owl.jpg': 'x', 'page.html': '<html><p>Hello' }), 'noExportInZip'],
+  ['an empty one', zip({}), 'noExportInZip'],
+  ['one cut short', POCKET.subarray(0, 200), 'damagedZip'],
+  [
+    'one that holds more than it claims',
+    claimingSize(zip({ 'a.csv': part('A', 'B') }), 34),
+    'damagedZip',
+  ],
+  [
+    'one that holds less than it claims',
+    claimingSize(zip({ 'a.csv': part('A') }), 500),
+    'damagedZip',
+  ],
+  [
+    'one too large to unpack',
+    claimingSize(zip({ 'a.csv': part('A') }, { level: 0 }), MAX_UNPACKED_BYTES + 1),
+    'tooLarge',
+  ],
+])('refuses %s', (_, file, code) => {
+  expect(refusalOf(file).code).toBe(code);
+});
+
+test('gives a result or a refusal however it is damaged', () =>
+  expectResultOrRefusal(POCKET, read));
