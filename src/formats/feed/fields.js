@@ -1,7 +1,7 @@
 import { decodeHTMLStrict, decodeXML } from 'entities/decode';
 import { escapeText } from 'entities/escape';
 import { collapseSpaces } from '../../text/words.js';
-import { CDATA_END, CDATA_START } from './xmlTree.js';
+import { CDATA_END, CDATA_START } from './fieldEnd.js';
 
 const LOOKS_LIKE_MARKUP = /<\/[a-z][\w:]*>|<(?:p|br|hr|img|div|li)\b[^<>]*>/i;
 

@@ -59,7 +59,7 @@ function findEntries(parent, found) {
 function readEntry(entry, feedBase) {
   const guidField = findField(entry, GUIDS);
   const guid = readValue(guidField) || readAttribute(entry, 'rdf:about') || null;
-  const guidIsLink = guidField?.attributes.isPermaLink !== 'false';
+  const guidIsLink = guidField?.attributes.ispermalink !== 'false';
   return {
     guid,
     url: readLink(entry, baseOf(entry, feedBase)) ?? (guidIsLink ? resolveAddress(guid) : null),

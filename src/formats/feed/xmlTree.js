@@ -1,71 +1,97 @@
-import { Parser } from 'htmlparser2';
+import { Tokenizer } from 'htmlparser2';
 import { MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
+import { createFieldEndFinder } from './fieldEnd.js';
 
-const PROSE_FIELD =
-  /<((?:\w+:)?(?:title|subtitle|description|summary|content|encoded))(?:\s[^<>]*)?>/gi;
-const OPTIONS = { xmlMode: true, decodeEntities: false, lowerCaseTags: true };
-export const CDATA_START = '<![CDATA[';
-export const CDATA_END = ']]>';
+// The opening tag of any element that holds text in RSS or Atom, whatever its prefix.
+const TEXT_FIELD = new RegExp(
+  String.raw`<((?:\w+:)?(?:title|subtitle|description|summary|content|encoded|link|guid|id|` +
+    String.raw`pubdate|date|published|updated|issued|created|modified|category|creator|comments))` +
+    String.raw`(?:\s[^<>]*[^<>/]|\s?)>`,
+  'gi',
+);
+const ignore = () => {};
 
 /**
- * XML as a tree of `{ name, attributes, children, source, isClosed }`. `source` is an element's
- * content as written, so that only the fields in use are ever decoded.
+ * A feed's XML as a tree of `{ name, attributes, children, source, isClosed }`. The tokenizer sees
+ * only the structure. Text fields, where broken markup lives, go around it and are kept as written
+ * in `source`, so they can't derail it and only those in use are ever decoded.
  */
 export function parseXml(xml) {
-  const open = [createElement('', {})];
-  let current = open[0];
-  let isInCdata = false;
-  const parser = new Parser(
+  const tree = createTreeBuilder(xml);
+  let cursor = 0;
+  const fields = new RegExp(TEXT_FIELD);
+  const findFieldEnd = createFieldEndFinder(xml);
+  for (let tag = fields.exec(xml); tag; tag = fields.exec(xml)) {
+    const element = tree.read(cursor, fields.lastIndex);
+    cursor = fields.lastIndex;
+    // It may have been inside a comment, and an Atom link needs no closing.
+    if (element.name !== tag[1].toLowerCase() || 'href' in element.attributes) continue;
+    const { end, resumeAt } = findFieldEnd(cursor, element.name);
+    element.source = xml.slice(cursor, end);
+    tree.close(element.name);
+    fields.lastIndex = cursor = resumeAt;
+  }
+  tree.read(cursor, xml.length);
+  return tree.root;
+}
+
+function createTreeBuilder(xml) {
+  const root = createElement('');
+  const open = [root];
+  let element = root;
+  let attribute = '';
+  // The tokenizer counts only what it was given, which trails the document by what went around it.
+  let given = 0;
+  let bypassed = 0;
+  const slice = (start, end) => xml.slice(start + bypassed, end + bypassed);
+
+  // Closes whatever was left open inside it too. A stray closing tag is ignored.
+  function close(name) {
+    let depth = open.length - 1;
+    while (depth > 0 && open[depth].name !== name) depth -= 1;
+    if (depth === 0) return;
+    open[depth].isClosed = true;
+    while (open.length > depth) open.pop();
+  }
+
+  const tokenizer = new Tokenizer(
+    { xmlMode: true, decodeEntities: false },
     {
-      onopentag(name, attributes) {
+      onopentagname(start, end) {
         if (open.length > MAX_NESTING) throw new AppError('tooDeep');
-        const element = createElement(name, attributes);
-        current.children.push(element);
-        open.push((current = element));
+        element = createElement(slice(start, end).toLowerCase());
+        open[open.length - 1].children.push(element);
+        open.push(element);
       },
-      onclosetag(name, isImplied) {
-        open.pop().isClosed = !isImplied;
-        current = open[open.length - 1];
+      onattribname(start, end) {
+        attribute = slice(start, end).toLowerCase();
+        element.attributes[attribute] = '';
       },
-      oncdatastart: () => (isInCdata = true),
-      oncdataend: () => (isInCdata = false),
-      ontext(text) {
-        current.source += isInCdata ? CDATA_START + text + CDATA_END : text;
-      },
+      onattribdata: (start, end) => (element.attributes[attribute] += slice(start, end)),
+      onselfclosingtag: () => close(element.name),
+      onclosetag: (start, end) => close(slice(start, end).toLowerCase()),
+      onattribend: ignore,
+      onopentagend: ignore,
+      ontext: ignore,
+      oncdata: ignore,
+      oncomment: ignore,
+      ondeclaration: ignore,
+      onprocessinginstruction: ignore,
     },
-    OPTIONS,
   );
 
-  // Prose is where broken markup lives, so it goes around the tokenizer and can't derail it.
-  let cursor = 0;
-  const fields = new RegExp(PROSE_FIELD);
-  for (let field = fields.exec(xml); field; field = fields.exec(xml)) {
-    parser.write(xml.slice(cursor, fields.lastIndex));
-    cursor = fields.lastIndex;
-    if (current.name !== field[1].toLowerCase()) continue;
-    fields.lastIndex = findFieldEnd(xml, cursor, `</${field[1]}`);
-    current.source = xml.slice(cursor, fields.lastIndex);
-    cursor = fields.lastIndex;
+  /** Tokenizes a stretch of the document, and returns the element that is then open. */
+  function read(start, end) {
+    bypassed = start - given;
+    given += end - start;
+    tokenizer.write(xml.slice(start, end));
+    return open[open.length - 1];
   }
-  parser.end(xml.slice(cursor));
-  return open[0];
+
+  return { root, read, close };
 }
 
-function createElement(name, attributes) {
-  return { name, attributes, children: [], source: '', isClosed: false };
-}
-
-// A field that is never closed ends with its entry.
-function findFieldEnd(xml, from, closingTag) {
-  for (let at = xml.indexOf('<', from); at >= 0; at = xml.indexOf('<', at + 1)) {
-    if (xml.startsWith(closingTag, at)) return at;
-    if (xml.startsWith('</item>', at) || xml.startsWith('</entry>', at)) return at;
-    if (xml.startsWith(CDATA_START, at)) {
-      const end = xml.indexOf(CDATA_END, at);
-      if (end < 0) return Math.max(at, xml.lastIndexOf(closingTag));
-      at = end;
-    }
-  }
-  return xml.length;
+function createElement(name) {
+  return { name, attributes: {}, children: [], source: '', isClosed: false };
 }
