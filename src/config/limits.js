@@ -10,6 +10,7 @@ export const MAX_PDF_PAGES = 2000;
 export const MAX_IMPORT_BYTES = 100 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 200_000;
 export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
+export const MAX_BACKUP_RECORD_BYTES = 50 * MEGABYTE;
 export const MAX_NESTING = 500;
 
 export const REQUEST_TIMEOUT = 15 * SECOND;

@@ -56,6 +56,12 @@ export const typeScale = {
 
 export const READING_FONT = 'Literata';
 export const READING_SIZE = { min: 14, max: 30, step: 2 };
+
+export function readingText(fontSize) {
+  return { fontFamily: READING_FONT, fontSize, lineHeight: Math.round(fontSize * 1.6) };
+}
+
+// Text that spans a tablet is hard to read.
 export const contentColumn = {
   width: '100%',
   maxWidth: 680,

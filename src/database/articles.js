@@ -1,10 +1,11 @@
 import { addressKey } from '../text/addresses.js';
-import { searchForm } from '../text/words.js';
+import { searchForm, searchTerms } from '../text/words.js';
 import { SELECT_ARTICLE_ITEMS, toItem } from './items.js';
 import { insertPositions } from './positions.js';
 import { insertRows, LIST, selectPage, updateRow } from './statements.js';
 import { insertTexts } from './texts.js';
 
+const WHOLE_ARTICLES_AT_ONCE = 100;
 const TO_HEAR = "listenState IN ('unheard', 'partial')";
 const FILTERS = {
   all: 'TRUE',
@@ -45,7 +46,7 @@ export async function listArticles(
   db,
   { folderId = null, filter = 'all', search = '', now, after },
 ) {
-  const terms = searchForm(search).match(/\S+/g) ?? [];
+  const terms = searchTerms(search);
   const scope = terms.length > 0 ? terms.map(() => 'instr(searchText, ?)') : ['folderId IS ?'];
   const { rows, next } = await selectPage(db, {
     select: SELECT_ARTICLE_ITEMS,
@@ -63,6 +64,32 @@ export async function listArticles(
 export async function findArticlesAt(db, urlKeys) {
   const list = JSON.stringify(urlKeys);
   return (await db.all(`${SELECT_ARTICLE_ITEMS} WHERE urlKey IN ${LIST}`, [list])).map(toItem);
+}
+
+/** The next few articles after the id `afterId`, each with its `text` and its `folder`'s name. */
+export function listWholeArticles(db, afterId) {
+  return db.all(
+    `SELECT item.*, coalesce(text, '') AS text, folders.name AS folder
+     FROM (${SELECT_ARTICLE_ITEMS} WHERE a.id > ? ORDER BY a.id LIMIT ${WHOLE_ARTICLES_AT_ONCE}) item
+       LEFT JOIN texts USING (id) LEFT JOIN folders ON folders.id = folderId
+     ORDER BY item.id`,
+    [afterId],
+  );
+}
+
+/** One saved address from each host, starting with the host that is saved from most. */
+export async function listMostSavedHosts(db, limit) {
+  const rows = await db.all(
+    `SELECT sourceUrl, max(savedAt) AS latest FROM articles WHERE urlKey IS NOT NULL
+     GROUP BY substr(urlKey, 1, instr(replace(urlKey, '?', '/') || '/', '/') - 1)
+     ORDER BY count(*) DESC, latest DESC LIMIT ?`,
+    [limit],
+  );
+  return rows.map(({ sourceUrl }) => sourceUrl);
+}
+
+export async function listPdfIds(db) {
+  return (await db.all("SELECT id FROM articles WHERE kind = 'pdf'")).map(({ id }) => id);
 }
 
 export async function hasOwnSaves(db) {

@@ -9,7 +9,9 @@ export function listFolders(db) {
 
 /** Creates those of `names` that are new, and returns a function from a name to its folder's id. */
 export async function ensureFolders(db, names) {
-  const rows = [...new Set(names)].map((name) => ({ name, nameKey: folderKey(name) }));
+  const rows = [...new Set(names)]
+    .filter(Boolean)
+    .map((name) => ({ name, nameKey: folderKey(name) }));
   await insertRows(db, 'folders', rows);
   const ids = new Map((await listFolders(db)).map(({ id, name }) => [folderKey(name), id]));
   return (name) => (name ? ids.get(folderKey(name)) : null);

@@ -11,6 +11,7 @@ export async function openDatabase(sqliteService) {
     if (version > migrations.length) throw new AppError('databaseTooNew');
     await sqlite.execAsync(`
       PRAGMA busy_timeout = 5000;
+      PRAGMA cache_size = -32000;
       PRAGMA journal_mode = WAL;
       PRAGMA synchronous = NORMAL;
       PRAGMA foreign_keys = ON;`);

@@ -61,10 +61,11 @@ export function setPostStates(db, ids, state) {
   ]);
 }
 
-/** Brings posts that are waiting to be heard in step with whether the Library holds a copy. */
-export function syncSavedStates(db, ids) {
+/** Brings waiting posts in step with their Library copies, or the lack of one. */
+export function syncPostStates(db, ids) {
   return db.run(
-    `UPDATE posts SET state = iif(id IN (SELECT id FROM articles), 'saved', 'new')
+    `UPDATE posts SET state = coalesce(
+       (SELECT iif(listenState = 'heard', 'heard', 'saved') FROM articles WHERE id = posts.id), 'new')
      WHERE state IN ('new', 'saved') AND id IN ${LIST}`,
     [JSON.stringify(ids)],
   );

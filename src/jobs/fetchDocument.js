@@ -1,7 +1,9 @@
 import { MAX_FEED_BYTES, MAX_PDF_BYTES } from '../config/limits.js';
 import { readPage } from '../formats/article/readPage.js';
+import { isPdf, readPdf } from '../formats/pdf/readPdf.js';
 import { AppError } from '../i18n/AppError.js';
 import { isMediaAddress, isMediaType } from '../text/addresses.js';
+import { withBreathing } from './breathing.js';
 
 const STATE_OF_STATUS = { 401: 'paywall', 402: 'paywall', 404: 'gone', 410: 'gone' };
 
@@ -34,5 +36,7 @@ function maxBytes(contentType) {
 
 export async function readDocument(app, response) {
   if (!response.ok) return { state: STATE_OF_STATUS[response.status] ?? 'loadFailed' };
+  if (isPdf(response.bytes)) return readPdf(response.bytes, { onPage: withBreathing(app.clock) });
+  if (/^image\//i.test(response.contentType)) return { state: 'tooShort' };
   return readPage(response.text(), response.url);
 }

@@ -2,7 +2,7 @@ import { findArticlesAt } from '../database/articles.js';
 import { AppError } from '../i18n/AppError.js';
 import { addressKey, findAddress, isMediaAddress } from '../text/addresses.js';
 import { readFeed } from './feeds/checkFeeds.js';
-import { describeFeed, findLinkedFeed, guessFeed } from './feeds/discoverFeed.js';
+import { describeFeed } from './feeds/discoverFeed.js';
 import { readDocument, requestDocument } from './fetchDocument.js';
 
 /**
@@ -26,13 +26,6 @@ export async function lookUpLink(app, input) {
   const page = await readDocument(app, response);
   if (page.state === 'media') throw new AppError('media');
   return { ...found, page: { ...page, url: response.url } };
-}
-
-/** The feed of the site that a looked-up page is on, or null. It can take a few more requests. */
-export async function findFeedOfPage(app, { url, state, feeds = [] }) {
-  if (!url) return null;
-  const section = state === 'ok' ? undefined : url;
-  return (await findLinkedFeed(app, url, feeds)) ?? guessFeed(app, url, section);
 }
 
 // An address typed without its scheme may belong to a site that has no https.

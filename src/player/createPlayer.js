@@ -43,9 +43,9 @@ export function createPlayer(app, { getPrefs, onError }) {
   async function playToday() {
     await choosePicks(app);
     const pickIds = await unheardPickIds(app);
-    if (pickIds.length === 0) return playLatest();
+    if (pickIds.length === 0) return startIfAny(currentFirst(await latestQueue(app)));
     // Speech starts first. Ordering thousands of posts can happen while it runs.
-    await queue.start(pickIds);
+    await queue.start(currentFirst(pickIds));
     if (!pickIds.includes(playback.state.item?.id)) return true;
     await queue.insert(await latestQueue(app), 'last');
     queueReplacementPicks(pickIds).catch(onError);
@@ -66,8 +66,13 @@ export function createPlayer(app, { getPrefs, onError }) {
     await queue.remove(queuedIds.filter((id) => waiting.has(id) && !ids.includes(id)));
   }
 
-  async function playLatest() {
-    const ids = await latestQueue(app);
+  // Play after a pause carries on with the same item.
+  function currentFirst(ids) {
+    const currentId = playback.state.item?.id;
+    return ids.includes(currentId) ? [...new Set([currentId, ...ids])] : ids;
+  }
+
+  async function startIfAny(ids) {
     await queue.start(ids);
     return ids.length > 0;
   }
@@ -77,7 +82,7 @@ export function createPlayer(app, { getPrefs, onError }) {
     subscribe: playback.subscribe,
     restore: queue.restore,
     playToday,
-    playLatest,
+    playLatest: async () => startIfAny(await latestQueue(app)),
     playItems: queue.start,
     pause,
     resume,

@@ -47,7 +47,8 @@ export function createDeck(context, onEnd) {
     if (playback.state.item) playback.update({ status: 'paused', problem });
   }
 
-  async function play() {
+  /** Plays on from the current place, or from the offset `from`. */
+  async function play(from) {
     if (!playback.state.item) return;
     silence();
     const myTurn = turn;
@@ -60,6 +61,7 @@ export function createDeck(context, onEnd) {
       if (!item) return onEnd();
       if (obstacleOf(item)) return explainObstacle(item);
       if (bookmark?.item.text !== item.text) open(item);
+      if (from !== undefined) bookmark.show(from);
       speak();
     } catch (error) {
       if (isCurrent()) pause();

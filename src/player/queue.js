@@ -68,8 +68,7 @@ export function createQueue({ app, playback, onError }, deck) {
       const [first, ...upNext] = items;
       if (first.id === playback.state.item?.id) playback.update({ upNext });
       else deck.cue(first, { upNext, status: 'loading' });
-      if (from !== undefined) await deck.seek(() => from);
-      if (request === latestRequest && playback.state.status !== 'playing') await deck.play();
+      if (playback.state.status !== 'playing') await deck.play(from);
     },
 
     /** Forgets a `start` that has not yet reached the deck. */

@@ -3,20 +3,23 @@ import { clampRate } from './pace.js';
 
 export const APPEARANCES = ['system', 'light', 'dark'];
 export const MAX_PRONUNCIATION_LENGTH = 60;
-const MINUTES_IN_A_DAY = 24 * 60;
-
-export const defaultPrefs = {
+// The listener's own choices, which a backup carries to another phone.
+const CHOICES = {
   rate: 1,
   voiceId: null,
   pronunciations: [],
   appearance: 'system',
   textSize: 18,
   isReminderOn: false,
-  // Minutes after local midnight.
-  reminderTime: 8 * 60,
+  reminderHour: 8,
+  reminderMinute: 0,
   suggestionsShown: false,
-  hasSamples: false,
+};
+
+export const defaultPrefs = {
+  ...CHOICES,
   isOnboarded: false,
+  // The release that was first opened on this phone.
   firstVersion: null,
 };
 
@@ -35,9 +38,10 @@ const CHECKS = new Map(
     appearance: (value) => APPEARANCES.includes(value),
     textSize: isBetween(READING_SIZE.min, READING_SIZE.max),
     isReminderOn: isBoolean,
-    reminderTime: isBetween(0, MINUTES_IN_A_DAY - 1),
+    reminderHour: isBetween(0, 23),
+    reminderMinute: isBetween(0, 59),
     suggestionsShown: isBoolean,
-    hasSamples: isBoolean,
+
     isOnboarded: isBoolean,
     firstVersion: isTextOrNull,
   }),
@@ -49,6 +53,10 @@ export function validPrefs(prefs) {
     Object.entries(prefs).filter(([name, value]) => CHECKS.get(name)?.(value)),
   );
   return 'rate' in valid ? { ...valid, rate: clampRate(valid.rate) } : valid;
+}
+
+export function portablePrefs(prefs) {
+  return Object.fromEntries(Object.entries(validPrefs(prefs)).filter(([name]) => name in CHOICES));
 }
 
 /** One list from two. Where both have a word, the `preferred` way of saying it is kept. */

@@ -5,8 +5,10 @@ import { listFolders } from '../database/folders.js';
 import { listPosts } from '../database/posts.js';
 import { findSite, hasSites, listSites } from '../database/sites.js';
 import { explain } from '../i18n/AppError.js';
+import { findFeedOfPage } from '../jobs/feeds/discoverFeed.js';
+import { findSuggestions } from '../jobs/feeds/suggestions.js';
 import { loadItem } from '../jobs/fullText.js';
-import { findFeedOfPage, lookUpLink } from '../jobs/lookUpLink.js';
+import { lookUpLink } from '../jobs/lookUpLink.js';
 import { listPicks } from '../jobs/picks.js';
 import { listNewPosts } from '../jobs/queues.js';
 import { listVoices } from '../player/voices.js';
@@ -66,6 +68,8 @@ export const queries = createApi({
       voices: query(['voices'], listVoices),
       link: query([], lookUpLink),
       feedOfPage: query([], findFeedOfPage),
+      suggestions: query([], findSuggestions),
+      plans: query([], ({ billing }) => billing.getPlans()),
     };
   },
 });
@@ -85,4 +89,6 @@ export const {
   useVoicesQuery,
   useLinkQuery,
   useFeedOfPageQuery,
+  useSuggestionsQuery,
+  usePlansQuery,
 } = queries;

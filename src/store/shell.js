@@ -10,6 +10,8 @@ export const shellSlice = createSlice({
     isRefreshing: false,
     notice: null,
     overlay: null,
+    // Screens that something other than a tap can call up.
+    screens: { Import: false, Paywall: false, Suggestions: false },
     // The id outlasts closing, so that the reader keeps its text while it slides away.
     reader: { id: null, isOpen: false, scrolledTo: null },
   },
@@ -26,6 +28,14 @@ export const shellSlice = createSlice({
     },
     overlayClosed(shell, { payload: id }) {
       if (shell.overlay?.id === id) shell.overlay = null;
+    },
+    screenOpened(shell, { payload: name }) {
+      shell.screens[name] = true;
+      // A sheet would hide the screen, but one that holds a share must not be lost.
+      if (!shell.overlay?.props.shared) shell.overlay = null;
+    },
+    screenClosed(shell, { payload: name }) {
+      shell.screens[name] = false;
     },
     readerOpened(shell, { payload: id }) {
       shell.reader = { id, isOpen: true, scrolledTo: null };
@@ -48,6 +58,8 @@ export const {
   noticeDismissed,
   overlayOpened,
   overlayClosed,
+  screenOpened,
+  screenClosed,
   readerOpened,
   readerMovedOn,
   readerScrolled,

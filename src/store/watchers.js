@@ -5,7 +5,7 @@ import { updatePicks } from './commands/items.js';
 import { refresh } from './commands/sites.js';
 import { playbackChanged } from './playback.js';
 import { queries, TAGS } from './queries.js';
-import { readerMovedOn, shellChanged } from './shell.js';
+import { readerMovedOn, screenOpened, shellChanged } from './shell.js';
 
 // A refresh writes a hundred times in a second or two. Lists need not redraw for each.
 const REDRAW_INTERVAL = 150;
@@ -33,8 +33,9 @@ export function watchDatabase({ dispatch }, { db, clock }) {
 }
 
 export function watchPlayer({ dispatch, getState }, player) {
-  player.subscribe(({ item, status }, previous) => {
+  player.subscribe(({ item, status, problem }, previous) => {
     dispatch(playbackChanged(player.getState()));
+    if (problem === 'gated' && previous.problem !== 'gated') dispatch(screenOpened('Paywall'));
     const hasMovedOn = previous.item && item?.id !== previous.item.id;
     if (hasMovedOn || (status === 'paused' && previous.status === 'playing')) {
       dispatch(invalidateTags(['progress']));

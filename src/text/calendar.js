@@ -1,6 +1,6 @@
 import { t } from '../i18n/index.js';
 
-const twoDigits = (number) => String(number).padStart(2, '0');
+export const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** The local calendar day, as 2025-03-04. */
 export function dayOf(time) {

@@ -1,6 +1,7 @@
 // Bounds the search for a word's edges in text that has no spaces.
 const LONGEST_WORD = 300;
 const LONGEST_NAME = 300;
+const MOST_SEARCH_TERMS = 20;
 
 export function isSpaceAt(text, index) {
   const code = text.charCodeAt(index);
@@ -31,6 +32,10 @@ export function searchForm(text) {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/’/g, "'")
     .toLowerCase();
+}
+
+export function searchTerms(search) {
+  return (searchForm(search).match(/\S+/g) ?? []).slice(0, MOST_SEARCH_TERMS);
 }
 
 export function collapseSpaces(text) {

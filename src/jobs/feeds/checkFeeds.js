@@ -14,16 +14,22 @@ export function refreshFeeds(app) {
     await deleteExpiredPosts(app.db, app.clock.now());
     // Longest unchecked first, since the system may end a background refresh early.
     const sites = (await listSites(app.db)).sort((a, b) => a.lastCheckedAt - b.lastCheckedAt);
-    await checkSites(
-      app,
-      sites.map(({ id }) => id),
-    );
+    await checkSites(app, sites);
   });
 }
 
+/** Gives newly followed sites their first check. */
+export async function checkUncheckedSites(app) {
+  const sites = await listSites(app.db);
+  await checkSites(
+    app,
+    sites.filter(({ lastCheckedAt }) => lastCheckedAt === null),
+  );
+}
+
 /** Stores each feed as it arrives. Only a failure to store is thrown, and only at the end. */
-export async function checkSites(app, ids) {
-  const checks = ids.map((id) => app.once(`check ${id}`, () => checkSite(app, id)));
+async function checkSites(app, sites) {
+  const checks = sites.map(({ id }) => app.once(`check ${id}`, () => checkSite(app, id)));
   await Promise.allSettled(checks);
   await Promise.all(checks);
 }

@@ -11,8 +11,14 @@ export async function describeFeed(app, feed, feedUrl, response) {
   return { feedUrl, title, homeUrl, isFollowed: await isFollowing(app, [feedUrl, response.url]) };
 }
 
-/** The first of a page's advertised feeds that works, or null. */
-export async function findLinkedFeed(app, pageUrl, links) {
+/** The feed of the site that a page is on, or null. `feeds` are those that the page advertises. */
+export async function findFeedOfPage(app, { url, state, feeds = [] }) {
+  // A page that is no article may be the front of a blog within a larger site.
+  const section = state === 'ok' ? undefined : url;
+  return (await findLinkedFeed(app, url, feeds)) ?? guessFeed(app, url, section);
+}
+
+async function findLinkedFeed(app, pageUrl, links) {
   for (const link of links.filter((url) => mayFollowLink(url, pageUrl)).slice(0, LINKS_TRIED)) {
     const feed = await tryFeed(app, link);
     if (feed) return feed;
@@ -21,7 +27,7 @@ export async function findLinkedFeed(app, pageUrl, links) {
 }
 
 /** Looks where sites usually keep a feed: under `sectionUrl`, if given, and then at the root. */
-export async function guessFeed(app, pageUrl, sectionUrl) {
+async function guessFeed(app, pageUrl, sectionUrl) {
   const folders = [sectionUrl?.replace(/\/?(?:[?#].*)?$/, '/'), resolveAddress('/', pageUrl)];
   for (const folder of new Set(folders.filter(Boolean))) {
     const tries = USUAL_PATHS.map((path) => tryFeed(app, folder + path));

@@ -1,9 +1,7 @@
 import { findSites, insertSites } from '../../database/sites.js';
-import { addressKey, hostOf } from '../../text/addresses.js';
-import { fingerprint } from '../../text/fingerprint.js';
+import { siteIdOf } from '../../rules/identity.js';
+import { hostOf } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
-
-export const siteIdOf = (feedUrl) => fingerprint(addressKey(feedUrl));
 
 export async function isFollowing(app, feedUrls) {
   return (await findSites(app.db, feedUrls.map(siteIdOf))).length > 0;

@@ -1,10 +1,10 @@
 import { POST_LIFETIME } from '../../config/limits.js';
 import { DAY } from '../../config/time.js';
 import { findArticlesAt, insertArticles } from '../../database/articles.js';
-import { findPostsAt, insertPosts, syncSavedStates } from '../../database/posts.js';
+import { findPostsAt, insertPosts, syncPostStates } from '../../database/posts.js';
 import { readSeenKeys, writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, updateSite } from '../../database/sites.js';
-import { findUnseen } from '../../rules/entryIdentity.js';
+import { findUnseen } from '../../rules/identity.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
 import { dateOfEntry, toPost } from './toPost.js';
@@ -61,7 +61,7 @@ async function addPosts(db, site, posts, now) {
       posts.map((post) => ({ ...post, ...copy })),
     );
   }
-  await syncSavedStates(
+  await syncPostStates(
     db,
     posts.map(({ id }) => id),
   );

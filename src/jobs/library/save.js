@@ -1,6 +1,6 @@
 import { findArticlesAt, insertArticles } from '../../database/articles.js';
-import { findItem } from '../../database/items.js';
-import { findPostsAt, syncSavedStates } from '../../database/posts.js';
+import { findItem, findItems } from '../../database/items.js';
+import { findPostsAt, syncPostStates } from '../../database/posts.js';
 import { sampleArticles } from '../../data/samples.js';
 import { t } from '../../i18n/index.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
@@ -15,22 +15,42 @@ export function toWebArticle(url, title, date) {
   return { id: fingerprint(key), kind: 'web', url, title: name, siteName: hostOf(url), date };
 }
 
+/**
+ * Stores articles made by toWebArticle, and returns them as stored. A link to a post in Latest
+ * becomes that post's copy, so that it is heard only once.
+ */
+export async function addLinks(db, links) {
+  const found = await findPostsAt(
+    db,
+    links.map(({ url }) => addressKey(url)),
+  );
+  const postIds = found.map(({ id }) => id);
+  const posts = new Map();
+  for (const post of await findItems(db, postIds)) {
+    // A link that several posts share is none of them.
+    posts.set(addressKey(post.url), posts.has(addressKey(post.url)) ? null : post);
+  }
+
+  const articles = links.map((link) => {
+    const post = posts.size > 0 && posts.get(addressKey(link.url));
+    if (!post) return link;
+    const listenState = link.listenState === 'heard' ? 'heard' : post.listenState;
+    return { ...post, kind: 'savedPost', date: link.date, folderId: link.folderId, listenState };
+  });
+  await insertArticles(db, articles);
+  await syncPostStates(db, postIds);
+  return articles;
+}
+
 /** Saves a link and returns its item's id. `page` is what looking it up found, if anything. */
 export function saveLink(app, url, page) {
   return app.db.transaction(async (db) => {
-    const urlKeys = [addressKey(url)];
-    const [saved] = await findArticlesAt(db, urlKeys);
+    const [saved] = await findArticlesAt(db, [addressKey(url)]);
     if (saved) return saved.id;
 
-    const posts = await findPostsAt(db, urlKeys);
-    if (posts.length === 1) {
-      await savePost({ ...app, db }, posts[0].id);
-      return posts[0].id;
-    }
-
-    const article = toWebArticle(url, null, app.clock.now());
-    await insertArticles(db, [article]);
-    if (page && page.state !== 'noConnection') await storeDocument(db, article, page);
+    const [article] = await addLinks(db, [toWebArticle(url, null, app.clock.now())]);
+    const wasFetched = page && page.state !== 'noConnection';
+    if (wasFetched && article.kind === 'web') await storeDocument(db, article, page);
     return article.id;
   });
 }
@@ -41,7 +61,7 @@ export function savePost(app, id) {
     const post = await findItem(db, id);
     if (!post || post.isSaved) return;
     await insertArticles(db, [{ ...post, kind: 'savedPost', date: app.clock.now() }]);
-    await syncSavedStates(db, [id]);
+    await syncPostStates(db, [id]);
   });
 }
 

@@ -7,7 +7,7 @@ import {
   findPostState,
   listPostStatesBetween,
   setPostStates,
-  syncSavedStates,
+  syncPostStates,
 } from '../../database/posts.js';
 import { startOfDay } from '../../text/calendar.js';
 import { loadItem } from '../fullText.js';
@@ -75,7 +75,7 @@ export function deleteItem(app, id) {
     async function undo(db) {
       const folder = (await listFolders(db)).find((kept) => kept.id === item.folderId);
       await insertArticles(db, [{ ...item, folderId: folder?.id }]);
-      await syncSavedStates(db, [id]);
+      await syncPostStates(db, [id]);
     }
     return { ids: [id], undo };
   });
@@ -83,7 +83,7 @@ export function deleteItem(app, id) {
 
 async function removeCopy(db, id) {
   await deleteArticle(db, id);
-  await syncSavedStates(db, [id]);
+  await syncPostStates(db, [id]);
 }
 
 /** Reverses Heard or Drop. A heard item starts again, and a dropped one keeps its place. */

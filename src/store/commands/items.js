@@ -2,6 +2,7 @@ import { updateArticle } from '../../database/articles.js';
 import { deleteFolder } from '../../database/folders.js';
 import { t } from '../../i18n/index.js';
 import { prepareItem } from '../../jobs/fullText.js';
+import { pdfFileName } from '../../jobs/library/addPdf.js';
 import { nameFolder } from '../../jobs/library/folders.js';
 import { saveLink, savePost } from '../../jobs/library/save.js';
 import * as tidy from '../../jobs/library/tidy.js';
@@ -75,7 +76,9 @@ export const moveItem = command(async ({ app, dispatch }, id, folder) => {
   dispatch(noticeShown(t('notice.moved', { folder: folder?.name ?? t('library.title') })));
 });
 
-export const openOriginal = command(({ app }, item) => app.links.open(item.url));
+export const openOriginal = command(({ app }, item) =>
+  item.url ? app.links.open(item.url) : app.files.open(pdfFileName(item.id)),
+);
 
 export const saveFolder = request(({ app }, name, id) => nameFolder(app, name, id));
 export const removeFolder = command(({ app }, id) => deleteFolder(app.db, id));

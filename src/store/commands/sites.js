@@ -2,7 +2,7 @@ import { findItems } from '../../database/items.js';
 import { deleteSite, updateSite } from '../../database/sites.js';
 import { t } from '../../i18n/index.js';
 import { prepareForOffline } from '../../jobs/catchUp.js';
-import { checkSites, refreshFeeds } from '../../jobs/feeds/checkFeeds.js';
+import { checkUncheckedSites, refreshFeeds } from '../../jobs/feeds/checkFeeds.js';
 import { followSite } from '../../jobs/feeds/follow.js';
 import { noticeShown, readerClosed, shellChanged } from '../shell.js';
 import { command } from './command.js';
@@ -19,15 +19,15 @@ export const refresh = command(async ({ app, dispatch }) => {
   dispatch(fetchAhead());
 });
 
-export const checkNewSites = command(async ({ app, dispatch }, ids) => {
-  await checkSites(app, ids);
+export const checkNewSites = command(async ({ app, dispatch }) => {
+  await checkUncheckedSites(app);
   dispatch(fetchAhead());
 });
 
 export const follow = command(async ({ app, dispatch }, feed) => {
   const site = await followSite(app, feed);
   dispatch(noticeShown(t('notice.following', site)));
-  dispatch(checkNewSites([site.id]));
+  dispatch(checkNewSites());
 });
 
 export const unfollow = command(async ({ app, player, dispatch, getState }, site) => {

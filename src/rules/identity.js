@@ -4,6 +4,8 @@ import { fingerprint } from '../text/fingerprint.js';
 // Caches sometimes serve an older or empty copy of a feed, so keys outlive their listing a while.
 const UNLISTED_KEYS_KEPT = 600;
 
+export const siteIdOf = (feedUrl) => fingerprint(addressKey(feedUrl));
+
 /**
  * Tells a feed's new entries from those met before. An entry is known by its guid and also by its
  * link and title, so it stays the same post when either changes.
