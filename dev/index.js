@@ -8,24 +8,34 @@ import { createSqlite } from '../src/device/sqlite.js';
 import { withDemoSites } from './demo/demoFetch.js';
 import { becomeOnlyTab } from './onlyTab.js';
 import DevPanel from './panel/DevPanel.js';
+import { createLocalBilling } from './standIns/billing.js';
 import { preferBrowserVoices } from './standIns/browserVoices.js';
+import { createBrowserFiles } from './standIns/files.js';
 import { createBrowserLinks } from './standIns/links.js';
 import { createSwitchableNetwork } from './standIns/network.js';
+import { createLocalNotifier } from './standIns/notifier.js';
 import { createLocalControls } from './standIns/playerControls.js';
 import { relayFetch } from './standIns/relayFetch.js';
+import { createLocalShareInbox } from './standIns/shareInbox.js';
 import { shiftedNow } from './standIns/shiftedTime.js';
 import { createTimedSpeech } from './standIns/timedSpeech.js';
+import { createLocalWidgets } from './standIns/widgets.js';
 
 const clock = createClock(shiftedNow);
 const services = {
+  billing: createLocalBilling({ clock, storage: AsyncStorage }),
   clock,
+  files: createBrowserFiles(),
   http: createHttp({ fetch: withDemoSites(relayFetch, clock), clock }),
   links: createBrowserLinks(),
   network: createSwitchableNetwork(),
+  notifier: createLocalNotifier(),
   playerControls: createLocalControls(),
   prefsStorage: AsyncStorage,
+  shareInbox: createLocalShareInbox(),
   speech: preferBrowserVoices(createSpeech({ clock }), createTimedSpeech({ clock })),
   sqlite: createSqlite(),
+  widgets: createLocalWidgets(),
 };
 // For the console and the browser tests.
 window.earleaf = services;

@@ -6,9 +6,11 @@ import RowGroup from '../../src/components/RowGroup.js';
 import Sheet from '../../src/components/Sheet.js';
 import ToggleRow from '../../src/components/ToggleRow.js';
 import { DAY } from '../../src/config/time.js';
+import { checkPlan } from '../../src/store/commands/plan.js';
 import { follow, refresh } from '../../src/store/commands/sites.js';
-import { overlayOpened, selectIsOnline, selectToday } from '../../src/store/shell.js';
+import { selectIsOnline, selectToday } from '../../src/store/shell.js';
 import { demoFeeds, demoLinks } from '../demo/sites.js';
+import { fileOf } from '../standIns/files.js';
 import { shiftTime } from '../standIns/shiftedTime.js';
 
 const REMOTE_BUTTONS = {
@@ -21,14 +23,30 @@ const REMOTE_BUTTONS = {
   'Call ends': 'interruptionEnded',
 };
 
+const DEMO_FILES = { OPML: 'sites.opml', 'Pocket export': 'pocket.csv', PDF: 'mud.pdf' };
+
+const planButtons = (billing) => ({
+  Grant: () => billing.grant('yearly'),
+  Expire: billing.expire,
+  Reset: billing.reset,
+  'Cancel the next purchase': () => (billing.nextOutcome = 'cancelled'),
+  'Refuse it': () => (billing.nextOutcome = 'refused'),
+  'Leave it pending': () => (billing.nextOutcome = 'pending'),
+});
+
 export default function DevTools({ services, onClose }) {
-  const { clock, network, playerControls } = services;
+  const { billing, clock, links, network, playerControls, shareInbox } = services;
   const dispatch = useDispatch();
   const shown = useSelector(() => playerControls.shown);
   const thenClose = (action) => () => {
     onClose();
     action();
   };
+
+  async function shareFile(name) {
+    const response = await fetch(`/demo/${name}`);
+    shareInbox.share({ file: fileOf(name, new Uint8Array(await response.arrayBuffer())) });
+  }
 
   function nextDay() {
     shiftTime(DAY);
@@ -50,6 +68,12 @@ export default function DevTools({ services, onClose }) {
           detail={useSelector(selectToday)}
           onPress={nextDay}
         />
+        <Row
+          icon="apps-outline"
+          title="Tap the widget"
+          detail="earleaf://play"
+          onPress={thenClose(() => links.arrive('earleaf://play'))}
+        />
         <ToggleRow
           icon="airplane-outline"
           title="Offline"
@@ -61,13 +85,25 @@ export default function DevTools({ services, onClose }) {
         <Row title={shown?.title ?? 'Nothing is playing'} detail={shown?.subtitle} />
         <Buttons choices={REMOTE_BUTTONS} onChoose={playerControls.press} />
       </RowGroup>
+      <RowGroup title="Plan">
+        <Buttons
+          choices={planButtons(billing)}
+          onChoose={async (change) => {
+            await change();
+            dispatch(checkPlan());
+          }}
+        />
+      </RowGroup>
+      <RowGroup title="Files to share">
+        <Buttons choices={DEMO_FILES} onChoose={shareFile} />
+      </RowGroup>
       <RowGroup title="Links to paste">
         {demoLinks.map(({ label, url }) => (
           <Row
             key={url}
             title={label}
             detail={url}
-            onPress={thenClose(() => dispatch(overlayOpened('add', { shared: url })))}
+            onPress={thenClose(() => shareInbox.share({ text: url }))}
           />
         ))}
       </RowGroup>

@@ -17,11 +17,13 @@ export default function EmptyState({ icon, title, message, actions = [] }) {
           {message}
         </AppText>
       )}
-      <View style={styles.actions}>
-        {actions.filter(Boolean).map((action, index) => (
-          <Button key={action.label} kind={index === 0 ? 'primary' : 'plain'} {...action} />
-        ))}
-      </View>
+      {actions.some(Boolean) && (
+        <View style={styles.actions}>
+          {actions.filter(Boolean).map((action, index) => (
+            <Button key={action.label} kind={index === 0 ? 'primary' : 'tinted'} {...action} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -34,5 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.large,
   },
   text: { width: '100%', maxWidth: 380 },
-  actions: { width: '100%', maxWidth: 280, gap: space.tiny, marginTop: space.tiny },
+  actions: { width: '100%', maxWidth: 280, gap: space.small, marginTop: space.tiny },
 });

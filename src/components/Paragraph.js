@@ -1,9 +1,7 @@
 import { Fragment, useMemo } from 'react';
 import { Text } from 'react-native';
-import { READING_FONT } from '../config/tokens.js';
+import { readingText } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
-
-const LINE_HEIGHT = 1.6;
 
 /** Reading text whose words can be tapped. Offsets and ranges count from the item's beginning. */
 export default function Paragraph({
@@ -18,14 +16,16 @@ export default function Paragraph({
 }) {
   const styles = useSheet();
   const words = useMemo(() => [...text.matchAll(/(\S+)(\s*)/g)], [text]);
-  const fontSize = isHeading ? size + 2 : size;
-  const metrics = { fontSize, lineHeight: Math.round(size * LINE_HEIGHT), marginBottom: size };
+  const serif = readingText(size);
+  const type = isHeading
+    ? [styles.heading, { fontSize: size + 2, lineHeight: serif.lineHeight }]
+    : serif;
 
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
       maxFontSizeMultiplier={2}
-      style={[isHeading ? styles.heading : styles.body, metrics, isDimmed && styles.dimmed]}
+      style={[type, { marginBottom: size }, isDimmed ? styles.dimmed : styles.plain]}
     >
       {words.map(({ 1: letters, 2: gap, index }) => {
         const offset = start + index;
@@ -53,8 +53,8 @@ export default function Paragraph({
 }
 
 const useSheet = paletteStyles((palette) => ({
-  body: { fontFamily: READING_FONT, color: palette.text },
-  heading: { fontWeight: '700', color: palette.text, marginTop: 8 },
+  heading: { fontWeight: '700', marginTop: 8 },
+  plain: { color: palette.text },
   dimmed: { color: palette.dimmed },
   sentence: { color: palette.spoken },
   word: { color: palette.onAccent, backgroundColor: palette.accent, borderRadius: 3 },

@@ -1,12 +1,21 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Folder from '../screens/library/Folder.js';
+import Onboarding from '../screens/onboarding/Onboarding.js';
+import Paywall from '../screens/paywall/Paywall.js';
 import Reader from '../screens/reader/Reader.js';
+import Pronunciations from '../screens/settings/Pronunciations.js';
 import Settings from '../screens/settings/Settings.js';
 import Voices from '../screens/settings/Voices.js';
-import { readerClosed } from '../store/shell.js';
+import Directory from '../screens/sites/Directory.js';
+import Site from '../screens/sites/Site.js';
+import Sites from '../screens/sites/Sites.js';
+import Suggestions from '../screens/sites/Suggestions.js';
+import Import from '../screens/transfer/Import.js';
+import { leaveImport } from '../store/commands/transfer.js';
+import { readerClosed, screenClosed } from '../store/shell.js';
 import Dock from './Dock.js';
 import Tabs from './Tabs.js';
 
@@ -21,18 +30,38 @@ const withDock = ({ children }) => (
 
 export default function ScreenStack({ hasReaderPane }) {
   const dispatch = useDispatch();
+  const isOnboarded = useSelector(({ prefs }) => prefs.isOnboarded);
   const stillness = useReducedMotion() && { animation: 'none' };
-  // Unfolding the phone takes the reader off the stack too, but that only moves it to its pane.
-  const onReaderRemoved = () => hasReaderPane || dispatch(readerClosed());
+  // The store opens some screens, and has to hear when Back closes them.
+  const onLeaving = (action) => ({ beforeRemove: () => dispatch(action) });
 
   return (
     <Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, ...stillness }}>
-      <Screen name="Tabs" component={Tabs} />
-      <Screen name="Reader" component={Reader} listeners={{ beforeRemove: onReaderRemoved }} />
+      {isOnboarded ? (
+        <Screen name="Tabs" component={Tabs} />
+      ) : (
+        <Screen name="Onboarding" component={Onboarding} layout={withDock} />
+      )}
+      <Screen
+        name="Reader"
+        component={Reader}
+        listeners={hasReaderPane ? {} : onLeaving(readerClosed())}
+      />
+      <Screen name="Paywall" component={Paywall} listeners={onLeaving(screenClosed('Paywall'))} />
       <Group screenLayout={withDock}>
         <Screen name="Folder" component={Folder} />
+        <Screen name="Sites" component={Sites} />
+        <Screen name="Site" component={Site} />
+        <Screen name="Directory" component={Directory} />
+        <Screen
+          name="Suggestions"
+          component={Suggestions}
+          listeners={onLeaving(screenClosed('Suggestions'))}
+        />
+        <Screen name="Import" component={Import} listeners={onLeaving(leaveImport())} />
         <Screen name="Settings" component={Settings} />
         <Screen name="Voices" component={Voices} />
+        <Screen name="Pronunciations" component={Pronunciations} />
       </Group>
     </Navigator>
   );

@@ -5,10 +5,13 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { paletteStyles, usePalette, useScheme } from '../context/appearance.js';
-import { rootNavigation } from './rootNavigation.js';
+import { useLayout } from '../context/layout.js';
 import Notice from './Notice.js';
 import Overlay from './Overlay.js';
+import ReaderPane from './ReaderPane.js';
+import { rootNavigation } from './rootNavigation.js';
 import ScreenStack from './ScreenStack.js';
+import Sidebar from './Sidebar.js';
 import { useRouteWhile } from './useRouteWhile.js';
 
 /** Arranges the screens for the window's size, with sheets and notices above them. */
@@ -19,16 +22,26 @@ export default function Shell() {
   const { left, right } = useSafeAreaInsets();
   const overlay = useSelector(({ shell }) => shell.overlay);
   const isReading = useSelector(({ shell }) => shell.reader.isOpen);
-  const [isReady, setIsReady] = useState(false);
+  const screens = useSelector(({ shell }) => shell.screens);
+  const isOnboarded = useSelector(({ prefs }) => prefs.isOnboarded);
+  const layout = useLayout();
+  const hasReaderPane = isOnboarded && layout === 'twoPages';
+  const [route, setRoute] = useState(null);
+  const noteRoute = () => setRoute(rootNavigation.getCurrentRoute());
+  const isReady = route !== null;
 
-  useRouteWhile('Reader', isReady && isReading);
+  useRouteWhile('Reader', isReady && isReading && !hasReaderPane);
+  useRouteWhile('Import', isReady && screens.Import);
+  useRouteWhile('Suggestions', isReady && screens.Suggestions);
+  useRouteWhile('Paywall', isReady && screens.Paywall);
 
   return (
     <NavigationContainer
       ref={rootNavigation}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
+      onReady={noteRoute}
+      onStateChange={noteRoute}
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View
@@ -36,9 +49,11 @@ export default function Shell() {
         aria-hidden={overlay !== null}
         style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
       >
+        {isOnboarded && isReady && layout === 'tablet' && <Sidebar route={route} />}
         <View style={styles.pane}>
-          <ScreenStack />
+          <ScreenStack hasReaderPane={hasReaderPane} />
         </View>
+        {hasReaderPane && <ReaderPane />}
       </View>
       {overlay && <Overlay {...overlay} />}
       <Notice />

@@ -3,11 +3,14 @@ import AppText from '../components/AppText.js';
 import Icon from '../components/Icon.js';
 import Tappable from '../components/Tappable.js';
 import { paletteStyles } from '../context/appearance.js';
+import { useLayout } from '../context/layout.js';
 import Dock from './Dock.js';
 import { TABS } from './tabList.js';
 
 export default function TabBar({ state, navigation }) {
   const styles = useSheet();
+  // A tablet has its tabs in the sidebar.
+  if (useLayout() === 'tablet') return <Dock />;
   return (
     <Dock>
       <View role="tablist" style={styles.bar}>

@@ -8,13 +8,14 @@ import { t } from '../../i18n/index.js';
 import { useLinkQuery } from '../../store/queries.js';
 import { findAddress } from '../../text/addresses.js';
 import LinkChoices from './LinkChoices.js';
+import OtherWays from './OtherWays.js';
 
 // No one types this many characters between two renders.
 const SHORTEST_PASTE = 8;
 
-/** `shared` is a link, or text that holds one, handed over by another app. */
-export default function AddSheet({ shared = '', onClose }) {
-  const [typed, setTyped] = useState(shared);
+/** `shared` text is looked up at once. A `draft` waits in the field for the listener to send it. */
+export default function AddSheet({ shared, draft = '', onClose }) {
+  const [typed, setTyped] = useState(shared ?? draft);
   const [submitted, setSubmitted] = useState(shared || null);
   const lookup = useLinkQuery(submitted, { skip: submitted === null });
 
@@ -60,6 +61,7 @@ export default function AddSheet({ shared = '', onClose }) {
       {!link && typed !== '' && (
         <Button label={t('add.lookUp')} isBusy={lookup.isFetching} onPress={() => submit(typed)} />
       )}
+      {!link && <OtherWays onLeave={onClose} />}
     </Sheet>
   );
 }

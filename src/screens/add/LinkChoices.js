@@ -14,7 +14,10 @@ import { addressKey, hostOf } from '../../text/addresses.js';
 export default function LinkChoices({ link, onDone }) {
   const dispatch = useDispatch();
   const { url, page, isSaved } = link;
-  const search = useFeedOfPageQuery({ url: page?.url, state: page?.state, feeds: page?.feeds });
+  const search = useFeedOfPageQuery(
+    { url: page?.url, state: page?.state, feeds: page?.feeds },
+    { skip: !page?.url },
+  );
   const feed = link.feed ?? search.currentData;
   const note = !search.isFetching && noteFor(link, feed);
   const choose = (thunk) => async () => (await dispatch(thunk)) && onDone();
@@ -49,7 +52,7 @@ export default function LinkChoices({ link, onDone }) {
   return (
     <>
       <RowGroup>{[saveRow, followRow]}</RowGroup>
-      {page?.url && search.isFetching && <Waiting message={t('add.findingFeed')} />}
+      {search.isFetching && <Waiting message={t('add.findingFeed')} />}
       {note && <Banner message={note} />}
     </>
   );

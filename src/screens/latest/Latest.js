@@ -4,6 +4,7 @@ import Banner from '../../components/Banner.js';
 import LongList from '../../components/LongList.js';
 import Page from '../../components/Page.js';
 import QueryState from '../../components/QueryState.js';
+import { useLayout } from '../../context/layout.js';
 import { t } from '../../i18n/index.js';
 import { playLatest } from '../../store/commands/listening.js';
 import { refresh } from '../../store/commands/sites.js';
@@ -15,10 +16,11 @@ import { usePages } from '../items/usePages.js';
 import DayHeading from './DayHeading.js';
 import NoPosts from './NoPosts.js';
 
-export default function Latest() {
+export default function Latest({ navigation }) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const isRefreshing = useSelector(({ shell }) => shell.isRefreshing);
+  const hasSidebar = useLayout() === 'tablet';
   const [isPulled, setIsPulled] = useState(false);
   const query = usePostsInfiniteQuery({});
   const { items, loadMore } = usePages(query);
@@ -34,6 +36,11 @@ export default function Latest() {
     <Page
       title={t('latest.title')}
       actions={[
+        !hasSidebar && {
+          icon: 'logo-rss',
+          caption: t('sites.short'),
+          onPress: () => navigation.navigate('Sites'),
+        },
         {
           icon: 'refresh',
           caption: t('latest.refresh'),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -7,6 +8,7 @@ import { overlayOpened } from '../../store/shell.js';
 
 export default function NoPosts() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { data: hasSites } = useHasSitesQuery();
   if (hasSites === undefined) return null;
   const state = hasSites ? 'quiet' : 'noSites';
@@ -16,7 +18,10 @@ export default function NoPosts() {
         icon={hasSites ? 'cafe-outline' : 'newspaper-outline'}
         title={t(`latest.${state}`)}
         message={t(`latest.${state}Detail`)}
-        actions={[{ label: t('add.pasteAddress'), onPress: () => dispatch(overlayOpened('add')) }]}
+        actions={[
+          { label: t('directory.browse'), onPress: () => navigation.navigate('Directory') },
+          { label: t('add.pasteAddress'), onPress: () => dispatch(overlayOpened('add')) },
+        ]}
       />
     </Card>
   );

@@ -7,7 +7,7 @@ import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
 import { obstacleOf } from '../../rules/fullText.js';
 import { minutesLeft } from '../../rules/pace.js';
-import { pausePlayback, playToday, resumePlayback } from '../../store/commands/listening.js';
+import { pausePlayback, playToday } from '../../store/commands/listening.js';
 import { selectIsSpeaking, selectPlayingItem } from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
 import { selectNow } from '../../store/shell.js';
@@ -20,13 +20,10 @@ export default function PlayToday({ picks, posts }) {
   const now = useSelector(selectNow);
   const rate = useSelector(selectRate);
   const playingId = useSelector(selectPlayingItem)?.id;
-  const hasQueue = useSelector(({ playback }) => playback.upNext.length > 0);
   const unheard = picks.filter(({ listenState }) => listenState !== 'heard');
   const isToday = [...picks, ...posts].some(({ id }) => id === playingId);
   const isPlaying = useSelector((state) => isToday && selectIsSpeaking(state, playingId));
-  const isPausedInPicks = hasQueue && unheard.some(({ id }) => id === playingId);
   const { headline, detail } = describe(unheard, posts.length > 0, rate);
-  const start = isPausedInPicks ? resumePlayback : playToday;
 
   return (
     <View style={styles.card}>
@@ -47,7 +44,7 @@ export default function PlayToday({ picks, posts }) {
         isPlaying={isPlaying}
         playLabel={t('listenNow.play')}
         disabled={!isPlaying && unheard.length + posts.length === 0}
-        onPress={() => dispatch(isPlaying ? pausePlayback() : start())}
+        onPress={() => dispatch(isPlaying ? pausePlayback() : playToday())}
       />
     </View>
   );

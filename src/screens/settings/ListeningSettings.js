@@ -21,7 +21,7 @@ export default function ListeningSettings() {
   return (
     <RowGroup title={t('settings.listening')}>
       <Row
-        icon="mic-outline"
+        icon="volume-high-outline"
         title={t('voices.title')}
         detail={voiceName}
         mark="chevron-forward"
@@ -31,6 +31,13 @@ export default function ListeningSettings() {
         rate={prefs.rate}
         style={styles.rate}
         onChange={(rate) => dispatch(changePrefs({ rate }))}
+      />
+      <Row
+        icon="chatbubble-ellipses-outline"
+        title={t('pronunciations.title')}
+        detail={t('pronunciations.summary')}
+        mark="chevron-forward"
+        onPress={() => navigation.navigate('Pronunciations')}
       />
     </RowGroup>
   );

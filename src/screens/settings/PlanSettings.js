@@ -1,0 +1,45 @@
+import { useDispatch, useSelector } from 'react-redux';
+import Row from '../../components/Row.js';
+import RowGroup from '../../components/RowGroup.js';
+import Spinner from '../../components/Spinner.js';
+import { t } from '../../i18n/index.js';
+import { isUnlimited } from '../../rules/freeGate.js';
+import { restorePlan } from '../../store/commands/plan.js';
+import { useEntitlementQuery } from '../../store/queries.js';
+import { screenOpened, selectNow } from '../../store/shell.js';
+import { useStoreErrand } from '../paywall/useStoreErrand.js';
+
+export default function PlanSettings() {
+  const dispatch = useDispatch();
+  const now = useSelector(selectNow);
+  const { data: entitlement } = useEntitlementQuery();
+  const { isBusy, message, send } = useStoreErrand();
+
+  return (
+    <RowGroup title={t('settings.plan')}>
+      {entitlement && isUnlimited(entitlement, now) ? (
+        <Row
+          icon="infinite"
+          title={t('paywall.title')}
+          detail={t(`plan.${entitlement.source}Held`)}
+        />
+      ) : (
+        <Row
+          icon="infinite"
+          title={t('settings.freePlan')}
+          detail={t('settings.freePlanDetail')}
+          mark="chevron-forward"
+          onPress={() => dispatch(screenOpened('Paywall'))}
+        />
+      )}
+      <Row
+        icon="refresh"
+        title={t('paywall.restore')}
+        detail={message}
+        mark={isBusy && <Spinner />}
+        disabled={isBusy}
+        onPress={() => send(restorePlan())}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,36 @@
+import { useDispatch } from 'react-redux';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Row from '../../components/Row.js';
+import { t } from '../../i18n/index.js';
+import { siteIdOf } from '../../rules/identity.js';
+import { follow } from '../../store/commands/sites.js';
+import { useSitesQuery } from '../../store/queries.js';
+import { overlayOpened } from '../../store/shell.js';
+import { hostOf } from '../../text/addresses.js';
+
+export default function FollowRow({ feed }) {
+  const dispatch = useDispatch();
+  const id = siteIdOf(feed.feedUrl);
+  const site = useSitesQuery().data?.find((followed) => followed.id === id);
+  const action = t(site ? 'site.following' : 'site.follow');
+  return (
+    <Card>
+      <Row
+        title={feed.title}
+        detail={hostOf(feed.homeUrl)}
+        lines={2}
+        control={
+          <Button
+            isSmall
+            kind={site ? 'plain' : 'tinted'}
+            icon={site ? 'checkmark' : 'add'}
+            label={action}
+            aria-label={t('item.actionOn', { action, title: feed.title })}
+            onPress={() => dispatch(site ? overlayOpened('unfollow', { site }) : follow(feed))}
+          />
+        }
+      />
+    </Card>
+  );
+}
