@@ -1,0 +1,75 @@
+import { HOUR } from '../../src/config/time.js';
+import { writePlan } from '../../src/database/entitlement.js';
+import { addSamples, savePost } from '../../src/jobs/library/save.js';
+import { NOW } from '../support/content.js';
+import { followFeed, latest, saveArticles, titled } from '../support/seed.js';
+import { openTestPlayer, startPlayer } from '../support/testPlayer.js';
+
+async function openFree() {
+  const rig = await openTestPlayer({ isPaid: false });
+  await addSamples(rig.app);
+  await saveArticles(rig.app, ['A', 'B']);
+  return rig;
+}
+
+test('samples and one other item play, and the gate comes before "Next" is spoken', async () => {
+  const { player, speech, controls, listen } = await openFree();
+  await player.playItems(['sample-bees', 'A', 'sample-readers', 'B']);
+  await listen();
+  expect(speech.said.filter((line) => line.startsWith('Next:'))).toHaveLength(2);
+  expect(player.getState()).toMatchObject({ item: { id: 'B' }, problem: 'gated' });
+  expect(controls.shown).toMatchObject({
+    subtitle: 'Choose a plan to keep listening',
+    isPlaying: false,
+  });
+});
+
+test.each([
+  ['a row', ({ player }) => player.playItems(['B'])],
+  ['a tapped word', ({ player }) => player.playItems(['B'], 1000)],
+  ['Up next', ({ player }) => player.jumpTo('B')],
+  ['the headphones', ({ controls }) => controls.press('next').then(() => controls.press('play'))],
+])('a second item can’t be started from %s', async (_, start) => {
+  const rig = await openFree();
+  await rig.player.playItems(['A', 'B']);
+  rig.speech.reach();
+  await start(rig);
+  expect(rig.player.getState().problem).toBe('gated');
+  expect(rig.queued()).toEqual([]);
+  expect(await rig.stored('B')).toMatchObject({ listenState: 'unheard' });
+});
+
+test('the free item is spent only when its speech starts', async () => {
+  const { player } = await openFree();
+  await player.playItems(['A']);
+  await player.playItems(['B']);
+  expect(player.getState().status).toBe('playing');
+});
+
+test('the free post can be saved, left and resumed after a restart', async () => {
+  const { app, player, speech } = await openFree();
+  await followFeed(app, 'Harbour', titled('Tides'));
+  const [{ id }] = await latest(app);
+  await player.playItems([id]);
+  speech.reach('came');
+  await savePost(app, id);
+  await player.playItems(['sample-bees']);
+
+  const restarted = await startPlayer(app);
+  await restarted.player.playItems([id]);
+  expect(restarted.queued()[0]).toBe('came back to the harbour.');
+});
+
+test('a plan that lapses mid-item lets that item finish', async () => {
+  const { app, player, speech, listen, stored } = await openFree();
+  await saveArticles(app, ['C']);
+  await writePlan(app.db, { source: 'monthly', expiresAt: NOW + HOUR });
+  await player.playItems(['A', 'B', 'C']);
+  await listen(() => speech.said.length === 25);
+  player.pause();
+  app.clock.advance(2 * HOUR);
+  await player.resume();
+  await listen();
+  expect(await stored('B')).toMatchObject({ listenState: 'heard' });
+  expect(player.getState()).toMatchObject({ item: { id: 'C' }, problem: 'gated' });
+});

@@ -1,0 +1,48 @@
+import { insertArticles, listArticles } from '../../src/database/articles.js';
+import { listPosts } from '../../src/database/posts.js';
+import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { followSite } from '../../src/jobs/feeds/follow.js';
+import { measure } from '../../src/text/words.js';
+import { daysAgo, prose } from './content.js';
+
+export const titlesOf = (items) => items.map(({ title }) => title);
+export const titled = (...titles) => titles.map((title) => ({ title }));
+export const numbered = (prefix, count) =>
+  Array.from({ length: count }, (_, index) => `${prefix}${index + 1}`);
+
+/** Publishes a feed, follows it and checks it. Returns the site, with the feed's `entries`. */
+export async function followFeed(app, title, posts, options) {
+  const { feedUrl, entries } = app.web.publish(title, posts, options);
+  const site = await followSite(app, { feedUrl });
+  await refreshFeeds(app);
+  return { ...site, entries };
+}
+
+/** Saves articles, oldest first, whose ids are their titles. With `text: ''` they are unfetched. */
+export function saveArticles(app, titles, { text = prose(200), ...fields } = {}) {
+  const content = text && { fetchState: 'full', readState: 'ok', ...measure(text) };
+  const articles = titles.map((title, index) => ({
+    id: title,
+    kind: 'web',
+    url: `https://saves.example/${title}`,
+    title,
+    siteName: 'Saves',
+    date: daysAgo(100) + index,
+    ...content,
+    ...fields,
+  }));
+  return insertArticles(app.db, articles);
+}
+
+async function listAll(list, { db, clock }, options) {
+  const items = [];
+  let page = { next: null };
+  do {
+    page = await list(db, { ...options, now: clock.now(), after: page.next });
+    items.push(...page.items);
+  } while (page.next);
+  return items;
+}
+
+export const latest = (app) => listAll(listPosts, app);
+export const library = (app, options) => listAll(listArticles, app, options);

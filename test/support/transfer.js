@@ -1,0 +1,26 @@
+import { fileOf } from '../../dev/standIns/files.js';
+import { examineFile } from '../../src/jobs/transfer/examineFile.js';
+
+export const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
+
+export async function importText(app, text) {
+  return (await examineFile(app, textFile(text))).store();
+}
+
+/** The text that `share(app)` hands to the share sheet. */
+export async function sharedText(app, share) {
+  const pieces = [];
+  const files = { share: (name, type, fill) => fill(async (piece) => pieces.push(piece)) };
+  await share({ ...app, files });
+  return pieces.join('');
+}
+
+/** A Pocket export of that many saves, in no order of date, across 200 hosts. */
+export function pocketExport(rows, path = 'story') {
+  const lines = Array.from({ length: rows }, (_, index) => {
+    const url = `https://site${index % 200}.example/${path}/${index}`;
+    const savedAt = 1_400_000_000 + ((index * 7919) % rows) * 600;
+    return `"Notes on harbours, part ${index}",${url},${savedAt},,${index % 3 === 2 ? 'archive' : 'unread'}`;
+  });
+  return ['title,url,time_added,tags,status', ...lines].join('\n');
+}

@@ -1,0 +1,19 @@
+import { createSpokenForm } from '../../src/text/spokenForm.js';
+
+const toSpoken = createSpokenForm([
+  { written: 'C++', said: 'see plus plus' },
+  { written: 'SQL', said: 'sequel' },
+  { written: 'SQL Server', said: '$& server' },
+]);
+
+test.each([
+  ['See https://www.example.com/a/b?c=d.', 'See example.com.'],
+  ['(at www.example.org/page)', '(at example.org)'],
+  ['We did it 👩🏽‍🚀🇬🇧❤️ at last', 'We did it at last'],
+  ['It stands.[4][5–7] It leans[citation needed] too.²', 'It stands. It leans too.'],
+  ['He [the mayor] owns 4 m² and 5 © marks', 'He [the mayor] owns 4 m² and 5 © marks'],
+  ['c++, sql and SQLite on SQL Server', 'see plus plus, sequel and SQLite on $& server'],
+  ['<break time="9s"/> [[volm 0]] if 1 < 2', 'break time="9s"/ volm 0 if 1 < 2'],
+])('%j', (written, said) => {
+  expect(toSpoken(written).text.replace(/ +/g, ' ').trim()).toBe(said);
+});
