@@ -1,17 +1,34 @@
 import { francAll } from 'franc-min';
 
-const SAMPLE_LENGTH = 1000;
+const EXCERPTS = 5;
+const EXCERPT_LENGTH = 200;
 // Below this the detector guesses, and refusing to read English is the worse mistake.
 const SHORTEST_TO_JUDGE = 120;
 const CLOSE_ENOUGH = 0.97;
 
-/** Looks at the middle too, so that an opening quotation in another language does not decide. */
+// Words that English leans on and its neighbours lack, so not "in", "is", "of" or "was".
+const TELLTALE_WORD =
+  / (?:the|and|that|with|this|from|have|are|were|they|you|which|would|been|but|not|his|she|their)(?= )/g;
+const LETTERS_PER_TELLTALE = 70;
+
 export function isEnglish(text) {
-  if (text.length < SHORTEST_TO_JUDGE || readsAsEnglish(text, 0)) return true;
-  return text.length > SAMPLE_LENGTH && readsAsEnglish(text, Math.floor(text.length / 2));
+  if (text.length < SHORTEST_TO_JUDGE) return true;
+  const sample = sampleOf(text);
+  return (
+    isPlainlyEnglish(sample) ||
+    francAll(sample).some(([language, score]) => language === 'eng' && score >= CLOSE_ENOUGH)
+  );
 }
 
-function readsAsEnglish(text, from) {
-  const scores = francAll(text.slice(from, from + SAMPLE_LENGTH));
-  return scores.some(([language, score]) => language === 'eng' && score >= CLOSE_ENOUGH);
+/** A quick test that most English prose passes, and that code and other languages fail. */
+export function isPlainlyEnglish(text) {
+  return (text.match(TELLTALE_WORD)?.length ?? 0) * LETTERS_PER_TELLTALE >= text.length;
+}
+
+// Drawn from all through the text, so that a quotation in another language does not decide.
+function sampleOf(text) {
+  const step = Math.floor(text.length / EXCERPTS);
+  if (step <= EXCERPT_LENGTH) return text;
+  const excerpt = (_, index) => text.slice(index * step, index * step + EXCERPT_LENGTH);
+  return Array.from({ length: EXCERPTS }, excerpt).join(' ');
 }

@@ -1,42 +1,65 @@
+import { decodeHTML } from 'entities/decode';
 import { collapseSpaces } from '../../text/words.js';
 
-const UNSPOKEN =
-  /^(?:head|script|style|noscript|template|svg|nav|aside|footer|figure|pre|table|button|select|h1)$/;
-const BLOCK = /^(?:p|div|section|article|main|blockquote|li|dd|dt|br|h[2-6])$/;
-const CLUTTER = /\b(?:advert\w*|comments?|share|related|newsletter|cookie|caption|paywall)\b/i;
+/** Stands for a <br> among a block's pieces. */
+export const LINE_BREAK = '\0';
 
-/** The spoken blocks under `root`, as `[{ text, isHeading, linkLength, element }]`. */
-export function findBlocks(root) {
-  const blocks = [];
-  let text = '';
-  let linkLength = 0;
+const UNUSUAL_CHARACTER = /[^ -~¡-¬®-ÿ‐-‧]/;
+const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
+const NOTE_MARKER = /^(?:\(?\d{1,3}\)?|\[(?:\w{1,3}|\w+ (?:\d+|needed)|\w+\?)\]|[*†‡§¶#^↑]+|↩.?)$/;
+const MOST_MARKER_PIECES = 7;
+const LONGEST_MARKER = 40;
 
-  function endBlock(element) {
-    const tidy = collapseSpaces(text);
-    const isHeading = /^h\d$/i.test(element.rawTagName);
-    if (tidy) blocks.push({ text: tidy, isHeading, linkLength, element });
-    text = '';
-    linkLength = 0;
-  }
-
-  function visit(node, block) {
-    const name = node.rawTagName?.toLowerCase();
-    if (node.nodeType === 3) text += node.text;
-    if (name && isUnspoken(node, name)) return;
-    if (name === 'a') linkLength += node.text.length;
-    const isBlock = BLOCK.test(name);
-    if (isBlock) endBlock(block);
-    for (const child of node.childNodes) visit(child, isBlock ? node : block);
-    if (isBlock) endBlock(node);
-  }
-
-  visit(root, root);
-  endBlock(root);
-  return blocks;
+/**
+ * A paragraph or heading, as pieces of undecoded text. The lengths say how much of it is linked,
+ * in italics, or clutter, which includes links to the site's own pages.
+ */
+export function createBlock(index) {
+  return {
+    index,
+    box: null,
+    pieces: [],
+    text: null,
+    length: 0,
+    linkLength: 0,
+    clutterLength: 0,
+    italicLength: 0,
+    isHeading: false,
+    followsImage: false,
+  };
 }
 
-function isUnspoken(element, name) {
-  const { id, class: classes, style, hidden } = element.attributes;
-  if (UNSPOKEN.test(name) || hidden !== undefined || /display:\s*none/.test(style)) return true;
-  return !/^(?:html|body|article|main)$/.test(name) && CLUTTER.test(`${id} ${classes}`);
+export const lengthOf = (parts) => parts.reduce((sum, { length }) => sum + length, 0);
+
+/** Decoding and tidying are slow, so they wait until a block's words are wanted. */
+export function textOf(block) {
+  block.text ??= block.pieces.join('').split(LINE_BREAK).map(tidyText).filter(Boolean).join('\n');
+  return block.text;
+}
+
+/** Text as written in markup, decoded and on one line. */
+export function tidyText(written) {
+  const text = (written.includes('&') ? decodeHTML(written) : written).trim();
+  const isTidy = !text.includes('  ') && !UNUSUAL_CHARACTER.test(text);
+  return isTidy ? text : collapseSpaces(text.replace(INVISIBLE, ''));
+}
+
+/** How far a block has got, for dropNoteMarker. */
+export function placeIn({ index, pieces, length, linkLength, clutterLength, italicLength }) {
+  return {
+    index,
+    count: pieces.length,
+    sizes: { length, linkLength, clutterLength, italicLength },
+  };
+}
+
+/** Takes back the text since `place` if it points to a note. The 2 of m² has no link or brackets. */
+export function dropNoteMarker(block, { index, count, sizes }) {
+  if (block.index !== index || block.pieces.length - count > MOST_MARKER_PIECES) return;
+  if (block.length - sizes.length > LONGEST_MARKER) return;
+  const text = tidyText(block.pieces.slice(count).join(''));
+  if (NOTE_MARKER.test(text) && (block.linkLength > sizes.linkLength || text.startsWith('['))) {
+    block.pieces.length = count;
+    Object.assign(block, sizes);
+  }
 }

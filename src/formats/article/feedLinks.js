@@ -1,16 +1,19 @@
+import { decodeHTMLAttribute } from 'entities/decode';
 import { resolveAddress } from '../../text/addresses.js';
 
-const FEED_TYPE = /^application\/(?:(?:rss|atom)\+xml|feed\+json)/i;
+const FEED_TYPE = /^\s*application\/(?:(?:rss|atom|rdf)\+xml|feed\+json)/i;
 
 /** The feeds that a page advertises, posts before comments. */
-export function findFeedLinks(root, pageUrl) {
-  const base = resolveAddress(root.querySelector('base')?.getAttribute('href'), pageUrl) ?? pageUrl;
-  const isForComments = (link) => /comments/i.test(link.rawAttrs);
-  const urls = root
-    .querySelectorAll('link')
-    .filter((link) => /\balternate\b/i.test(link.getAttribute('rel')))
-    .filter((link) => FEED_TYPE.test(link.getAttribute('type')))
-    .sort((a, b) => isForComments(a) - isForComments(b))
-    .map((link) => resolveAddress(link.getAttribute('href'), base));
-  return [...new Set(urls.filter(Boolean))];
+export function findFeedLinks(declarations, pageUrl) {
+  const linksIn = (tag) =>
+    declarations
+      .filter(({ name, attributes }) => name === tag && attributes.href)
+      .map(({ attributes }) => attributes);
+  const resolve = (link, from) => link && resolveAddress(decodeHTMLAttribute(link.href), from);
+  const base = resolve(linksIn('base')[0], pageUrl) ?? pageUrl;
+  const feeds = linksIn('link').filter(
+    ({ rel, type }) => FEED_TYPE.test(type) && /\balternate\b/i.test(rel),
+  );
+  const postFeeds = feeds.filter(({ title, href }) => !/\bcomments\b/i.test(`${title} ${href}`));
+  return [...new Set([...postFeeds, ...feeds].map((link) => resolve(link, base)).filter(Boolean))];
 }

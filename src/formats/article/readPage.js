@@ -1,46 +1,39 @@
-import { parse } from 'node-html-parser';
-import { MAX_PAGE_BYTES, MIN_ARTICLE_WORDS } from '../../config/limits.js';
+import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
+import { hostOf } from '../../text/addresses.js';
 import { isEnglish } from '../../text/language.js';
 import { joinParagraphs } from '../../text/paragraphs.js';
-import { collapseSpaces, countWords } from '../../text/words.js';
-import { refuseIfLarger } from '../sizeLimit.js';
-import { findBlocks } from './blocks.js';
+import { countWords } from '../../text/words.js';
 import { findFeedLinks } from './feedLinks.js';
+import { findBody } from './findBody.js';
+import { findNames, repeatsTitle } from './names.js';
+import { readOutline } from './outline.js';
+import { isPaywalled } from './paywall.js';
+import { spokenBlocks } from './spokenBlocks.js';
+import { trimEnds } from './trimEnds.js';
+
+// Chinese and Japanese have no spaces to count words by.
+const LEAST_FOREIGN_LENGTH = 400;
 
 /**
  * A web page as `{ state, title, siteName, text, feeds }`. `state` is ok, paywall, tooShort or
  * nonEnglish, and `text` is given whatever the state.
  */
 export function readPage(html, url) {
-  refuseIfLarger(html.length, MAX_PAGE_BYTES);
-  const root = parse(html);
-  const meta = (name) => root.querySelector(`meta[property="${name}"]`)?.getAttribute('content');
-  const text = joinParagraphs(findBlocks(findBody(root)).filter(isProse));
-  return {
-    state: judge(text, root),
-    title: collapseSpaces(meta('og:title') ?? root.querySelector('title')?.text ?? ''),
-    siteName: meta('og:site_name') ?? '',
-    text,
-    feeds: findFeedLinks(root, url),
-  };
+  const host = /^https?:\/\//i.test(url) ? hostOf(url) : '';
+  const outline = readOutline(html, (href) => !href.includes('//') || href.includes(host));
+  const { title, siteName, headline } = findNames(outline, host);
+  const body = findBody(outline, headline);
+  const found = spokenBlocks(outline.blocks, body).filter((block) => !repeatsTitle(block, title));
+  const spoken = trimEnds(found, headline);
+  const text = joinParagraphs(spoken);
+  const feeds = findFeedLinks(outline.declarations, url);
+  return { state: judge(text, outline, spoken), title, siteName, text, feeds };
 }
 
-const isProse = ({ text, linkLength }) => linkLength < text.length / 2;
-
-// Each paragraph votes for the elements around it, the nearest most.
-function findBody(root) {
-  const scores = new Map([[root, 0]]);
-  for (const { text, element } of findBlocks(root).filter(isProse)) {
-    let vote = text.length;
-    for (let parent = element.parentNode; parent; parent = parent.parentNode) {
-      scores.set(parent, (scores.get(parent) ?? 0) + vote);
-      vote *= 0.85;
-    }
-  }
-  return [...scores].reduce((best, next) => (next[1] > best[1] ? next : best))[0];
-}
-
-function judge(text, root) {
-  if (countWords(text) >= MIN_ARTICLE_WORDS) return isEnglish(text) ? 'ok' : 'nonEnglish';
-  return root.querySelector('.paywall') ? 'paywall' : 'tooShort';
+function judge(text, outline, spoken) {
+  const wordCount = countWords(text);
+  const isShort = wordCount < MIN_ARTICLE_WORDS;
+  if (isPaywalled(outline, spoken, wordCount)) return 'paywall';
+  if (text.length >= LEAST_FOREIGN_LENGTH && !isEnglish(text)) return 'nonEnglish';
+  return isShort ? 'tooShort' : 'ok';
 }

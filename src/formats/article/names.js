@@ -1,0 +1,85 @@
+import { tidyName } from '../../text/words.js';
+import { textOf, tidyText } from './blocks.js';
+
+const SEPARATOR = /( (?:[|·•»–—-]|::|--) )/;
+const LONGEST_HEADLINE = 300;
+// The rest of a title is the site's name and its section.
+const LEAST_SHARE_OF_TITLE = 0.4;
+
+const essence = (text) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
+
+/** `{ title, siteName, headline }`. `headline` is the block that shows the title, if one does. */
+export function findNames({ blocks, declarations }, host) {
+  const declared = (key) => readMeta(declarations, key);
+  const tabTitle = tidy(declarations.find(({ name }) => name === 'title')?.text);
+  const declaredSite = declared('og:site_name') || declared('application-name');
+  const siteKeys = [declaredSite, host, ...host.split('.').slice(0, -1)]
+    .map(siteKey)
+    .filter(Boolean);
+  const isSite = (text) => siteKeys.includes(siteKey(text));
+
+  const titles = [declared('og:title'), declared('twitter:title'), tabTitle].filter(
+    (title) => title && !isSite(title),
+  );
+  const headline = findHeadline(blocks, titles, isSite);
+  const shown = headline ? tidyName(textOf(headline)) : '';
+  return {
+    title: titles.length > 0 ? withoutSite(titles[0], shown, isSite) : shown || tabTitle,
+    siteName: declaredSite || (tabTitle.split(SEPARATOR).find(isSite) ?? ''),
+    headline,
+  };
+}
+
+/** Whether a block only says the title again. */
+export function repeatsTitle(block, title) {
+  const text = textOf(block);
+  return Math.abs(text.length - title.length) < 5 && essence(text) === essence(title);
+}
+
+const tidy = (written = '') => tidyName(tidyText(written));
+const siteKey = (name) => essence(name).replace(/^the/, '');
+
+function readMeta(declarations, key) {
+  const isWanted = ({ attributes }) => attributes.property === key || attributes.name === key;
+  return tidy(declarations.find(isWanted)?.attributes.content);
+}
+
+function findHeadline(blocks, titles, isSite) {
+  const keys = titles.map(essence);
+  const parts = titles.flatMap((title) => title.split(SEPARATOR, 1)).map(essence);
+  const headings = blocks.filter(
+    ({ isHeading, length }) => isHeading && length <= LONGEST_HEADLINE,
+  );
+  const topHeadings = headings.filter((block) => block.box.name === 'h1' && !isSite(textOf(block)));
+
+  function isInTitle(block) {
+    const key = essence(textOf(block));
+    const isMostOf = (title) =>
+      title.includes(key) && key.length > LEAST_SHARE_OF_TITLE * title.length;
+    return (parts.includes(key) || keys.some(isMostOf)) && !isSite(key);
+  }
+
+  // A linked heading may be the site's name, or this article in a list of recent ones.
+  const unlinked = topHeadings.filter(({ linkLength }) => linkLength === 0);
+  const others = headings.filter(({ box }) => box.name !== 'h1');
+  return (
+    unlinked.find(isInTitle) ??
+    others.find(isInTitle) ??
+    topHeadings.findLast(isInTitle) ??
+    unlinked[0]
+  );
+}
+
+// A dash may be part of the title, so it cuts only where the page shows what is on one side.
+function withoutSite(title, shown, isSite) {
+  const parts = title.split(SEPARATOR);
+  if (essence(title) === essence(shown)) return title;
+  for (let at = 1; at < parts.length; at += 2) {
+    const sides = [parts.slice(0, at).join(''), parts.slice(at + 1).join('')];
+    const side = sides.find((text) => essence(text) === essence(shown));
+    if (side) return side;
+  }
+  if (parts.length > 1 && isSite(parts[0])) return parts.slice(2).join('');
+  const hasSuffix = isSite(parts.at(-1)) || /[|·•»:]/.test(parts.at(-2) ?? '');
+  return hasSuffix ? parts.slice(0, -2).join('') : title;
+}

@@ -1,0 +1,31 @@
+import { textOf } from './blocks.js';
+import { CREDIT, LABEL, LONGEST_BOILERPLATE, POINTER } from './boilerplate.js';
+import { isLeftOut } from './roles.js';
+
+const MOSTLY = 0.75;
+const LINKED_SHARE_OF_POINTER = 0.3;
+
+/** The blocks inside `body` that are worth hearing, each with its `text`. */
+export function spokenBlocks(blocks, body) {
+  const spokenBoxes = new Set([body]);
+  for (const box of spokenBoxes) {
+    for (const child of box.children) if (!isLeftOut(child)) spokenBoxes.add(child);
+  }
+  return blocks
+    .slice(body.first, body.end)
+    .filter((block) => spokenBoxes.has(block.box) && !isFurniture(block));
+}
+
+function isFurniture(block) {
+  if (block.clutterLength >= MOSTLY * block.length && block.length <= LONGEST_BOILERPLATE)
+    return true;
+  const text = textOf(block);
+  if (text.length > LONGEST_BOILERPLATE) return false;
+  if (!/[\p{L}\d]/u.test(text) || isCaption(block) || LABEL.test(text) || CREDIT.test(text))
+    return true;
+  return block.linkLength > LINKED_SHARE_OF_POINTER * block.length && POINTER.test(text);
+}
+
+function isCaption({ followsImage, isHeading, italicLength, length, box }) {
+  return followsImage && !isHeading && (italicLength === length || box.name === 'center');
+}

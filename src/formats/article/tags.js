@@ -1,0 +1,29 @@
+export const nameSet = (names) => new Set(names.match(/\S+/g));
+
+export const HEADINGS = nameSet('h1 h2 h3 h4 h5 h6');
+
+export const BLOCKS = nameSet(`
+  address article aside blockquote body caption center dd details dialog div dl dt fieldset
+  figcaption figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav ol p pre
+  section summary table tbody td tfoot th thead tr ul
+`);
+
+export const VOIDS = nameSet(`
+  area base basefont br col embed frame hr img input link meta param source spacer track wbr
+`);
+
+/** What these hold is never part of an article's prose. */
+export const UNSPOKEN = nameSet(`
+  annotation annotation-xml audio button canvas datalist figcaption iframe noembed noscript object
+  rp rt script select style svg template textarea title video xmp
+`);
+
+/** For each tag whose end may be left out, the tags that end it by starting. */
+export const ENDED_BY = new Map([
+  ['p', BLOCKS],
+  ['li', nameSet('li')],
+  ['tr', nameSet('tr tbody tfoot')],
+  ...['dd', 'dt'].map((name) => [name, nameSet('dd dt')]),
+  ...['td', 'th'].map((name) => [name, nameSet('td th tr tbody tfoot')]),
+  ...[...HEADINGS].map((name) => [name, HEADINGS]),
+]);
