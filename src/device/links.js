@@ -2,13 +2,14 @@ import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 import { AppError } from '../i18n/AppError.js';
 import { resolveAddress } from '../text/addresses.js';
+import { onArrival } from './arrivals.js';
 
 /**
  * Links
  * - `open(url)` shows an http or https address in the browser.
  * - `openVoiceSettings()` goes as near to the system's voice downloads as an app may.
- * - `onLink(listener)` passes it each earleaf:// link, starting with the one that launched the app,
- *   and returns its own cancel function.
+ * - `onLink(listener)` passes it each earleaf:// link once, starting with the one that launched the
+ *   app, and returns its own cancel function.
  */
 export function createLinks() {
   return {
@@ -20,10 +21,13 @@ export function createLinks() {
       Platform.OS === 'android'
         ? Linking.sendIntent('com.android.settings.TTS_SETTINGS')
         : Linking.openSettings(),
-    onLink(listener) {
-      Linking.getInitialURL().then((url) => url && listener(url));
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-      return () => subscription.remove();
-    },
+    onLink: (listener) =>
+      onArrival(() => {
+        // Despite the second name, these hold the latest link and not only the first.
+        const url = Linking.getLinkingURL();
+        if (!url) return;
+        Linking.clearInitialURL();
+        listener(url);
+      }),
   };
 }

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { onReturn } from './arrivals.js';
 
 // Only a definite "no" counts, so that an unsure phone still tries.
 const isOnline = ({ isConnected }) => isConnected !== false;
@@ -6,14 +7,21 @@ const isOnline = ({ isConnected }) => isConnected !== false;
 /**
  * Network
  * - `isOnline()` resolves to whether requests are worth trying.
- * - `onChange(listener)` passes it the new answer, and returns its own cancel function.
+ * - `onChange(listener)` passes it the latest answer, which may be the same as the last, and
+ *   returns its own cancel function.
  */
 export function createNetwork() {
+  const ask = () => getNetworkStateAsync().then(isOnline, () => true);
   return {
-    isOnline: () => getNetworkStateAsync().then(isOnline, () => true),
+    isOnline: ask,
     onChange(listener) {
-      const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
-      return () => subscription.remove();
+      const changes = addNetworkStateListener((state) => listener(isOnline(state)));
+      // Android tells a dozing app that it has no network, and sends no event when it wakes.
+      const cancelReturns = onReturn(() => ask().then(listener));
+      return () => {
+        changes.remove();
+        cancelReturns();
+      };
     },
   };
 }

@@ -52,10 +52,7 @@ export function createSpeech({ clock }) {
 }
 
 function iosRate(wanted) {
-  const above = Math.max(
-    1,
-    IOS_RATES.findIndex(([speed]) => speed >= wanted),
-  );
-  const [[slow, low], [fast, high]] = IOS_RATES.slice(above - 1);
+  const stretch = IOS_RATES.slice(1, -1).filter(([speed]) => speed < wanted).length;
+  const [[slow, low], [fast, high]] = IOS_RATES.slice(stretch);
   return low + ((wanted - slow) / (fast - slow)) * (high - low);
 }

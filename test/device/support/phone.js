@@ -1,0 +1,57 @@
+import { AppState, Linking, Platform } from 'react-native';
+import { createChannel } from '../../../dev/standIns/channel.js';
+
+const core = require('expo-modules-core');
+
+export const isIos = Platform.OS === 'ios';
+
+/** Resolves when the promises that are ready to run have run, whether or not timers are frozen. */
+export const settle = () => new Promise(jest.requireActual('node:timers').setImmediate);
+
+// The preset would pass for Expo Go, where libraries turn features off.
+const installed = new Map([['ExpoGo', null]]);
+for (const finder of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const findPreset = core[finder];
+  core[finder] = (name) => (installed.has(name) ? installed.get(name) : findPreset(name));
+}
+
+/**
+ * Replaces the Swift or Kotlin half of a library, so that its JavaScript half still runs.
+ * Call it before the library is imported.
+ */
+export function installNativeModule(name, members) {
+  installed.set(name, Object.assign(new core.NativeModule(), members));
+  return installed.get(name);
+}
+
+function takeOverEvents(emitter) {
+  const { listen, send } = createChannel();
+  emitter.addEventListener.mockImplementation((_, listener) => ({ remove: listen(listener) }));
+  return send;
+}
+
+const sendAppState = takeOverEvents(AppState);
+const sendLink = takeOverEvents(Linking);
+
+let latestLink = null;
+installNativeModule('ExpoLinking', {
+  getLinkingURL: () => latestLink,
+  clearInitialURL: () => (latestLink = null),
+});
+
+export async function comeToFront() {
+  sendAppState('active');
+  await settle();
+}
+
+/** A link that launches the app, or that Android builds a new activity for, sends no event. */
+export function launchWith(url) {
+  latestLink = url;
+  return comeToFront();
+}
+
+export function openWhileRunning(url) {
+  latestLink = url;
+  sendLink({ url });
+  return comeToFront();
+}

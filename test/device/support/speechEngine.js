@@ -1,0 +1,63 @@
+// The native half of expo-speech.
+import { installNativeModule, isIos } from './phone.js';
+
+const apple = (identifier, name, language, quality = 'Default') => ({
+  identifier: `com.apple.${identifier}`,
+  name,
+  language,
+  quality,
+});
+const google = (name, language, quality = 'Default') => ({
+  identifier: name,
+  name,
+  language,
+  quality,
+});
+
+const VOICES = isIos
+  ? [
+      apple('voice.compact.en-US.Samantha', 'Samantha', 'en-US'),
+      apple('voice.enhanced.en-GB.Daniel', 'Daniel', 'en-GB', 'Enhanced'),
+      apple('voice.premium.en-US.Zoe', 'Zoe', 'en-US'),
+      apple('voice.compact.fr-FR.Thomas', 'Thomas', 'fr-FR'),
+      apple('eloquence.en-US.Grandpa', 'Grandpa', 'en-US'),
+      apple('speech.synthesis.voice.Bubbles', 'Bubbles', 'en-US'),
+    ]
+  : [
+      google('en-us-x-iog-local', 'en-US', 'Enhanced'),
+      google('en-us-x-iog-network', 'en-US', 'Enhanced'),
+      google('en-US-language', 'en-US'),
+      google('en-gb-x-rjs-local', 'en-GB'),
+      google('fr-fr-x-vlf-local', 'fr-FR'),
+    ];
+
+export const engine = { queue: [] };
+
+const report = (event, id, details) =>
+  speechModule.emit(`Exponent.speaking${event}`, { id, ...details });
+
+export const speechModule = installNativeModule('ExpoSpeech', {
+  ...(!isIos && { maxSpeechInputLength: 4000 }),
+  getVoices: async () => VOICES,
+  // Each platform refuses one thing, by rejecting a promise that the library throws away.
+  async speak(id, text, { voice, rate }) {
+    const isKnown = VOICES.some(({ identifier }) => identifier === voice);
+    if (isIos ? isKnown : text.length <= 4000) engine.queue.push({ id, text, voice, rate });
+  },
+  async stop() {
+    const dropped = engine.queue.splice(0);
+    await Promise.resolve();
+    for (const { id } of isIos ? dropped.slice(0, 1) : dropped) report('Stopped', id);
+  },
+});
+
+export function speakAll() {
+  while (engine.queue.length > 0) {
+    const { id, text } = engine.queue.shift();
+    report('Started', id);
+    for (const { index, 0: word } of text.matchAll(/\S+/g)) {
+      report('WillSayNextString', id, { charIndex: index, charLength: word.length });
+    }
+    report('Done', id);
+  }
+}
