@@ -37,10 +37,10 @@ export async function readPdf(bytes, { onPage } = {}) {
   if (!pages?.length) return { state: 'pdfDamaged', title: '', text: '' };
 
   const { paragraphs, lost, scanned } = await readPages(file, pages, onPage);
-  const title = findTitle(file, paragraphs);
   const text = joinParagraphs(paragraphs);
-  if (lost > MOST_LOST || (lost > 0 && text === '') || isGarbled(text))
-    return { state: 'pdfDamaged', title, text: '' };
+  const isDamaged = lost > MOST_LOST || (lost > 0 && text === '') || isGarbled(text);
+  const title = findTitle(file, isDamaged ? [] : paragraphs);
+  if (isDamaged) return { state: 'pdfDamaged', title, text: '' };
   if (scanned > MOST_SCANNED_PAGES || text === '') return { state: 'pdfScanned', title, text: '' };
   return { state: isEnglish(text) ? 'ok' : 'nonEnglish', title, text };
 }
@@ -53,11 +53,10 @@ async function readPages(file, pages, onPage) {
   let scannedPages = 0;
   for (const [index, page] of pages.entries()) {
     const drawn = page && drawPage(page);
-    if (!drawn || drawn.isBroken) brokenPages += 1;
-    if (drawn) {
-      const characters = manuscript.addPage(drawn.fragments, page.box);
-      if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2) scannedPages += 1;
-    }
+    const characters = drawn ? manuscript.addPage(drawn.fragments, page.box) : 0;
+    if (!drawn || (drawn.isBroken && characters === 0)) brokenPages += 1;
+    else if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2)
+      scannedPages += 1;
     await onPage?.(index + 1, pages.length);
   }
   const { legibleCharacters, illegibleCharacters } = manuscript;

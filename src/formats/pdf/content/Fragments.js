@@ -14,6 +14,7 @@ export const RAISED_END = '\x03';
 const ACCENTS = '`´ˆ˜¯˘˙¨˚˝ˇ¸˛';
 const COMBINING = '\u0300\u0301\u0302\u0303\u0304\u0306\u0307\u0308\u030a\u030b\u030c\u0327\u0328';
 const MOST_CHARACTERS = 500_000;
+const MOST_FRAGMENTS = 30_000;
 
 /**
  * Gathers a page's strings, in the order drawn, into unbroken stretches of a line:
@@ -72,6 +73,7 @@ export class Fragments {
 
   start(text, left, right, y) {
     if (text.trim() === '') return;
+    if (this.all.length > MOST_FRAGMENTS) throw new Error('A page overflows');
     this.close();
     const { font, size, turns } = this;
     this.open = { text: '', gaps: [], left, right, y, size, turns, font, isBold: font.isBold };

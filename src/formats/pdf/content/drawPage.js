@@ -13,24 +13,6 @@ const LINE_BREAK = Uint8Array.of(10);
 const MOST_REDRAWN_BYTES = 10 * MEGABYTE;
 const LEAST_FORM_COST = 256;
 
-/**
- * Gives a function that runs a page's content for `{ fragments, imageArea, isBroken }`. It
- * remembers the fonts and forms that pages share.
- */
-export function createPageDrawer(file) {
-  const shared = { file, fonts: new Map(), textlessForms: new Map() };
-  return ({ node, resources }) => {
-    const page = new Page(shared);
-    page.attempt(() => {
-      if (node.entries.get('Contents') && !node.get('Contents')) throw new Error('Content is lost');
-      const parts = node.list('Contents').flatMap((part) => [LINE_BREAK, file.readStream(part)]);
-      page.run(joinBytes(parts.slice(1)), resources);
-    });
-    const { imageArea, isBroken } = page;
-    return { fragments: page.setter.fragments.finish(), imageArea, isBroken };
-  };
-}
-
 class Page {
   constructor({ file, fonts, textlessForms }) {
     this.file = file;
@@ -100,8 +82,28 @@ class Page {
     const known = this.formContents.get(form);
     if (!known) return this.formContents.set(form, this.file.readStream(form)).get(form);
     const cost = Math.max(known.length, LEAST_FORM_COST);
-    this.file.countRead(cost);
+    this.file.bytesRead.count(cost);
     if ((this.redrawnBytes += cost) > MOST_REDRAWN_BYTES) throw new AppError('tooDeep');
     return known;
   }
+}
+
+/**
+ * Gives a function that runs a page's content for `{ fragments, imageArea, isBroken }`. It
+ * remembers the fonts and forms that pages share.
+ */
+export function createPageDrawer(file) {
+  const shared = { file, fonts: new Map(), textlessForms: new Map() };
+  return ({ node, resources }) => {
+    file.bytesUnpacked.startPage();
+    file.bytesRead.startPage();
+    const page = new Page(shared);
+    page.attempt(() => {
+      if (node.entries.get('Contents') && !node.get('Contents')) throw new Error('Content is lost');
+      const parts = node.list('Contents').flatMap((part) => [LINE_BREAK, file.readStream(part)]);
+      page.run(joinBytes(parts.slice(1)), resources);
+    });
+    const { imageArea, isBroken } = page;
+    return { fragments: page.setter.fragments.finish(), imageArea, isBroken };
+  };
 }

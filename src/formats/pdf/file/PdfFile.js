@@ -1,6 +1,6 @@
 import { findWord, hasWordAt } from './bytes.js';
 import { readCrossReferences } from './crossReferences.js';
-import { createByteMeter, unlessBroken } from './damage.js';
+import { ByteMeter, unlessBroken } from './damage.js';
 import { asDictionary, Dictionary, EMPTY, Reference } from './Dictionary.js';
 import { openEncryption, UNENCRYPTED } from './encryption.js';
 import { applyFilters } from './filters.js';
@@ -8,15 +8,16 @@ import { salvage } from './salvage.js';
 import { Scanner } from './Scanner.js';
 
 const MOST_HOPS = 16;
+const LIST_ENTRY_BYTES = 8;
 
 /** A file's objects and streams, each read when first asked for. A broken object reads as null. */
 export class PdfFile {
   constructor(bytes) {
     this.bytes = bytes;
     this.resolve = this.resolve.bind(this);
-    this.countUnpacked = createByteMeter();
-    // Objects can overlap and forms are drawn again, so a small file can ask for endless reading.
-    this.countRead = createByteMeter();
+    this.bytesUnpacked = new ByteMeter();
+    // Objects can overlap or be used again and again, so a small file can ask for endless reading.
+    this.bytesRead = new ByteMeter();
     this.salvaged = null;
     this.adoptIndex({ trailer: EMPTY, locate: () => null });
     const index = unlessBroken(() => readCrossReferences(this));
@@ -58,6 +59,7 @@ export class PdfFile {
     let found = value;
     for (let hops = 0; found instanceof Reference; hops += 1)
       found = hops < MOST_HOPS ? this.object(found.number)?.value : null;
+    if (Array.isArray(found)) this.bytesRead.count(found.length * LIST_ENTRY_BYTES);
     return found ?? null;
   }
 
@@ -67,7 +69,7 @@ export class PdfFile {
     // Marked first, so that an object which needs itself finds nothing.
     this.objects.set(number, null);
     let object = this.load(number);
-    if (!object && !this.salvaged && this.trailer !== EMPTY) {
+    if (!object && !this.salvaged && this.locate(number)) {
       this.repair();
       object = this.load(number);
     }
@@ -92,7 +94,7 @@ export class PdfFile {
     if (!Number.isInteger(offset)) return null;
     const scanner = new Scanner(bytes, offset, this.resolve);
     const result = unlessBroken(() => read(scanner));
-    this.countRead(Math.max(0, Math.min(scanner.at, bytes.length) - offset));
+    this.bytesRead.count(Math.max(0, Math.min(scanner.at, bytes.length) - offset));
     return result;
   }
 
@@ -138,10 +140,10 @@ export class PdfFile {
     if (![0, 1, 2].some((gap) => hasWordAt(this.bytes, 'endstream', end + gap)))
       end = findWord(this.bytes, 'endstream', stream.start);
     const stored = this.bytes.subarray(stream.start, end < 0 ? undefined : end);
-    this.countRead(stored.length);
+    this.bytesRead.count(stored.length);
     if (end < 0) throw new Error('A stream is cut short');
     const packed = this.encryption.decryptStream(stored, stream);
-    return applyFilters(packed, dictionary, this.countUnpacked);
+    return applyFilters(packed, dictionary, (size) => this.bytesUnpacked.count(size));
   }
 
   /** A string from the document's properties. These are the only stored strings we decrypt. */

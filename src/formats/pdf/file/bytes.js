@@ -30,3 +30,24 @@ export function readBigEndian(bytes, at, size) {
   for (let index = 0; index < size; index += 1) value = value * 256 + bytes[at + index];
   return value;
 }
+
+/** Bytes that grow. `count` hears of each part before it is kept, and may throw. */
+export class Output {
+  constructor(count) {
+    this.count = count;
+    this.bytes = new Uint8Array(0);
+    this.length = 0;
+  }
+
+  write(part) {
+    this.count(part.length);
+    const length = this.length + part.length;
+    if (length > this.bytes.length) {
+      const grown = new Uint8Array(Math.max(length, Math.ceil(this.length * 1.5)));
+      grown.set(this.bytes);
+      this.bytes = grown;
+    }
+    this.bytes.set(part, this.length);
+    this.length = length;
+  }
+}

@@ -59,7 +59,7 @@ function readTable(scanner) {
   function readRow(start, index) {
     scanner.at = start + index * TABLE_ROW_BYTES;
     const [offset] = [scanner.next(), scanner.next()];
-    return scanner.nextIs('n') ? { offset } : null;
+    return scanner.nextIs('n') && offset !== 0 ? { offset } : null;
   }
   return { trailer: asDictionary(scanner.next()), findRows: indexRanges(ranges), readRow };
 }

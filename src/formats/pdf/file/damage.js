@@ -2,6 +2,9 @@ import { MAX_UNPACKED_BYTES } from '../../../config/limits.js';
 import { AppError } from '../../../i18n/AppError.js';
 import { refuseIfLarger } from '../../sizeLimit.js';
 
+// A page is read in one go, so it gets only a share of the limit. That keeps a refusal quick.
+export const MOST_BYTES_ON_A_PAGE = MAX_UNPACKED_BYTES / 8;
+
 /** What `read` returns, or null if that part of the file is broken. A refusal ends the reading. */
 export function unlessBroken(read) {
   try {
@@ -12,8 +15,19 @@ export function unlessBroken(read) {
   }
 }
 
-/** Counts bytes over a whole file, so that many small bombs are refused like one large one. */
-export function createByteMeter() {
-  let total = 0;
-  return (size) => refuseIfLarger((total += size), MAX_UNPACKED_BYTES);
+/** Counts bytes by page and by file, so that many small bombs are refused like one large one. */
+export class ByteMeter {
+  constructor() {
+    this.inFile = 0;
+    this.onPage = 0;
+  }
+
+  count(size) {
+    refuseIfLarger((this.inFile += size), MAX_UNPACKED_BYTES);
+    refuseIfLarger((this.onPage += size), MOST_BYTES_ON_A_PAGE);
+  }
+
+  startPage() {
+    this.onPage = 0;
+  }
 }

@@ -1,4 +1,5 @@
 import { Inflate } from 'fflate';
+import { Output } from './bytes.js';
 import { CHARACTERS, DIGITS, KINDS, SPACE } from './characters.js';
 import { asDictionary } from './Dictionary.js';
 import { undoPrediction } from './prediction.js';
@@ -7,6 +8,7 @@ import { undoPrediction } from './prediction.js';
 const SLICE_BYTES = 16 * 1024;
 const LONGEST_DEFLATE_BLOCK = 64 * 1024;
 const ZLIB_HEADER_BYTES = 2;
+const LONGEST_EMPTY_STREAM = 32;
 const LZW = { clear: 256, end: 257, firstFree: 258, codes: 4096 };
 
 const FILTERS = new Map([
@@ -22,7 +24,7 @@ const FILTERS = new Map([
   ['RL', decodeRuns],
 ]);
 
-/** Undoes a stream's filters. `count` hears of all output before it is kept, and may throw. */
+/** Undoes a stream's filters. `count` is told of every byte that they put out. */
 export function applyFilters(packed, stream, count) {
   const settingsList = stream.list('DecodeParms');
   return stream.list('Filter').reduce((input, name, index) => {
@@ -35,26 +37,6 @@ export function applyFilters(packed, stream, count) {
   }, packed);
 }
 
-class Output {
-  constructor(count) {
-    this.count = count;
-    this.bytes = new Uint8Array(0);
-    this.length = 0;
-  }
-
-  write(part) {
-    this.count(part.length);
-    const length = this.length + part.length;
-    if (length > this.bytes.length) {
-      const grown = new Uint8Array(Math.max(length, Math.ceil(this.length * 1.5)));
-      grown.set(this.bytes);
-      this.bytes = grown;
-    }
-    this.bytes.set(part, this.length);
-    this.length = length;
-  }
-}
-
 // The zlib wrapper is passed over, since files with a wrong or missing checksum are common.
 function inflate(input, output) {
   let unanswered = 0;
@@ -62,13 +44,12 @@ function inflate(input, output) {
     unanswered = part.length > 0 ? 0 : unanswered + SLICE_BYTES;
     output.write(part);
   });
-  // Input that stops giving output is junk after the end, which the inflater would only hoard.
-  for (
-    let at = ZLIB_HEADER_BYTES;
-    at < input.length && unanswered <= LONGEST_DEFLATE_BLOCK;
-    at += SLICE_BYTES
-  )
+  for (let at = ZLIB_HEADER_BYTES; at < input.length; at += SLICE_BYTES) {
     inflater.push(input.subarray(at, at + SLICE_BYTES));
+    // Input that stops giving output is junk after the end, which the inflater would only hoard.
+    if (unanswered > LONGEST_DEFLATE_BLOCK) break;
+  }
+  if (output.length === 0 && input.length > LONGEST_EMPTY_STREAM) throw new Error('Not deflated');
 }
 
 // Each entry of the table is a stretch of earlier output: one phrase and the next one's first byte.

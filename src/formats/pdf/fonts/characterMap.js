@@ -11,11 +11,18 @@ const ENTRY_SIZES = new Map([
   ['begincidrange', 3],
 ]);
 
+const knownMaps = new WeakMap();
+
 /**
  * A CMap stream, which takes codes to text or to character ids, as `{ codeSpaces, lookUp }`. One
  * that is missing or broken knows no codes.
  */
 export function readCharacterMap(file, stream) {
+  if (!knownMaps.has(stream)) knownMaps.set(stream, parseCharacterMap(file, stream));
+  return knownMaps.get(stream);
+}
+
+function parseCharacterMap(file, stream) {
   const codeSpaces = [];
   const singles = new Map();
   const ranges = [];
@@ -26,7 +33,7 @@ export function readCharacterMap(file, stream) {
     else if (target !== undefined) ranges.push({ first, last: toCode(to), target });
     else codeSpaces.push({ size: from.length, low: from.charCodeAt(0), high: to.charCodeAt(0) });
   }
-  if (stream?.stream) unlessBroken(() => readEntries(file.readStream(stream), addEntry));
+  if (stream.stream) unlessBroken(() => readEntries(file.readStream(stream), addEntry));
 
   const findRange = indexRanges(ranges);
   function lookUp(code) {

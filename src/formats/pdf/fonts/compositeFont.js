@@ -18,13 +18,15 @@ const CHARSETS = [
 // Each of Adobe's East Asian collections starts with printable ASCII.
 const ASIAN_COLLECTION = /^(?:Japan1|GB1|CNS1|Korea1)$/;
 const ASCII_IDS = 95;
+// A few bytes of a font can span every character, so each font counts as the worst case.
+const LARGEST_CHARACTER_TABLE = 4 * 0x10000;
 
 /** What `readFont` needs to know of a Type 0 font, whose codes stand for character ids. */
 export function describeCompositeFont(file, font) {
   const glyphs = asDictionary(font.list('DescendantFonts')[0]);
   const charset = CHARSETS.find(([name]) => name.test(font.string('Encoding')))?.[1];
   const isAsian = ASIAN_COLLECTION.test(glyphs.dictionary('CIDSystemInfo').string('Ordering'));
-  const encoding = readCharacterMap(file, font.get('Encoding'));
+  const encoding = readCharacterMap(file, font.dictionary('Encoding'));
   const findWidths = indexRanges(readWidths(glyphs));
   let textOfId = null;
 
@@ -69,6 +71,7 @@ function readWidths(glyphs) {
 
 function openProgram(file, glyphs) {
   const program = file.readStream(glyphs.dictionary('FontDescriptor').get('FontFile2'));
+  file.bytesRead.count(LARGEST_CHARACTER_TABLE);
   const characters = readTrueTypeCharacters(program);
   const glyphIds = glyphs.dictionary('CIDToGIDMap');
   const table = glyphIds.stream && file.readStream(glyphIds);

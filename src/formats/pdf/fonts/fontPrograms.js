@@ -28,7 +28,8 @@ export function readTrueTypeCharacters(program) {
     for (code = Math.max(code, short(start)); code <= short(end); code += 1) {
       const base = short(offset) ? short(offset + short(offset) + 2 * (code - short(start))) : code;
       const glyph = base && (base + short(delta)) & 0xffff;
-      if (glyph && !characters.has(glyph)) characters.set(glyph, String.fromCharCode(code));
+      const canExist = glyph > 0 && glyph < program.length;
+      if (canExist && !characters.has(glyph)) characters.set(glyph, String.fromCharCode(code));
     }
   }
   return characters;

@@ -7,7 +7,7 @@ export const UNKNOWN = '\ufffd';
 
 const BOLD_NAME = /bold|black|heavy|demi|-medi(?!um)|(?:cm|sf|ec)(?:ss)?bx/i;
 const BOLD_WEIGHT = 600;
-const MEANINGLESS = /[\0-\x08\x0e-\x1f\x7f-\x9f\ue000-\uf8ff\ufffd-\uffff]/;
+const MEANINGLESS = /[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\uf8ff\ufffd-\uffff]/u;
 const NEEDS_NO_TIDYING = /^[ -~]$/;
 const LONGEST_GLYPH_TEXT = 32;
 
@@ -20,7 +20,7 @@ export function readFont(file, dictionary) {
   const isComposite = dictionary.string('Subtype') === 'Type0';
   const describe = isComposite ? describeCompositeFont : describeSimpleFont;
   const { descriptor, codeSizes, em, textOf, guessTextOf, widthOf } = describe(file, dictionary);
-  const toUnicode = readCharacterMap(file, dictionary.get('ToUnicode'));
+  const toUnicode = readCharacterMap(file, dictionary.dictionary('ToUnicode'));
   const isBold =
     BOLD_NAME.test(dictionary.string('BaseFont')) || descriptor.number('FontWeight') >= BOLD_WEIGHT;
   const font = { codeSizes, glyphs: new Map(), addGlyph, em, isBold, isGuessed: false };
@@ -29,8 +29,9 @@ export function readFont(file, dictionary) {
     const mapped = toUnicode.lookUp(code);
     const stated = tidyGlyphText(mapped) === UNKNOWN ? textOf(code) : mapped;
     if (stated !== undefined) return stated;
-    font.isGuessed = true;
-    return guessTextOf?.(code);
+    const guess = guessTextOf?.(code);
+    font.isGuessed ||= guess !== undefined;
+    return guess;
   }
 
   function addGlyph(code) {

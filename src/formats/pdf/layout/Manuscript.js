@@ -1,5 +1,5 @@
 import { uprightBox } from '../content/geometry.js';
-import { isLegible } from '../legibility.js';
+import { isGarbledPassage, isLegible } from '../legibility.js';
 import { findBlocks } from './blocks.js';
 import { fragmentText } from './fragmentText.js';
 import { surveyMargins, withoutFurniture } from './furniture.js';
@@ -31,7 +31,7 @@ export class Manuscript {
   addPage(fragments, corners) {
     const before = this.legibleCharacters;
     const [main, ...others] = this.sortByDirection(fragments, corners);
-    const blocks = findBlocks(findLines(main.fragments));
+    const blocks = this.withoutGarbled(findBlocks(findLines(main.fragments)));
     const sideways = others
       .map((direction) => findLines(direction.fragments))
       .filter((lines) => lines.length >= FEWEST_SIDEWAYS_LINES)
@@ -79,6 +79,15 @@ export class Manuscript {
       addTo(this.charactersBySize, Math.round(fragment.size * 2) / 2, length);
     }
     return directions.sort((a, b) => b.characters - a.characters);
+  }
+
+  withoutGarbled(blocks) {
+    const garbled = new Set(blocks.filter(({ lines }) => isGarbledPassage(lines)));
+    for (const { text } of [...garbled].flatMap(({ lines }) => lines)) {
+      this.legibleCharacters -= text.length;
+      this.illegibleCharacters += text.length;
+    }
+    return blocks.filter((block) => !garbled.has(block));
   }
 
   layOut(page) {

@@ -1,47 +1,46 @@
 import { addTo, commonest } from './tally.js';
-import { endsSentence, startsInLowerCase } from './wording.js';
+import { runsOn } from './wording.js';
 
-// Distances between baselines, in ems.
+// Distances are in ems.
 const USUAL_LEADING = 1.3;
 const WIDEST_LEADING = 2.8;
+const DEEPEST_INDENT = 4;
 const SLACK = 1.18;
 
 /** Stacks evenly spaced lines into blocks: `{ lines, left, right, top, bottom }`. */
 export function findBlocks(lines) {
-  const leading = measureLeading(lines);
+  const steps = lines.map((line, index) => stepDown(lines[index - 1], line));
+  // Leading is measured where a sentence runs on, so that gaps between paragraphs don't count.
+  const leadings = new Map(lines.map(({ size }) => [Math.round(size), new Map()]));
+  const isMidSentence = lines.map((line, index) => {
+    const isSo = steps[index] < WIDEST_LEADING && runsOn(lines[index - 1], line);
+    if (isSo) addTo(leadings.get(Math.round(line.size)), steps[index]);
+    return isSo;
+  });
+
+  function staysInBlock({ size }, index) {
+    const seen = leadings.get(Math.round(size));
+    // A step seen only once may be from a running header to the rest of last page's sentence.
+    if (isMidSentence[index] && seen.get(steps[index]) > 1) return true;
+    const leading = commonest(seen);
+    return steps[index] <= (seen.get(leading) > 1 ? leading : USUAL_LEADING) * SLACK;
+  }
+
   const blocks = [];
-  let block = null;
   lines.forEach((line, index) => {
-    const above = lines[index - 1];
-    const step = above ? stepDown(above, line) : Infinity;
-    if (step > leading * SLACK && !(step < WIDEST_LEADING && runsOn(above, line))) {
-      block = { lines: [], left: line.left, right: line.right, top: line.y - line.size * 0.7 };
-      blocks.push(block);
-    }
+    const { left, right, y, size } = line;
+    if (!staysInBlock(line, index)) blocks.push({ lines: [], left, right, top: y - size * 0.7 });
+    const block = blocks.at(-1);
     block.lines.push(line);
-    block.left = Math.min(block.left, line.left);
-    block.right = Math.max(block.right, line.right);
-    block.bottom = line.y;
+    block.left = Math.min(block.left, left);
+    block.right = Math.max(block.right, right);
+    block.bottom = y;
   });
   return blocks;
 }
 
 function stepDown(above, line) {
-  const isBelow =
-    line.y > above.y && line.left < above.right && line.right > above.left - line.size * 4;
-  return isBelow ? (line.y - above.y) / Math.min(above.size, line.size) : Infinity;
-}
-
-const runsOn = (above, line) =>
-  startsInLowerCase(line.text) && !endsSentence(above.text) && !above.isRow;
-
-// Measured where a sentence runs on, so that the gaps between short paragraphs don't count.
-function measureLeading(lines) {
-  const steps = new Map();
-  for (let index = 1; index < lines.length; index += 1) {
-    const step = stepDown(lines[index - 1], lines[index]);
-    if (step < WIDEST_LEADING && runsOn(lines[index - 1], lines[index]))
-      addTo(steps, Math.round(step * 20) / 20);
-  }
-  return commonest(steps) ?? USUAL_LEADING;
+  if (!above || line.y <= above.y || line.left > above.right) return Infinity;
+  if (line.right < above.left - DEEPEST_INDENT * line.size) return Infinity;
+  return Math.round((20 * (line.y - above.y)) / Math.min(above.size, line.size)) / 20;
 }

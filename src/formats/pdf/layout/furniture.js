@@ -46,13 +46,16 @@ export function withoutFurniture(page, nearby, bodySize) {
     others.some(({ margins, number }) =>
       margins.marks.some((other) => isSameMark(mark, other, number - page.number)),
     );
-  const suspects = new Set(
-    page.margins.candidates
-      .filter(({ block, marks }) => isPageNumber(block) || marks.every(recurs))
-      .map(({ block }) => block),
-  );
+  const suspects = new Set();
+  const dropped = new Set();
+  for (const { block, marks } of page.margins.candidates) {
+    const signs = [isPageNumber(block), marks.every(recurs)];
+    if (signs.some(Boolean)) suspects.add(block);
+    if (signs.every(Boolean)) dropped.add(block);
+  }
   const body = page.blocks.filter((block) => !suspects.has(block));
-  return page.blocks.filter((block) => !suspects.has(block) || !isOutside(block, body));
+  for (const block of suspects) if (isOutside(block, body)) dropped.add(block);
+  return page.blocks.filter((block) => !dropped.has(block));
 }
 
 const isPageNumber = ({ lines }) => lines.length === 1 && PAGE_NUMBER.test(lines[0].text);

@@ -3,6 +3,8 @@ const OPENING_LETTERS = /^[A-Za-zÀ-ž]+/;
 const LONGEST_WORD = 40;
 // These start compounds far more often than they start longer words.
 const COMPOUND_STARTS = /^(?:self|well|half|cross)$/i;
+// As in "pre- and post-war".
+const SECOND_OF_A_PAIR = /^(?:and|or) [a-z]+-[a-z]/;
 
 /** Joins lines, telling a hyphen that only broke a word from one that belongs in it. */
 export function createLineJoiner() {
@@ -26,7 +28,7 @@ export function createLineJoiner() {
     const after = OPENING_LETTERS.exec(next)?.[0];
     if (!before || !after) return line;
     if (compounds.has(toKey(before, after))) return line;
-    if (/^(?:and|or) /.test(next)) return `${line} `;
+    if (SECOND_OF_A_PAIR.test(next)) return `${line} `;
     const changesCase = isUpperCase(before.at(-1)) !== isUpperCase(after[0]);
     const belongs = changesCase || before.length === 1 || COMPOUND_STARTS.test(before);
     return belongs ? line : line.slice(0, -1);

@@ -7,7 +7,10 @@ const TOUCHING = 0.5;
 const CELL_GAP = 2;
 const NARROWEST_COLUMN = 8;
 const WIDEST_LABEL = 3;
+
 const FEWEST_COLUMN_LINES = 3;
+const MOST_COLUMNS = 12;
+const INDENT_POINTS = 30;
 
 /**
  * Joins a page's fragments into lines, in the order drawn. The cells of a table's row make one
@@ -78,5 +81,6 @@ function findInterleavedColumns(fragments) {
       addTo(starts, Math.round(fragment.left));
   });
   const common = [...starts.keys()].filter((left) => starts.get(left) >= FEWEST_COLUMN_LINES);
-  return common.sort((a, b) => a - b).filter((left, index) => !(left - common[index - 1] < 30));
+  const edges = common.slice(0, MOST_COLUMNS).sort((a, b) => a - b);
+  return edges.filter((left, index) => index === 0 || left - edges[index - 1] > INDENT_POINTS);
 }

@@ -14,9 +14,11 @@ export function inReadingOrder(blocks) {
   }
 
   const ordered = [];
-  while (waiting.length > 0) {
-    const ready = waiting.findIndex(({ waitsFor }) => waitsFor === 0);
-    const [{ block, followers }] = waiting.splice(Math.max(ready, 0), 1);
+  const isReady = (entry) => entry?.waitsFor === 0;
+  for (let next = 0; waiting.length > 0;) {
+    // Carrying on from the last block finishes a column that was drawn out of turn.
+    if (!isReady(waiting[next])) next = Math.max(waiting.findIndex(isReady), 0);
+    const [{ block, followers }] = waiting.splice(next, 1);
     for (const follower of followers) follower.waitsFor -= 1;
     ordered.push(block);
   }

@@ -1,0 +1,101 @@
+import { deflateSync } from 'node:zlib';
+import { latin1fromString } from '@exodus/bytes/single-byte.js';
+import {
+  MAX_NESTING,
+  MAX_PDF_BYTES,
+  MAX_PDF_PAGES,
+  MAX_UNPACKED_BYTES,
+} from '../../../src/config/limits.js';
+import { MOST_BYTES_ON_A_PAGE } from '../../../src/formats/pdf/file/damage.js';
+import { readPdf } from '../../../src/formats/pdf/readPdf.js';
+import { expectResultOrRefusal } from '../../support/damage.js';
+import { drawLines, drawnPdf, pdfObjects, pdfSource, stream } from '../../support/pdfFile.js';
+import { fixture, form, inText, readDrawn, textOf } from './reading.js';
+
+const LINE = drawLines(['Still here.']);
+
+const refusal = (reading) => reading.then(String, (error) => `${error.name} ${error.code}`);
+
+// Each form draws the next `times` times, and the last has this content.
+function nestedForms(depth, times, content) {
+  const naming = (number) => `/XObject << /Next ${number} 0 R >>`;
+  const outer = Array.from({ length: depth }, (_, index) =>
+    form('/Next Do '.repeat(times), `/Resources << ${naming(index + 5)} >>`),
+  );
+  return { resources: naming(4), extras: [...outer, form(content)] };
+}
+
+describe('refuses', () => {
+  test('a file that is too large', async () => {
+    expect(await refusal(readPdf(new Uint8Array(MAX_PDF_BYTES + 1)))).toBe('AppError tooLarge');
+  });
+
+  test('one page too many', async () => {
+    const pages = [LINE, ...Array(MAX_PDF_PAGES - 1).fill('')];
+    expect(await textOf(pages)).toBe('Still here.');
+    expect(await refusal(readDrawn([...pages, '']))).toBe('AppError tooManyPages');
+  });
+
+  test.each([
+    ['a page that unpacks', 1, MOST_BYTES_ON_A_PAGE + 1],
+    ['pages that together unpack', 11, MAX_UNPACKED_BYTES / 10],
+  ])('%s past the limit', async (_, pages, size) => {
+    const bomb = stream(deflateSync(new Uint8Array(size)), '/Filter /FlateDecode');
+    const reading = readDrawn(Array(pages).fill(''), { pack: () => bomb });
+    expect(await refusal(reading)).toBe('AppError tooLarge');
+  });
+
+  test.each([
+    ['lists nested too deeply', inText('['.repeat(MAX_NESTING + 1)), {}],
+    ['forms nested too deeply', '/Next Do', nestedForms(MAX_NESTING, 1, LINE)],
+    ['forms that multiply', '/Next Do', nestedForms(60, 2, inText('(a) Tj'))],
+  ])('%s', async (_, content, options) => {
+    expect(await refusal(readDrawn(content, options))).toBe('AppError tooDeep');
+  });
+});
+
+describe('reads past', () => {
+  test.each([
+    ['a form that draws itself', nestedForms(0, 0, '/Next Do')],
+    ['drawings that multiply', nestedForms(60, 2, '0 0 9 9 re f')],
+    ['references that go round', { font: '4 0 R', extras: ['5 0 R', '4 0 R'] }],
+    ['a stream whose length is itself', { pack: (content) => stream(content, '/Length 5 0 R') }],
+    [
+      'a character map of every code',
+      {
+        font: '<< /ToUnicode 4 0 R >>',
+        extras: [stream('1 beginbfrange <00000000> <ffffffff> <0000> endbfrange')],
+      },
+    ],
+  ])('%s', async (_, options) => {
+    expect(await textOf(`/Next Do ${LINE}`, options)).toBe('Still here.');
+  });
+
+  test('a page tree and an index that hold themselves', async () => {
+    const objects = pdfObjects({ contents: [LINE] }).map((object) =>
+      object.replace('/Kids [', '/Kids [2 0 R '),
+    );
+    const source = pdfSource(objects, `/Prev ${pdfSource(objects).indexOf('xref')}`);
+    expect((await readPdf(latin1fromString(source))).text).toBe('Still here.');
+  });
+});
+
+test.each([
+  ['packed', fixture('packed')],
+  ['encrypted', fixture('aes-128')],
+  [
+    'plain',
+    drawnPdf({
+      title: 'Tides',
+      contents: [inText('[<00010002> -300 <0003>] TJ'), '2 0 0 1 0 0 cm /Note Do'],
+      font: '<< /Subtype /Type0 /ToUnicode 4 0 R /DescendantFonts [<< /W [1 [500] 2 3 600] >>] >>',
+      resources: '/XObject << /Note 5 0 R >>',
+      extras: [
+        stream('1 beginbfrange <0001> <001a> <0061> endbfrange'),
+        form(drawLines(['By the har-', 'bour wall.'], { font: 'Plain' })),
+      ],
+    }),
+  ],
+])('a %s file, however damaged, gives a result or a refusal', (_, bytes) =>
+  expectResultOrRefusal(bytes, readPdf),
+);
