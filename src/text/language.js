@@ -4,7 +4,8 @@ const EXCERPTS = 5;
 const EXCERPT_LENGTH = 200;
 // Below this the detector guesses, and refusing to read English is the worse mistake.
 const SHORTEST_TO_JUDGE = 120;
-const CLOSE_ENOUGH = 0.97;
+// How far English may trail the best guess, as a share of the spread, which repetition narrows.
+const MARGIN = 0.08;
 
 // Words that English leans on and its neighbours lack, so not "in", "is", "of" or "was".
 const TELLTALE_WORD =
@@ -14,10 +15,10 @@ const LETTERS_PER_TELLTALE = 70;
 export function isEnglish(text) {
   if (text.length < SHORTEST_TO_JUDGE) return true;
   const sample = sampleOf(text);
-  return (
-    isPlainlyEnglish(sample) ||
-    francAll(sample).some(([language, score]) => language === 'eng' && score >= CLOSE_ENOUGH)
-  );
+  if (isPlainlyEnglish(sample)) return true;
+  const scores = francAll(sample);
+  const closeEnough = 1 - MARGIN * (1 - scores.at(-1)[1]);
+  return scores.some(([language, score]) => language === 'eng' && score >= closeEnough);
 }
 
 /** A quick test that most English prose passes, and that code and other languages fail. */
@@ -29,6 +30,7 @@ export function isPlainlyEnglish(text) {
 function sampleOf(text) {
   const step = Math.floor(text.length / EXCERPTS);
   if (step <= EXCERPT_LENGTH) return text;
-  const excerpt = (_, index) => text.slice(index * step, index * step + EXCERPT_LENGTH);
-  return Array.from({ length: EXCERPTS }, excerpt).join(' ');
+  const inset = Math.floor((step - EXCERPT_LENGTH) / 2);
+  const starts = Array.from({ length: EXCERPTS }, (_, index) => index * step + inset);
+  return starts.map((start) => text.slice(start, start + EXCERPT_LENGTH)).join(' ');
 }

@@ -5,7 +5,9 @@ import { collapseSpaces } from '../../text/words.js';
 export const LINE_BREAK = '\0';
 
 const UNUSUAL_CHARACTER = /[^ -~¡-¬®-ÿ‐-‧]/;
-const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
+// Stands where a note's marker was, so that brackets left around it go too.
+const MARKER_GAP = '\u200B';
+const INVISIBLE = /\s?[[(]\u200B[\])]|[\u00AD\u200B\u2060\uFEFF]/g;
 const NOTE_MARKER = /^(?:\(?\d{1,3}\)?|\[(?:\w{1,3}|\w+ (?:\d+|needed)|\w+\?)\]|[*†‡§¶#^↑]+|↩.?)$/;
 const MOST_MARKER_PIECES = 7;
 const LONGEST_MARKER = 40;
@@ -28,6 +30,8 @@ export function createBlock(index) {
     followsImage: false,
   };
 }
+
+export const isMostly = (block, length) => length >= 0.75 * block.length;
 
 export const lengthOf = (parts) => parts.reduce((sum, { length }) => sum + length, 0);
 
@@ -59,7 +63,7 @@ export function dropNoteMarker(block, { index, count, sizes }) {
   if (block.length - sizes.length > LONGEST_MARKER) return;
   const text = tidyText(block.pieces.slice(count).join(''));
   if (NOTE_MARKER.test(text) && (block.linkLength > sizes.linkLength || text.startsWith('['))) {
-    block.pieces.length = count;
+    block.pieces.splice(count, Infinity, MARKER_GAP);
     Object.assign(block, sizes);
   }
 }

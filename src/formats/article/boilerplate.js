@@ -10,7 +10,7 @@ export const LONGEST_BOILERPLATE = 300;
 export const LABEL = anyOf(
   /^[-–—([ ]*(?:ads?|advert(?:isement|ising)?s?|sponsored(?: \w+)?|loading\.*|(?:\d+ |no )?(?:comments?|shares))[-–—)\]:… ]*$/,
   /^(?:share|tweet|print|e-?mail|pin it|subscribe(?: now)?|(?:share|like) (?:this|on|via)(?: \w+){0,3}):?$/,
-  /^(?:related(?: \w+)?|read (?:more|next)|you (?:may|might) also (?:like|enjoy)|leave a (?:comment|reply))\W*$/,
+  /^(?:related(?: (?!work)\w+)?|read (?:more|next)|you (?:may|might) also (?:like|enjoy)|leave a (?:comment|reply))\W*$/,
   /^(?:advertisement\W+)?(?:(?:story|article|content) continues|continue reading below|scroll to continue).{0,30}$/,
   /^the (?:post|article) .+ (?:appeared first|first appeared) on /,
 );
@@ -20,8 +20,8 @@ export const POINTER =
   /^\W*(?:(?:related|read|see|also|more|watch|recommended|must.read|don.t miss|up next|next|previous(?:ly)?|tags?|tagged|filed under)\b[\w ]{0,20}(?:[:|»>]| [-–—] )|click here|sign up|subscribe)/i;
 
 export const CREDIT = anyOf(
-  /^\W*(?:(?:(?:cover|featured?|header|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| source)?(?::| by | via | courtesy)|credits?:)/,
-  /(?:[/(|©] ?|: |via )(?:getty(?: images)?|reuters|afp|ap(?: photo)?|shutterstock|unsplash|flickr)\)?$/,
+  /^\W*(?:(?:(?:cover|featured?|header|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| source)?(?::| by | via | courtesy)|credits?:).{0,100}$/,
+  /(?:\/ ?(?:reuters|afp|ap)|(?:[/(|©] ?|via )(?:getty(?: images)?|shutterstock|unsplash))\)?$/,
 );
 
 export const BYLINE = anyOf(
@@ -41,5 +41,8 @@ export const SIGN_OFF = anyOf(
 /** Headings that come after the article is over. */
 export const AFTERMATH =
   /^(?:(?:\d+ |top (?:rated )?|reader )?comments|\d+ (?:responses|replies|thoughts)\b.*|leave a reply|about the authors?|references|external links):?$/i;
+
+/** Headings that keep company with those, but may also interrupt an article. */
+export const APPENDIX = /^(?:see also|further reading|bibliography|sources|(?:foot)?notes)$/i;
 
 export const SENTENCE_END = /[.!?…:。]["'”’)\]]{0,3}$/;

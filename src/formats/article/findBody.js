@@ -59,27 +59,35 @@ function trustIn(box, headline) {
   return box.role === 'clutter' || (box.role === 'apart' && box.holdsMain) ? TRUST_IN_CLUTTER : 0;
 }
 
-// Adverts cut an article into boxes that look alike, and the last may be a single paragraph.
+// Adverts and folds cut an article into parts, and the first or last may be a single paragraph.
 function withOtherParts(best, scores) {
-  const kindOf = ({ name, attributes }) => `${name}.${attributes.class?.replace(/\d/g, '') ?? ''}`;
+  const paragraph = best.children.findLast(({ name }) => name === 'p');
   const path = [];
   let body = best;
-  for (
-    let box = best;
-    box.parent && box.name !== 'article' && path.length < PART_SEARCH_LEVELS;
-    box = box.parent
-  ) {
+  for (let box = best; mayContinueOutside(box); box = box.parent) {
+    if (path.length === PART_SEARCH_LEVELS) break;
     path.unshift(kindOf(box));
-    let parts = [{ children: box.parent.children.filter((child) => child !== box) }];
-    for (const kind of path) {
-      parts = parts
-        .flatMap(({ children }) => children)
-        .filter((part) => !isLeftOut(part) && kindOf(part) === kind);
-    }
-    const isDistinctive =
-      path.some((kind) => !/^(?:div|t\w+)\.$/.test(kind)) || box.parent.name === 'article';
-    if (isDistinctive && parts.some((part) => scores.get(part) >= LEAST_PART_SCORE))
+    const siblings = box.parent.children.filter((child) => child !== box);
+    const hasProse = (kinds) =>
+      follow(siblings, kinds).some((part) => scores.get(part) >= LEAST_PART_SCORE);
+    const isDistinctive = box.parent.name === 'article' || !path.every(isFeatureless);
+    const isWrapper = paragraph && box.length === best.length;
+    if ((isDistinctive && hasProse(path)) || (isWrapper && hasProse([kindOf(paragraph)]))) {
       body = box.parent;
+    }
   }
   return body;
+}
+
+const mayContinueOutside = (box) =>
+  box.parent && box.name !== 'article' && box.name !== 'main' && !isLeftOut(box);
+const kindOf = ({ name, attributes }) => `${name}.${attributes.class?.replace(/\d/g, '') ?? ''}`;
+const isFeatureless = (kind) => /^(?:div|table|tbody|tr|td)\.$/.test(kind);
+
+// The boxes reached from `boxes` by stepping down through these kinds.
+function follow(boxes, [kind, ...deeper]) {
+  const alike = boxes.filter((box) => !isLeftOut(box) && kindOf(box) === kind);
+  if (deeper.length === 0) return alike;
+  const children = alike.flatMap((box) => box.children);
+  return follow(children, deeper);
 }

@@ -4,7 +4,7 @@ import { readOutline } from './outline.js';
 import { spokenBlocks } from './spokenBlocks.js';
 
 const MORE_MARKER =
-  /^\W{0,3}(?:read more(?!:)|continue reading|keep reading|read the (?:rest|full|whole|entire))\b|^[[(](?:more)?(?:…|\.\.\.)[\])]$/i;
+  /^\W{0,3}(?:read more|continue reading|keep reading|read the (?:rest|full|whole|entire))\b|^[[(](?:more)?(?:…|\.\.\.)[\])]$/i;
 
 /** A feed entry's HTML as text to be read aloud. */
 export function markupToText(html) {

@@ -1,3 +1,5 @@
+import { MAX_PAGE_BYTES } from '../../config/limits.js';
+import { refuseIfLarger } from '../sizeLimit.js';
 import { LINE_BREAK, createBlock, dropNoteMarker, placeIn } from './blocks.js';
 import { createRoleFinder } from './roles.js';
 import { roleByShape } from './shapes.js';
@@ -6,6 +8,8 @@ import { walkMarkup } from './walkMarkup.js';
 
 const DECLARING = nameSet('base link meta title');
 const BLANK_LINE = /\n[ \t\r]*\n/;
+// A block takes memory however little it says, so each counts this much towards the size limit.
+const LEAST_BYTES_PER_BLOCK = 40;
 const PLAIN = { isLink: false, isSiteLink: false, isClutter: false, isItalic: false };
 
 /**
@@ -42,27 +46,22 @@ export function readOutline(html, staysOnSite) {
     }
     if (name === 'br') breakLine();
     if (name === 'img') box.hasImage = isAfterImage = true;
-    if (isBlock)
-      box = createBox(
-        name,
-        attributes,
-        role || (element.isClutter ? 'clutter' : ''),
-        box,
-        blocks.length,
-      );
+    if (isBlock) {
+      const inherited = element.isClutter ? 'clutter' : '';
+      box = createBox(name, attributes, role || inherited, box, blocks.length);
+    }
     const href = name === 'a' ? attributes.href : undefined;
+    // A heading that links to itself is only a heading.
+    const isLink = href !== undefined && !(href.startsWith('#') && HEADINGS.has(box.name));
     element = {
       parent: element,
       isBlock,
-      isLink: element.isLink || href !== undefined,
-      isSiteLink: href === undefined ? element.isSiteLink : staysOnSite(href),
+      isLink: element.isLink || isLink,
+      isSiteLink: isLink ? staysOnSite(href) : element.isSiteLink,
       isClutter: !isBlock && (element.isClutter || role === 'clutter' || role === 'apart'),
       isItalic: element.isItalic || name === 'em' || name === 'i',
       markerPlace: name === 'sup' || href?.includes('#') ? placeIn(block) : null,
     };
-    // A heading that links to itself is still a heading.
-    if (href?.startsWith('#') && HEADINGS.has(box.name))
-      element.isLink = element.isSiteLink = false;
   }
 
   function close() {
@@ -116,6 +115,7 @@ export function readOutline(html, staysOnSite) {
     block.isHeading = HEADINGS.has(box.name);
     box.length += block.length;
     blocks.push(block);
+    refuseIfLarger(blocks.length * LEAST_BYTES_PER_BLOCK, MAX_PAGE_BYTES);
     block = createBlock(blocks.length);
   }
 

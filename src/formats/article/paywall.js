@@ -2,18 +2,17 @@ import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
 import { textOf } from './blocks.js';
 import { LONGEST_BOILERPLATE, anyOf } from './boilerplate.js';
 
-// Says that the rest of this text is being held back. It opens a sentence, as no quotation would.
-const NOTICE = new RegExp(
-  `(?:^|[.!?] |\\n)(?:please )?(?:${
-    anyOf(
-      /(?:subscribe|(?:sign|log) ?(?:in|up)|register|upgrade|join|become a|create an?|start your)\b[^.!?]{0,70} to (?:(?:continue|keep|finish) reading|continue\W*$|(?:read|unlock|access|view) (?:the (?:rest|full|whole|entire)|this (?:article|story|post)))/,
-      /(?:to )?(?:(?:continue|keep) reading|(?:read|unlock) (?:the (?:rest|full)|this (?:article|story|post)))\b[^.!?]{0,50}(?:subscri|(?:sign|log) ?(?:in|up)\b|register|member|free trial|account)/,
-      /(?:the (?:rest|full)|this)(?: of th\w+)?(?: premium)?(?: article| story| post| content)? is (?:\w+ ){0,2}(?:for|to) (?:\S+ ){0,3}(?:subscribers|members|patrons)/,
-      /subscription required\W*$/,
-    ).source
-  })`,
-  'i',
+const HELD_BACK = anyOf(
+  // "Subscribe now to read the full story"
+  /(?:subscribe|(?:sign|log) ?(?:in|up)|register|upgrade|join|become a|create an?|start your)\b[^.!?]{0,70} to (?:(?:continue|keep|finish) reading|continue\W*$|(?:read|unlock|access|view) (?:the (?:rest|full|whole|entire)|this (?:article|story|post)))/,
+  // "Keep reading with a free trial"
+  /(?:to )?(?:(?:continue|keep) reading|(?:read|unlock) (?:the (?:rest|full)|this (?:article|story|post)))\b[^.!?]{0,50}(?:subscri|(?:sign|log) ?(?:in|up)\b|register|member|free trial|account)/,
+  // "This post is for paid subscribers"
+  /(?:the rest|(?:the rest of th\w+|the full|this)(?: premium)? (?:article|story|post|content)) is (?:\w+ ){0,2}(?:for|to) (?:\S+ ){0,3}(?:subscribers|members|patrons)/,
+  /subscription required\W*$/,
 );
+// A notice opens a sentence, as a story's quotation of one would not.
+const NOTICE = new RegExp(`(?:^|[.!?] )(?:please )?(?:${HELD_BACK.source})`, 'im');
 // Sites show these beside whole articles too.
 const HINT =
   /^already an? (?:paid )?(?:subscriber|member)\?|^(?:members?|subscribers?).only\b|\b(?:reached|used|read) (?:all |the |your ).{0,30}(?:article limit|free (?:articles|stories))/i;
@@ -21,7 +20,9 @@ const FLAG = /"isAccessibleForFree"\s*:\s*"?false/i;
 const GATE_NAME = /paywall|regwall|subscribers?-only|premium-content/i;
 const CUT_OFF = /(?:…|\.\.\.)\]?$/;
 
+// In blocks, either side of the text's end. Further off, a notice is about the site as a whole.
 const NOTICE_REACH = 5;
+const LONGEST_SALES_LINE = 200;
 const NEARLY_ALL = 0.8;
 
 /** Whether a notice or a flag stands in for the rest of the text. `spoken` is the text we have. */
@@ -43,8 +44,10 @@ export function isPaywalled({ blocks, declarations }, spoken, wordCount) {
   const notice = ending.findLast((block) => says(block, NOTICE) && !isWithin(block, isApart));
   if (!notice) return false;
   // Some sites send the locked paragraphs too, and leave a script to cover them.
-  const locked = spoken.filter((block) => block.index > notice.index || isWithin(block, isGate));
-  return locked.every(({ length }) => length <= LONGEST_BOILERPLATE);
+  const paragraph = spoken.findLast(
+    (block) => block.length > LONGEST_SALES_LINE && !says(block, NOTICE),
+  );
+  return !paragraph || (paragraph.index < notice.index && !isWithin(paragraph, isGate));
 }
 
 const says = (block, pattern) => block.length <= LONGEST_BOILERPLATE && pattern.test(textOf(block));

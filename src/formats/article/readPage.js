@@ -12,7 +12,7 @@ import { spokenBlocks } from './spokenBlocks.js';
 import { trimEnds } from './trimEnds.js';
 
 // Chinese and Japanese have no spaces to count words by.
-const LEAST_FOREIGN_LENGTH = 400;
+const MOST_LETTERS_PER_WORD = 15;
 
 /**
  * A web page as `{ state, title, siteName, text, feeds }`. `state` is ok, paywall, tooShort or
@@ -34,6 +34,7 @@ function judge(text, outline, spoken) {
   const wordCount = countWords(text);
   const isShort = wordCount < MIN_ARTICLE_WORDS;
   if (isPaywalled(outline, spoken, wordCount)) return 'paywall';
-  if (text.length >= LEAST_FOREIGN_LENGTH && !isEnglish(text)) return 'nonEnglish';
+  const isUnspaced = text.length > MOST_LETTERS_PER_WORD * wordCount;
+  if ((!isShort || isUnspaced) && !isEnglish(text)) return 'nonEnglish';
   return isShort ? 'tooShort' : 'ok';
 }

@@ -64,8 +64,10 @@ export function createRoleFinder() {
     const { id, class: classes, href } = attributes;
     const stated = TAG_ROLES.get(name) ?? ARIA_ROLES.get(attributes.role);
     if (stated) return stated;
+    if (attributes.itemprop === 'articleBody') return 'body';
     if (href?.includes('?') && SHARE_LINK.test(href)) return 'clutter';
-    const role = (classes && roleOfNames(classes)) || (id && !isAnchor(name) && roleOfNames(id));
+    const role =
+      (classes && roleOfNames(classes)) || (id && !isAnchor(name, id) && roleOfNames(id));
     return role || (attributes['aria-hidden'] === 'true' ? 'clutter' : '');
   };
 }
@@ -75,7 +77,10 @@ export const isLeftOut = ({ role }) => role !== '' && role !== 'body';
 const strongest = (roles) => STRONGEST_FIRST.find((role) => roles.includes(role)) ?? '';
 
 // The id of one of these is made from a heading's words, such as "social-life".
-const isAnchor = (name) => HEADINGS.has(name) || name === 'span' || name === 'a';
+function isAnchor(name, id) {
+  if (name === 'section') return id.includes('-') && !id.includes('comments');
+  return HEADINGS.has(name) || name === 'span' || name === 'a';
+}
 
 function roleOfName(written) {
   const name = written.replace(/([a-z])(?=[A-Z])|[-_]{2,}|_/g, '$1-').toLowerCase();

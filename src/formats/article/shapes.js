@@ -3,17 +3,16 @@ import { lengthOf, textOf } from './blocks.js';
 
 const CODE_SYMBOL = /[{}=<>_$#\\|]|\);|\/\//g;
 const LETTERS_PER_SYMBOL = 100;
-const BLOCKS_SAMPLED = 10;
 const LONGEST_DATA_CELL = 120;
 const LONGEST_CAPTION = 200;
 const LONGEST_TEASER = 400;
 
 /** A finished box's role, where what it holds says more than its names did. */
 export function roleByShape(box, blocks) {
-  if (box.name === 'pre')
-    return isCode(blocks.slice(box.first, box.first + BLOCKS_SAMPLED)) ? 'data' : '';
+  if (box.name === 'pre') return isCode(box, blocks) ? 'data' : '';
   if (box.name === 'table' && isDataTable(box)) return 'data';
   if (box.name === 'figure' && isQuotation(box)) return '';
+  if (box.name === 'header' && isSectionHeading(box)) return '';
   if (box.name === 'div' && isCaptionedImage(box, blocks[box.first])) return 'clutter';
   return box.role;
 }
@@ -27,8 +26,9 @@ export function isTeaser(box, blocks) {
 }
 
 // Mailing lists and old essays set their prose in <pre> too.
-function isCode(blocks) {
-  const text = blocks.map(textOf).join(' ');
+function isCode({ children, first }, blocks) {
+  if (children.length > 0) return true;
+  const text = blocks.slice(first).map(textOf).join(' ');
   const symbols = text.match(CODE_SYMBOL)?.length ?? 0;
   return symbols * LETTERS_PER_SYMBOL > text.length || !isPlainlyEnglish(text);
 }
@@ -46,6 +46,10 @@ function isQuotation({ children, attributes }) {
   let [child] = children;
   while (child?.name === 'div') [child] = child.children;
   return child?.name === 'blockquote' && !/pull/i.test(attributes.class);
+}
+
+function isSectionHeading({ children: [child], length }) {
+  return child?.length === length && (child.name === 'h2' || child.name === 'h3');
 }
 
 function isCaptionedImage(box, block) {

@@ -1,8 +1,8 @@
-import { textOf } from './blocks.js';
-import { CREDIT, LABEL, LONGEST_BOILERPLATE, POINTER } from './boilerplate.js';
+import { isMostly, textOf } from './blocks.js';
+import { AFTERMATH, CREDIT, LABEL, LONGEST_BOILERPLATE, POINTER } from './boilerplate.js';
 import { isLeftOut } from './roles.js';
 
-const MOSTLY = 0.75;
+const HAS_WORDS = /[\p{L}\d]/u;
 const LINKED_SHARE_OF_POINTER = 0.3;
 
 /** The blocks inside `body` that are worth hearing, each with its `text`. */
@@ -17,12 +17,12 @@ export function spokenBlocks(blocks, body) {
 }
 
 function isFurniture(block) {
-  if (block.clutterLength >= MOSTLY * block.length && block.length <= LONGEST_BOILERPLATE)
-    return true;
   const text = textOf(block);
   if (text.length > LONGEST_BOILERPLATE) return false;
-  if (!/[\p{L}\d]/u.test(text) || isCaption(block) || LABEL.test(text) || CREDIT.test(text))
-    return true;
+  if (!HAS_WORDS.test(text) || isMostly(block, block.clutterLength)) return true;
+  // trimEnds needs these to see where the article stops.
+  if (block.isHeading && AFTERMATH.test(text)) return false;
+  if (isCaption(block) || LABEL.test(text) || CREDIT.test(text)) return true;
   return block.linkLength > LINKED_SHARE_OF_POINTER * block.length && POINTER.test(text);
 }
 

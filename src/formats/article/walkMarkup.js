@@ -7,7 +7,8 @@ import { BLOCKS, ENDED_BY, UNSPOKEN, VOIDS } from './tags.js';
 // Old pages leave a <font> open on every line, so only blocks are held to MAX_NESTING itself.
 const MOST_OPEN_TAGS = 10 * MAX_NESTING;
 const OPTIONS = { decodeEntities: false, recognizeSelfClosing: true };
-const XHTML_PREFIX = /^(?:x?html|xh|x|h):/;
+// Atom's <xhtml:p> is a paragraph, but Word's <o:p> is not.
+const NAMESPACE_PREFIX = /^(?!o:)\w+:/;
 const NO_ATTRIBUTES = {};
 
 const ignore = () => {};
@@ -20,8 +21,8 @@ const ignore = () => {};
 export function walkMarkup(html, { open, close, text }) {
   refuseIfLarger(html.length, MAX_PAGE_BYTES);
   const tags = new Map();
-  const root = { tag: describeTag(''), parent: null, block: null, depth: 0, blockDepth: 0 };
-  root.block = root;
+  const root = { tag: describeTag(''), parent: null, scope: null, depth: 0, blockDepth: 0 };
+  root.scope = root;
   let current = root;
   let starting;
   let attributes;
@@ -37,12 +38,12 @@ export function walkMarkup(html, { open, close, text }) {
 
   function enter() {
     const { name, isBlock } = starting;
-    while (isBlock && current.block.tag.endedBy?.has(name)) leave(current.block);
-    if (name === 'a' && starting.innermost?.block === current.block) leave(starting.innermost);
+    while (isBlock && current.scope.tag.endedBy?.has(name)) leave(current.scope);
+    if (name === 'a' && starting.innermost?.scope === current.scope) leave(starting.innermost);
     current = {
       tag: starting,
       parent: current,
-      block: current.block,
+      scope: current.scope,
       depth: current.depth + 1,
       blockDepth: current.blockDepth + (isBlock ? 1 : 0),
       outerNamesake: starting.innermost,
@@ -50,7 +51,7 @@ export function walkMarkup(html, { open, close, text }) {
     if (current.blockDepth > MAX_NESTING || current.depth > MOST_OPEN_TAGS) {
       throw new AppError('tooDeep');
     }
-    if (isBlock) current.block = current;
+    if (starting.isScope) current.scope = current;
     starting.innermost = current;
     open(name, attributes, isBlock);
   }
@@ -91,7 +92,8 @@ export function walkMarkup(html, { open, close, text }) {
       const tag = tagAt(start, end);
       const element = tag.innermost;
       if (element) {
-        if (tag.endsBlocks || element.block === current.block) leave(element);
+        // A misplaced </b> or </span> must not end the paragraph that it falls in.
+        if (tag.isScope || tag.name === 'a' || element.scope === current.scope) leave(element);
       } else if (tag.name === 'p' || tag.name === 'br') {
         starting = tag;
         attributes = NO_ATTRIBUTES;
@@ -111,15 +113,15 @@ export function walkMarkup(html, { open, close, text }) {
 }
 
 function describeTag(written) {
-  const name = written.replace(XHTML_PREFIX, '');
+  const name = written.replace(NAMESPACE_PREFIX, '');
   const isBlock = BLOCKS.has(name);
   return {
     name,
     isBlock,
     isVoid: VOIDS.has(name),
     endedBy: ENDED_BY.get(name),
-    // A misplaced </b> or </span> must not end the paragraph that it falls in.
-    endsBlocks: isBlock || name === 'a' || UNSPOKEN.has(name),
+    // The <div> in <p><button><div> ends nothing outside the button.
+    isScope: isBlock || UNSPOKEN.has(name),
     innermost: null,
   };
 }

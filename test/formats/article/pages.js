@@ -1,0 +1,26 @@
+import { readPage } from '../../../src/formats/article/readPage.js';
+import { prose } from '../../support/content.js';
+
+export const PAGE_URL = 'https://harbour.example/stories/ferry';
+export const TITLE = 'The ferry returns';
+export const HEADLINE = `<h1>${TITLE}</h1>`;
+
+/** Five paragraphs of forty words. */
+export const STORY = prose(200);
+export const TEXTS = STORY.split('\n\n');
+
+/** The story's paragraphs from `start` up to `end`, as markup. */
+export const paragraphs = (start, end) =>
+  TEXTS.slice(start, end)
+    .map((text) => `<p>${text}</p>`)
+    .join('\n');
+
+export const page = (body, head = '') =>
+  `<!doctype html><html><head>${head}<title>${TITLE}</title></head><body>${body}</body></html>`;
+
+export const read = (body, head) => readPage(page(body, head), PAGE_URL);
+
+export const readArticle = (inside, head) => read(`<article>${HEADLINE}${inside}</article>`, head);
+
+/** The story's text when `markup` interrupts it. */
+export const textAround = (markup) => readArticle(paragraphs(0, 2) + markup + paragraphs(2)).text;
