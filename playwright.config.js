@@ -1,7 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './test/e2e/support/chromium.js';
-
-const PORT = 8191;
+import { launchOptions, PHONE_IN_LONDON } from './test/e2e/support/chromium.js';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -11,14 +9,5 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: {
-    baseURL: `http://127.0.0.1:${PORT}`,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
-    actionTimeout: 15_000,
-    screenshot: 'only-on-failure',
-    launchOptions,
-  },
-  webServer: { command: `node dev/server/serveExport.js ${PORT}`, port: PORT },
+  use: { ...PHONE_IN_LONDON, actionTimeout: 15_000, screenshot: 'only-on-failure', launchOptions },
 });

@@ -44,6 +44,7 @@ export default function DevTools({ services, onClose }) {
   };
 
   async function shareFile(name) {
+    onClose();
     const response = await fetch(`/demo/${name}`);
     shareInbox.share({ file: fileOf(name, new Uint8Array(await response.arrayBuffer())) });
   }

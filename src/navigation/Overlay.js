@@ -7,6 +7,7 @@ import FolderNameDialog from '../screens/library/FolderNameDialog.js';
 import MoveSheet from '../screens/library/MoveSheet.js';
 import SleepSheet from '../screens/player/SleepSheet.js';
 import UpNextSheet from '../screens/player/UpNextSheet.js';
+import UnfollowDialog from '../screens/sites/UnfollowDialog.js';
 import { overlayClosed } from '../store/shell.js';
 
 const OVERLAYS = {
@@ -16,6 +17,7 @@ const OVERLAYS = {
   itemMenu: ItemMenu,
   move: MoveSheet,
   sleep: SleepSheet,
+  unfollow: UnfollowDialog,
   upNext: UpNextSheet,
 };
 

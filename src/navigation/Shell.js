@@ -47,6 +47,7 @@ export default function Shell() {
       <View
         role="main"
         aria-hidden={overlay !== null}
+        inert={overlay !== null}
         style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
       >
         {isOnboarded && isReady && layout === 'tablet' && <Sidebar route={route} />}

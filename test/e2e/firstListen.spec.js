@@ -1,9 +1,10 @@
 import { rssFeed, webPage } from '../../dev/demo/markup.js';
 import { hoursAgo, prose } from '../support/content.js';
 import { startServer } from '../support/loopback.js';
+import { SAMPLES } from './support/driver.js';
 import { expect, test } from './support/fixtures.js';
 
-const LIGHTHOUSES = 'Every Lighthouse Has a Name';
+const [LIGHTHOUSES] = SAMPLES;
 
 test('acceptance 1: a fresh Library holds only the three samples, with no badge', async ({
   app,

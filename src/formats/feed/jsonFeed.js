@@ -24,7 +24,8 @@ function parseJson(json) {
   try {
     return JSON.parse(json);
   } catch {
-    throw new AppError(json.includes('jsonfeed') ? 'feedCutShort' : 'notAFeed');
+    const isCutShort = json.includes('jsonfeed') && !json.endsWith('}');
+    throw new AppError(isCutShort ? 'feedCutShort' : 'notAFeed');
   }
 }
 

@@ -31,7 +31,7 @@ async function storeRows(db, rows, now) {
   const folders = fresh.map(({ folder }) => folder && fitFolderName(folder));
   const folderIdOf = await ensureFolders(db, folders);
   const links = fresh.map((row, index) => ({
-    ...toWebArticle(row.url, row.title, row.savedAt ?? now),
+    ...toWebArticle(row.url, row.title, Math.min(row.savedAt ?? now, now)),
     listenState: row.isArchived ? 'heard' : 'unheard',
     folderId: folderIdOf(folders[index]),
   }));

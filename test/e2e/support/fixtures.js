@@ -1,4 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { exportedBuild } from '../../../dev/server/exportedBuild.js';
+import { startServer } from '../../support/loopback.js';
 import { createWeb } from '../../support/web.js';
 import { createDriver } from './driver.js';
 
@@ -6,6 +8,13 @@ export { expect };
 
 /** `web` is every site the page can reach, and `app` drives the page. A console error fails a test. */
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
+  async baseURL({}, use) {
+    const server = await startServer(exportedBuild);
+    await use(server.url(''));
+    await server.close();
+  },
+
   async web({ context }, use) {
     const web = createWeb();
     await context.route('**/relay?*', (route) => answerFrom(web, route));

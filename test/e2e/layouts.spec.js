@@ -1,0 +1,62 @@
+import { titled } from '../support/seed.js';
+import { SAMPLES } from './support/driver.js';
+import { expect, test } from './support/fixtures.js';
+import { WINDOWS } from './support/tour.js';
+
+test('onboarding has three cards and a way to the voices, then a sample is two taps away', async ({
+  app,
+  page,
+}) => {
+  await app.open({ prefs: {} });
+  await app.press('Next');
+  await app.press('Next');
+  await app.press('Choose a voice');
+  await app.press('Preview Rowan');
+  await expect.poll(app.spoken).toEqual(['This is how I sound, reading your articles aloud.']);
+  await app.press('Back');
+  await app.press('Get started');
+  await app.press('Play today');
+  await expect.poll(app.spoken).toContainEqual(expect.stringContaining('Stand on a headland'));
+  await page.reload();
+  await app.expectTitles(SAMPLES);
+});
+
+test('a tablet lists sites in a sidebar, with the Site page beside it', async ({ app, page }) => {
+  const sidebar = page.getByRole('navigation');
+  await page.setViewportSize(WINDOWS.tablet);
+  await app.open();
+  await app.follow('Harbour', titled('Tides'));
+  await app.follow('Kitchen', titled('Onions'));
+  await app.press('Harbour', sidebar);
+  await app.expectTitles(['Tides']);
+  await app.read('Tides');
+  await app.press('Kitchen', sidebar);
+  await app.expectTitles(['Onions']);
+  await app.read('Onions');
+  await expect(app.reader).toBeVisible();
+  await app.showTab('Library');
+  await expect(app.cards).toHaveCount(3);
+});
+
+test('a foldable splits at the middle, and folding keeps the place and the speech', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(WINDOWS.foldable);
+  await app.open();
+  await app.read(SAMPLES[0]);
+  await app.press('Play', app.reader);
+  await expect(page.getByTestId('word')).toBeVisible();
+  await app.slide('Position', 0.6);
+
+  for (const size of ['phone', 'foldable', 'tablet', 'foldable']) {
+    await page.setViewportSize(WINDOWS[size]);
+    await expect(app.cards).toHaveCount(size === 'foldable' ? 3 : 0);
+    await expect(page.getByTestId('word')).toBeInViewport();
+    await expect(app.button('Pause', app.reader)).toBeVisible();
+  }
+  expect((await app.reader.boundingBox()).x).toBeCloseTo(WINDOWS.foldable.width / 2, -1);
+  // A restart would say the rest of a sentence as an utterance of its own.
+  const spoken = await app.spoken();
+  expect(spoken.filter((line, index) => spoken[index - 1]?.endsWith(line))).toEqual([]);
+});
