@@ -19,5 +19,5 @@ export default function IconTile({ name, size = 34, isRound, tone, style }) {
 }
 
 const useSheet = paletteStyles((palette) => ({
-  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.tint },
+  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.tile },
 }));

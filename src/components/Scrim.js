@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { usePalette } from '../context/appearance.js';
+import { usePageWidth } from '../context/layout.js';
 
 /** Dims the app behind a sheet or dialog. A tap outside, or the system's Back, closes it. */
 export default function Scrim({ label, onClose, children }) {
@@ -27,7 +28,11 @@ export default function Scrim({ label, onClose, children }) {
         style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
         onPress={onClose}
       />
-      {children}
+      <View style={[styles.page, { width: usePageWidth() }]}>{children}</View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
+import { usePageWidth } from '../context/layout.js';
 import { t } from '../i18n/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
@@ -15,7 +16,8 @@ const SLIDE = { duration: 220 };
 /** As high as its content, or with `isTall` high enough to keep a field above the keyboard. */
 export default function Sheet({ title, isTall, onClose, children }) {
   const styles = useSheet();
-  const { width, height } = useWindowDimensions();
+  const width = usePageWidth();
+  const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   return (
     <Scrim label={title} onClose={onClose}>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, space } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
+import { usePageWidth } from '../context/layout.js';
 import { t } from '../i18n/index.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
@@ -8,7 +9,7 @@ import Tappable from './Tappable.js';
 export default function Snackbar({ message, onUndo, bottom }) {
   const styles = useSheet();
   return (
-    <View style={[styles.anchor, { bottom }]}>
+    <View style={[styles.anchor, { bottom, width: usePageWidth() }]}>
       <View role="status" style={styles.bar}>
         <AppText variant="detail" tone="card" numberOfLines={4} style={styles.message}>
           {message}
@@ -28,8 +29,7 @@ export default function Snackbar({ message, onUndo, bottom }) {
 const useSheet = paletteStyles((palette) => ({
   anchor: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
+    paddingHorizontal: space.gutter,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

@@ -1,9 +1,4 @@
-import importStrings from './importStrings.js';
-import phoneStrings from './phoneStrings.js';
-
 export default {
-  ...importStrings,
-  ...phoneStrings,
   // Shared
   'app.name': 'Earleaf',
   'common.back': 'Back',
@@ -214,6 +209,16 @@ export default {
   'export.opmlDetail': 'Your sites, for any feed reader',
   'export.backup': 'Back up everything',
   'export.backupDetail': 'One file to take to a new phone',
+  'import.opmlTitle': 'Sites followed in Earleaf',
+
+  // Why one row failed
+  'import.noAddress': 'It has no web address.',
+  'import.notAnAddress': 'Its link isn’t a web address.',
+  'import.unclosedQuote': 'It has a quotation mark that is never closed.',
+  'import.extraCells': 'It has more cells than the table has columns.',
+  'import.roundedDate':
+    'A spreadsheet rounded its date to {date}. Import the file as the other app exported it.',
+  'import.cutShort': 'The file stops before its end, so sites after this one may be missing.',
 
   // Plans
   'paywall.title': 'Earleaf Unlimited',
@@ -388,6 +393,15 @@ export default {
   'accent.NG': 'Nigerian',
   'accent.other': 'English',
 
+  // Outside the app
+  'notifier.channel': 'Daily reminder',
+  'share.unnamedFile': 'Shared file',
+  'widget.name': 'Earleaf',
+  'widget.heading': 'Picks for {day}',
+  'widget.heard': '✓ {title}',
+  'widget.invitation': 'Tap to hear what’s waiting.',
+  'widget.play': 'Play today in Earleaf',
+
   // Notices
   'notice.saved': 'Saved to your Library',
   'notice.following': 'Following {title}',
@@ -429,4 +443,30 @@ export default {
     'Your Library was saved by a newer Earleaf. Update the app to open it. Nothing has been changed.',
   'error.databaseUnreadable':
     'Your Library couldn’t be opened. Nothing has been deleted. Free some space or restart your phone, then try again.',
+  'error.fileUnreadable': 'The file couldn’t be opened. Download it to this phone and try again.',
+  'error.audioBusy': 'A call or another app is using the sound. Try again when it has finished.',
+
+  // Why a file can't be imported
+  'error.emptyImport': 'It is empty. Export it again from the other app.',
+  'error.noSavedLinks': 'It is an export, but there are no saved links in it.',
+  'error.noFeedsListed': 'It is an OPML file, but it lists no feeds.',
+  'error.noLinkColumn':
+    'It has no column of web addresses. Choose an OPML file, or an export in CSV or HTML.',
+  'error.noUsableRows':
+    'None of its rows could be used. The first is row {row}, “{value}”. {reason}',
+  'error.tooManyRows': 'It has more than {most} rows. Split it and import each part.',
+  'error.ambiguousDates':
+    'The date “{value}” in row {row} could have the day or the month first, and the other dates don’t settle which.',
+  'error.importIsPage':
+    'It is a web page, not an export. To save a page, paste its address in Add.',
+  'error.importIsFeed':
+    'It is one site’s feed, not a list of sites. To follow the site, paste its address in Add.',
+  'error.importIsPdf': 'It is a PDF. To listen to it, choose Add PDF.',
+  'error.importIsWorkbook': 'It is a spreadsheet or Office file. Save it as CSV and choose that.',
+  'error.importIsJson':
+    'It is a JSON file. Export from the other app as CSV, HTML or OPML instead.',
+  'error.notAnExport': 'It isn’t an OPML file, or an export in CSV or HTML.',
+  'error.noExportInZip': 'It is a ZIP file with no CSV, HTML or OPML export inside.',
+  'error.damagedZip':
+    'The ZIP file is damaged or needs a password. Download it again, or unzip it and choose the file inside.',
 };

@@ -1,7 +1,6 @@
-import { readEntitlement } from '../database/entitlement.js';
 import { t } from '../i18n/index.js';
 import { loadItem, prepareItem } from '../jobs/fullText.js';
-import { mayListen } from '../rules/freeGate.js';
+import { passesGate } from '../jobs/plan.js';
 import { obstacleOf } from '../rules/fullText.js';
 import { createSpokenForm } from '../text/spokenForm.js';
 import { createBookmark } from './bookmark.js';
@@ -71,12 +70,11 @@ export function createDeck(context, onEnd) {
 
   async function getReady({ item: cued, isStarted }, isCurrent) {
     // An item that has begun may finish, even if the plan has lapsed since.
-    const isAllowed = isStarted || mayListen(await readEntitlement(app.db), cued, app.clock.now());
-    if (!isAllowed) return { problem: 'gated' };
+    if (!isStarted && !(await passesGate(app, cued))) return { problem: 'gated' };
+    // The audio session comes before anything slow, since it is what keeps a locked phone awake.
+    if (isCurrent()) await app.playerControls.activate();
     voiceId = await findVoiceId(app, getPrefs().voiceId);
     if (!voiceId) return { problem: 'noVoice' };
-    // The audio session comes before the fetch, since it is what keeps a locked phone awake.
-    if (isCurrent()) await app.playerControls.activate();
     return { item: await prepareItem(app, cued.id) };
   }
 

@@ -60,6 +60,16 @@ test('the free post can be saved, left and resumed after a restart', async () =>
   expect(restarted.queued()[0]).toBe('came back to the harbour.');
 });
 
+test('a subscription that has renewed since it was stored is not gated', async () => {
+  const { app, player, speech } = await openFree();
+  await player.playItems(['A', 'B']);
+  speech.reach();
+  await writePlan(app.db, { source: 'monthly', expiresAt: NOW });
+  app.billing.currentPlan = async () => ({ source: 'monthly', expiresAt: NOW + HOUR });
+  await player.next();
+  expect(player.getState()).toMatchObject({ item: { id: 'B' }, status: 'playing' });
+});
+
 test('a plan that lapses mid-item lets that item finish', async () => {
   const { app, player, speech, listen, stored } = await openFree();
   await saveArticles(app, ['C']);

@@ -14,6 +14,7 @@ export function openTestApp({
   ...services
 } = {}) {
   return openApp({
+    billing: { currentPlan: async () => null },
     clock,
     web,
     http: createHttp({ fetch, clock }),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -18,11 +18,13 @@ const CARDS = [
   { name: 'private', icon: 'lock-closed-outline' },
 ];
 const SWIPE_DISTANCE = 30;
+const SHORT_WINDOW = 660;
 
 export default function Onboarding({ navigation }) {
   const styles = useSheet();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const [index, setIndex] = useState(0);
   const { name, icon } = CARDS[index];
   const isLast = index === CARDS.length - 1;
@@ -44,7 +46,7 @@ export default function Onboarding({ navigation }) {
           onPress={finish}
         />
         <Column style={styles.card}>
-          <IconTile name={icon} size={160} isRound style={styles.picture} />
+          <IconTile name={icon} size={isShort ? 96 : 160} isRound style={styles.picture} />
           <AppText role="heading" aria-live="polite" variant="display" isCentred>
             {t(`onboarding.${name}`)}
           </AppText>

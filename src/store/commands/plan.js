@@ -1,17 +1,11 @@
-import { readEntitlement, writePlan } from '../../database/entitlement.js';
+import { writePlan } from '../../database/entitlement.js';
 import { t } from '../../i18n/index.js';
+import { syncPlan } from '../../jobs/plan.js';
 import { noticeShown, screenClosed } from '../shell.js';
 import { command, request } from './command.js';
 import { resumePlayback } from './listening.js';
 
-/** An unreachable store is no news: the stored entitlement stands until the store answers. */
-export const checkPlan = command(async ({ app }) => {
-  const before = await readEntitlement(app.db);
-  const plan = await app.billing.currentPlan().catch(() => undefined);
-  // Android returns to the foreground mid-purchase, and that answer must not undo the purchase.
-  const isOutdated = (await readEntitlement(app.db)).source !== before.source;
-  if (plan !== undefined && !isOutdated) await writePlan(app.db, plan);
-});
+export const checkPlan = command(({ app }) => syncPlan(app));
 
 /** Resolves to purchased, cancelled, pending or refused. */
 export const buyPlan = request(async ({ app, dispatch }, planId) => {

@@ -6,7 +6,7 @@ import {
   MAX_PDF_PAGES,
   MAX_UNPACKED_BYTES,
 } from '../../../src/config/limits.js';
-import { MOST_BYTES_ON_A_PAGE } from '../../../src/formats/pdf/file/damage.js';
+import { MAX_PDF_PAGE_BYTES } from '../../../src/formats/pdf/file/damage.js';
 import { readPdf } from '../../../src/formats/pdf/readPdf.js';
 import { expectResultOrRefusal } from '../../support/damage.js';
 import { drawLines, drawnPdf, pdfObjects, pdfSource, stream } from '../../support/pdfFile.js';
@@ -37,7 +37,7 @@ describe('refuses', () => {
   });
 
   test.each([
-    ['a page that unpacks', 1, MOST_BYTES_ON_A_PAGE + 1],
+    ['a page that unpacks', 1, MAX_PDF_PAGE_BYTES + 1],
     ['pages that together unpack', 11, MAX_UNPACKED_BYTES / 10],
   ])('%s past the limit', async (_, pages, size) => {
     const bomb = stream(deflateSync(new Uint8Array(size)), '/Filter /FlateDecode');

@@ -3,7 +3,7 @@ import { AppError } from '../../../i18n/AppError.js';
 import { refuseIfLarger } from '../../sizeLimit.js';
 
 // A page is read in one go, so it gets only a share of the limit. That keeps a refusal quick.
-export const MOST_BYTES_ON_A_PAGE = MAX_UNPACKED_BYTES / 8;
+export const MAX_PDF_PAGE_BYTES = MAX_UNPACKED_BYTES / 8;
 
 /** What `read` returns, or null if that part of the file is broken. A refusal ends the reading. */
 export function unlessBroken(read) {
@@ -24,7 +24,7 @@ export class ByteMeter {
 
   count(size) {
     refuseIfLarger((this.inFile += size), MAX_UNPACKED_BYTES);
-    refuseIfLarger((this.onPage += size), MOST_BYTES_ON_A_PAGE);
+    refuseIfLarger((this.onPage += size), MAX_PDF_PAGE_BYTES);
   }
 
   startPage() {
