@@ -1,6 +1,7 @@
 import { Tokenizer } from 'htmlparser2';
-import { MAX_NESTING } from '../../config/limits.js';
+import { MAX_FEED_BYTES, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
+import { refuseIfLarger } from '../sizeLimit.js';
 import { createFieldEndFinder } from './fieldEnd.js';
 
 // The opening tag of any element that holds text in RSS or Atom, whatever its prefix.
@@ -10,6 +11,8 @@ const TEXT_FIELD = new RegExp(
     String.raw`(?:\s[^<>]*[^<>/]|\s?)>`,
   'gi',
 );
+// An element takes memory however little it says, so each counts this much towards the size limit.
+const LEAST_BYTES_PER_ELEMENT = 20;
 const ignore = () => {};
 
 /**
@@ -41,6 +44,7 @@ function createTreeBuilder(xml) {
   const open = [root];
   let element = root;
   let attribute = '';
+  let count = 0;
   // The tokenizer counts only what it was given, which trails the document by what went around it.
   let given = 0;
   let bypassed = 0;
@@ -60,6 +64,7 @@ function createTreeBuilder(xml) {
     {
       onopentagname(start, end) {
         if (open.length > MAX_NESTING) throw new AppError('tooDeep');
+        refuseIfLarger((count += 1) * LEAST_BYTES_PER_ELEMENT, MAX_FEED_BYTES);
         element = createElement(slice(start, end).toLowerCase());
         open[open.length - 1].children.push(element);
         open.push(element);

@@ -3,10 +3,11 @@ import { latin1fromString } from '@exodus/bytes/single-byte.js';
 import {
   MAX_NESTING,
   MAX_PDF_BYTES,
+  MAX_PDF_PAGE_BYTES,
   MAX_PDF_PAGES,
   MAX_UNPACKED_BYTES,
 } from '../../../src/config/limits.js';
-import { MAX_PDF_PAGE_BYTES } from '../../../src/formats/pdf/file/damage.js';
+
 import { readPdf } from '../../../src/formats/pdf/readPdf.js';
 import { expectResultOrRefusal } from '../../support/damage.js';
 import { drawLines, drawnPdf, pdfObjects, pdfSource, stream } from '../../support/pdfFile.js';

@@ -1,9 +1,6 @@
-import { MAX_UNPACKED_BYTES } from '../../../config/limits.js';
+import { MAX_PDF_PAGE_BYTES, MAX_UNPACKED_BYTES } from '../../../config/limits.js';
 import { AppError } from '../../../i18n/AppError.js';
 import { refuseIfLarger } from '../../sizeLimit.js';
-
-// A page is read in one go, so it gets only a share of the limit. That keeps a refusal quick.
-export const MAX_PDF_PAGE_BYTES = MAX_UNPACKED_BYTES / 8;
 
 /** What `read` returns, or null if that part of the file is broken. A refusal ends the reading. */
 export function unlessBroken(read) {
