@@ -4,12 +4,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './App.js';
 import { refreshInBackground } from './src/device/backgroundRefresh.js';
 import { createBilling } from './src/device/billing.js';
-import { createClock } from './src/device/clock.js';
 import { createFiles } from './src/device/files.js';
 import { createHttp } from './src/device/http.js';
 import { createLinks } from './src/device/links.js';
 import { createNetwork } from './src/device/network.js';
 import { createNotifier } from './src/device/notifier.js';
+import { createPhoneClock } from './src/device/phoneClock.js';
 import { createPlayerControls } from './src/device/playerControls.js';
 import { createShareInbox } from './src/device/shareInbox.js';
 import { createSpeech } from './src/device/speech.js';
@@ -19,7 +19,7 @@ import { catchUp } from './src/jobs/catchUp.js';
 import { openApp } from './src/jobs/openApp.js';
 import { updateWidgets } from './src/jobs/widgets.js';
 
-const clock = createClock();
+const clock = createPhoneClock();
 const services = {
   billing: createBilling({ clock }),
   clock,

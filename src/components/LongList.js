@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { contentColumn, space } from '../config/tokens.js';
 
@@ -7,8 +9,11 @@ const NO_ANCHORING = { disabled: true };
 
 /** A virtualised list in the content column. Every row needs an `id`. */
 export default function LongList({ rows, renderRow, header, empty, ...props }) {
+  const list = useRef(null);
+  useScrollToTop(list);
   return (
     <FlashList
+      ref={list}
       data={rows}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}

@@ -17,7 +17,9 @@ export default function Scrim({ label, onClose, children }) {
   return (
     <View
       role="dialog"
+      collapsable={false}
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={onClose}

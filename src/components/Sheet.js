@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
@@ -19,6 +20,7 @@ export default function Sheet({ title, isTall, onClose, children }) {
   const width = usePageWidth();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Scrim label={title} onClose={onClose}>
       <BottomSheet

@@ -5,20 +5,29 @@ import { decodeText } from '../text/decoding.js';
 
 /**
  * Http
- * `get(url, { headers, maxBytes })` resolves, for any status, to `{ ok, status, url, contentType,
- * etag, lastModified, retryAfter, bytes, text() }`. `maxBytes(contentType)` gives the size cap.
+ * `get(url, { headers, maxBytes, isPatient })` resolves, for any status, to `{ ok, status, url,
+ * contentType, etag, lastModified, retryAfter, bytes, text() }`. `maxBytes(contentType)` gives the
+ * size cap. With `isPatient`, each megabyte restarts the deadline, so that a large PDF can arrive.
  * It rejects with the AppError `unreachable` or `tooLarge`.
  */
 export function createHttp({ fetch, clock }) {
   async function get(url, options) {
     const controller = new AbortController();
-    let cancelDeadline;
+    let cancelDeadline, restartDeadline;
     // An aborted request may never settle on a phone, so the deadline rejects by itself.
     const deadline = new Promise((_, reject) => {
-      cancelDeadline = clock.after(REQUEST_TIMEOUT, () => reject(new AppError('unreachable')));
+      restartDeadline = () => {
+        cancelDeadline?.();
+        cancelDeadline = clock.after(REQUEST_TIMEOUT, () => reject(new AppError('unreachable')));
+      };
     });
+    const onMegabyte = () => options.isPatient && restartDeadline();
+    restartDeadline();
     try {
-      const response = await Promise.race([request(url, options, controller.signal), deadline]);
+      const response = await Promise.race([
+        request(url, { ...options, onMegabyte }, controller.signal),
+        deadline,
+      ]);
       // An error page's body is never read, and iOS would go on downloading it.
       if (response.status >= 400) controller.abort();
       return response;
@@ -30,7 +39,7 @@ export function createHttp({ fetch, clock }) {
     }
   }
 
-  async function request(url, { headers, maxBytes }, signal) {
+  async function request(url, { headers, maxBytes, onMegabyte }, signal) {
     if (!resolveAddress(url)) throw new AppError('unreachable');
     const response = await fetch(url, {
       // iOS would otherwise answer from its own cache.
@@ -44,7 +53,9 @@ export function createHttp({ fetch, clock }) {
     const { ok, status } = response;
     const contentType = response.headers.get('content-type') ?? '';
     const bytes =
-      ok && response.body ? await readBody(response, maxBytes(contentType)) : new Uint8Array();
+      ok && response.body
+        ? await readBody(response, maxBytes(contentType), onMegabyte)
+        : new Uint8Array();
     return {
       ok,
       status,
@@ -61,7 +72,7 @@ export function createHttp({ fetch, clock }) {
   return { get };
 }
 
-async function readBody({ body, headers }, maxBytes) {
+async function readBody({ body, headers }, maxBytes, onMegabyte) {
   const tooLarge = () => new AppError('tooLarge', { megabytes: maxBytes / MEGABYTE });
   const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
   if (promised > maxBytes) throw tooLarge();
@@ -73,6 +84,7 @@ async function readBody({ body, headers }, maxBytes) {
     chunks.push({ chunk: part.value, offset: size });
     size += part.value.length;
     if (size > maxBytes) throw tooLarge();
+    if (size % MEGABYTE < part.value.length) onMegabyte();
   }
   // Android can report a dropped download as a finished one.
   if (size < promised) throw new AppError('unreachable');
