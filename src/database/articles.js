@@ -7,6 +7,7 @@ import { insertTexts } from './texts.js';
 
 const WHOLE_ARTICLES_AT_ONCE = 100;
 const TO_HEAR = "listenState IN ('unheard', 'partial')";
+const MAY_BE_READABLE = "(fetchState != 'failed' OR readState IN ('noConnection', 'loadFailed'))";
 const FILTERS = {
   all: 'TRUE',
   unheard: `${TO_HEAR} AND coalesce(snoozedUntil, 0) <= ?`,
@@ -98,7 +99,7 @@ export async function hasOwnSaves(db) {
 
 export async function hasSavesToHear(db) {
   const row = await db.first(
-    `SELECT 1 FROM articles WHERE ${TO_HEAR} AND fetchState != 'failed' AND NOT isSample LIMIT 1`,
+    `SELECT 1 FROM articles WHERE ${TO_HEAR} AND ${MAY_BE_READABLE} AND NOT isSample LIMIT 1`,
   );
   return row !== null;
 }
@@ -109,7 +110,7 @@ export async function findPickable(db, { now, yesterday, samples, fetchStates, e
     `SELECT id FROM articles
      WHERE ${FILTERS.unheard} AND coalesce(retryAt, 0) <= ?
        AND (listenState = 'unheard' OR lastPickedOn IS NOT ?)
-       AND (fetchState != 'failed' OR readState IN ('noConnection', 'loadFailed'))
+       AND ${MAY_BE_READABLE}
        AND fetchState IN ${LIST} AND isSample = ? AND id NOT IN ${LIST}
      ORDER BY savedAt, id LIMIT 1`,
     [now, now, yesterday, JSON.stringify(fetchStates), samples, JSON.stringify(except)],
@@ -122,6 +123,14 @@ export function markPicked(db, ids, day) {
     day,
     JSON.stringify(ids),
   ]);
+}
+
+export function forgiveFailures(db, day) {
+  return db.run(
+    `UPDATE articles SET retryAt = NULL, failCount = failCount - 1
+     WHERE lastPickedOn = ? AND failCount > 0`,
+    [day],
+  );
 }
 
 export async function readFailCount(db, id) {

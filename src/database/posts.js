@@ -61,6 +61,15 @@ export function setPostStates(db, ids, state) {
   ]);
 }
 
+/** Also marks the same story in another followed feed. A post that was passed stays passed. */
+export function markPostHeard(db, id) {
+  return db.run(
+    `UPDATE posts SET state = 'heard' WHERE state IN ('new', 'saved') AND id IN (
+       SELECT ? UNION SELECT twin.id FROM posts p JOIN posts twin USING (urlKey, title) WHERE p.id = ?)`,
+    [id, id],
+  );
+}
+
 /** Brings waiting posts in step with their Library copies, or the lack of one. */
 export function syncPostStates(db, ids) {
   return db.run(

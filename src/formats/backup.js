@@ -39,7 +39,7 @@ const RECORDS = {
     fetchState: oneOf('pending full summaryOnly failed'),
     readState: oneOf(
       'pending ok noConnection paywall tooShort loadFailed gone nonEnglish media tooLarge ' +
-        'pdfScanned pdfLocked pdfDamaged',
+        'feed pdfScanned pdfLocked pdfDamaged',
     ),
     position: whole,
     text,

@@ -7,6 +7,7 @@ import { contentAfterFetch, judgeLanguage, needsFetch } from '../rules/fullText.
 import { addressKey } from '../text/addresses.js';
 import { tidyName } from '../text/words.js';
 import { fetchDocument } from './fetchDocument.js';
+import { bringBack } from './progress.js';
 
 /** An item with the `text` that is stored for it, or null if it is gone. */
 export async function loadItem(app, id) {
@@ -40,8 +41,13 @@ export async function prepareItems(app, ids) {
 export function storeDocument(connection, item, document) {
   return connection.transaction(async (db) => {
     if (!(await findItem(db, item.id))) return;
-    await storeContent(db, item.id, contentAfterFetch(item, document));
-    if (item.kind !== 'web') return;
+    const content = contentAfterFetch(item, document);
+    await storeContent(db, item.id, content);
+    const hasHeardSummary = item.fetchState === 'summaryOnly' && item.listenState === 'heard';
+    if (hasHeardSummary && content.text) await bringBack({ db }, item.id);
+    // A page with hardly any text may be a sign-in or error page, whose name is not the article's.
+    if (item.kind !== 'web' || (document.state === 'tooShort' && item.url.startsWith('http:')))
+      return;
     const isUntitled = item.title === tidyName(addressKey(item.url));
     await retitleArticle(db, {
       ...item,

@@ -1,7 +1,6 @@
 import { findArticlesAt } from '../database/articles.js';
 import { AppError } from '../i18n/AppError.js';
 import { addressKey, findAddress, isMediaAddress } from '../text/addresses.js';
-import { readFeed } from './feeds/checkFeeds.js';
 import { describeFeed } from './feeds/discoverFeed.js';
 import { readDocument, requestDocument } from './fetchDocument.js';
 
@@ -20,10 +19,8 @@ export async function lookUpLink(app, input) {
   const found = { url, isOffline, isSaved, feed: null, page: null };
   if (!response) return { ...found, page: { state: 'noConnection' } };
 
-  const feed = response.ok && readFeed(response);
-  if (feed) return { ...found, feed: await describeFeed(app, feed, url, response) };
-
   const page = await readDocument(app, response);
+  if (page.feed) return { ...found, feed: await describeFeed(app, page.feed, url, response) };
   if (page.state === 'media') throw new AppError('media');
   return { ...found, page: { ...page, url: response.url } };
 }

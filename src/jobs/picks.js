@@ -2,14 +2,16 @@ import { PICK_TRIES_PER_DAY, PICKS_PER_DAY } from '../config/limits.js';
 import { sampleArticles } from '../data/samples.js';
 import {
   findPickable,
+  forgiveFailures,
   hasOwnSaves,
+  hasSavesToHear,
   markPicked,
   readFailCount,
   updateArticle,
 } from '../database/articles.js';
 import { readPicks, writePicks } from '../database/dailyPicks.js';
 import { findItems } from '../database/items.js';
-import { nextTryAt, pickableFetchStates } from '../rules/dailyPicks.js';
+import { nextTryAt, pickableFetchStates, WITH_TEXT } from '../rules/dailyPicks.js';
 import { needsFetch, obstacleOf } from '../rules/fullText.js';
 import { isSetAside } from '../rules/listenState.js';
 import { dayOf, startOfDay } from '../text/calendar.js';
@@ -26,8 +28,9 @@ export async function listPicks(app) {
 }
 
 /** Fills today's open slots with the oldest saves. It makes no request. */
-export function choosePicks(app) {
+export async function choosePicks(app) {
   const now = app.clock.now();
+  const isOffline = !(await app.network.isOnline());
   return app.db.transaction(async (db) => {
     const { articleIds, failedTries } = await readPicks(db, dayOf(now));
     const samples = !(await hasOwnSaves(db));
@@ -38,14 +41,13 @@ export function choosePicks(app) {
     // Each slot that is still to be fetched may use one more of the day's tries.
     let tries = failedTries + picks.filter(needsFetch).length;
 
+    const yesterday = dayOf(startOfDay(now, -1));
+    const oldest = (fetchStates) =>
+      findPickable(db, { now, yesterday, samples, fetchStates, except: ids });
+
     while (ids.length < PICKS_PER_DAY) {
-      const id = await findPickable(db, {
-        now,
-        yesterday: dayOf(startOfDay(now, -1)),
-        samples,
-        fetchStates: pickableFetchStates(tries),
-        except: ids,
-      });
+      const id =
+        (isOffline && (await oldest(WITH_TEXT))) || (await oldest(pickableFetchStates(tries)));
       if (!id) break;
       ids.push(id);
       tries += 1;
@@ -64,6 +66,23 @@ export async function preparePicks(app) {
     const replaced = await Promise.all(unready.map(({ id }) => replaceIfUnreadable(app, id)));
     if (!replaced.includes(true)) return;
   }
+}
+
+/** Why there are no picks: picksFailed, picksDone, or noPicks when there is nothing to pick from. */
+export async function explainNoPicks({ db, clock }) {
+  if (!(await hasSavesToHear(db))) return 'noPicks';
+  const { articleIds, failedTries } = await readPicks(db, dayOf(clock.now()));
+  return failedTries > 0 && articleIds.length < PICKS_PER_DAY ? 'picksFailed' : 'picksDone';
+}
+
+/** At the listener's request, takes back today's failures and starts the day's tries again. */
+export async function retryPicks(app) {
+  const today = dayOf(app.clock.now());
+  await app.db.transaction(async (db) => {
+    await forgiveFailures(db, today);
+    await writePicks(db, today, { ...(await readPicks(db, today)), failedTries: 0 });
+  });
+  await preparePicks(app);
 }
 
 async function replaceIfUnreadable(app, id) {

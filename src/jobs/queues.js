@@ -1,6 +1,7 @@
 import { MAX_QUEUE_LENGTH, NEW_POSTS_SHOWN } from '../config/limits.js';
 import { findItems } from '../database/items.js';
 import { listWaitingPosts } from '../database/posts.js';
+import { withoutRepeats } from '../rules/identity.js';
 import { playOrder } from '../rules/playOrder.js';
 import { listPicks } from './picks.js';
 
@@ -18,5 +19,5 @@ export async function unheardPickIds(app) {
 export async function listNewPosts(app) {
   const pickIds = await unheardPickIds(app);
   const ids = (await latestQueue(app)).filter((id) => !pickIds.includes(id));
-  return findItems(app.db, ids.slice(0, NEW_POSTS_SHOWN));
+  return withoutRepeats(await findItems(app.db, ids.slice(0, NEW_POSTS_SHOWN)));
 }

@@ -1,6 +1,7 @@
 import { PICK_TRIES_PER_DAY } from '../config/limits.js';
 import { startOfDay } from '../text/calendar.js';
 
+export const WITH_TEXT = ['full', 'summaryOnly'];
 const DAYS_BEFORE_RETRY = [1, 7, 30, 90];
 
 /** A dead domain looks like bad Wi-Fi, so each failure makes a link wait longer for its next try. */
@@ -13,9 +14,8 @@ export function nextTryAt(failCount, now) {
  * half of the tries, or a run of dead ones would keep every newer save from being reached.
  */
 export function pickableFetchStates(failedTries) {
-  const ready = ['full', 'summaryOnly'];
-  if (failedTries >= PICK_TRIES_PER_DAY) return ready;
+  if (failedTries >= PICK_TRIES_PER_DAY) return WITH_TEXT;
   return failedTries >= PICK_TRIES_PER_DAY / 2
-    ? [...ready, 'pending']
-    : [...ready, 'pending', 'failed'];
+    ? [...WITH_TEXT, 'pending']
+    : [...WITH_TEXT, 'pending', 'failed'];
 }

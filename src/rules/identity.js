@@ -6,6 +6,19 @@ const UNLISTED_KEYS_KEPT = 600;
 
 export const siteIdOf = (feedUrl) => fingerprint(addressKey(feedUrl));
 
+/** Equal for one story wherever it is listed, such as in two of a newspaper's feeds. */
+export const storyKey = ({ id, url, title }) => (url ? `${addressKey(url)} ${title}` : id);
+
+/** The first of each story among `items`. */
+export function withoutRepeats(items) {
+  const met = new Set();
+  return items.filter((item) => {
+    const isRepeat = met.has(item.id) || met.has(storyKey(item));
+    met.add(item.id).add(storyKey(item));
+    return !isRepeat;
+  });
+}
+
 /**
  * Tells a feed's new entries from those met before. An entry is known by its guid and also by its
  * link and title, so it stays the same post when either changes.

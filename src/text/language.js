@@ -5,7 +5,8 @@ const EXCERPT_LENGTH = 200;
 // Below this the detector guesses, and refusing to read English is the worse mistake.
 const SHORTEST_TO_JUDGE = 120;
 // How far English may trail the best guess, as a share of the spread, which repetition narrows.
-const MARGIN = 0.08;
+// A summary of a sentence or two gets more benefit of the doubt.
+const marginFor = ({ length }) => (length < 400 ? 0.25 : 0.08);
 
 // Words that English leans on and its neighbours lack, so not "in", "is", "of" or "was".
 const TELLTALE_WORD =
@@ -17,7 +18,7 @@ export function isEnglish(text) {
   const sample = sampleOf(text);
   if (isPlainlyEnglish(sample)) return true;
   const scores = francAll(sample);
-  const closeEnough = 1 - MARGIN * (1 - scores.at(-1)[1]);
+  const closeEnough = 1 - marginFor(text) * (1 - scores.at(-1)[1]);
   return scores.some(([language, score]) => language === 'eng' && score >= closeEnough);
 }
 

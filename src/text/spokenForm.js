@@ -2,7 +2,7 @@ import { hostOf, withoutTrailingPunctuation } from './addresses.js';
 
 const WEB_ADDRESS = String.raw`(?:https?:\/\/|\bwww\.)[^\s<>"“”]+`;
 const SILENT = [
-  String.raw`\[(?:\d+(?:[,–-] ?\d+)*|note \d+|citation needed|edit)\]`,
+  String.raw`\[(?:[1-9]\d{0,2}(?:[,–-] ?\d{1,3})*|note \d+|citation needed|edit)\]`,
   String.raw`(?<=[.,;:!?”])[¹²³⁰⁴-⁹]+`,
   String.raw`(?![©®™])[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F\u20E3]+`,
   // Engines obey <tags> and [[commands]], which an article must not be able to give.
@@ -16,7 +16,7 @@ const escapeForRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
  * and a map from an offset in that back to the written text.
  */
 export function createSpokenForm(pronunciations) {
-  const sayings = new Map(pronunciations.map(({ written, said }) => [written.toLowerCase(), said]));
+  const sayings = new Map(pronunciations.map((pair) => [pair.written.toLowerCase(), pair]));
   const longestFirst = [...sayings.keys()].sort((a, b) => b.length - a.length);
   const terms = longestFirst.map(escapeForRegExp).join('|') || '(?!)';
   const pattern = new RegExp(
@@ -24,13 +24,17 @@ export function createSpokenForm(pronunciations) {
     'giu',
   );
 
+  // A term in capitals is matched exactly, so that "US" leaves "us" alone.
+  function sayTerm(found) {
+    const { written, said = found } = sayings.get(found.toLowerCase()) ?? {};
+    return /^\p{Lu}{2,}$/u.test(written) && found !== written ? found : said;
+  }
+
   return (written) => {
     const edits = [];
     let growth = 0;
     const text = written.replace(pattern, (found, address, term, at) => {
-      const said = address
-        ? sayAddress(address)
-        : (sayings.get(term?.toLowerCase()) ?? term ?? ' ');
+      const said = address ? sayAddress(address) : sayTerm(term ?? ' ');
       const spokenStart = at + growth;
       growth += said.length - found.length;
       edits.push({ at, spokenStart, spokenEnd: spokenStart + said.length, growth });

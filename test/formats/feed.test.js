@@ -82,6 +82,11 @@ test.each([
   expect(item(fields).url).toBe(url);
 });
 
+test('relative RSS links belong to the site, when the feed is served from another host', () => {
+  const { items } = read(rss('<link>https://example.org/</link><item><link>/oars</link></item>'));
+  expect(items[0].url).toBe('https://example.org/oars');
+});
+
 test('Atom links combine each xml:base, and the web page wins', () => {
   const links =
     '<link rel="replies" href="replies"/><link type="application/json" href="oars.json"/><link href="oars"/>';
@@ -96,6 +101,7 @@ test.each([
     'Use <b>.\n\nThen rest.',
   ],
   ['<content type="text">Use &lt;b&gt;.\n\nThen rest.</content>', 'Use <b>.\n\nThen rest.'],
+  ['<content>A Vec&lt;String&gt; grows.</content>', 'A Vec<String> grows.'],
   ['<content src="elsewhere"/><summary>A teaser.</summary>', 'A teaser.'],
 ])('the body in %j', (fields, text) => {
   expect(entry(fields).text).toBe(text);
@@ -115,6 +121,7 @@ test.each([
   ['unclosed tags in a description', '<description>One<br><p>two <a href="x></description></item>'],
   ['an unclosed description', '<description>One</item>'],
   ['an unclosed CDATA section', '<description><![CDATA[One</description></item>'],
+  ['a > inside an attribute', `<category term="A > B"/><media:content alt='x > y'/></item>`],
   ['a stray closing tag', '</div></item>'],
   ['no closing tag of its own', ''],
 ])('an entry with %s costs no other entry', (_, ending) => {

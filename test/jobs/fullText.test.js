@@ -1,3 +1,4 @@
+import { MEGABYTE, REQUEST_TIMEOUT } from '../../src/config/limits.js';
 import { catchUp } from '../../src/jobs/catchUp.js';
 import { prepareItem } from '../../src/jobs/fullText.js';
 import { saveLink } from '../../src/jobs/library/save.js';
@@ -63,11 +64,12 @@ test.each([
 test('full text restarts a summary’s position, and is then frozen', async () => {
   app.web.serve(URL, { status: 500 });
   const { id } = await preparePost({ text: prose(40) });
-  await recordProgress(app, id, { position: 49 });
+  await recordProgress(app, id, { position: 49, isHeard: true });
   app.web.servePage(URL, { text: prose(400) });
   expect(await prepareItem(app, id, { retry: true })).toMatchObject({
     text: prose(400),
     position: 0,
+    listenState: 'unheard',
   });
   app.web.servePage(URL, { text: prose(800) });
   expect(await prepareItem(app, id, { retry: true })).toMatchObject({ text: prose(400) });
@@ -93,6 +95,55 @@ test('catching up fetches only the first ten posts that Play would reach', async
   expect(app.web.requests.filter((url) => url !== feedUrl)).toEqual(
     entries.slice(0, 10).map(({ url }) => url),
   );
+});
+
+test('a feed’s text rescues a saved link whose page can’t be read', async () => {
+  app.web.serve(URL, { status: 403 });
+  const { id } = await prepareItem(app, await saveLink(app, URL));
+  expect(await preparePost({})).toMatchObject({
+    id,
+    title: 'Tides',
+    readState: 'ok',
+    text: prose(320),
+  });
+});
+
+test('a feed that was saved while offline is not read as an article', async () => {
+  const id = await saveLink(app, app.web.publish('Harbour', titled('Tides')).feedUrl);
+  expect(await prepareItem(app, id)).toMatchObject({
+    title: 'Harbour',
+    readState: 'feed',
+    text: '',
+  });
+});
+
+test.each([
+  ['Welcome', 'https://hotel.example/'],
+  ['Hotel Wi-Fi', 'http://old.example/essay'],
+])('the sign-in page "%s" at %s neither names a save nor rules it out', async (title, url) => {
+  const portal = new Response(`<title>${title}</title>Sign in`);
+  Object.defineProperty(portal, 'url', { value: url });
+  const guest = await openTestApp({ fetch: async () => portal });
+  const item = await prepareItem(guest, await saveLink(guest, 'http://old.example/essay'));
+  expect(item).toMatchObject({ title: 'old.example/essay', readState: 'loadFailed' });
+});
+
+test('a terse English summary is not taken for another language', async () => {
+  app.web.serve(URL, { status: 402 });
+  const text =
+    'Investors question valuations as artificial intelligence companies continue massive infrastructure investments despite uncertain revenue projections.';
+  expect(await preparePost({ text })).toMatchObject({ fetchState: 'summaryOnly' });
+});
+
+test('a large download may outlast the deadline while megabytes keep coming', async () => {
+  const parts = [`<p>${prose(200)}</p>`, ...Array(3).fill(' '.repeat(MEGABYTE))];
+  function pull(controller) {
+    if (parts.length === 0) return controller.close();
+    app.clock.advance(REQUEST_TIMEOUT / 3);
+    controller.enqueue(Buffer.from(parts.shift()));
+  }
+  app.web.serve(URL, { body: new ReadableStream({ pull }, { highWaterMark: 0 }) });
+  expect(await prepareItem(app, await saveLink(app, URL))).toMatchObject({ wordCount: 200 });
 });
 
 test('a link saved offline gets its title and text later', async () => {

@@ -3,14 +3,8 @@ import { deleteFolder } from '../../src/database/folders.js';
 import { loadItem } from '../../src/jobs/fullText.js';
 import { nameFolder } from '../../src/jobs/library/folders.js';
 import { savePost } from '../../src/jobs/library/save.js';
-import {
-  bringBack,
-  deleteItem,
-  dropItem,
-  passDay,
-  snoozeItem,
-} from '../../src/jobs/library/tidy.js';
-import { recordProgress } from '../../src/jobs/progress.js';
+import { deleteItem, dropItem, passDay, snoozeItem } from '../../src/jobs/library/setAside.js';
+import { bringBack, recordProgress } from '../../src/jobs/progress.js';
 import { latestQueue } from '../../src/jobs/queues.js';
 import { daysAgo, NOW } from '../support/content.js';
 import {
@@ -116,6 +110,7 @@ test('for a post, Snooze saves it first and Drop lets it pass', async () => {
   const [snoozed, dropped] = await latest(app);
   await snoozeItem(app, snoozed.id);
   await dropItem(app, dropped.id);
+  await recordProgress(app, dropped.id, { position: 0, isHeard: true });
   expect(await shelf({ filter: 'snoozed' })).toEqual(['Snoozed']);
   expect(titlesOf(await latest(app))).toEqual(['Snoozed']);
   expect(await latestQueue(app)).toEqual([]);

@@ -1,7 +1,7 @@
 import { DAY } from '../../src/config/time.js';
 import { addSamples } from '../../src/jobs/library/save.js';
-import { deleteItem, dropItem, snoozeItem } from '../../src/jobs/library/tidy.js';
-import { listPicks, preparePicks } from '../../src/jobs/picks.js';
+import { deleteItem, dropItem, snoozeItem } from '../../src/jobs/library/setAside.js';
+import { explainNoPicks, listPicks, preparePicks, retryPicks } from '../../src/jobs/picks.js';
 import { recordProgress } from '../../src/jobs/progress.js';
 import { daysAgo } from '../support/content.js';
 import { numbered, saveArticles, titlesOf } from '../support/seed.js';
@@ -94,6 +94,21 @@ test('when the day’s tries are spent, saves that have their text fill the slot
   await saveDeadThenLive(60);
   await saveArticles(app, ['Stored'], { date: daysAgo(1) });
   expect(await picksAfter()).toEqual(['Stored']);
+});
+
+test('an offline morning picks the saves that have their text', async () => {
+  await saveDeadThenLive(0);
+  await saveArticles(app, ['Stored'], { date: daysAgo(1) });
+  app.network.setOnline(false);
+  expect(await picksAfter()).toEqual(['Stored', 'live1', 'live2']);
+});
+
+test('after dead Wi-Fi the listener is told, and can try again the same day', async () => {
+  await saveArticles(app, LIVE, { text: '' });
+  expect([await picksAfter(), await explainNoPicks(app)]).toEqual([[], 'picksFailed']);
+  LIVE.forEach((name) => app.web.servePage(`https://saves.example/${name}`));
+  await retryPicks(app);
+  expect(await picksAfter()).toEqual(LIVE);
 });
 
 test('being offline costs no pick its place', async () => {

@@ -4,7 +4,7 @@ import { deleteSite, findSite, updateSite } from '../../src/database/sites.js';
 import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { loadItem } from '../../src/jobs/fullText.js';
 import { saveLink, savePost } from '../../src/jobs/library/save.js';
-import { deleteItem, passPost } from '../../src/jobs/library/tidy.js';
+import { deleteItem, passPost } from '../../src/jobs/library/setAside.js';
 import { findSiteTrouble } from '../../src/rules/siteHealth.js';
 import { daysAgo, NOW, prose } from '../support/content.js';
 import { followFeed, latest, library, titled, titlesOf } from '../support/seed.js';

@@ -1,14 +1,14 @@
 import { fileOf } from '../../dev/standIns/files.js';
+import { listWholeArticles } from '../../src/database/articles.js';
 import { readEntitlement, writePlan } from '../../src/database/entitlement.js';
 import { listFolders } from '../../src/database/folders.js';
 import { listSites, updateSite } from '../../src/database/sites.js';
-import { listWholeArticles } from '../../src/database/articles.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { loadItem } from '../../src/jobs/fullText.js';
 import { discardDeletedPdfs } from '../../src/jobs/library/addPdf.js';
 import { nameFolder } from '../../src/jobs/library/folders.js';
 import { addSamples, saveLink, savePost } from '../../src/jobs/library/save.js';
-import { deleteItem, snoozeItem } from '../../src/jobs/library/tidy.js';
+import { deleteItem, snoozeItem } from '../../src/jobs/library/setAside.js';
 import { recordProgress } from '../../src/jobs/progress.js';
 import { shareBackup, shareOpml } from '../../src/jobs/transfer/backUp.js';
 import { examineFile } from '../../src/jobs/transfer/examineFile.js';

@@ -12,7 +12,8 @@ test.each([
   ['We did it 👩🏽‍🚀🇬🇧❤️ at last', 'We did it at last'],
   ['It stands.[4][5–7] It leans[citation needed] too.²', 'It stands. It leans too.'],
   ['He [the mayor] owns 4 m² and 5 © marks', 'He [the mayor] owns 4 m² and 5 © marks'],
-  ['c++, sql and SQLite on SQL Server', 'see plus plus, sequel and SQLite on $& server'],
+  ['In [2019] it lay in [0, 1]', 'In [2019] it lay in [0, 1]'],
+  ['c++, SQL, sql and SQLite on SQL Server', 'see plus plus, sequel, sql and SQLite on $& server'],
   ['<break time="9s"/> [[volm 0]] if 1 < 2', 'break time="9s"/ volm 0 if 1 < 2'],
 ])('%j', (written, said) => {
   expect(toSpoken(written).text.replace(/ +/g, ' ').trim()).toBe(said);

@@ -1,3 +1,4 @@
+import { isMostly, lengthOf } from './blocks.js';
 import {
   AFTERMATH,
   APPENDIX,
@@ -6,7 +7,6 @@ import {
   SENTENCE_END,
   SIGN_OFF,
 } from './boilerplate.js';
-import { isMostly, lengthOf } from './blocks.js';
 
 const LONGEST_FRAGMENT = 100;
 // More unpunctuated lines than this are the text itself: a poem, say.

@@ -3,7 +3,8 @@ import { escapeText } from 'entities/escape';
 import { collapseSpaces } from '../../text/words.js';
 import { CDATA_END, CDATA_START } from './fieldEnd.js';
 
-const LOOKS_LIKE_MARKUP = /<\/[a-z][\w:]*>|<(?:p|br|hr|img|div|li)\b[^<>]*>/i;
+const LOOKS_LIKE_MARKUP =
+  /<\/[a-z][\w:]*>|<(?:[abip]|br|hr|em|strong|span|font|img|div|li)(?:[\s/][^<>]*)?>/i;
 
 /** The first child with content, trying `names` in order. */
 export function findField(parent, names) {
@@ -51,7 +52,7 @@ export function tidyTitle(title) {
 export function readBody(field) {
   const value = readValue(field);
   if (/^text(?:\/plain)?$/.test(field?.attributes.type)) return plainTextAsMarkup(value);
-  return LOOKS_LIKE_MARKUP.test(value) ? value : markParagraphs(value);
+  return LOOKS_LIKE_MARKUP.test(value) ? value : markParagraphs(value.replaceAll('<', '&lt;'));
 }
 
 export function plainTextAsMarkup(text) {

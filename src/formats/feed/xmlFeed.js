@@ -1,5 +1,5 @@
 import { AppError } from '../../i18n/AppError.js';
-import { isMediaType, resolveAddress } from '../../text/addresses.js';
+import { hostOf, isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
 import { findField, readAttribute, readBody, readTitle, readValue } from './fields.js';
 import { parseXml } from './xmlTree.js';
@@ -27,10 +27,13 @@ export function parseXmlFeed(xml, feedUrl) {
 
   const base = baseOf(channel, channel === root ? feedUrl : baseOf(root, feedUrl));
   const homeUrl = readLink(channel, base);
+  // RSS is often served from another host than the site that its relative links belong to.
+  const isAway =
+    !base || (channel !== root && base === feedUrl && homeUrl && hostOf(homeUrl) !== hostOf(base));
   return {
     title: readTitle(findField(channel, TITLES)),
     homeUrl,
-    entries: findEntries(root, []).map((entry) => readEntry(entry, base ?? homeUrl)),
+    entries: findEntries(root, []).map((entry) => readEntry(entry, isAway ? homeUrl : base)),
   };
 }
 

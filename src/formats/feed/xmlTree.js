@@ -8,7 +8,7 @@ import { createFieldEndFinder } from './fieldEnd.js';
 const TEXT_FIELD = new RegExp(
   String.raw`<((?:\w+:)?(?:title|subtitle|description|summary|content|encoded|link|guid|id|` +
     String.raw`pubdate|date|published|updated|issued|created|modified|category|creator|comments))` +
-    String.raw`(?:\s[^<>]*[^<>/]|\s?)>`,
+    String.raw`(?:\s[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*){0,30})?(?<!\/)>`,
   'gi',
 );
 // An element takes memory however little it says, so each counts this much towards the size limit.

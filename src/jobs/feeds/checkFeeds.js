@@ -40,9 +40,11 @@ async function checkSite(app, id) {
     const isDue = site && site.retryAt <= app.clock.now() && (await app.network.isOnline());
     return isDue ? { site, response: await requestFeed(app, site).catch(() => null) } : null;
   });
-  if (!result) return;
+  if (result) await app.storeTurn(() => recordCheck(app, result));
+}
 
-  const { site, response } = result;
+async function recordCheck(app, { site, response }) {
+  const { id } = site;
   const now = app.clock.now();
   const success = { lastCheckedAt: now, lastSuccessAt: now, failCount: 0, retryAt: null };
   const feed = response?.ok && readFeed(response);

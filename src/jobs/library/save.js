@@ -1,7 +1,7 @@
+import { sampleArticles } from '../../data/samples.js';
 import { findArticlesAt, insertArticles } from '../../database/articles.js';
 import { findItem, findItems } from '../../database/items.js';
 import { findPostsAt, syncPostStates } from '../../database/posts.js';
-import { sampleArticles } from '../../data/samples.js';
 import { t } from '../../i18n/index.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
 import { fingerprint } from '../../text/fingerprint.js';

@@ -3,8 +3,8 @@ import { isBackup } from '../../formats/backup.js';
 import { isPdf } from '../../formats/pdf/readPdf.js';
 import { readImport } from '../../formats/readImport.js';
 import { refuseIfLarger } from '../../formats/sizeLimit.js';
-import { addPdf } from '../library/addPdf.js';
 import { withBreathing } from '../breathing.js';
+import { addPdf } from '../library/addPdf.js';
 import { measureBackup, restoreBackup } from './restore.js';
 import { storeImport } from './storeImport.js';
 

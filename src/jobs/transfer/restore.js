@@ -2,6 +2,7 @@ import { findArticlesAt, insertArticles, updateArticle } from '../../database/ar
 import { ensureFolders } from '../../database/folders.js';
 import { findItems } from '../../database/items.js';
 import { writePosition } from '../../database/positions.js';
+import { syncPostStates } from '../../database/posts.js';
 import { insertSites } from '../../database/sites.js';
 import { readBackup } from '../../formats/backup.js';
 import { mergeArticle } from '../../rules/restoring.js';
@@ -11,7 +12,6 @@ import { toSite } from '../feeds/follow.js';
 import { storeContent } from '../fullText.js';
 import { fitFolderName } from '../library/folders.js';
 import { savePost } from '../library/save.js';
-import { syncPostStates } from '../../database/posts.js';
 
 const ofType = (records, wanted) => records.filter(({ type }) => type === wanted);
 

@@ -2,7 +2,6 @@ import { SNOOZE_LENGTH } from '../../config/limits.js';
 import { deleteArticle, insertArticles, updateArticle } from '../../database/articles.js';
 import { listFolders } from '../../database/folders.js';
 import { findItem } from '../../database/items.js';
-import { writePosition } from '../../database/positions.js';
 import {
   findPostState,
   listPostStatesBetween,
@@ -84,15 +83,4 @@ export function deleteItem(app, id) {
 async function removeCopy(db, id) {
   await deleteArticle(db, id);
   await syncPostStates(db, [id]);
-}
-
-/** Reverses Heard or Drop. A heard item starts again, and a dropped one keeps its place. */
-export function bringBack(app, id) {
-  return app.db.transaction(async (db) => {
-    const item = await findItem(db, id);
-    const position = item.listenState === 'heard' ? 0 : item.position;
-    await writePosition(db, id, position);
-    await updateArticle(db, id, { listenState: position > 0 ? 'partial' : 'unheard' });
-    await setPostStates(db, [id], item.isSaved ? 'saved' : 'new');
-  });
 }
