@@ -74,6 +74,10 @@ export default [
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
+      'import/order': [
+        'error',
+        { 'newlines-between': 'never', alphabetize: { order: 'asc', caseInsensitive: true } },
+      ],
       'no-console': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-use-before-define': ['error', { functions: false, variables: false }],
@@ -118,6 +122,8 @@ export default [
   },
   { files: ['{bench,scripts}/**'], rules: { 'no-console': 'off' } },
   { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
+  // These import their mocks first, on purpose.
+  { files: ['test/device/**'], rules: { 'import/order': 'off' } },
   // Playwright's fixtures call a function named `use`, which is no React hook.
   { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ];

@@ -1,6 +1,6 @@
 // Retakes the README's screenshots. Given a folder, it takes every screen at every size there.
-import { tour, WINDOWS } from '../test/e2e/support/tour.js';
 import { withExportedApp } from '../test/e2e/support/exportedApp.js';
+import { tour, WINDOWS } from '../test/e2e/support/tour.js';
 
 const README_SCREENS = { light: ['listen-now', 'reader'], dark: ['latest', 'library'] };
 const ANIMATIONS_END_AFTER = 400;

@@ -4,6 +4,12 @@ const SMALLEST_WIDE_SIDE = 600;
 const TABLET_LONG_SIDE = 1000;
 const TABLET_WIDTH = 700;
 const NARROWEST_PAGE = 320;
+const SIDEWAYS_HEIGHT = 500;
+
+/** Whether this is a phone on its side, with little height to spare. */
+export function useIsSideways() {
+  return useWindowDimensions().height < SIDEWAYS_HEIGHT;
+}
 
 /** The width that a sheet, dialog or notice may take. On a foldable it keeps off the fold. */
 export function usePageWidth() {

@@ -49,6 +49,9 @@ export default {
   'listenNow.noPicksDetail': 'Each day Earleaf chooses three you haven’t heard, oldest first.',
   'listenNow.picksDone': 'No more picks today',
   'listenNow.picksDoneDetail': 'New ones arrive at midnight. Anything in your Library plays now.',
+  'listenNow.picksFailed': 'Today’s picks couldn’t be fetched',
+  'listenNow.picksFailedDetail':
+    'Your oldest saves didn’t answer. The connection may have been poor, or their sites may be gone.',
   'listenNow.newPosts': 'New from your sites',
 
   // Latest
@@ -75,7 +78,6 @@ export default {
   'site.playFirstDetail': 'Read its posts before the others.',
   'site.saveEvery': 'Save every post',
   'site.saveEveryDetail': 'Keep each new post in your Library.',
-  'site.feed': 'Feed',
   'site.lastCheck': 'Last successful check',
   'site.neverChecked': 'Not yet',
   'site.posts': 'Posts',
@@ -317,6 +319,8 @@ export default {
   'reason.nonEnglishDetail': 'Earleaf reads English only.',
   'reason.media': 'This is audio or video.',
   'reason.mediaDetail': 'Earleaf reads written articles only.',
+  'reason.feed': 'This is a site’s feed, not an article.',
+  'reason.feedDetail': 'Follow it to get the site’s posts.',
   'reason.tooLarge': 'This is too large to read.',
   'reason.tooLargeDetail': 'It is past the size that Earleaf can take in.',
   'reason.pdfScanned': 'This PDF is a scan.',
@@ -414,7 +418,7 @@ export default {
   'notice.moved': 'Moved to {folder}',
   'notice.purchased': 'Unlimited listening is on. Thank you.',
   'notice.restored': 'Your purchase is restored.',
-  'notice.playsNext': 'Playing next',
+  'notice.playsNext': 'Added to Up next',
   'notice.nothingToPlay': 'You’ve heard everything for now.',
 
   // Errors

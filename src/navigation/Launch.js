@@ -1,5 +1,5 @@
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';

@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Snackbar from '../components/Snackbar.js';
 import { SECOND } from '../config/time.js';
-import { undoLast } from '../store/commands/items.js';
+import { space } from '../config/tokens.js';
+import { useIsSideways } from '../context/layout.js';
+import { undoLast } from '../store/commands/setAside.js';
 import { noticeDismissed } from '../store/shell.js';
 
 const UNDO_TIME = 10 * SECOND;
@@ -12,14 +14,15 @@ const readingTime = (message) => 2 * SECOND + 60 * message.length;
 
 // High enough to clear the reader's controls, or the tabs and the now-playing bar.
 function selectClearance({ shell, playback }) {
-  if (shell.reader.isOpen) return 172;
+  if (shell.screens.Reader > 0) return 172;
   return playback.item ? 134 : 76;
 }
 
 export default function Notice() {
   const dispatch = useDispatch();
   const notice = useSelector(({ shell }) => shell.notice);
-  const bottom = useSelector(selectClearance) + useSafeAreaInsets().bottom;
+  const clearance = useSelector(selectClearance);
+  const bottom = (useIsSideways() ? space.small : clearance) + useSafeAreaInsets().bottom;
 
   useEffect(() => {
     if (!notice) return;

@@ -7,7 +7,7 @@ import Reader from '../screens/reader/Reader.js';
 
 /** The right-hand page of an open foldable. */
 export default function ReaderPane() {
-  const isReading = useSelector(({ shell }) => shell.reader.isOpen);
+  const isReading = useSelector(({ shell }) => shell.screens.Reader > 0);
   return (
     <View style={useSheet().page}>
       {isReading ? (

@@ -1,7 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
+import { space } from '../config/tokens.js';
 import Folder from '../screens/library/Folder.js';
 import Onboarding from '../screens/onboarding/Onboarding.js';
 import Paywall from '../screens/paywall/Paywall.js';
@@ -21,6 +21,13 @@ import Tabs from './Tabs.js';
 
 const { Navigator, Group, Screen } = createStackNavigator();
 
+// Swiping back starts in the gutter, clear of the sliders and the rows that swipe.
+const OPTIONS = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  gestureResponseDistance: space.gutter,
+};
+
 const withDock = ({ children }) => (
   <>
     {children}
@@ -36,7 +43,7 @@ export default function ScreenStack({ hasReaderPane }) {
   const onLeaving = (action) => ({ beforeRemove: () => dispatch(action) });
 
   return (
-    <Navigator screenOptions={{ headerShown: false, cardStyle: styles.card, ...stillness }}>
+    <Navigator screenOptions={{ ...OPTIONS, ...stillness }}>
       {isOnboarded ? (
         <Screen name="Tabs" component={Tabs} />
       ) : (
@@ -66,7 +73,3 @@ export default function ScreenStack({ hasReaderPane }) {
     </Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

@@ -21,7 +21,6 @@ export default function Shell() {
   const theme = useNavigationTheme(isDark);
   const { left, right } = useSafeAreaInsets();
   const overlay = useSelector(({ shell }) => shell.overlay);
-  const isReading = useSelector(({ shell }) => shell.reader.isOpen);
   const screens = useSelector(({ shell }) => shell.screens);
   const isOnboarded = useSelector(({ prefs }) => prefs.isOnboarded);
   const layout = useLayout();
@@ -29,11 +28,13 @@ export default function Shell() {
   const [route, setRoute] = useState(null);
   const noteRoute = () => setRoute(rootNavigation.getCurrentRoute());
   const isReady = route !== null;
+  // Folding puts the reader on the stack, so it renews the requests of the screens above it.
+  const requestFor = (name) => isReady && screens[name] > 0 && `${screens[name]} ${hasReaderPane}`;
 
-  useRouteWhile('Reader', isReady && isReading && !hasReaderPane);
-  useRouteWhile('Import', isReady && screens.Import);
-  useRouteWhile('Suggestions', isReady && screens.Suggestions);
-  useRouteWhile('Paywall', isReady && screens.Paywall);
+  useRouteWhile('Reader', !hasReaderPane && requestFor('Reader'));
+  useRouteWhile('Import', requestFor('Import'));
+  useRouteWhile('Suggestions', requestFor('Suggestions'));
+  useRouteWhile('Paywall', requestFor('Paywall'));
 
   return (
     <NavigationContainer
@@ -46,6 +47,8 @@ export default function Shell() {
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View
         role="main"
+        // Otherwise hiding it would make the phone rebuild the screens inside.
+        collapsable={false}
         aria-hidden={overlay !== null}
         inert={overlay !== null}
         style={[styles.panes, { paddingLeft: left, paddingRight: right }]}

@@ -3,12 +3,20 @@ import AppText from '../components/AppText.js';
 import Icon from '../components/Icon.js';
 import Tappable from '../components/Tappable.js';
 import { paletteStyles } from '../context/appearance.js';
-import { useLayout } from '../context/layout.js';
+import { useIsSideways, useLayout } from '../context/layout.js';
 import Dock from './Dock.js';
 import { TABS } from './tabList.js';
 
 export default function TabBar({ state, navigation }) {
   const styles = useSheet();
+  const isSideways = useIsSideways();
+
+  // The event is what scrolls a list to its top when its tab is pressed again.
+  function choose({ key, name }) {
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   // A tablet has its tabs in the sidebar.
   if (useLayout() === 'tablet') return <Dock />;
   return (
@@ -22,8 +30,8 @@ export default function TabBar({ state, navigation }) {
               key={name}
               role="tab"
               aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSideways ? styles.slimTab : styles.tallTab]}
+              onPress={() => choose(state.routes[index])}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} tone={tone} />
               <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.4}>
@@ -38,6 +46,8 @@ export default function TabBar({ state, navigation }) {
 }
 
 const useSheet = paletteStyles((palette) => ({
-  bar: { flexDirection: 'row', minHeight: 64, borderTopWidth: 1, borderTopColor: palette.divider },
-  tab: { flex: 1, alignItems: 'center', gap: 2 },
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.divider },
+  tab: { flex: 1, alignItems: 'center' },
+  tallTab: { minHeight: 64, gap: 2 },
+  slimTab: { flexDirection: 'row', gap: 8 },
 }));

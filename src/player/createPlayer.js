@@ -68,7 +68,7 @@ export function createPlayer(app, { getPrefs, onError }) {
 
   // Play after a pause carries on with the same item.
   function currentFirst(ids) {
-    const currentId = playback.state.item?.id;
+    const currentId = playback.state.isStarted && playback.state.item.id;
     return ids.includes(currentId) ? [...new Set([currentId, ...ids])] : ids;
   }
 
@@ -92,7 +92,7 @@ export function createPlayer(app, { getPrefs, onError }) {
       deck.seek((text, position) => positionAfterSkip(text, position, seconds, getPrefs().rate)),
     next: () => queue.advance(true),
     stop: queue.clear,
-    playNext: (id) => queue.insert([id], 'first'),
+    playNext: (...ids) => queue.insert(ids, 'first'),
     jumpTo: queue.jumpTo,
     remove: queue.remove,
     whileUnloaded: queue.whileUnloaded,

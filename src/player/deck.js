@@ -2,6 +2,7 @@ import { t } from '../i18n/index.js';
 import { loadItem, prepareItem } from '../jobs/fullText.js';
 import { passesGate } from '../jobs/plan.js';
 import { obstacleOf } from '../rules/fullText.js';
+import { resumePosition } from '../rules/heard.js';
 import { createSpokenForm } from '../text/spokenForm.js';
 import { createBookmark } from './bookmark.js';
 import { createNarrator } from './narrator.js';
@@ -21,6 +22,7 @@ export function createDeck(context, onEnd) {
   let bookmark = null;
   let needsAnnouncing = false;
   let voiceId = null;
+  let lastObstacle = null;
 
   function silence() {
     turn += 1;
@@ -58,7 +60,11 @@ export function createDeck(context, onEnd) {
       if (!isCurrent()) return;
       if (problem) return pause(problem);
       if (!item) return onEnd();
-      if (obstacleOf(item)) return explainObstacle(item);
+      // Offline, a run of items that need a connection is explained once.
+      const isOldNews = needsAnnouncing && lastObstacle === 'noConnection';
+      lastObstacle = obstacleOf(item);
+      if (isOldNews && lastObstacle === 'noConnection') return onEnd();
+      if (lastObstacle) return explainObstacle(item);
       if (bookmark?.item.text !== item.text) open(item);
       if (from !== undefined) bookmark.show(from);
       speak();
@@ -82,7 +88,7 @@ export function createDeck(context, onEnd) {
     const { text, ...listed } = item;
     bookmark = createBookmark(context, item);
     playback.update({ item: listed });
-    bookmark.show(item.position);
+    bookmark.show(playback.state.isStarted ? item.position : resumePosition(item));
   }
 
   function speak() {

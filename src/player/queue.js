@@ -1,6 +1,7 @@
 import { findItems } from '../database/items.js';
 import { readQueue, writeQueue } from '../database/playQueue.js';
 import { prepareItems } from '../jobs/fullText.js';
+import { withoutRepeats } from '../rules/identity.js';
 import { isActive } from './playback.js';
 
 const FETCHED_AHEAD = 3;
@@ -43,9 +44,7 @@ export function createQueue({ app, playback, onError }, deck) {
     const { item, upNext } = playback.state;
     if (!item) return load(found, { shouldPlay: false });
     const all = place === 'first' ? [...found, ...upNext] : [...upNext, ...found];
-    const unique = new Map(all.map((entry) => [entry.id, entry]));
-    unique.delete(item.id);
-    playback.update({ upNext: [...unique.values()] });
+    playback.update({ upNext: withoutRepeats([item, ...all]).slice(1) });
   }
 
   return {
@@ -65,7 +64,7 @@ export function createQueue({ app, playback, onError }, deck) {
       const request = (latestRequest += 1);
       const items = await findItems(app.db, ids);
       if (request !== latestRequest || items.length === 0) return;
-      const [first, ...upNext] = items;
+      const [first, ...upNext] = withoutRepeats(items);
       if (first.id === playback.state.item?.id) playback.update({ upNext });
       else deck.cue(first, { upNext, status: 'loading' });
       if (playback.state.status !== 'playing') await deck.play(from);

@@ -6,6 +6,9 @@ export function createSleepTimer({ app, playback }, pause) {
   let cancel;
 
   playback.subscribe(({ sleep }, previous) => {
+    // One that ran out during a pause, with timers stopped, must not end what starts now.
+    const hasRunOut = sleep?.endsAt && sleep.endsAt <= app.clock.now();
+    if (hasRunOut && previous.status === 'paused') return playback.update({ sleep: null });
     if (sleep === previous.sleep) return;
     cancel?.();
     if (!sleep?.endsAt) return;

@@ -1,5 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { hasSavesToHear, listArticles } from '../database/articles.js';
+import { listArticles } from '../database/articles.js';
 import { readEntitlement } from '../database/entitlement.js';
 import { listFolders } from '../database/folders.js';
 import { listPosts } from '../database/posts.js';
@@ -9,7 +9,7 @@ import { findFeedOfPage } from '../jobs/feeds/discoverFeed.js';
 import { findSuggestions } from '../jobs/feeds/suggestions.js';
 import { loadItem } from '../jobs/fullText.js';
 import { lookUpLink } from '../jobs/lookUpLink.js';
-import { listPicks } from '../jobs/picks.js';
+import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { listNewPosts } from '../jobs/queues.js';
 import { listVoices } from '../player/voices.js';
 
@@ -59,7 +59,7 @@ export const queries = createApi({
       posts: pages(['posts', 'articles', 'sites', 'progress'], listPosts),
       articles: pages(['articles', 'folders', 'progress'], listArticles),
       item: query(['articles', 'posts'], loadItem),
-      hasSavesToHear: query(['articles'], ({ db }) => hasSavesToHear(db)),
+      whyNoPicks: query(['articles', 'dailyPicks'], explainNoPicks),
       folders: query(['folders'], ({ db }) => listFolders(db)),
       hasSites: query(['sites'], ({ db }) => hasSites(db)),
       sites: query(['sites'], ({ db }) => listSites(db)),
@@ -80,7 +80,7 @@ export const {
   usePostsInfiniteQuery,
   useArticlesInfiniteQuery,
   useItemQuery,
-  useHasSavesToHearQuery,
+  useWhyNoPicksQuery,
   useFoldersQuery,
   useHasSitesQuery,
   useSitesQuery,

@@ -10,10 +10,10 @@ export const shellSlice = createSlice({
     isRefreshing: false,
     notice: null,
     overlay: null,
-    // Screens that something other than a tap can call up.
-    screens: { Import: false, Paywall: false, Suggestions: false },
+    // Screens that the store calls up, each with how often it was asked for since it last closed.
+    screens: { Reader: 0, Import: 0, Paywall: 0, Suggestions: 0 },
     // The id outlasts closing, so that the reader keeps its text while it slides away.
-    reader: { id: null, isOpen: false, scrolledTo: null },
+    reader: { id: null, scrolledTo: null },
   },
   reducers: {
     shellChanged: (shell, { payload }) => ({ ...shell, ...payload }),
@@ -30,24 +30,25 @@ export const shellSlice = createSlice({
       if (shell.overlay?.id === id) shell.overlay = null;
     },
     screenOpened(shell, { payload: name }) {
-      shell.screens[name] = true;
+      shell.screens[name] += 1;
       // A sheet would hide the screen, but one that holds a share must not be lost.
       if (!shell.overlay?.props.shared) shell.overlay = null;
     },
     screenClosed(shell, { payload: name }) {
-      shell.screens[name] = false;
+      shell.screens[name] = 0;
     },
     readerOpened(shell, { payload: id }) {
-      shell.reader = { id, isOpen: true, scrolledTo: null };
+      shell.reader = { id, scrolledTo: null };
+      shell.screens.Reader += 1;
     },
     readerMovedOn(shell, { payload: id }) {
-      Object.assign(shell.reader, { id, scrolledTo: null });
+      shell.reader = { id, scrolledTo: null };
     },
     readerScrolled(shell, { payload: offset }) {
       shell.reader.scrolledTo = offset;
     },
     readerClosed(shell) {
-      shell.reader.isOpen = false;
+      shell.screens.Reader = 0;
     },
   },
 });

@@ -33,8 +33,14 @@ export function watchDatabase({ dispatch }, { db, clock }) {
 }
 
 export function watchPlayer({ dispatch, getState }, player) {
-  player.subscribe(({ item, status, problem }, previous) => {
-    dispatch(playbackChanged(player.getState()));
+  const mirror = () => dispatch(playbackChanged(player.getState()));
+  onForeground(mirror);
+  player.subscribe(({ item, status, problem, upNext }, previous) => {
+    // A locked Android phone would save up a redraw for every word, and replay them all on waking.
+    const isOnlyPlace =
+      item === previous.item && status === previous.status && upNext === previous.upNext;
+    if (isOnlyPlace && AppState.currentState === 'background') return;
+    mirror();
     if (problem === 'gated' && previous.problem !== 'gated') dispatch(screenOpened('Paywall'));
     const hasMovedOn = previous.item && item?.id !== previous.item.id;
     if (hasMovedOn || (status === 'paused' && previous.status === 'playing')) {

@@ -1,3 +1,4 @@
+import { prose } from '../support/content.js';
 import { titled } from '../support/seed.js';
 import { SAMPLES } from './support/driver.js';
 import { expect, test } from './support/fixtures.js';
@@ -36,6 +37,39 @@ test('a tablet lists sites in a sidebar, with the Site page beside it', async ({
   await expect(app.reader).toBeVisible();
   await app.showTab('Library');
   await expect(app.cards).toHaveCount(3);
+});
+
+test('turning or folding keeps a paused word in view, or the passage being read', async ({
+  app,
+  web,
+  page,
+}) => {
+  const sizes = [{ width: 844, height: 390 }, WINDOWS.foldable, WINDOWS.tablet, WINDOWS.phone];
+  await app.open();
+  await app.add(web.servePage('https://books.example/long', { text: prose(5000) }), 'Save');
+  await app.read('A page');
+
+  async function expectKeptInView(word) {
+    for (const size of sizes) {
+      await page.setViewportSize(size);
+      await page.waitForTimeout(600);
+      await expect(word).toBeInViewport();
+    }
+  }
+
+  await app.reader.getByText('ferry').first().hover();
+  await page.mouse.wheel(0, 2000);
+  await page.waitForTimeout(600);
+  const topParagraph = await page.evaluate(() =>
+    [70, 100]
+      .map((y) => document.elementFromPoint(100, y).closest('div').textContent)
+      .find((text) => text.length < 300),
+  );
+  await expectKeptInView(app.reader.getByText(topParagraph).last());
+
+  await app.slide('Position', 0.6);
+  await app.press('Pause', app.reader);
+  await expectKeptInView(page.getByTestId('word'));
 });
 
 test('a foldable splits at the middle, and folding keeps the place and the speech', async ({

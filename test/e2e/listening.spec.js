@@ -33,6 +33,19 @@ test('Up next reorders, jumps and removes, and the reader follows the queue', as
   await expect(app.nowPlaying).toBeHidden();
 });
 
+test('a stray tap on other text keeps the queue, and Undo puts an item back in it', async ({
+  app,
+}) => {
+  await app.open();
+  await app.press('Play today');
+  await app.read(READERS);
+  await app.reader.getByText('Rolling').click();
+  await expect.poll(app.queue).toEqual([READERS, LIGHTHOUSES, BEES]);
+  await app.press('Drop');
+  await app.press('Undo');
+  await expect.poll(app.queue).toEqual([LIGHTHOUSES, READERS, BEES]);
+});
+
 test('a tapped word is spoken from, in the listener’s own pronunciation', async ({ app, page }) => {
   await app.open();
   await app.press('Settings');

@@ -1,5 +1,6 @@
 import { titled } from '../support/seed.js';
 import { expect, test } from './support/fixtures.js';
+import { WINDOWS } from './support/tour.js';
 
 const POSTS = [...titled('Free'), { title: 'Second', text: 'Only for those who pay. '.repeat(70) }];
 
@@ -40,6 +41,19 @@ for (const [plan, buy] of [
     await app.expectText(`${plan}.`);
   });
 }
+
+test('folding the phone leaves the Paywall on top of the reader', async ({ app, page }) => {
+  await page.setViewportSize(WINDOWS.foldable);
+  await reachPaywall(app);
+  await app.press('Close');
+  await app.read('Second');
+  await app.press('Play', app.reader);
+  await app.expectText('Keep listening');
+  await page.setViewportSize(WINDOWS.phone);
+  await expect(app.reader).toBeHidden();
+  await app.press('Close');
+  await expect(app.reader).toBeVisible();
+});
 
 test('a cancelled, refused or pending purchase leaves the tier free', async ({ app, page }) => {
   await reachPaywall(app);

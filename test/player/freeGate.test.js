@@ -39,6 +39,15 @@ test.each([
   expect(await rig.stored('B')).toMatchObject({ listenState: 'unheard' });
 });
 
+test('after the Paywall, Play goes back to the unfinished free item', async () => {
+  const { player, speech } = await openFree();
+  await player.playToday();
+  speech.reach('came');
+  await player.next();
+  await player.playToday();
+  expect(player.getState()).toMatchObject({ item: { id: 'A' }, status: 'playing' });
+});
+
 test('the free item is spent only when its speech starts', async () => {
   const { player } = await openFree();
   await player.playItems(['A']);

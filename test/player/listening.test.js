@@ -81,6 +81,14 @@ test.each([
   expect(player.getState().status).toBe('playing');
 });
 
+test('an item left in its last lines starts again next time', async () => {
+  const { player, text, queued } = await playing();
+  await player.seek(text.length - 100);
+  player.stop();
+  await player.playItems(['A']);
+  expect(queued()[0]).toBe(FIRST);
+});
+
 test('the highlight stays on the written word when the spoken text differs', async () => {
   const pronunciations = [{ written: 'fresnel', said: 'fray nell' }];
   const { speech, word, queued } = await playing(

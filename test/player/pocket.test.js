@@ -81,6 +81,16 @@ test('the sleep timer pauses on time', async () => {
   expect(player.getState()).toMatchObject({ status: 'paused', sleep: null });
 });
 
+test('a sleep timer that ran out during a pause does not stop the next Play', async () => {
+  const { player, speech, status } = await playingInPocket();
+  player.setSleep(15);
+  player.pause();
+  jest.setSystemTime(NOW + 480 * MINUTE);
+  await player.resume();
+  speech.reach();
+  expect(status()).toBe('playing');
+});
+
 test('the sleep timer can stop at the end of the item, with the next one ready', async () => {
   const { player, speech, listen } = await playingInPocket();
   player.setSleep(END_OF_ITEM);

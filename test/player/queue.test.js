@@ -30,6 +30,16 @@ test('Play reads the picks and then new posts, and a saved post only once', asyn
   expect(await player.playToday()).toBe(false);
 });
 
+test('a story that two followed feeds list is heard once', async () => {
+  const { app, player, listen } = await openTestPlayer();
+  for (const title of ['World', 'Europe'])
+    await followFeed(app, title, [{ title: 'Vote', url: 'https://news.example/vote' }]);
+  await player.playLatest();
+  expect(lineUp(player)).toEqual(['Vote']);
+  await listen();
+  expect(await player.playLatest()).toBe(false);
+});
+
 test('Play pressed before dead picks are found out still reads three live ones', async () => {
   const { app, player, listen, stored } = await openTestPlayer();
   await saveArticles(app, [...numbered('dead', 6), ...numbered('live', 3)], { text: '' });
@@ -43,9 +53,9 @@ test('Play pressed before dead picks are found out still reads three live ones',
 test('offline, stored text plays, and the rest is skipped with its reason and stays unheard', async () => {
   const { app, player, speech, listen, stored } = await openTestPlayer();
   await saveArticles(app, ['A', 'C']);
-  await saveArticles(app, ['B'], { text: '' });
+  await saveArticles(app, ['B', 'B2'], { text: '' });
   app.network.setOnline(false);
-  await player.playItems(['A', 'B', 'C']);
+  await player.playItems(['A', 'B', 'B2', 'C']);
   await listen();
   expect(asides(speech)).toEqual(['Skipping B. Needs a connection.', 'Next: C, from Saves.']);
   const states = await Promise.all(['A', 'B', 'C'].map(stored));

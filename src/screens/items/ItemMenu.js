@@ -21,7 +21,7 @@ export default function ItemMenu({ item, onClose }) {
     save: !item.isSaved,
     pass: isPost,
     move: !isPost,
-    snooze: !isSnoozed(item, now),
+    snooze: !isHeard && !isDropped && !isSnoozed(item, now),
     endSnooze: isSnoozed(item, now),
     markHeard: !isHeard,
     markUnheard: isHeard,

@@ -1,5 +1,6 @@
 import { t } from '../../i18n/index.js';
 import { needsFetch, obstacleOf } from '../../rules/fullText.js';
+import { resumePosition } from '../../rules/heard.js';
 import { isSnoozed } from '../../rules/listenState.js';
 import { minutesLeft } from '../../rules/pace.js';
 import { formatDate } from '../../text/calendar.js';
@@ -13,8 +14,9 @@ export const hasOriginal = (item) => Boolean(item.url) || item.kind === 'pdf';
 
 export function describeLength(item, rate) {
   if (obstacleOf(item)) return t('player.play');
-  const minutes = minutesLeft(item, rate);
-  return t(item.position > 0 ? 'item.minutesLeft' : 'item.minutes', { minutes });
+  const position = resumePosition(item);
+  const minutes = minutesLeft({ ...item, position }, rate);
+  return t(position > 0 ? 'item.minutesLeft' : 'item.minutes', { minutes });
 }
 
 /** Heard, dropped or snoozed, as `{ icon, label }`, or null. */

@@ -2,6 +2,7 @@ import { useDispatch } from 'react-redux';
 import { t } from '../../i18n/index.js';
 import * as items from '../../store/commands/items.js';
 import { playNext } from '../../store/commands/listening.js';
+import { deleteItem, dropItem, passPost, snoozeItem } from '../../store/commands/setAside.js';
 import { overlayOpened } from '../../store/shell.js';
 
 /** Everything that can be done to an item, by name, as `{ icon, label, run }`. */
@@ -16,15 +17,15 @@ export function useItemActions(item) {
   return {
     playNext: action('playNext', 'return-down-forward-outline', playNext(id)),
     save: action('save', 'bookmark-outline', items.keepPost(id)),
-    pass: action('pass', 'leaf-outline', items.passPost(id)),
-    snooze: action('snooze', 'time-outline', items.snoozeItem(id)),
+    pass: action('pass', 'leaf-outline', passPost(id)),
+    snooze: action('snooze', 'time-outline', snoozeItem(id)),
     endSnooze: action('endSnooze', 'sunny-outline', items.endSnooze(id)),
-    drop: action('drop', 'remove-circle-outline', items.dropItem(id)),
+    drop: action('drop', 'remove-circle-outline', dropItem(id)),
     undrop: action('undrop', 'arrow-undo-outline', items.bringBack(id)),
     markHeard: action('markHeard', 'checkmark-circle-outline', items.markHeard(id)),
     markUnheard: action('markUnheard', 'ellipse-outline', items.bringBack(id)),
     move: action('move', 'folder-outline', overlayOpened('move', { item })),
     openOriginal: action('openOriginal', 'open-outline', items.openOriginal(item)),
-    delete: { ...action('delete', 'trash-outline', items.deleteItem(id)), tone: 'danger' },
+    delete: { ...action('delete', 'trash-outline', deleteItem(id)), tone: 'danger' },
   };
 }

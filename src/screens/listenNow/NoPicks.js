@@ -2,13 +2,15 @@ import { useDispatch } from 'react-redux';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
 import { t } from '../../i18n/index.js';
+import { tryPicksAgain } from '../../store/commands/items.js';
 import { chooseFile } from '../../store/commands/transfer.js';
-import { useHasSavesToHearQuery } from '../../store/queries.js';
+import { useWhyNoPicksQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
 
 export default function NoPicks() {
   const dispatch = useDispatch();
-  const state = useHasSavesToHearQuery().data ? 'picksDone' : 'noPicks';
+  const { data: state } = useWhyNoPicksQuery();
+  if (!state) return null;
   return (
     <Card>
       <EmptyState
@@ -16,6 +18,10 @@ export default function NoPicks() {
         title={t(`listenNow.${state}`)}
         message={t(`listenNow.${state}Detail`)}
         actions={[
+          state === 'picksFailed' && {
+            label: t('common.tryAgain'),
+            onPress: () => dispatch(tryPicksAgain()),
+          },
           { label: t('add.link'), icon: 'link', onPress: () => dispatch(overlayOpened('add')) },
           { label: t('add.pdf'), icon: 'document-outline', onPress: () => dispatch(chooseFile()) },
         ]}

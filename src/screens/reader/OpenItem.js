@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
 import Column from '../../components/Column.js';
@@ -19,6 +20,7 @@ import Transport from './Transport.js';
 export default function OpenItem({ item: { text, ...item }, exit }) {
   const styles = useSheet();
   const dispatch = useDispatch();
+  const { width } = useWindowDimensions();
   const isOnline = useSelector(selectIsOnline);
   const isInPlayer = useSelector(({ playback }) => playback.item?.id === item.id);
   const [isRetrying, setIsRetrying] = useState(false);
@@ -36,7 +38,9 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
 
   const isFetching = isRetrying || (isOnline && item.fetchState === 'pending');
   const reason = needsFetch(item) && !isOnline ? 'noConnection' : item.readState;
+  const follow = () => dispatch(overlayOpened('add', { shared: item.url }));
   const remedies = [
+    reason === 'feed' && { label: t('site.follow'), onPress: follow },
     hasOriginal(item) && { label: openOriginal.label, onPress: openOriginal.run },
     item.url && { label: t('common.tryAgain'), disabled: !isOnline, onPress: retry },
   ];
@@ -85,7 +89,7 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
       ]}
     >
       {text ? (
-        <FollowAlong key={text.length} item={item} text={text} header={headline} />
+        <FollowAlong key={`${text.length} ${width}`} item={item} text={text} header={headline} />
       ) : (
         <Column>{headline}</Column>
       )}

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
@@ -8,6 +8,7 @@ import RateControl from '../../components/RateControl.js';
 import { SKIP_SECONDS } from '../../config/limits.js';
 import { contentColumn, space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
+import { useIsSideways } from '../../context/layout.js';
 import { t } from '../../i18n/index.js';
 import { pausePlayback, playItem, skipBy, skipToNext } from '../../store/commands/listening.js';
 import { changePrefs } from '../../store/commands/settings.js';
@@ -18,14 +19,11 @@ import { overlayOpened } from '../../store/shell.js';
 import VoicePrompt from '../player/VoicePrompt.js';
 import Timeline from './Timeline.js';
 
-// On a phone turned sideways, the rate sits beside the buttons to leave room for the text.
-const SHORT_WINDOW = 500;
-
 export default function Transport({ item }) {
   const styles = useSheet();
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const isSideways = useIsSideways();
   const rate = useSelector(selectRate);
   const isPlaying = useSelector((state) => selectIsSpeaking(state, item.id));
   const isIdle = useSelector(({ playback }) => playback.item?.id !== item.id);
@@ -43,8 +41,8 @@ export default function Transport({ item }) {
           <Banner icon="alert-circle-outline" message={t('player.engineFailed')} />
         )}
         <Timeline item={item} />
-        <View style={isShort && styles.sideBySide}>
-          <View style={[styles.buttons, isShort && styles.half]}>
+        <View style={isSideways && styles.sideBySide}>
+          <View style={[styles.buttons, isSideways && styles.half]}>
             <IconButton
               icon={isSleepSet ? 'moon' : 'moon-outline'}
               caption={t('sleep.short')}
@@ -82,7 +80,7 @@ export default function Transport({ item }) {
               onPress={press(skipToNext())}
             />
           </View>
-          <View style={[styles.buttons, isShort && styles.half]}>
+          <View style={[styles.buttons, isSideways && styles.half]}>
             <RateControl
               rate={rate}
               style={styles.half}

@@ -36,6 +36,7 @@ export default function Directory({ navigation }) {
             <SearchField label={t('directory.search')} value={search} onChange={setSearch} />
             <ScrollView
               horizontal
+              keyboardShouldPersistTaps="handled"
               showsHorizontalScrollIndicator={false}
               style={styles.strip}
               contentContainerStyle={styles.topics}

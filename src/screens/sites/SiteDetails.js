@@ -33,7 +33,7 @@ export default function SiteDetails({ site, now }) {
             onChange={(isOn) => dispatch(changeSite(site.id, { [name]: isOn }))}
           />
         ))}
-        <Row title={t('site.feed')} detail={site.feedUrl} />
+        <Row title={site.title} detail={site.feedUrl} />
         <Row
           title={t('site.lastCheck')}
           detail={

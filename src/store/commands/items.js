@@ -1,17 +1,20 @@
 import { updateArticle } from '../../database/articles.js';
 import { deleteFolder } from '../../database/folders.js';
+import { findItem } from '../../database/items.js';
 import { t } from '../../i18n/index.js';
 import { prepareItem } from '../../jobs/fullText.js';
 import { pdfFileName } from '../../jobs/library/addPdf.js';
 import { nameFolder } from '../../jobs/library/folders.js';
 import { saveLink, savePost } from '../../jobs/library/save.js';
-import * as tidy from '../../jobs/library/tidy.js';
-import { preparePicks } from '../../jobs/picks.js';
-import { recordProgress } from '../../jobs/progress.js';
-import { noticeDismissed, noticeShown, readerClosed } from '../shell.js';
+import { preparePicks, retryPicks } from '../../jobs/picks.js';
+import * as progress from '../../jobs/progress.js';
+import { resumePosition } from '../../rules/heard.js';
+import { noticeShown } from '../shell.js';
 import { command, request } from './command.js';
 
 export const updatePicks = command(({ app }) => preparePicks(app));
+
+export const tryPicksAgain = command(({ app }) => retryPicks(app));
 
 export const fetchText = command(({ app }, id) => prepareItem(app, id));
 
@@ -35,39 +38,22 @@ export const keepPost = command(async ({ app, dispatch }, id) => {
   dispatch(announceSave(id));
 });
 
-const setAside = (job, noticeKey) =>
-  command(async ({ app, player, pending, dispatch, getState }, target) => {
-    const { ids, undo } = await job(app, target);
-    pending.undo = undo;
-    dispatch(noticeShown(t(noticeKey), true));
-    const removal = player.remove(ids);
-    // By now the reader has followed the player on to its next item, if it had one.
-    if (ids.includes(getState().shell.reader.id)) dispatch(readerClosed());
-    await removal;
-  });
-
-export const snoozeItem = setAside(tidy.snoozeItem, 'notice.snoozed');
-export const dropItem = setAside(tidy.dropItem, 'notice.dropped');
-export const deleteItem = setAside(tidy.deleteItem, 'notice.deleted');
-export const passPost = setAside(tidy.passPost, 'notice.passed');
-export const passDay = setAside(tidy.passDay, 'notice.dayPassed');
-
-export const undoLast = command(async ({ pending, dispatch }) => {
-  dispatch(noticeDismissed());
-  await pending.undo();
-});
-
 export const endSnooze = command(async ({ app, dispatch }, id) => {
   await updateArticle(app.db, id, { snoozedUntil: null });
   dispatch(updatePicks());
 });
 
 export const markHeard = command(({ app, player }, id) =>
-  Promise.all([player.remove([id]), recordProgress(app, id, { position: 0, isHeard: true })]),
+  Promise.all([
+    player.remove([id]),
+    progress.recordProgress(app, id, { position: 0, isHeard: true }),
+  ]),
 );
 
 export const bringBack = command(async ({ app, player, dispatch }, id) => {
-  await player.whileUnloaded(id, () => tidy.bringBack(app, id));
+  const job = () => progress.bringBack(app, id);
+  const keepsPlace = resumePosition(await findItem(app.db, id)) > 0;
+  await (keepsPlace ? job() : player.whileUnloaded(id, job));
   dispatch(updatePicks());
 });
 

@@ -1,5 +1,5 @@
 import { t } from '../../i18n/index.js';
-import { noticeShown } from '../shell.js';
+import { noticeShown, readerScrolled } from '../shell.js';
 import { command } from './command.js';
 
 export const playToday = command(async ({ player, dispatch }) => {
@@ -11,10 +11,14 @@ export const playLatest = command(async ({ player, dispatch }) => {
 });
 
 /** Plays one item, from the offset `from` if given. The item in the player keeps its queue. */
-export const playItem = command(async ({ player }, id, from) => {
-  if (player.getState().item?.id !== id) await player.playItems([id], from);
-  else if (from === undefined) await player.resume();
-  else await player.seek(from);
+export const playItem = command(async ({ player, dispatch, getState }, id, from) => {
+  const { item, upNext } = player.getState();
+  const isSeek = from !== undefined;
+  // A tap on another item's text may be a slip, so it leaves the queue waiting behind that item.
+  const waiting = isSeek && item ? [item, ...upNext].map((each) => each.id) : [];
+  if (item?.id !== id) await player.playItems([id, ...waiting], from);
+  else await (isSeek ? player.seek(from) : player.resume());
+  if (getState().shell.reader.id === id) dispatch(readerScrolled(null));
 });
 
 export const playNext = command(async ({ player, dispatch }, id) => {

@@ -16,6 +16,7 @@ export const refresh = command(async ({ app, dispatch }) => {
   } finally {
     dispatch(shellChanged({ isRefreshing: false }));
   }
+  dispatch(letGoOfRemovedPosts());
   dispatch(fetchAhead());
 });
 
@@ -30,15 +31,20 @@ export const follow = command(async ({ app, dispatch }, feed) => {
   dispatch(checkNewSites());
 });
 
-export const unfollow = command(async ({ app, player, dispatch, getState }, site) => {
+export const unfollow = command(async ({ app, dispatch }, site) => {
   await deleteSite(app.db, site.id);
   dispatch(noticeShown(t('notice.unfollowed', site)));
 
+  await dispatch(letGoOfRemovedPosts());
+});
+
+const letGoOfRemovedPosts = command(async ({ app, player, dispatch, getState }) => {
   const { playback, shell } = getState();
   const inUse = [playback.item?.id, shell.reader.id, ...playback.upNext.map(({ id }) => id)];
   const kept = (await findItems(app.db, inUse)).map(({ id }) => id);
-  if (!kept.includes(shell.reader.id)) dispatch(readerClosed());
-  await player.remove(inUse.filter((id) => id && !kept.includes(id)));
+  const gone = inUse.filter((id) => id && !kept.includes(id));
+  if (gone.includes(getState().shell.reader.id)) dispatch(readerClosed());
+  await player.remove(gone);
 });
 
 export const changeSite = command(({ app }, id, fields) => updateSite(app.db, id, fields));

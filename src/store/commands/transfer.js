@@ -57,12 +57,15 @@ export const chooseDateOrder = command(({ pending, dispatch }, order) =>
   dispatch(takeFile(pending.transfer.file, order)),
 );
 
-export const confirmImport = command(async ({ pending, dispatch, getState }) => {
+export const confirmImport = command(async ({ player, pending, dispatch, getState }) => {
   const preview = getState().transfer;
   if (preview.step !== 'preview') return;
   dispatch(transferStepped({ step: 'storing', name: preview.name, progress: 0 }));
   try {
-    const { prefs, ...result } = await pending.transfer.store();
+    // A backup may bring a place for the item in the player, if that has none of its own yet.
+    const { item, isStarted } = player.getState();
+    const affectedId = preview.kind === 'backup' && item && !isStarted ? item.id : null;
+    const { prefs, ...result } = await player.whileUnloaded(affectedId, pending.transfer.store);
     pending.transfer = null;
     dispatch(transferStepped({ step: 'done', kind: preview.kind, result }));
     if (prefs) dispatch(restorePrefs(portablePrefs(prefs)));
