@@ -1,4 +1,4 @@
-// Renders every icon in assets/ from assets/mark.svg.
+// Renders every icon from assets/mark.svg.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { palettes } from '../src/config/tokens.js';
@@ -16,7 +16,7 @@ const PICTURES = {
   'splash-light': { size: 1024, share: 0.8, ink: BROWN },
   'splash-dark': { size: 1024, share: 0.8, ink: palettes.dark.accent },
   'notification-icon': { size: 96, share: 0.92, ink: 'white' },
-  favicon: { size: 48, share: 0.8, ink: CREAM, ground: BROWN, corner: '22%' },
+  favicon: { size: 48, share: 0.8, ink: CREAM, ground: BROWN, corner: '22%', folder: 'dev/public' },
   mark: { size: 384, share: 1, ink: BROWN },
 };
 
@@ -25,7 +25,7 @@ const browser = await chromium.launch(launchOptions);
 const page = await browser.newPage();
 
 for (const [name, picture] of Object.entries(PICTURES)) {
-  const { size, share, ink, ground = 'none', corner = 0 } = picture;
+  const { size, share, ink, ground = 'none', corner = 0, folder = 'assets' } = picture;
   await page.setViewportSize({ width: size, height: size });
   await page.setContent(`
     <style>
@@ -34,6 +34,6 @@ for (const [name, picture] of Object.entries(PICTURES)) {
       svg { height: ${share * size}px; }
     </style>
     <div>${mark}</div>`);
-  await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+  await page.screenshot({ path: `${folder}/${name}.png`, omitBackground: true });
 }
 await browser.close();

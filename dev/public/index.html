@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Earleaf</title>
+    <link rel="icon" href="/favicon.png" />
 
     <style>
       html,

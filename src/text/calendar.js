@@ -14,31 +14,25 @@ export function startOfDay(time, daysLater = 0) {
   return new Date(date.getFullYear(), date.getMonth(), date.getDate() + daysLater).getTime();
 }
 
-export function formatDate(time) {
-  return new Date(time).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+// A formatter is slow to make, and goes on using the time zone that it was made in.
+function formatter(options) {
+  const byZone = new Map();
+  return (time) => {
+    const zone = new Date(time).getTimezoneOffset();
+    if (!byZone.has(zone)) byZone.set(zone, new Intl.DateTimeFormat(undefined, options));
+    return byZone.get(zone).format(time);
+  };
 }
 
-export function formatTime(time) {
-  return new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-}
+export const formatDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
+export const formatTime = formatter({ hour: 'numeric', minute: '2-digit' });
+export const formatWeekday = formatter({ weekday: 'long', day: 'numeric', month: 'short' });
 
 /** Today, Yesterday, or the weekday and date. `today` is a day from dayOf. */
 export function formatDay(time, today) {
   if (dayOf(time) === today) return t('date.today');
   if (dayOf(startOfDay(time, 1)) === today) return t('date.yesterday');
   return formatWeekday(time);
-}
-
-export function formatWeekday(time) {
-  return new Date(time).toLocaleDateString(undefined, {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'short',
-  });
 }
 
 /** 4:07, or 1:04:07. */

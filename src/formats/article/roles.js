@@ -83,7 +83,9 @@ function isAnchor(name, id) {
 }
 
 function roleOfName(written) {
-  const name = written.replace(/([a-z])(?=[A-Z])|[-_]{2,}|_/g, '$1-').toLowerCase();
+  const name = /[A-Z_]|--/.test(written)
+    ? written.replace(/([a-z])(?=[A-Z])|[-_]{2,}|_/g, '$1-').toLowerCase()
+    : written;
   if (HIDDEN_NAME.test(name)) return 'unspoken';
   if (DESCRIPTIVE_NAME.test(name)) return '';
   if (APART_NAME.test(name)) return 'apart';

@@ -7,11 +7,10 @@ const LOOKS_LIKE_MARKUP =
   /<\/[a-z][\w:]*>|<(?:[abip]|br|hr|em|strong|span|font|img|div|li)(?:[\s/][^<>]*)?>/i;
 
 /** The first child with content, trying `names` in order. */
-export function findField(parent, names) {
+export function findField({ children }, names) {
   for (const name of names) {
-    for (const child of parent.children) {
-      if (child.name === name && child.source.trim()) return child;
-    }
+    const field = children.find((child) => child.name === name && child.source.trim());
+    if (field) return field;
   }
   return undefined;
 }

@@ -25,15 +25,20 @@ export function parseXml(xml) {
   let cursor = 0;
   const fields = new RegExp(TEXT_FIELD);
   const findFieldEnd = createFieldEndFinder(xml);
+  let lastFieldEnd = -1;
   for (let tag = fields.exec(xml); tag; tag = fields.exec(xml)) {
-    const element = tree.read(cursor, fields.lastIndex);
+    const name = tag[1].toLowerCase();
+    // A bare tag that follows another field leaves the tokenizer nothing to find.
+    const isBare = tag[0].length === name.length + '<>'.length;
+    const isNext = cursor === lastFieldEnd && xml.indexOf('<', cursor) === tag.index;
+    const element = isBare && isNext ? tree.begin(name) : tree.read(cursor, fields.lastIndex);
     cursor = fields.lastIndex;
     // It may have been inside a comment, and an Atom link needs no closing.
-    if (element.name !== tag[1].toLowerCase() || 'href' in element.attributes) continue;
-    const { end, resumeAt } = findFieldEnd(cursor, element.name);
+    if (element.name !== name || 'href' in element.attributes) continue;
+    const { end, resumeAt } = findFieldEnd(cursor, name);
     element.source = xml.slice(cursor, end);
-    tree.close(element.name);
-    fields.lastIndex = cursor = resumeAt;
+    tree.close(name);
+    fields.lastIndex = cursor = lastFieldEnd = resumeAt;
   }
   tree.read(cursor, xml.length);
   return tree.root;
@@ -50,6 +55,15 @@ function createTreeBuilder(xml) {
   let bypassed = 0;
   const slice = (start, end) => xml.slice(start + bypassed, end + bypassed);
 
+  function begin(name) {
+    if (open.length > MAX_NESTING) throw new AppError('tooDeep');
+    refuseIfLarger((count += 1) * LEAST_BYTES_PER_ELEMENT, MAX_FEED_BYTES);
+    element = createElement(name);
+    open[open.length - 1].children.push(element);
+    open.push(element);
+    return element;
+  }
+
   // Closes whatever was left open inside it too. A stray closing tag is ignored.
   function close(name) {
     let depth = open.length - 1;
@@ -62,13 +76,7 @@ function createTreeBuilder(xml) {
   const tokenizer = new Tokenizer(
     { xmlMode: true, decodeEntities: false },
     {
-      onopentagname(start, end) {
-        if (open.length > MAX_NESTING) throw new AppError('tooDeep');
-        refuseIfLarger((count += 1) * LEAST_BYTES_PER_ELEMENT, MAX_FEED_BYTES);
-        element = createElement(slice(start, end).toLowerCase());
-        open[open.length - 1].children.push(element);
-        open.push(element);
-      },
+      onopentagname: (start, end) => begin(slice(start, end).toLowerCase()),
       onattribname(start, end) {
         attribute = slice(start, end).toLowerCase();
         element.attributes[attribute] = '';
@@ -94,7 +102,7 @@ function createTreeBuilder(xml) {
     return open[open.length - 1];
   }
 
-  return { root, read, close };
+  return { root, read, begin, close };
 }
 
 function createElement(name) {
