@@ -10,6 +10,9 @@ const POSSIBLE_END =
   /\n[ \t\r]*\n|([.!?…]+(?: \.){0,4})(["'”’»)\]]*)(?:\[[\w ,–-]{1,20}\]|[¹²³⁰⁴-⁹])*(?=\s)/g;
 const NEXT_WORD = /^\s+["'“‘«([¿¡]*([\p{L}\d]+|\S)(\.?)/u;
 const OPENING_MARKS = /^.*["“‘«([—–]|^'/;
+const ABBREVIATIONS = new Set(
+  [...LEADING, ...NUMBERING, ...TRAILING].map((word) => word.toLowerCase()),
+);
 const DOTTED = /(?:^|-)(?:[A-Za-z]\.)+[A-Za-z]$/;
 const LIST_MARKER = /^(?:\d{1,3}(?:\.\d+)*|[a-z]|[IVX]+|[ivx]+)$/;
 
@@ -52,14 +55,19 @@ function endsSentence(text, match) {
   const [whole, stop, closers] = match;
   const after = match.index + whole.length;
   const [, next = '', nextStop] = NEXT_WORD.exec(text.slice(after, after + LOOKAHEAD)) ?? [];
-  // "iPhones" may open a sentence; "she asked" does not.
-  if (/^[\p{Ll},;:]+$/u.test(next)) return false;
+  const { start } = wordAt(text, match.index);
+  const word = text.slice(start, match.index).replace(OPENING_MARKS, '');
+  if (start === 0 && stop === '.' && LIST_MARKER.test(word)) return false;
+  // "iPhones" may open a sentence. "she asked" does not, unless this writer uses no capitals.
+  if (/^[\p{Ll},;:]+$/u.test(next)) {
+    return (
+      whole === '.' && /^[a-z]/.test(text) && /^[a-z']{2,}$/.test(word) && !ABBREVIATIONS.has(word)
+    );
+  }
   if (/^(?:…|\.\.\.|\. \. \.)$/.test(stop)) return next !== 'I' && !closers.startsWith(']');
   if (stop !== '.' || closers) return true;
 
-  const { start } = wordAt(text, match.index);
-  const word = text.slice(start, match.index).replace(OPENING_MARKS, '');
-  if (LEADING.has(word) || (start === 0 && LIST_MARKER.test(word))) return false;
+  if (LEADING.has(word)) return false;
   if (NUMBERING.has(word.toLowerCase()) && /^\d/.test(next)) return false;
   const isAbbreviation =
     /^\p{Lu}$/u.test(word) || DOTTED.test(word) || TRAILING.has(word.toLowerCase());

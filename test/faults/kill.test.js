@@ -3,18 +3,14 @@ import { rmSync } from 'node:fs';
 import { integer, sample } from 'fast-check';
 import { findItem } from '../../src/database/items.js';
 import { createNodeSqlite } from '../support/nodeSqlite.js';
+import { newScratchPath } from '../support/scratch.js';
 import { openTestApp } from '../support/testApp.js';
-import { newScratchPath } from './support/scratch.js';
 
 const KILLS = { refresh: 6, import: 6, restore: 6, playback: 7 };
 
 function runWorkday(killAt = 0) {
   const path = newScratchPath();
-  const { stdout, signal } = spawnSync(process.execPath, [
-    'test/faults/support/workday.js',
-    path,
-    killAt,
-  ]);
+  const { stdout, signal } = spawnSync(process.execPath, ['test/faults/workday.js', path, killAt]);
   const log = `${stdout}`
     .split('\n')
     .filter(Boolean)

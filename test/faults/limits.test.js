@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { MEGABYTE } from '../../src/config/limits.js';
 import { pdfFile } from '../support/pdfFile.js';
-import { newScratchPath } from './support/scratch.js';
+import { newScratchPath } from '../support/scratch.js';
 
 const megabytesOf = (text, megabytes) => text.repeat((megabytes * MEGABYTE) / text.length);
 const feedOf = (content) => `<rss><channel>${content}</channel></rss>`;

@@ -3,10 +3,10 @@ import { findSite } from '../../src/database/sites.js';
 import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { createNodeSqlite } from '../support/nodeSqlite.js';
+import { newScratchPath } from '../support/scratch.js';
 import { latest, library, numbered, saveArticles, titled, titlesOf } from '../support/seed.js';
 import { openTestApp, settle } from '../support/testApp.js';
 import { importText, pocketExport } from '../support/transfer.js';
-import { newScratchPath } from './support/scratch.js';
 
 async function openNearlyFull() {
   const app = await openTestApp({ sqlite: createNodeSqlite(newScratchPath()) });

@@ -12,7 +12,7 @@ const HARMS = {
 };
 
 /** An arbitrary copy of `bytes` that has been cut or mutated in a few places. */
-export function damaged(bytes) {
+function damaged(bytes) {
   const harm = record({
     kind: constantFrom(...Object.keys(HARMS)),
     at: nat(bytes.length),

@@ -10,7 +10,7 @@ const LINE_LENGTH = 80;
 const LEADING = 14;
 const MARGIN = 72;
 
-export const HELVETICA =
+const HELVETICA =
   '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica /Encoding /WinAnsiEncoding >>';
 
 /** A PDF with a page for each text, in which blank lines part the paragraphs. */

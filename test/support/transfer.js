@@ -1,7 +1,7 @@
 import { fileOf } from '../../dev/standIns/files.js';
 import { examineFile } from '../../src/jobs/transfer/examineFile.js';
 
-export const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
+const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
 
 export async function importText(app, text) {
   return (await examineFile(app, textFile(text))).store();

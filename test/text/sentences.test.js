@@ -17,6 +17,8 @@ test.each([
   'It was built in 1823.[4][5]|It still stands.',
   'Acme Inc. makes them.|They cost more at example.com.|iPhones cost more still.',
   '1. Raise the sail.|The café 🚢 opened.|Éclairs sold out.',
+  'i never use capitals.|it saves approx. two seconds.|so there.',
+  '1.) Raise the sail.|2.) Cast off.',
   'A line that is\nwrapped by hand.|Another.',
 ])('%j', (marked) => {
   expect(splitSentences(marked.replaceAll('|', ' '))).toEqual(marked.split('|'));

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
 import LongList from '../../components/LongList.js';
@@ -13,6 +13,7 @@ import { selectIsOnline } from '../../store/shell.js';
 import { dayOf, formatTime } from '../../text/calendar.js';
 import ItemRow from '../items/ItemRow.js';
 import { usePages } from '../items/usePages.js';
+import { useBusyDispatch } from '../useBusyDispatch.js';
 import DayHeading from './DayHeading.js';
 import NoPosts from './NoPosts.js';
 
@@ -21,16 +22,10 @@ export default function Latest({ navigation }) {
   const isOnline = useSelector(selectIsOnline);
   const isRefreshing = useSelector(({ shell }) => shell.isRefreshing);
   const hasSidebar = useLayout() === 'tablet';
-  const [isPulled, setIsPulled] = useState(false);
+  const [isPulled, pull] = useBusyDispatch(refresh());
   const query = usePostsInfiniteQuery({});
   const { items, loadMore } = usePages(query);
   const rows = useMemo(() => withDayHeadings(items), [items]);
-
-  async function pull() {
-    setIsPulled(true);
-    await dispatch(refresh());
-    setIsPulled(false);
-  }
 
   return (
     <Page

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
@@ -13,6 +13,7 @@ import { fetchText, fetchTextAgain } from '../../store/commands/items.js';
 import { overlayOpened, selectIsOnline } from '../../store/shell.js';
 import { hasOriginal, mayPlay } from '../items/describeItem.js';
 import { useItemActions } from '../items/useItemActions.js';
+import { useBusyDispatch } from '../useBusyDispatch.js';
 import FollowAlong from './FollowAlong.js';
 import Headline from './Headline.js';
 import Transport from './Transport.js';
@@ -23,18 +24,12 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
   const { width } = useWindowDimensions();
   const isOnline = useSelector(selectIsOnline);
   const isInPlayer = useSelector(({ playback }) => playback.item?.id === item.id);
-  const [isRetrying, setIsRetrying] = useState(false);
+  const [isRetrying, retry] = useBusyDispatch(fetchTextAgain(item.id));
   const { save, snooze, drop, openOriginal } = useItemActions(item);
 
   useEffect(() => {
     dispatch(fetchText(item.id));
   }, [dispatch, item.id, isOnline]);
-
-  async function retry() {
-    setIsRetrying(true);
-    await dispatch(fetchTextAgain(item.id));
-    setIsRetrying(false);
-  }
 
   const isFetching = isRetrying || (isOnline && item.fetchState === 'pending');
   const reason = needsFetch(item) && !isOnline ? 'noConnection' : item.readState;

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import Row from '../../components/Row.js';
 import Spinner from '../../components/Spinner.js';
 import { t } from '../../i18n/index.js';
 import { backUp, exportOpml } from '../../store/commands/transfer.js';
+import { useBusyDispatch } from '../useBusyDispatch.js';
 
 const EXPORTS = {
   opml: { icon: 'logo-rss', share: exportOpml },
@@ -11,15 +10,8 @@ const EXPORTS = {
 };
 
 export default function ExportRow({ kind }) {
-  const dispatch = useDispatch();
-  const [isBusy, setIsBusy] = useState(false);
   const { icon, share } = EXPORTS[kind];
-
-  async function run() {
-    setIsBusy(true);
-    await dispatch(share());
-    setIsBusy(false);
-  }
+  const [isBusy, run] = useBusyDispatch(share());
 
   return (
     <Row

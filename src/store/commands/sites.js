@@ -7,7 +7,7 @@ import { followSite } from '../../jobs/feeds/follow.js';
 import { noticeShown, readerClosed, shellChanged } from '../shell.js';
 import { command } from './command.js';
 
-export const fetchAhead = command(({ app }) => prepareForOffline(app));
+const fetchAhead = command(({ app }) => prepareForOffline(app));
 
 export const refresh = command(async ({ app, dispatch }) => {
   dispatch(shellChanged({ isRefreshing: true }));

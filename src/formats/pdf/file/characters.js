@@ -3,7 +3,7 @@ const byteOf = (character) => character.charCodeAt(0);
 export const IN_WORD = 0;
 export const IN_NUMBER = 1;
 export const SPACE = 2;
-export const DELIMITER = 3;
+const DELIMITER = 3;
 
 /** The kind of each byte. Past the end of the input it gives undefined, which is none of them. */
 export const KINDS = new Uint8Array(256);

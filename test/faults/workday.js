@@ -1,17 +1,17 @@
 // Refreshes, imports, restores and listens on a real file: node workday.js DATABASE [KILL_AT]
 // It kills itself at its KILL_AT-th write to disk, and logs what it has done as JSON lines.
 import fs from 'node:fs';
-import { writePlan } from '../../../src/database/entitlement.js';
-import { refreshFeeds } from '../../../src/jobs/feeds/checkFeeds.js';
-import { followSite } from '../../../src/jobs/feeds/follow.js';
-import { shareBackup } from '../../../src/jobs/transfer/backUp.js';
-import { prose } from '../../support/content.js';
-import { createHandSpeech } from '../../support/handSpeech.js';
-import { createNodeSqlite } from '../../support/nodeSqlite.js';
-import { numbered, saveArticles, titled } from '../../support/seed.js';
-import { openTestApp, settle } from '../../support/testApp.js';
-import { startPlayer } from '../../support/testPlayer.js';
-import { importText, pocketExport, sharedText } from '../../support/transfer.js';
+import { writePlan } from '../../src/database/entitlement.js';
+import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { followSite } from '../../src/jobs/feeds/follow.js';
+import { shareBackup } from '../../src/jobs/transfer/backUp.js';
+import { prose } from '../support/content.js';
+import { createHandSpeech } from '../support/handSpeech.js';
+import { createNodeSqlite } from '../support/nodeSqlite.js';
+import { numbered, saveArticles, titled } from '../support/seed.js';
+import { openTestApp, settle } from '../support/testApp.js';
+import { startPlayer } from '../support/testPlayer.js';
+import { importText, pocketExport, sharedText } from '../support/transfer.js';
 
 const [path, killAt] = process.argv.slice(2);
 const { writeSync } = fs;
