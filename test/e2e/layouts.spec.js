@@ -78,8 +78,7 @@ test('a foldable splits at the middle, and folding keeps the place and the speec
 }) => {
   await page.setViewportSize(WINDOWS.foldable);
   await app.open();
-  await app.read(SAMPLES[0]);
-  await app.press('Play', app.reader);
+  await app.press('Play today');
   await expect(page.getByTestId('word')).toBeVisible();
   await app.slide('Position', 0.6);
 

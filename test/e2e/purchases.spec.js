@@ -43,9 +43,9 @@ for (const [plan, buy] of [
 }
 
 test('folding the phone leaves the Paywall on top of the reader', async ({ app, page }) => {
-  await page.setViewportSize(WINDOWS.foldable);
   await reachPaywall(app);
   await app.press('Close');
+  await page.setViewportSize(WINDOWS.foldable);
   await app.read('Second');
   await app.press('Play', app.reader);
   await app.expectText('Keep listening');

@@ -31,7 +31,12 @@ export default function PlayToday({ picks, posts }) {
         <AppText variant="label" tone="onAccent">
           {formatWeekday(now)}
         </AppText>
-        <AppText variant="header" tone="onAccent" style={styles.headline}>
+        <AppText
+          variant="header"
+          tone="onAccent"
+          maxFontSizeMultiplier={1.3}
+          style={styles.headline}
+        >
           {headline}
         </AppText>
         <AppText variant="detail" tone="onAccent">

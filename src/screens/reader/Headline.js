@@ -10,7 +10,7 @@ export default function Headline({ item, children }) {
   const standing = describeStanding(item, useSelector(selectNow));
   return (
     <View style={styles.headline}>
-      <AppText variant="label" tone="accent">
+      <AppText variant="label" tone="accent" numberOfLines={2}>
         {item.siteName}
       </AppText>
       <AppText role="heading" variant="display">

@@ -64,6 +64,7 @@ async function following(app, visit) {
   await app.press(`More actions: ${POST}`);
   await visit('item-menu');
   await pressEach(app, 'Close', `Play: ${POST}`, `Pause: ${POST}`);
+  if (await app.reader.isVisible()) await leaveReader(app);
 
   const hasSidebar = await app.page.getByRole('navigation').isVisible();
   if (!hasSidebar) {
