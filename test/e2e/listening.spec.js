@@ -19,6 +19,7 @@ test('acceptance 12: locked, next on the headphones announces the next item', as
 test('Up next reorders, jumps and removes, and the reader follows the queue', async ({ app }) => {
   await app.open();
   await app.press('Play today');
+  await expect(app.nowPlaying).toBeVisible();
   await app.choose(READERS, 'Play next');
   await expect.poll(app.queue).toEqual([LIGHTHOUSES, READERS, BEES]);
   await app.read(LIGHTHOUSES);
@@ -38,6 +39,7 @@ test('a stray tap on other text keeps the queue, and Undo puts an item back in i
 }) => {
   await app.open();
   await app.press('Play today');
+  await expect(app.nowPlaying).toBeVisible();
   await app.read(READERS);
   await app.reader.getByText('Rolling').click();
   await expect.poll(app.queue).toEqual([READERS, LIGHTHOUSES, BEES]);

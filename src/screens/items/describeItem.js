@@ -20,7 +20,7 @@ export function describeLength(item, rate) {
 }
 
 /** Heard, dropped or snoozed, as `{ icon, label }`, or null. */
-export function describeStanding(item, now) {
+export function describeListenState(item, now) {
   if (item.listenState === 'heard') return { icon: 'checkmark-circle', label: t('item.heard') };
   if (item.listenState === 'dropped')
     return { icon: 'remove-circle-outline', label: t('item.dropped') };
@@ -35,8 +35,8 @@ export function describeStanding(item, now) {
 
 /** The one fact about an item that matters most, in the same form. */
 export function describeStatus(item, { now, isOnline }) {
-  const standing = describeStanding(item, now);
-  if (standing) return standing;
+  const listenState = describeListenState(item, now);
+  if (listenState) return listenState;
   if (needsFetch(item) && !isOnline)
     return { icon: 'cloud-offline-outline', label: t('reason.noConnection') };
   if (item.fetchState === 'failed')

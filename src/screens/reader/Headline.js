@@ -4,10 +4,10 @@ import AppText from '../../components/AppText.js';
 import { space } from '../../config/tokens.js';
 import { selectNow } from '../../store/shell.js';
 import { formatDate } from '../../text/calendar.js';
-import { describeStanding } from '../items/describeItem.js';
+import { describeListenState } from '../items/describeItem.js';
 
 export default function Headline({ item, children }) {
-  const standing = describeStanding(item, useSelector(selectNow));
+  const listenState = describeListenState(item, useSelector(selectNow));
   return (
     <View style={styles.headline}>
       <AppText variant="label" tone="accent" numberOfLines={2}>
@@ -17,7 +17,7 @@ export default function Headline({ item, children }) {
         {item.title}
       </AppText>
       <AppText variant="detail" tone="secondary" style={styles.facts}>
-        {[formatDate(item.date), standing?.label].filter(Boolean).join(' · ')}
+        {[formatDate(item.date), listenState?.label].filter(Boolean).join(' · ')}
       </AppText>
       {children}
     </View>

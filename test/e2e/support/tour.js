@@ -63,8 +63,8 @@ async function following(app, visit) {
   await visit('latest');
   await app.press(`More actions: ${POST}`);
   await visit('item-menu');
-  await pressEach(app, 'Close', `Play: ${POST}`, `Pause: ${POST}`);
-  if (await app.reader.isVisible()) await leaveReader(app);
+  await app.press('Close');
+  await app.press('Pause', app.nowPlaying);
 
   const hasSidebar = await app.page.getByRole('navigation').isVisible();
   if (!hasSidebar) {
