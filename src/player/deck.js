@@ -50,13 +50,17 @@ export function createDeck(context, onEnd) {
 
   /** Plays on from the current place, or from the offset `from`. */
   async function play(from) {
-    if (!playback.state.item) return;
+    const { item: cued } = playback.state;
+    if (!cued) return;
     silence();
     const myTurn = turn;
     const isCurrent = () => turn === myTurn;
     playback.update({ status: 'loading', problem: null });
     try {
       const { item, problem } = await getReady(playback.state, isCurrent);
+      // A pause while the item loads stops the speech, but not the move to the place asked for.
+      const isStillWanted = isCurrent() || (!bookmark && playback.state.item === cued);
+      if (item && !obstacleOf(item) && isStillWanted) openAt(item, from);
       if (!isCurrent()) return;
       if (problem) return pause(problem);
       if (!item) return onEnd();
@@ -65,8 +69,6 @@ export function createDeck(context, onEnd) {
       lastObstacle = obstacleOf(item);
       if (isOldNews && lastObstacle === 'noConnection') return onEnd();
       if (lastObstacle) return explainObstacle(item);
-      if (bookmark?.item.text !== item.text) open(item);
-      if (from !== undefined) bookmark.show(from);
       speak();
     } catch (error) {
       if (isCurrent()) pause();
@@ -89,6 +91,13 @@ export function createDeck(context, onEnd) {
     bookmark = createBookmark(context, item);
     playback.update({ item: listed });
     bookmark.show(playback.state.isStarted ? item.position : resumePosition(item));
+  }
+
+  function openAt(item, from) {
+    if (bookmark?.item.text !== item.text) open(item);
+    if (from === undefined) return;
+    bookmark.show(from);
+    bookmark.storeIfMoved();
   }
 
   function speak() {

@@ -81,6 +81,15 @@ test.each([
   expect(player.getState().status).toBe('playing');
 });
 
+test('a pause while an item loads keeps the place that was asked for', async () => {
+  const { app, player, speech, stored, queued } = await openTestPlayer();
+  await saveArticles(app, ['A']);
+  speech.listVoices = async () => (player.pause(), speech.voices);
+  await player.playItems(['A'], 49);
+  expect(await stored('A')).toMatchObject({ position: 49 });
+  expect(queued()).toEqual([]);
+});
+
 test('an item left in its last lines starts again next time', async () => {
   const { player, text, queued } = await playing();
   await player.seek(text.length - 100);

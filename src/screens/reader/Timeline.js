@@ -30,7 +30,7 @@ export default function Timeline({ item }) {
         valueText={timeLeft}
         min={0}
         max={1}
-        value={share}
+        value={draggedShare ?? share}
         disabled={Boolean(obstacleOf(item))}
         onDrag={setDraggedShare}
         onChange={(chosen) => dispatch(playItem(item.id, offsetAt(chosen)))}
