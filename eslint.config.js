@@ -74,6 +74,7 @@ export default [
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         { 'newlines-between': 'never', alphabetize: { order: 'asc', caseInsensitive: true } },

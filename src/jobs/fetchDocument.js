@@ -5,7 +5,7 @@ import { isPdf, readPdf } from '../formats/pdf/readPdf.js';
 import { AppError } from '../i18n/AppError.js';
 import { hostOf, isMediaAddress, isMediaType } from '../text/addresses.js';
 import { withBreathing } from './breathing.js';
-import { readFeed } from './feeds/checkFeeds.js';
+import { readFeed } from './feeds/fetchFeed.js';
 
 const STATE_OF_STATUS = { 401: 'paywall', 402: 'paywall', 404: 'gone', 410: 'gone' };
 const SIGN_IN_WORDS = /wi-?fi|wlan|hotspot|captive|guest network|internet access/i;

@@ -44,23 +44,25 @@ export default function Shell() {
       onReady={noteRoute}
       onStateChange={noteRoute}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      <View
-        role="main"
-        // Otherwise hiding it would make the phone rebuild the screens inside.
-        collapsable={false}
-        aria-hidden={overlay !== null}
-        inert={overlay !== null}
-        style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
-      >
-        {isOnboarded && isReady && layout === 'tablet' && <Sidebar route={route} />}
-        <View style={styles.pane}>
-          <ScreenStack hasReaderPane={hasReaderPane} />
+      <View style={styles.pane}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        <View
+          role="main"
+          // Otherwise hiding it would make the phone rebuild the screens inside.
+          collapsable={false}
+          aria-hidden={overlay !== null}
+          inert={overlay !== null}
+          style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
+        >
+          {isOnboarded && isReady && layout === 'tablet' && <Sidebar route={route} />}
+          <View style={styles.pane}>
+            <ScreenStack hasReaderPane={hasReaderPane} />
+          </View>
+          {hasReaderPane && <ReaderPane />}
         </View>
-        {hasReaderPane && <ReaderPane />}
+        {overlay && <Overlay {...overlay} />}
+        <Notice />
       </View>
-      {overlay && <Overlay {...overlay} />}
-      <Notice />
     </NavigationContainer>
   );
 }

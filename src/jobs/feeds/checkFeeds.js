@@ -1,12 +1,8 @@
-import { MAX_FEED_BYTES } from '../../config/limits.js';
 import { deleteExpiredPosts } from '../../database/posts.js';
 import { findSite, listSites, updateSite } from '../../database/sites.js';
-import { parseFeed } from '../../formats/feed/parseFeed.js';
 import { retryTime } from '../../rules/siteHealth.js';
+import { readFeed, requestFeed } from './fetchFeed.js';
 import { storeFeed } from './storeFeed.js';
-
-const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
-const SAFE_HEADER_VALUE = /^[ -~]{1,500}$/;
 
 /** Expires old posts and checks every feed. A second call joins the one that is running. */
 export function refreshFeeds(app) {
@@ -56,21 +52,5 @@ async function recordCheck(app, { site, response }) {
   } else if (response || (await app.network.isOnline())) {
     const retryAt = retryTime(response?.retryAfter, now);
     await updateSite(app.db, id, { lastCheckedAt: now, failCount: site.failCount + 1, retryAt });
-  }
-}
-
-export function requestFeed(app, { feedUrl, etag, lastModified }) {
-  const headers = { Accept: ACCEPT };
-  if (SAFE_HEADER_VALUE.test(etag ?? '')) headers['If-None-Match'] = etag;
-  if (SAFE_HEADER_VALUE.test(lastModified ?? '')) headers['If-Modified-Since'] = lastModified;
-  return app.http.get(feedUrl, { headers, maxBytes: () => MAX_FEED_BYTES });
-}
-
-/** The feed in a response, or null if its body is anything but a whole feed. */
-export function readFeed(response) {
-  try {
-    return parseFeed(response.text(), response.url);
-  } catch {
-    return null;
   }
 }

@@ -1,5 +1,5 @@
 import { mayFollowLink, resolveAddress } from '../../text/addresses.js';
-import { readFeed, requestFeed } from './checkFeeds.js';
+import { readFeed, requestFeed } from './fetchFeed.js';
 import { isFollowing, toSite } from './follow.js';
 
 const USUAL_PATHS = ['feed', 'rss', 'feed.xml', 'rss.xml', 'atom.xml', 'index.xml'];
