@@ -151,7 +151,7 @@ function checkPermissions(root) {
 
 function checkPatches() {
   for (const patch of fs.readdirSync('patches')) {
-    const [, name, version] = patch.match(/(.+)\+(.+)\.patch/);
+    const [, name, version] = patch.replace(/^(@[^+]+)\+/, '$1/').match(/(.+)\+(.+)\.patch/);
     assert.equal(packageJson.dependencies[name], version, `${name} must be pinned to ${version}.`);
     // Only a patch that has been applied can be reversed.
     execFileSync('git', ['apply', '--reverse', '--check', join('patches', patch)]);
