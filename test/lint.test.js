@@ -21,7 +21,7 @@ test('lint holds imports to one direction, and code to what Hermes runs', () => 
     'crypto.randomUUID();': 'no-restricted-globals',
     'setTimeout(String);': 'no-restricted-globals',
   };
-  expect(brokenRules('src/jobs/example.js', Object.keys(lines).join('\n'))).toEqual(
+  expect(brokenRules('src/jobs/widgets.js', Object.keys(lines).join('\n'))).toEqual(
     Object.values(lines),
   );
 });
