@@ -58,6 +58,6 @@ export async function readDocument(app, response) {
   if (isPdf(response.bytes)) return readPdf(response.bytes, { onPage: withBreathing(app.clock) });
   if (/^image\//i.test(response.contentType)) return { state: 'tooShort' };
   const text = response.text();
-  const feed = mayBeFeed(text) && readFeed(response);
+  const feed = mayBeFeed(text) && readFeed(response, text);
   return feed ? { state: 'feed', title: feed.title, feed } : readPage(text, response.url);
 }

@@ -34,10 +34,12 @@ export async function choosePicks(app) {
   return app.db.transaction(async (db) => {
     const { articleIds, failedTries } = await readPicks(db, dayOf(now));
     const samples = !(await hasOwnSaves(db));
-    const picks = await findItems(db, articleIds);
     const outgrown = samples ? [] : articleIds.filter((id) => SAMPLE_IDS.includes(id));
     const ids = articleIds.filter((id) => !outgrown.includes(id));
     const kept = ids.length;
+    if (kept === PICKS_PER_DAY) return;
+
+    const picks = await findItems(db, articleIds);
     // Each slot that is still to be fetched may use one more of the day's tries.
     let tries = failedTries + picks.filter(needsFetch).length;
 

@@ -11,10 +11,10 @@ export function requestFeed(app, { feedUrl, etag, lastModified }) {
   return app.http.get(feedUrl, { headers, maxBytes: () => MAX_FEED_BYTES });
 }
 
-/** The feed in a response, or null if its body is anything but a whole feed. */
-export function readFeed(response) {
+/** The whole feed in a response, or null. `text` is its body, if that is already decoded. */
+export function readFeed(response, text) {
   try {
-    return parseFeed(response.text(), response.url);
+    return parseFeed(text ?? response.text(), response.url);
   } catch {
     return null;
   }
