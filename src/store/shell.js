@@ -18,7 +18,7 @@ export const shellSlice = createSlice({
   reducers: {
     shellChanged: (shell, { payload }) => ({ ...shell, ...payload }),
     noticeShown: {
-      prepare: (message, canUndo = false) => ({ payload: { id: nanoid(), message, canUndo } }),
+      prepare: (message, canUndo = false) => ({ payload: { message, canUndo } }),
       reducer: (shell, { payload }) => ({ ...shell, notice: payload }),
     },
     noticeDismissed: (shell) => ({ ...shell, notice: null }),
