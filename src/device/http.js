@@ -1,6 +1,7 @@
 import { MEGABYTE, REQUEST_TIMEOUT } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { mayFollowLink, resolveAddress } from '../text/addresses.js';
+import { joinBytes, refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
 
 /**
@@ -73,23 +74,19 @@ export function createHttp({ fetch, clock }) {
 }
 
 async function readBody({ body, headers }, maxBytes, onMegabyte) {
-  const tooLarge = () => new AppError('tooLarge', { megabytes: maxBytes / MEGABYTE });
   const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
-  if (promised > maxBytes) throw tooLarge();
+  refuseIfLarger(promised, maxBytes);
 
   const reader = body.getReader();
   const chunks = [];
   let size = 0;
   for (let part = await reader.read(); !part.done; part = await reader.read()) {
-    chunks.push({ chunk: part.value, offset: size });
+    chunks.push(part.value);
     size += part.value.length;
-    if (size > maxBytes) throw tooLarge();
+    refuseIfLarger(size, maxBytes);
     if (size % MEGABYTE < part.value.length) onMegabyte();
   }
   // Android can report a dropped download as a finished one.
   if (size < promised) throw new AppError('unreachable');
-
-  const bytes = new Uint8Array(size);
-  for (const { chunk, offset } of chunks) bytes.set(chunk, offset);
-  return bytes;
+  return joinBytes(chunks);
 }

@@ -1,7 +1,7 @@
 import { MAX_BACKUP_RECORD_BYTES, MEGABYTE } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { resolveAddress } from '../text/addresses.js';
-import { refuseIfLarger } from './sizeLimit.js';
+import { refuseIfLarger } from '../text/bytes.js';
 
 // A backup is JSON Lines: a header, one record a line, and a last line that counts the records.
 const VERSION = 1;

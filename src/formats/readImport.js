@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
+import { refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
 import { readOpml } from './opml.js';
 import { findLayout } from './readLater/csvColumns.js';
@@ -7,7 +8,6 @@ import { readCsvExport } from './readLater/csvExport.js';
 import { readHtmlExport } from './readLater/htmlExport.js';
 import { createTally } from './readLater/tally.js';
 import { unzipExports } from './readLater/zipExport.js';
-import { refuseIfLarger } from './sizeLimit.js';
 
 const OPENING_LENGTH = 8192;
 const FIRST_KNOWN_TAG = /<(?:(opml|outline)|((?:\w+:)?(?:rss|feed|rdf))|html|dl|a)[\s>]/i;

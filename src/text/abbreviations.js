@@ -1,4 +1,4 @@
-const wordSet = (words) => new Set(words.trim().split(/\s+/));
+import { wordSet } from './words.js';
 
 /** Something always follows these: Dr. Alder, e.g. Paris. */
 export const LEADING = wordSet(`

@@ -38,6 +38,10 @@ export function searchTerms(search) {
   return (searchForm(search).match(/\S+/g) ?? []).slice(0, MOST_SEARCH_TERMS);
 }
 
+export function wordSet(words) {
+  return new Set(words.match(/\S+/g));
+}
+
 export function collapseSpaces(text) {
   return text.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
 }

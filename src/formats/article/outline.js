@@ -1,12 +1,13 @@
 import { MAX_PAGE_BYTES } from '../../config/limits.js';
-import { refuseIfLarger } from '../sizeLimit.js';
+import { refuseIfLarger } from '../../text/bytes.js';
+import { wordSet } from '../../text/words.js';
 import { LINE_BREAK, createBlock, dropNoteMarker, placeIn } from './blocks.js';
 import { createRoleFinder } from './roles.js';
 import { roleByShape } from './shapes.js';
-import { HEADINGS, nameSet } from './tags.js';
+import { HEADINGS } from './tags.js';
 import { walkMarkup } from './walkMarkup.js';
 
-const DECLARING = nameSet('base link meta title');
+const DECLARING = wordSet('base link meta title');
 const BLANK_LINE = /\n[ \t\r]*\n/;
 // A block takes memory however little it says, so each counts this much towards the size limit.
 const LEAST_BYTES_PER_BLOCK = 40;

@@ -1,4 +1,5 @@
-import { HEADINGS, UNSPOKEN, nameSet } from './tags.js';
+import { wordSet } from '../../text/words.js';
+import { HEADINGS, UNSPOKEN } from './tags.js';
 
 // An element's role says what the page uses it for:
 //   unspoken  hidden, or not text at all
@@ -8,7 +9,7 @@ import { HEADINGS, UNSPOKEN, nameSet } from './tags.js';
 //   body      named as the article's text
 const STRONGEST_FIRST = ['unspoken', 'body', 'apart', 'clutter'];
 
-const withRole = (role, names) => [...nameSet(names)].map((name) => [name, role]);
+const withRole = (role, names) => [...wordSet(names)].map((name) => [name, role]);
 
 const TAG_ROLES = new Map([
   ...[...UNSPOKEN].map((name) => [name, 'unspoken']),

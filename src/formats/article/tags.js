@@ -1,19 +1,19 @@
-export const nameSet = (names) => new Set(names.match(/\S+/g));
+import { wordSet } from '../../text/words.js';
 
-export const HEADINGS = nameSet('h1 h2 h3 h4 h5 h6');
+export const HEADINGS = wordSet('h1 h2 h3 h4 h5 h6');
 
-export const BLOCKS = nameSet(`
+export const BLOCKS = wordSet(`
   address article aside blockquote body caption center dd details dialog div dl dt fieldset
   figcaption figure footer form h1 h2 h3 h4 h5 h6 header hgroup hr legend li main menu nav ol p pre
   section summary table tbody td tfoot th thead tr ul
 `);
 
-export const VOIDS = nameSet(`
+export const VOIDS = wordSet(`
   area base basefont br col embed frame hr img input link meta param source spacer track wbr
 `);
 
 /** What these hold is never part of an article's prose. */
-export const UNSPOKEN = nameSet(`
+export const UNSPOKEN = wordSet(`
   annotation annotation-xml audio button canvas datalist figcaption iframe noembed noscript object
   rp rt script select style svg template textarea title video xmp
 `);
@@ -21,9 +21,9 @@ export const UNSPOKEN = nameSet(`
 /** For each tag whose end may be left out, the tags that end it by starting. */
 export const ENDED_BY = new Map([
   ['p', BLOCKS],
-  ['li', nameSet('li')],
-  ['tr', nameSet('tr tbody tfoot')],
-  ...['dd', 'dt'].map((name) => [name, nameSet('dd dt')]),
-  ...['td', 'th'].map((name) => [name, nameSet('td th tr tbody tfoot')]),
+  ['li', wordSet('li')],
+  ['tr', wordSet('tr tbody tfoot')],
+  ...['dd', 'dt'].map((name) => [name, wordSet('dd dt')]),
+  ...['td', 'th'].map((name) => [name, wordSet('td th tr tbody tfoot')]),
   ...[...HEADINGS].map((name) => [name, HEADINGS]),
 ]);

@@ -1,7 +1,7 @@
 import { Tokenizer } from 'htmlparser2';
 import { MAX_NESTING, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
-import { refuseIfLarger } from '../sizeLimit.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { BLOCKS, ENDED_BY, UNSPOKEN, VOIDS } from './tags.js';
 
 // Old pages leave a <font> open on every line, so only blocks are held to MAX_NESTING itself.

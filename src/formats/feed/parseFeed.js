@@ -1,6 +1,6 @@
 import { MAX_FEED_BYTES } from '../../config/limits.js';
 import { resolveAddress } from '../../text/addresses.js';
-import { refuseIfLarger } from '../sizeLimit.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { parseJsonFeed } from './jsonFeed.js';
 import { parseXmlFeed } from './xmlFeed.js';
 

@@ -1,8 +1,8 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { MAX_PDF_BYTES } from '../../config/limits.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { isEnglish } from '../../text/language.js';
 import { joinParagraphs } from '../../text/paragraphs.js';
-import { refuseIfLarger } from '../sizeLimit.js';
 import { createPageDrawer } from './content/drawPage.js';
 import { unlessBroken } from './file/damage.js';
 import { listPages } from './file/pageTree.js';

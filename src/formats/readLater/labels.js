@@ -1,6 +1,4 @@
-import { tidyName } from '../../text/words.js';
-
-const wordSet = (words) => new Set(words.trim().split(/\s+/));
+import { tidyName, wordSet } from '../../text/words.js';
 
 const ARCHIVES = wordSet('archive archived readarchive');
 // Safari marks its own lists by name alone, in the language of the Mac.

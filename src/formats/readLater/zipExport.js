@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import { MAX_UNPACKED_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
-import { refuseIfLarger } from '../sizeLimit.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 
 const WORKBOOK_PART = /^(?:\[Content_Types\]\.xml$|xl\/|content\.xml$|Index\/Document\.iwa$)/;
 const HIDDEN_FILE = /(?:^|\/)(?:__MACOSX\/|\.[^./])/;

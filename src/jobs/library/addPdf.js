@@ -1,9 +1,9 @@
 import { MAX_PDF_BYTES } from '../../config/limits.js';
 import { insertArticles, listPdfIds } from '../../database/articles.js';
 import { readPdf } from '../../formats/pdf/readPdf.js';
-import { refuseIfLarger } from '../../formats/sizeLimit.js';
 import { t } from '../../i18n/index.js';
 import { contentAfterFetch } from '../../rules/fullText.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { fingerprint } from '../../text/fingerprint.js';
 import { tidyName } from '../../text/words.js';
 

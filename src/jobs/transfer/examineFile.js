@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from '../../config/limits.js';
 import { isBackup } from '../../formats/backup.js';
 import { isPdf } from '../../formats/pdf/readPdf.js';
 import { readImport } from '../../formats/readImport.js';
-import { refuseIfLarger } from '../../formats/sizeLimit.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { withBreathing } from '../breathing.js';
 import { addPdf } from '../library/addPdf.js';
 import { measureBackup, restoreBackup } from './restore.js';

@@ -1,6 +1,7 @@
 import { MAX_NESTING, MEGABYTE } from '../../../config/limits.js';
 import { AppError } from '../../../i18n/AppError.js';
-import { findWord, joinBytes } from '../file/bytes.js';
+import { joinBytes } from '../../../text/bytes.js';
+import { findWord } from '../file/bytes.js';
 import { unlessBroken } from '../file/damage.js';
 import { asDictionary, EMPTY } from '../file/Dictionary.js';
 import { readFont } from '../fonts/readFont.js';

@@ -14,17 +14,6 @@ export function findWord(bytes, word, from = 0) {
   return at < 0 ? -1 : at - last;
 }
 
-export function joinBytes(parts) {
-  if (parts.length === 1) return parts[0];
-  const joined = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    joined.set(part, at);
-    at += part.length;
-  }
-  return joined;
-}
-
 export function readBigEndian(bytes, at, size) {
   let value = 0;
   for (let index = 0; index < size; index += 1) value = value * 256 + bytes[at + index];

@@ -1,6 +1,6 @@
 import { MAX_PDF_PAGE_BYTES, MAX_UNPACKED_BYTES } from '../../../config/limits.js';
 import { AppError } from '../../../i18n/AppError.js';
-import { refuseIfLarger } from '../../sizeLimit.js';
+import { refuseIfLarger } from '../../../text/bytes.js';
 
 /** What `read` returns, or null if that part of the file is broken. A refusal ends the reading. */
 export function unlessBroken(read) {
