@@ -10,7 +10,7 @@ import DevTools from './DevTools.js';
 
 /** A sliver at the screen's edge that opens the dev tools. */
 export default function DevPanel({ services }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const hasItem = useSelector(selectPlayingItem) !== null;
 
@@ -40,7 +40,7 @@ export default function DevPanel({ services }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   silence: { paddingVertical: 2, backgroundColor: palette.ground },
   handle: {
     position: 'absolute',

@@ -7,7 +7,7 @@ import Icon from './Icon.js';
 
 /** A plain note within a screen. `actions` are the props of its Buttons. */
 export default function Banner({ icon = 'information-circle-outline', message, actions }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View role="status" style={styles.banner}>
       <View style={styles.line}>
@@ -27,7 +27,7 @@ export default function Banner({ icon = 'information-circle-outline', message, a
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   banner: {
     backgroundColor: palette.tint,
     borderRadius: radius.card,

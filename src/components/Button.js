@@ -17,7 +17,7 @@ export default function Button({
   style,
   ...props
 }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const tone = TONES[kind];
   return (
     <Tappable
@@ -39,7 +39,7 @@ export default function Button({
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   button: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.card },
   regular: {
     minHeight: 50,

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { t } from '../i18n/index.js';
-import FullStop from './FullStop.js';
+import FatalError from './FatalError.js';
 
 /** Catches a crash while drawing. Data and playback live outside React, so a restart loses neither. */
 export default class CrashGuard extends Component {
@@ -14,7 +14,7 @@ export default class CrashGuard extends Component {
     if (!this.state.hasCrashed) return this.props.children;
     const restart = () => this.setState({ hasCrashed: false });
     return (
-      <FullStop
+      <FatalError
         title={t('crash.title')}
         message={t('crash.message')}
         action={{ label: t('crash.restart'), onPress: restart }}

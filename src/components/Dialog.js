@@ -9,7 +9,7 @@ import Scrim from './Scrim.js';
 
 /** A question. `action` is the props of the Button that says yes. */
 export default function Dialog({ icon, title, message, action, onClose, children }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Scrim label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.centre}>
@@ -36,7 +36,7 @@ export default function Dialog({ icon, title, message, action, onClose, children
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexGrow: 0,

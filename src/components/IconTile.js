@@ -8,7 +8,7 @@ import Icon from './Icon.js';
 export default function IconTile({ name, size = 34, isRound, tone, style }) {
   const borderRadius = isRound ? radius.round : radius.input;
   return (
-    <View style={[useSheet().tile, { width: size, height: size, borderRadius }, style]}>
+    <View style={[useStyles().tile, { width: size, height: size, borderRadius }, style]}>
       {name === 'earleaf' ? (
         <BrandMark size={size * 0.64} />
       ) : (
@@ -18,6 +18,6 @@ export default function IconTile({ name, size = 34, isRound, tone, style }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: palette.tile },
 }));

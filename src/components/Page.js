@@ -8,7 +8,7 @@ import IconButton from './IconButton.js';
 
 /** A screen's ground and top bar. `actions` are the props of the IconButtons at the right. */
 export default function Page({ title, onBack, onClose, actions = [], children, style, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const isInner = Boolean(onBack ?? onClose);
   return (
@@ -41,7 +41,7 @@ export default function Page({ title, onBack, onClose, actions = [], children, s
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.ground },
   bar: {
     flexDirection: 'row',

@@ -14,7 +14,7 @@ export default function Paragraph({
   word,
   onPressWord,
 }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const words = useMemo(() => [...text.matchAll(/(\S+)(\s*)/g)], [text]);
   const serif = readingText(size);
   const type = isHeading
@@ -52,7 +52,7 @@ export default function Paragraph({
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   heading: { fontWeight: '700', marginTop: 8 },
   plain: { color: palette.text },
   dimmed: { color: palette.dimmed },

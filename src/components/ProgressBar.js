@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { radius } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
 
-export default function ProgressBar({ label, share }) {
-  const styles = useSheet();
-  const percent = Math.round(share * 100);
+export default function ProgressBar({ label, fraction }) {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
   return (
     <View
       accessible
@@ -20,7 +20,7 @@ export default function ProgressBar({ label, share }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   track: {
     height: 8,
     overflow: 'hidden',

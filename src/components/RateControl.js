@@ -4,7 +4,7 @@ import { RATE } from '../config/limits.js';
 import { t } from '../i18n/index.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
-import Scrubber from './Scrubber.js';
+import LabelledSlider from './LabelledSlider.js';
 
 export default function RateControl({ rate, onChange, style }) {
   const [dragged, setDragged] = useState(null);
@@ -20,7 +20,7 @@ export default function RateControl({ rate, onChange, style }) {
         disabled={rate <= RATE.min}
         onPress={() => onChange(rate - RATE.step)}
       />
-      <Scrubber
+      <LabelledSlider
         {...RATE}
         label={t('player.speed')}
         valueText={shown}

@@ -7,7 +7,7 @@ import SectionTitle from './SectionTitle.js';
 
 /** Rows on one card, with a line between them. */
 export default function RowGroup({ title, children, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View style={styles.group}>
       {title && <SectionTitle>{title}</SectionTitle>}
@@ -22,7 +22,7 @@ export default function RowGroup({ title, children, ...props }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   group: { gap: space.small },
   divided: { borderTopWidth: 1, borderTopColor: palette.divider },
 }));

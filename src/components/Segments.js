@@ -6,7 +6,7 @@ import Tappable from './Tappable.js';
 
 /** One choice among a few. `labelOf` gives the words for each of `choices`. */
 export default function Segments({ label, choices, labelOf, chosen, onChoose }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {choices.map((choice) => (
@@ -26,7 +26,7 @@ export default function Segments({ label, choices, labelOf, chosen, onChoose }) 
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',

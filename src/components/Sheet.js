@@ -16,7 +16,7 @@ const SLIDE = { duration: 220 };
 
 /** As high as its content, or with `isTall` high enough to keep a field above the keyboard. */
 export default function Sheet({ title, isTall, onClose, children }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const width = usePageWidth();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -53,10 +53,10 @@ export default function Sheet({ title, isTall, onClose, children }) {
 
 // The library's own background announces itself to screen readers as a slider.
 function Paper({ style }) {
-  return <View style={[style, useSheet().paper]} />;
+  return <View style={[style, useStyles().paper]} />;
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   paper: {
     backgroundColor: palette.sheet,
     borderTopLeftRadius: radius.sheet,

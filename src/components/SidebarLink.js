@@ -5,7 +5,7 @@ import Icon from './Icon.js';
 import Tappable from './Tappable.js';
 
 export default function SidebarLink({ icon, title, isCurrent, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <Tappable
       accessibilityState={{ selected: isCurrent }}
@@ -25,7 +25,7 @@ export default function SidebarLink({ icon, title, isCurrent, ...props }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   link: {
     flexDirection: 'row',
     alignItems: 'center',

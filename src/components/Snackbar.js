@@ -7,7 +7,7 @@ import AppText from './AppText.js';
 import Tappable from './Tappable.js';
 
 export default function Snackbar({ message, onUndo, bottom }) {
-  const styles = useSheet();
+  const styles = useStyles();
   return (
     <View style={[styles.anchor, { bottom, width: usePageWidth() }]}>
       <View role="status" style={styles.bar}>
@@ -26,7 +26,7 @@ export default function Snackbar({ message, onUndo, bottom }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   anchor: {
     position: 'absolute',
     paddingHorizontal: space.gutter,

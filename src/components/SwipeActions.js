@@ -11,7 +11,7 @@ const ACTION_WIDTH = 96;
 
 /** `toRight` and `toLeft` are `{ icon, label, run }`. */
 export default function SwipeActions({ toRight, toLeft, children }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const swipeable = useRef(null);
   const isSwiping = useRef(false);
 
@@ -42,7 +42,7 @@ export default function SwipeActions({ toRight, toLeft, children }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   container: {
     backgroundColor: palette.tint,
     borderRadius: radius.card,

@@ -7,7 +7,7 @@ import Icon from './Icon.js';
 
 /** With an `icon`, the label is for screen readers only. `control` sits inside, at the right. */
 export default function TextField({ label, icon, control, error, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -39,7 +39,7 @@ export default function TextField({ label, icon, control, error, ...props }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   field: { gap: 6 },
   box: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import Row from './Row.js';
 
 /** The whole row is the switch, since the system's own is too small a target. */
 export default function ToggleRow({ isOn, onChange, ...props }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const mark = (
     <View style={[styles.track, isOn && styles.trackOn]}>
       <View style={[styles.thumb, isOn && styles.thumbOn]} />
@@ -16,7 +16,7 @@ export default function ToggleRow({ isOn, onChange, ...props }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   track: {
     width: 50,
     padding: 3,

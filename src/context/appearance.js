@@ -19,7 +19,7 @@ export function paletteStyles(define) {
     light: StyleSheet.create(define(palettes.light)),
     dark: StyleSheet.create(define(palettes.dark)),
   };
-  return function useSheet() {
+  return function useStyles() {
     return sheets[useScheme()];
   };
 }

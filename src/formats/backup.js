@@ -68,13 +68,13 @@ export function isBackup(firstBytes) {
   return HEADER.test(new TextDecoder().decode(firstBytes));
 }
 
-/** Calls `onRecords(records, shareRead)` for each piece of a file. Throws unless it is all sound. */
+/** Calls `onRecords(records, fractionRead)` for each piece of a file. Throws unless it is all sound. */
 export async function readBackup(file, onRecords) {
   let lineNumber = 0;
   let count = 0;
   let promisedCount = null;
 
-  await readLines(file, (lines, shareRead) => {
+  await readLines(file, (lines, fractionRead) => {
     const records = [];
     for (const line of lines) {
       lineNumber += 1;
@@ -86,7 +86,7 @@ export async function readBackup(file, onRecords) {
       else records.push(record);
     }
     count += records.length;
-    return onRecords(records, shareRead);
+    return onRecords(records, fractionRead);
   });
   if (count !== promisedCount) throw new AppError('backupCutShort');
 }

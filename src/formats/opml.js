@@ -14,8 +14,8 @@ const VALUE_END = {
 };
 const NOT_ALLOWED_IN_XML = /[\ud800-\udfff\ufffe\uffff]/gu;
 
-/** Adds each feed of an OPML file, well formed or not, to `tally`. */
-export function readOpml(xml, tally) {
+/** Adds each feed of an OPML file, well formed or not, to `collector`. */
+export function readOpml(xml, collector) {
   let row = 0;
   let depth = 0;
   let lastFeed = '';
@@ -35,9 +35,9 @@ export function readOpml(xml, tally) {
     const link = read('xmlurl') || (claimsToBeFeed ? read('url') : '');
 
     if (!attributes.has('xmlurl') && /xmlurl\s*=/i.test(source)) {
-      tally.addFailure((row += 1), title || source, t('import.unclosedQuote'));
+      collector.addFailure((row += 1), title || source, t('import.unclosedQuote'));
     } else if (link || claimsToBeFeed) {
-      tally.addFeed({ row: (row += 1), link, title, homeLink: read('htmlurl') });
+      collector.addFeed({ row: (row += 1), link, title, homeLink: read('htmlurl') });
       lastFeed = title || link;
     } else if (hasChildren && (depth += 1) > MAX_NESTING) {
       throw new AppError('tooDeep');
@@ -45,7 +45,7 @@ export function readOpml(xml, tally) {
   });
 
   if (row === 0) throw new AppError('noFeedsListed');
-  if (!isWhole) tally.addFailure(row, lastFeed, t('import.cutShort'));
+  if (!isWhole) collector.addFailure(row, lastFeed, t('import.cutShort'));
 }
 
 function readAttributes(source) {

@@ -6,7 +6,7 @@ import { readOpml } from './opml.js';
 import { findLayout } from './readLater/csvColumns.js';
 import { readCsvExport } from './readLater/csvExport.js';
 import { readHtmlExport } from './readLater/htmlExport.js';
-import { createTally } from './readLater/tally.js';
+import { createRowCollector } from './readLater/rowCollector.js';
 import { unzipExports } from './readLater/zipExport.js';
 
 const OPENING_LENGTH = 8192;
@@ -30,13 +30,13 @@ export function readImport(bytes, { dateOrder } = {}) {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (REFUSED_SIGNATURES.has(signature)) throw new AppError(REFUSED_SIGNATURES.get(signature));
 
-  const tally = createTally();
-  if (ZIP_SIGNATURES.includes(signature)) readZip(bytes, tally);
-  else readText(decodeText(bytes), tally);
-  return tally.finish(dateOrder);
+  const collector = createRowCollector();
+  if (ZIP_SIGNATURES.includes(signature)) readZip(bytes, collector);
+  else readText(decodeText(bytes), collector);
+  return collector.finish(dateOrder);
 }
 
-function readText(text, tally) {
+function readText(text, collector) {
   const opening = text.trimStart().slice(0, OPENING_LENGTH);
   if (!opening) throw new AppError('emptyImport');
   if (JSON_START.test(opening)) {
@@ -46,24 +46,24 @@ function readText(text, tally) {
   // A table comes first, because its cells may hold markup.
   const layout = !opening.startsWith('<') && findLayout(text);
   const [knownTag, opmlTag, feedTag] = FIRST_KNOWN_TAG.exec(opening) ?? [];
-  if (layout) readCsvExport(text, layout, tally);
-  else if (opmlTag) readOpml(text, tally);
+  if (layout) readCsvExport(text, layout, collector);
+  else if (opmlTag) readOpml(text, collector);
   else if (feedTag) throw new AppError('importIsFeed');
-  else if (knownTag || /^<!doctype/i.test(opening)) readHtmlExport(text, tally);
+  else if (knownTag || /^<!doctype/i.test(opening)) readHtmlExport(text, collector);
   else throw new AppError(/^<|\0/.test(opening) ? 'notAnExport' : 'noLinkColumn');
 }
 
-function readZip(bytes, tally) {
+function readZip(bytes, collector) {
   const parts = unzipExports(bytes);
   const refusals = [];
   for (const { name, content } of parts) {
-    if (parts.length > 1) tally.startPart(name);
+    if (parts.length > 1) collector.startPart(name);
     try {
-      readText(decodeText(content), tally);
+      readText(decodeText(content), collector);
     } catch (error) {
       if (!(error instanceof AppError) || LIMIT_CODES.includes(error.code)) throw error;
       refusals.push(error);
-      tally.addFailure(1, '', error.message);
+      collector.addFailure(1, '', error.message);
     }
   }
   if (refusals.length === parts.length) {

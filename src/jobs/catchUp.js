@@ -1,11 +1,11 @@
-import { refreshFeeds } from './feeds/checkFeeds.js';
+import { checkAllFeeds } from './feeds/checkFeeds.js';
 import { prepareItems } from './fullText.js';
 import { preparePicks } from './picks.js';
 import { listNewPosts } from './queues.js';
 
 /** Checks the feeds and gets ready to play offline. Runs on opening and in the background. */
 export async function catchUp(app) {
-  await Promise.all([refreshFeeds(app), preparePicks(app)]);
+  await Promise.all([checkAllFeeds(app), preparePicks(app)]);
   await prepareForOffline(app);
 }
 

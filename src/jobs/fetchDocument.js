@@ -4,8 +4,8 @@ import { mayBeFeed } from '../formats/feed/parseFeed.js';
 import { isPdf, readPdf } from '../formats/pdf/readPdf.js';
 import { AppError } from '../i18n/AppError.js';
 import { hostOf, isMediaAddress, isMediaType } from '../text/addresses.js';
-import { withBreathing } from './breathing.js';
 import { readFeed } from './feeds/fetchFeed.js';
+import { withYielding } from './yielding.js';
 
 const STATE_OF_STATUS = { 401: 'paywall', 402: 'paywall', 404: 'gone', 410: 'gone' };
 const SIGN_IN_WORDS = /wi-?fi|wlan|hotspot|captive|guest network|internet access/i;
@@ -55,7 +55,7 @@ function maxBytes(contentType) {
 
 export async function readDocument(app, response) {
   if (!response.ok) return { state: STATE_OF_STATUS[response.status] ?? 'loadFailed' };
-  if (isPdf(response.bytes)) return readPdf(response.bytes, { onPage: withBreathing(app.clock) });
+  if (isPdf(response.bytes)) return readPdf(response.bytes, { onPage: withYielding(app.clock) });
   if (/^image\//i.test(response.contentType)) return { state: 'tooShort' };
   const text = response.text();
   const feed = mayBeFeed(text) && readFeed(response, text);

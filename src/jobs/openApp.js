@@ -18,8 +18,8 @@ export function sharedPerServices(open) {
  * The `app` that every job takes: the services, plus
  * - `db`, the open database;
  * - `once(key, task)`, which joins a running task with that key rather than start another;
- * - `feedTurn(task)`, which holds feed requests to six at once;
- * - `storeTurn(task)`, which queues one feed at a time for the database, so that Play can get in.
+ * - `limitFeedRequests(task)`, which holds feed requests to six at once;
+ * - `limitFeedWrites(task)`, which queues one feed at a time for the database, so that Play can get in.
  * The screens and the background task can share a process, and then share this too.
  */
 export const openApp = sharedPerServices(async (services) => {
@@ -35,5 +35,11 @@ export const openApp = sharedPerServices(async (services) => {
     return running.get(key);
   }
 
-  return { ...services, db, once, feedTurn: pLimit(FEEDS_AT_ONCE), storeTurn: pLimit(1) };
+  return {
+    ...services,
+    db,
+    once,
+    limitFeedRequests: pLimit(FEEDS_AT_ONCE),
+    limitFeedWrites: pLimit(1),
+  };
 });

@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Provider, useSelector } from 'react-redux';
-import FullStop from '../components/FullStop.js';
+import FatalError from '../components/FatalError.js';
 import { READING_FONT } from '../config/tokens.js';
 import { AppearanceProvider } from '../context/appearance.js';
 import { explain } from '../i18n/AppError.js';
@@ -33,7 +33,7 @@ export default function Launch({ services, children }) {
   if (!isReady) return null;
   if (error) {
     return (
-      <FullStop
+      <FatalError
         title={t('launch.failed')}
         message={error}
         action={{ label: t('common.tryAgain'), onPress: () => setOutcome({}) }}

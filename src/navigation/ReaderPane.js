@@ -23,7 +23,7 @@ export default function ReaderPane() {
   }, [dispatch, playingId, isReading]);
 
   return (
-    <View style={useSheet().page}>
+    <View style={useStyles().page}>
       {isReading ? (
         <Reader isPane />
       ) : (
@@ -33,7 +33,7 @@ export default function ReaderPane() {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   page: {
     width: '50%',
     justifyContent: 'center',

@@ -16,7 +16,7 @@ import Suggestions from '../screens/sites/Suggestions.js';
 import Import from '../screens/transfer/Import.js';
 import { leaveImport } from '../store/commands/transfer.js';
 import { readerClosed, screenClosed } from '../store/shell.js';
-import Dock from './Dock.js';
+import BottomBar from './BottomBar.js';
 import Tabs from './Tabs.js';
 
 const { Navigator, Group, Screen } = createStackNavigator();
@@ -28,10 +28,10 @@ const OPTIONS = {
   gestureResponseDistance: space.gutter,
 };
 
-const withDock = ({ children }) => (
+const withBottomBar = ({ children }) => (
   <>
     {children}
-    <Dock />
+    <BottomBar />
   </>
 );
 
@@ -47,7 +47,7 @@ export default function ScreenStack({ hasReaderPane }) {
       {isOnboarded ? (
         <Screen name="Tabs" component={Tabs} />
       ) : (
-        <Screen name="Onboarding" component={Onboarding} layout={withDock} />
+        <Screen name="Onboarding" component={Onboarding} layout={withBottomBar} />
       )}
       <Screen
         name="Reader"
@@ -55,7 +55,7 @@ export default function ScreenStack({ hasReaderPane }) {
         listeners={hasReaderPane ? {} : onLeaving(readerClosed())}
       />
       <Screen name="Paywall" component={Paywall} listeners={onLeaving(screenClosed('Paywall'))} />
-      <Group screenLayout={withDock}>
+      <Group screenLayout={withBottomBar}>
         <Screen name="Folder" component={Folder} />
         <Screen name="Sites" component={Sites} />
         <Screen name="Site" component={Site} />

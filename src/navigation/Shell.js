@@ -16,7 +16,7 @@ import { useRouteWhile } from './useRouteWhile.js';
 
 /** Arranges the screens for the window's size, with sheets and notices above them. */
 export default function Shell() {
-  const styles = useSheet();
+  const styles = useStyles();
   const isDark = useScheme() === 'dark';
   const theme = useNavigationTheme(isDark);
   const { left, right } = useSafeAreaInsets();
@@ -75,7 +75,7 @@ function useNavigationTheme(isDark) {
   }, [isDark, ground, card]);
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: palette.card },
   pane: { flex: 1, overflow: 'hidden' },
 }));

@@ -22,7 +22,7 @@ function showDetail(name, params) {
 
 /** A tablet's tabs and followed sites. `route` is the screen in the detail pane. */
 export default function Sidebar({ route }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { data: sites } = useSitesQuery();
 
@@ -82,7 +82,7 @@ export default function Sidebar({ route }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   sidebar: { width: 280, borderRightWidth: 1, borderRightColor: palette.divider },
   brand: {
     flexDirection: 'row',

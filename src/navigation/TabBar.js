@@ -4,11 +4,11 @@ import Icon from '../components/Icon.js';
 import Tappable from '../components/Tappable.js';
 import { paletteStyles } from '../context/appearance.js';
 import { useIsSideways, useLayout } from '../context/layout.js';
-import Dock from './Dock.js';
+import BottomBar from './BottomBar.js';
 import { TABS } from './tabList.js';
 
 export default function TabBar({ state, navigation }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const isSideways = useIsSideways();
 
   // The event is what scrolls a list to its top when its tab is pressed again.
@@ -18,9 +18,9 @@ export default function TabBar({ state, navigation }) {
   }
 
   // A tablet has its tabs in the sidebar.
-  if (useLayout() === 'tablet') return <Dock />;
+  if (useLayout() === 'tablet') return <BottomBar />;
   return (
-    <Dock>
+    <BottomBar>
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, title, icon }, index) => {
           const isSelected = index === state.index;
@@ -41,11 +41,11 @@ export default function TabBar({ state, navigation }) {
           );
         })}
       </View>
-    </Dock>
+    </BottomBar>
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.divider },
   tab: { flex: 1, alignItems: 'center' },
   tallTab: { minHeight: 64, gap: 2 },

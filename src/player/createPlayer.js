@@ -2,7 +2,7 @@ import { END_OF_ITEM } from '../config/limits.js';
 import { choosePicks, preparePicks } from '../jobs/picks.js';
 import { latestQueue, unheardPickIds } from '../jobs/queues.js';
 import { positionAfterSkip } from '../rules/pace.js';
-import { createDeck } from './deck.js';
+import { createItemPlayer } from './itemPlayer.js';
 import { connectLockScreen } from './lockScreen.js';
 import { createPlayback, isActive } from './playback.js';
 import { createQueue } from './queue.js';
@@ -16,18 +16,18 @@ import { createSleepTimer } from './sleepTimer.js';
 export function createPlayer(app, { getPrefs, onError }) {
   const playback = createPlayback();
   const context = { app, playback, getPrefs, onError };
-  const deck = createDeck(context, onItemEnd);
-  const queue = createQueue(context, deck);
+  const itemPlayer = createItemPlayer(context, onItemEnd);
+  const queue = createQueue(context, itemPlayer);
 
   function onItemEnd() {
-    const isBedtime = playback.state.sleep?.choice === END_OF_ITEM;
-    if (isBedtime) playback.update({ sleep: null });
-    queue.advance(!isBedtime).catch(onError);
+    const shouldStop = playback.state.sleep?.choice === END_OF_ITEM;
+    if (shouldStop) playback.update({ sleep: null });
+    queue.advance(!shouldStop).catch(onError);
   }
 
   function suspend() {
     queue.cancelStart();
-    deck.pause();
+    itemPlayer.pause();
   }
 
   function pause() {
@@ -36,7 +36,7 @@ export function createPlayer(app, { getPrefs, onError }) {
   }
 
   async function resume() {
-    if (!isActive(playback.state)) await deck.play();
+    if (!isActive(playback.state)) await itemPlayer.play();
   }
 
   /** Today's picks, then Play Latest. Resolves to false when there is nothing to hear. */
@@ -87,9 +87,11 @@ export function createPlayer(app, { getPrefs, onError }) {
     pause,
     resume,
     toggle: async () => (isActive(playback.state) ? pause() : resume()),
-    seek: (offset) => deck.seek(() => offset),
+    seek: (offset) => itemPlayer.seek(() => offset),
     skip: (seconds) =>
-      deck.seek((text, position) => positionAfterSkip(text, position, seconds, getPrefs().rate)),
+      itemPlayer.seek((text, position) =>
+        positionAfterSkip(text, position, seconds, getPrefs().rate),
+      ),
     next: () => queue.advance(true),
     stop: queue.clear,
     playNext: (...ids) => queue.insert(ids, 'first'),
@@ -97,8 +99,8 @@ export function createPlayer(app, { getPrefs, onError }) {
     remove: queue.remove,
     whileUnloaded: queue.whileUnloaded,
     setSleep: createSleepTimer(context, pause),
-    applyPrefs: deck.applyPrefs,
-    say: deck.say,
+    applyPrefs: itemPlayer.applyPrefs,
+    say: itemPlayer.say,
   };
   const lockScreen = connectLockScreen(context, { ...player, suspend });
   return player;

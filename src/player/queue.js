@@ -8,8 +8,8 @@ const FETCHED_AHEAD = 3;
 
 const idsOf = (items) => items.map(({ id }) => id);
 
-/** What is on the deck and what follows it. Both are stored, and so survive a restart. */
-export function createQueue({ app, playback, onError }, deck) {
+/** What is on the itemPlayer and what follows it. Both are stored, and so survive a restart. */
+export function createQueue({ app, playback, onError }, itemPlayer) {
   let latestRequest = 0;
 
   playback.subscribe((state, previous) => {
@@ -26,14 +26,14 @@ export function createQueue({ app, playback, onError }, deck) {
 
   function clear() {
     latestRequest += 1;
-    deck.eject();
+    itemPlayer.unload();
     playback.reset();
   }
 
   async function load([item, ...upNext], { shouldPlay, ...options }) {
     if (!item) return clear();
-    deck.cue(item, { upNext, status: shouldPlay ? 'loading' : 'paused', ...options });
-    await (shouldPlay ? deck.play() : deck.openStored());
+    itemPlayer.load(item, { upNext, status: shouldPlay ? 'loading' : 'paused', ...options });
+    await (shouldPlay ? itemPlayer.play() : itemPlayer.openStored());
   }
 
   const advance = (shouldPlay) => load(playback.state.upNext, { shouldPlay, announce: true });
@@ -66,11 +66,11 @@ export function createQueue({ app, playback, onError }, deck) {
       if (request !== latestRequest || items.length === 0) return;
       const [first, ...upNext] = withoutRepeats(items);
       if (first.id === playback.state.item?.id) playback.update({ upNext });
-      else deck.cue(first, { upNext, status: 'loading' });
-      if (playback.state.status !== 'playing') await deck.play(from);
+      else itemPlayer.load(first, { upNext, status: 'loading' });
+      if (playback.state.status !== 'playing') await itemPlayer.play(from);
     },
 
-    /** Forgets a `start` that has not yet reached the deck. */
+    /** Forgets a `start` that has not yet reached the itemPlayer. */
     cancelStart() {
       latestRequest += 1;
     },
@@ -91,11 +91,11 @@ export function createQueue({ app, playback, onError }, deck) {
       if (leaving.has(item?.id)) await advance(isActive(playback.state));
     },
 
-    /** Runs a job that rewrites an item's text or position, with the item off the deck meanwhile. */
+    /** Runs a job that rewrites an item's text or position, with the item off the itemPlayer meanwhile. */
     async whileUnloaded(id, job) {
       if (playback.state.item?.id !== id) return job();
-      deck.pause();
-      deck.eject();
+      itemPlayer.pause();
+      itemPlayer.unload();
       const result = await job();
       const [fresh] = await findItems(app.db, [id]);
       const { item, upNext, status } = playback.state;

@@ -1,7 +1,7 @@
 import { RATE } from '../config/limits.js';
 import { secondsLeft } from './pace.js';
 
-const HEARD_SHARE = 0.95;
+const HEARD_FRACTION = 0.95;
 const HEARD_SECONDS_LEFT = 20;
 
 /** Where Play starts an item. One that was left in its last lines starts again. */
@@ -12,7 +12,7 @@ export function resumePosition(item) {
 
 export function countsAsHeard(item, position, rate) {
   return (
-    position >= item.textLength * HEARD_SHARE ||
+    position >= item.textLength * HEARD_FRACTION ||
     secondsLeft(item, position, rate) < HEARD_SECONDS_LEFT
   );
 }

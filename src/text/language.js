@@ -4,7 +4,7 @@ const EXCERPTS = 5;
 const EXCERPT_LENGTH = 200;
 // Below this the detector guesses, and refusing to read English is the worse mistake.
 const SHORTEST_TO_JUDGE = 120;
-// How far English may trail the best guess, as a share of the spread, which repetition narrows.
+// How far English may trail the best guess, as a fraction of the spread, which repetition narrows.
 // A summary of a sentence or two gets more benefit of the doubt.
 const marginFor = ({ length }) => (length < 400 ? 0.25 : 0.08);
 

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { findSite } from '../../src/database/sites.js';
-import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { createNodeSqlite } from '../support/nodeSqlite.js';
 import { newScratchPath } from '../support/scratch.js';
@@ -28,10 +28,10 @@ test('an import that fills the disk says so, and stores none of its rows', async
 test('posts that didn’t fit arrive at the next refresh, and the site is not blamed', async () => {
   const { app, setRoom } = await openNearlyFull();
   const site = await followSite(app, app.web.publish('Harbour', titled(...numbered('Post', 300))));
-  await expect(refreshFeeds(app)).rejects.toMatchObject({ code: 'diskFull' });
+  await expect(checkAllFeeds(app)).rejects.toMatchObject({ code: 'diskFull' });
   expect(await findSite(app.db, site.id)).toMatchObject({ failCount: 0, lastSuccessAt: null });
   setRoom(100_000);
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(await latest(app)).toHaveLength(300);
 });
 

@@ -2,7 +2,7 @@
 // It kills itself at its KILL_AT-th write to disk, and logs what it has done as JSON lines.
 import fs from 'node:fs';
 import { writePlan } from '../../src/database/entitlement.js';
-import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { shareBackup } from '../../src/jobs/transfer/backUp.js';
 import { prose } from '../support/content.js';
@@ -24,7 +24,7 @@ for (const name of numbered('Site', 6))
   await followSite(app, app.web.publish(name, titled(...numbered('Post', 20))));
 
 const STAGES = {
-  refresh: () => refreshFeeds(app),
+  refresh: () => checkAllFeeds(app),
   import: () => importText(app, pocketExport(1500)),
   async restore() {
     const oldPhone = await openTestApp();

@@ -23,11 +23,11 @@ beforeEach(async () => {
   app = await openTestApp();
 });
 
-const shelf = async (options) => titlesOf(await library(app, options));
+const libraryTitles = async (options) => titlesOf(await library(app, options));
 
 test('pages lose and repeat nothing, even when saves share a date', async () => {
   await saveArticles(app, numbered('A', 130), { date: NOW, text: '' });
-  expect((await shelf()).sort()).toEqual(numbered('A', 130).sort());
+  expect((await libraryTitles()).sort()).toEqual(numbered('A', 130).sort());
 });
 
 test('the four filters', async () => {
@@ -36,14 +36,14 @@ test('the four filters', async () => {
   await recordProgress(app, 'Heard', { position: 0, isHeard: true });
   await snoozeItem(app, 'Snoozed');
   await dropItem(app, 'Dropped');
-  expect(await shelf({ filter: 'all' })).toHaveLength(5);
-  expect(await shelf({ filter: 'unheard' })).toEqual(['Partial', 'Unheard']);
-  expect(await shelf({ filter: 'heard' })).toEqual(['Heard']);
-  expect(await shelf({ filter: 'snoozed' })).toEqual(['Snoozed']);
+  expect(await libraryTitles({ filter: 'all' })).toHaveLength(5);
+  expect(await libraryTitles({ filter: 'unheard' })).toEqual(['Partial', 'Unheard']);
+  expect(await libraryTitles({ filter: 'heard' })).toEqual(['Heard']);
+  expect(await libraryTitles({ filter: 'snoozed' })).toEqual(['Snoozed']);
 
   await bringBack(app, 'Heard');
   await bringBack(app, 'Dropped');
-  expect(await shelf({ filter: 'unheard' })).toHaveLength(4);
+  expect(await libraryTitles({ filter: 'unheard' })).toHaveLength(4);
 });
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
 ])('a search for %s looks in every folder', async (search, found) => {
   const folderId = await nameFolder(app, 'Essays');
   await saveArticles(app, ['Café society', '100% wool', 'O’Brien'], { folderId });
-  expect(await shelf({ search })).toEqual(found);
+  expect(await libraryTitles({ search })).toEqual(found);
 });
 
 test('folder names are 1 to 60 characters, and unique whatever their case', async () => {
@@ -71,9 +71,9 @@ test('folder names are 1 to 60 characters, and unique whatever their case', asyn
 test('deleting a folder moves its items to the top', async () => {
   const folderId = await nameFolder(app, 'Essays');
   await saveArticles(app, ['A'], { folderId });
-  expect([await shelf(), await shelf({ folderId })]).toEqual([[], ['A']]);
+  expect([await libraryTitles(), await libraryTitles({ folderId })]).toEqual([[], ['A']]);
   await deleteFolder(app.db, folderId);
-  expect(await shelf()).toEqual(['A']);
+  expect(await libraryTitles()).toEqual(['A']);
 });
 
 test('undoing Delete brings back the text, the place and the folder', async () => {
@@ -100,7 +100,7 @@ test('Let this day pass takes that day only, and Undo restores each post as it w
 
   const { undo } = await passDay(app, NOW);
   expect(titlesOf(await latest(app))).toEqual(['Earlier']);
-  expect(await shelf()).toEqual(['Saved']);
+  expect(await libraryTitles()).toEqual(['Saved']);
   await undo();
   expect(await latest(app)).toEqual(before);
 });
@@ -111,7 +111,7 @@ test('for a post, Snooze saves it first and Drop lets it pass', async () => {
   await snoozeItem(app, snoozed.id);
   await dropItem(app, dropped.id);
   await recordProgress(app, dropped.id, { position: 0, isHeard: true });
-  expect(await shelf({ filter: 'snoozed' })).toEqual(['Snoozed']);
+  expect(await libraryTitles({ filter: 'snoozed' })).toEqual(['Snoozed']);
   expect(titlesOf(await latest(app))).toEqual(['Snoozed']);
   expect(await latestQueue(app)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '../../src/config/time.js';
 import { writeQueue } from '../../src/database/playQueue.js';
 import { deleteSite, findSite, updateSite } from '../../src/database/sites.js';
-import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { loadItem } from '../../src/jobs/fullText.js';
 import { saveLink, savePost } from '../../src/jobs/library/save.js';
 import { deleteItem, passPost } from '../../src/jobs/library/setAside.js';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 async function republish(posts, daysLater = 0) {
   app.clock.advance(daysLater * DAY);
   app.web.publish('Harbour', posts);
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   return titlesOf(await latest(app));
 }
 
@@ -75,7 +75,7 @@ test('podcast episodes are not posts, but an article with a recording is', async
   app.web.serve(feedUrl, {
     body: `<rss><channel>${item('Episode', 'Notes.')}${item('Essay', prose(400))}</channel></rss>`,
   });
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(titlesOf(await latest(app))).toEqual(['Essay']);
 });
 
@@ -118,7 +118,7 @@ test('unfollowing removes the posts and keeps what was saved', async () => {
 test('offline, no check is tried and no failure counted', async () => {
   const site = await followFeed(app, 'Harbour', []);
   app.network.setOnline(false);
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(app.web.requests).toHaveLength(1);
   expect(await findSite(app.db, site.id)).toMatchObject({ failCount: 0 });
 });
@@ -130,7 +130,7 @@ test.each(['600', new Date(NOW + 10 * MINUTE).toUTCString()])(
     app.web.serve(feedUrl, { status: 429, headers: { 'retry-after': value } });
     const requestsAfter = async (minutes) => {
       app.clock.advance(minutes * MINUTE);
-      await refreshFeeds(app);
+      await checkAllFeeds(app);
       return app.web.requests.length;
     };
     expect([await requestsAfter(0), await requestsAfter(9), await requestsAfter(1)]).toEqual([
@@ -144,9 +144,9 @@ test('a site is noted after five failures or thirty quiet days', async () => {
   const site = await followFeed(app, 'Harbour', posts);
   const trouble = async () => findSiteTrouble(await findSite(app.db, site.id), app.clock.now());
   app.web.serve(site.feedUrl, { status: 500 });
-  for (let check = 0; check < 4; check += 1) await refreshFeeds(app);
+  for (let check = 0; check < 4; check += 1) await checkAllFeeds(app);
   expect(await trouble()).toBeNull();
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(await trouble()).toEqual({ since: daysAgo(2), isUnreachable: true });
   await republish(posts);
   expect(await trouble()).toBeNull();

@@ -1,7 +1,7 @@
 import { rssFeed } from '../../dev/demo/markup.js';
 import { MEGABYTE, REQUEST_TIMEOUT } from '../../src/config/limits.js';
 import { findSite } from '../../src/database/sites.js';
-import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { hoursAgo, prose } from '../support/content.js';
 import { startServer } from '../support/loopback.js';
@@ -56,11 +56,11 @@ test.each(Object.keys(FAULTS))(
     const site = await follow('/bad', (response) =>
       response.setHeader('etag', '"good"').end(feedOf('Kept')),
     );
-    await refreshFeeds(app);
+    await checkAllFeeds(app);
 
     routes['/bad'] = (response) => FAULTS[fault](response.setHeader('etag', '"bad"'));
     await follow('/other', (response) => response.end(feedOf('Other')));
-    const refresh = refreshFeeds(app);
+    const refresh = checkAllFeeds(app);
     await until(async () => (await latest(app)).length === 2);
     if (fault === 'stalls' || fault === 'drips') app.clock.advance(REQUEST_TIMEOUT);
     await refresh;
@@ -84,9 +84,9 @@ test('sends its validators and no cookies, and takes 304 as a success', async ()
       .writeHead(200, { etag: '"v1"', 'last-modified': lastModified, 'set-cookie': 'id=1' })
       .end(feedOf('Tides'));
   });
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   app.clock.advance(1000);
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(sent).toMatchObject({ 'if-none-match': '"v1"', 'if-modified-since': lastModified });
   expect(sent.cookie).toBeUndefined();
   expect(await findSite(app.db, site.id)).toMatchObject({
@@ -99,7 +99,7 @@ test('checks six feeds at once, and a second refresh joins the first', async () 
   const held = [];
   let answered = 0;
   for (const path of numbered('/', 12)) await follow(path, (response) => held.push(response));
-  const refreshes = Promise.all([refreshFeeds(app), refreshFeeds(app)]);
+  const refreshes = Promise.all([checkAllFeeds(app), checkAllFeeds(app)]);
   while (answered < 12) {
     await until(() => held.length >= Math.min(6, 12 - answered));
     expect(held.length).toBeLessThanOrEqual(6);
@@ -114,6 +114,6 @@ test('decodes by the charset in the header', async () => {
   await follow('/feed', (response) =>
     response.setHeader('content-type', 'text/xml; charset=ISO-8859-1').end(body),
   );
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   expect(titlesOf(await latest(app))).toEqual(['Café']);
 });

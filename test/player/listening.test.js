@@ -74,9 +74,9 @@ test.each([
   ['96% of a long text', 2000, 0.96, 'heard'],
   ['24 seconds from the end', 200, 0.7, 'partial'],
   ['16 seconds from the end', 200, 0.8, 'heard'],
-])('seeking to %s', async (_, words, share, listenState) => {
+])('seeking to %s', async (_, words, fraction, listenState) => {
   const { player, text, stored } = await playing(prose(words));
-  await player.seek(Math.round(text.length * share));
+  await player.seek(Math.round(text.length * fraction));
   expect(await stored('A')).toMatchObject({ listenState });
   expect(player.getState().status).toBe('playing');
 });

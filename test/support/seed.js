@@ -1,6 +1,6 @@
 import { insertArticles, listArticles } from '../../src/database/articles.js';
 import { listPosts } from '../../src/database/posts.js';
-import { refreshFeeds } from '../../src/jobs/feeds/checkFeeds.js';
+import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { measure } from '../../src/text/words.js';
 import { daysAgo, prose } from './content.js';
@@ -14,7 +14,7 @@ export const numbered = (prefix, count) =>
 export async function followFeed(app, title, posts, options) {
   const { feedUrl, entries } = app.web.publish(title, posts, options);
   const site = await followSite(app, { feedUrl });
-  await refreshFeeds(app);
+  await checkAllFeeds(app);
   return { ...site, entries };
 }
 

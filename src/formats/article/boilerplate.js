@@ -39,7 +39,7 @@ export const SIGN_OFF = anyOf(
 );
 
 /** Headings that come after the article is over. */
-export const AFTERMATH =
+export const CLOSING_SECTION =
   /^(?:(?:\d+ |top (?:rated )?|reader )?comments|\d+ (?:responses|replies|thoughts)\b.*|leave a reply|about the authors?|references|external links):?$/i;
 
 /** Headings that keep company with those, but may also interrupt an article. */

@@ -4,7 +4,7 @@ import { textOf, tidyText } from './blocks.js';
 const SEPARATOR = /( (?:[|·•»–—-]|::|--) )/;
 const LONGEST_HEADLINE = 300;
 // The rest of a title is the site's name and its section.
-const LEAST_SHARE_OF_TITLE = 0.4;
+const LEAST_FRACTION_OF_TITLE = 0.4;
 
 const essence = (text) => text.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 
@@ -55,7 +55,7 @@ function findHeadline(blocks, titles, isSite) {
   function isInTitle(block) {
     const key = essence(textOf(block));
     const isMostOf = (title) =>
-      title.includes(key) && key.length > LEAST_SHARE_OF_TITLE * title.length;
+      title.includes(key) && key.length > LEAST_FRACTION_OF_TITLE * title.length;
     return (parts.includes(key) || keys.some(isMostOf)) && !isSite(key);
   }
 

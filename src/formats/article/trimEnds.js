@@ -1,6 +1,6 @@
 import { isMostly, lengthOf } from './blocks.js';
 import {
-  AFTERMATH,
+  CLOSING_SECTION,
   APPENDIX,
   BYLINE,
   LONGEST_BOILERPLATE,
@@ -11,11 +11,11 @@ import {
 const LONGEST_FRAGMENT = 100;
 // More unpunctuated lines than this are the text itself: a poem, say.
 const MOST_TRIMMED = 0.3;
-const LEAST_BEFORE_AFTERMATH = 800;
+const LEAST_BEFORE_CLOSING_SECTION = 800;
 
 /** `spoken` without the bylines and labels above an article, or the appeals and comments below. */
 export function trimEnds(spoken, headline) {
-  const article = afterHeadline(beforeAftermath(spoken), headline);
+  const article = afterHeadline(beforeClosingSection(spoken), headline);
   let first = article.findIndex(isProse);
   let last = article.findLastIndex((block) => isProse(block) && !introduces(block));
   if (article[first - 1]?.isHeading) first -= 1;
@@ -32,16 +32,16 @@ function afterHeadline(spoken, headline) {
   return spoken.slice(start).filter((block) => block !== headline);
 }
 
-function beforeAftermath(spoken) {
+function beforeClosingSection(spoken) {
   let end = spoken.length;
   let lengthAbove = lengthOf(spoken);
   // "Comments" is only a chapter of a programming guide if others of its level follow it.
   const chapterLevels = new Set();
-  for (let index = end - 1; lengthAbove >= LEAST_BEFORE_AFTERMATH; index -= 1) {
+  for (let index = end - 1; lengthAbove >= LEAST_BEFORE_CLOSING_SECTION; index -= 1) {
     const { isHeading, text, length, box } = spoken[index];
     lengthAbove -= length;
     if (!isHeading || chapterLevels.has(box.name)) continue;
-    if (AFTERMATH.test(text)) end = index;
+    if (CLOSING_SECTION.test(text)) end = index;
     else if (!APPENDIX.test(text)) chapterLevels.add(box.name);
   }
   return spoken.slice(0, end);

@@ -7,7 +7,7 @@ import { createPageDrawer } from './content/drawPage.js';
 import { unlessBroken } from './file/damage.js';
 import { listPages } from './file/pageTree.js';
 import { PdfFile } from './file/PdfFile.js';
-import { Manuscript } from './layout/Manuscript.js';
+import { DocumentLayout } from './layout/DocumentLayout.js';
 import { isGarbled } from './legibility.js';
 import { findTitle } from './title.js';
 
@@ -15,7 +15,7 @@ const HEADER_BYTES = 1024;
 // A scanner or an archive may stamp a few words on each picture.
 const LONGEST_STAMP = 50;
 const MOST_SCANNED_PAGES = 0.8;
-// With more than this share of the pages or characters gone, the rest would mislead.
+// With more than this fraction of the pages or characters gone, the rest would mislead.
 const MOST_LOST = 0.3;
 
 /** Junk may come before the header, but a web page or a feed that quotes one is not a PDF. */
@@ -45,24 +45,24 @@ export async function readPdf(bytes, { onPage } = {}) {
   return { state: isEnglish(text) ? 'ok' : 'nonEnglish', title, text };
 }
 
-// `lost` and `scanned` are shares of the whole file.
+// `lost` and `scanned` are fractions of the whole file.
 async function readPages(file, pages, onPage) {
   const drawPage = createPageDrawer(file);
-  const manuscript = new Manuscript();
+  const layout = new DocumentLayout();
   let brokenPages = 0;
   let scannedPages = 0;
   for (const [index, page] of pages.entries()) {
     const drawn = page && drawPage(page);
-    const characters = drawn ? manuscript.addPage(drawn.fragments, page.box) : 0;
+    const characters = drawn ? layout.addPage(drawn.fragments, page.box) : 0;
     if (!drawn || (drawn.isBroken && characters === 0)) brokenPages += 1;
     else if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2)
       scannedPages += 1;
     await onPage?.(index + 1, pages.length);
   }
-  const { legibleCharacters, illegibleCharacters } = manuscript;
+  const { legibleCharacters, illegibleCharacters } = layout;
   const illegible = illegibleCharacters / (legibleCharacters + illegibleCharacters || 1);
   return {
-    paragraphs: manuscript.finish(),
+    paragraphs: layout.finish(),
     lost: Math.max(brokenPages / pages.length, illegible),
     scanned: scannedPages / pages.length,
   };

@@ -2,14 +2,14 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { forEachRow } from './csvRows.js';
 import { describeList, keywordOf } from './labels.js';
+import { tooManyRows } from './rowCollector.js';
 import { readSavedDate } from './savedDates.js';
-import { tooManyRows } from './tally.js';
 
 // A spreadsheet may save its whole empty sheet below the data, but nothing saves more.
 const MOST_EMPTY_ROWS = 2 ** 20;
 
-/** Adds each row of a table to `tally`. `layout` is from findLayout. */
-export function readCsvExport(text, layout, tally) {
+/** Adds each row of a table to `collector`. `layout` is from findLayout. */
+export function readCsvExport(text, layout, collector) {
   const { delimiter, headerRow, columns, usualDateOrder } = layout;
   const listOf = remembering(describeList);
   const saysArchived = archiveTest(columns);
@@ -30,11 +30,11 @@ export function readCsvExport(text, layout, tally) {
 
     const fault = findFault(cells, hasStrayQuote, layout);
     if (fault) {
-      tally.addFailure(row, cells.join(delimiter), fault);
+      collector.addFailure(row, cells.join(delimiter), fault);
       return;
     }
     const list = listOf(cellAt(cells, columns.folder));
-    tally.addArticle({
+    collector.addArticle({
       row,
       link,
       title: cellAt(cells, columns.title) || (link ? '' : cells.join(' ')),

@@ -12,7 +12,7 @@ const SIGNS_OF_EXPORT = [
   /<a\s[^<>]*\b(?:add_date|time_added)\s*=/i,
 ];
 const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
-const PAGE_FURNITURE = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
+const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
 
 const ATTRIBUTE = /\s*([^\s=>]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/y;
 const RUNS_INTO_ATTRIBUTE = /\s\w+=$/;
@@ -20,10 +20,10 @@ const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.Rea
 const NO_LIST = { folder: null, isArchived: false };
 
 /**
- * Adds each link of an HTML export to `tally`. Pocket and Instapaper write a list under each
+ * Adds each link of an HTML export to `collector`. Pocket and Instapaper write a list under each
  * heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
  */
-export function readHtmlExport(html, tally) {
+export function readHtmlExport(html, collector) {
   if (!isExport(html.slice(0, OPENING_LENGTH))) throw new AppError('importIsPage');
   const openFolders = [];
   let section = NO_LIST;
@@ -38,11 +38,11 @@ export function readHtmlExport(html, tally) {
     if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
     row += 1;
     if (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href)) {
-      tally.addFailure(row, text || href, t('import.unclosedQuote'));
+      collector.addFailure(row, text || href, t('import.unclosedQuote'));
       return;
     }
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
-    tally.addArticle({
+    collector.addArticle({
       row,
       link: decodeHTMLAttribute(href),
       title: text,
@@ -78,7 +78,7 @@ export function readHtmlExport(html, tally) {
 
 function isExport(opening) {
   if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
-  return BARE_LIST.test(opening) && !PAGE_FURNITURE.test(opening);
+  return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
 }
 
 function readElement(source) {

@@ -5,7 +5,7 @@ import { readFeed, requestFeed } from './fetchFeed.js';
 import { storeFeed } from './storeFeed.js';
 
 /** Expires old posts and checks every feed. A second call joins the one that is running. */
-export function refreshFeeds(app) {
+export function checkAllFeeds(app) {
   return app.once('refresh', async () => {
     await deleteExpiredPosts(app.db, app.clock.now());
     // Longest unchecked first, since the system may end a background refresh early.
@@ -31,12 +31,12 @@ async function checkSites(app, sites) {
 }
 
 async function checkSite(app, id) {
-  const result = await app.feedTurn(async () => {
+  const result = await app.limitFeedRequests(async () => {
     const site = await findSite(app.db, id);
     const isDue = site && site.retryAt <= app.clock.now() && (await app.network.isOnline());
     return isDue ? { site, response: await requestFeed(app, site).catch(() => null) } : null;
   });
-  if (result) await app.storeTurn(() => recordCheck(app, result));
+  if (result) await app.limitFeedWrites(() => recordCheck(app, result));
 }
 
 async function recordCheck(app, { site, response }) {

@@ -3,8 +3,8 @@ import { isBackup } from '../../formats/backup.js';
 import { isPdf } from '../../formats/pdf/readPdf.js';
 import { readImport } from '../../formats/readImport.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { withBreathing } from '../breathing.js';
 import { addPdf } from '../library/addPdf.js';
+import { withYielding } from '../yielding.js';
 import { measureBackup, restoreBackup } from './restore.js';
 import { storeImport } from './storeImport.js';
 
@@ -15,7 +15,7 @@ const TELLING_BYTES = 1024;
  * backup or import, and `size` is `{ sites, articles }`. Nothing changes until `store()` is called.
  */
 export async function examineFile(app, file, { dateOrder, onProgress } = {}) {
-  const report = withBreathing(app.clock, onProgress);
+  const report = withYielding(app.clock, onProgress);
   const opening = await file.read(0, Math.min(file.size, TELLING_BYTES));
   if (isBackup(opening)) {
     const size = await measureBackup(file, report);

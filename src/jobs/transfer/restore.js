@@ -18,10 +18,10 @@ const ofType = (records, wanted) => records.filter(({ type }) => type === wanted
 /** Checks a whole backup, and returns its size as `{ sites, articles }`. */
 export async function measureBackup(file, onProgress) {
   const size = { sites: 0, articles: 0 };
-  await readBackup(file, (records, shareRead) => {
+  await readBackup(file, (records, fractionRead) => {
     size.sites += ofType(records, 'site').length;
     size.articles += ofType(records, 'article').length;
-    return onProgress(shareRead);
+    return onProgress(fractionRead);
   });
   return size;
 }
@@ -30,7 +30,7 @@ export async function measureBackup(file, onProgress) {
 export function restoreBackup(app, file, onProgress) {
   return app.db.transaction(async (db) => {
     const result = { added: 0, duplicates: 0, failed: [], prefs: {} };
-    await readBackup(file, async (records, shareRead) => {
+    await readBackup(file, async (records, fractionRead) => {
       const sites = ofType(records, 'site').map((site) => toSite(site, app.clock.now()));
       const folderOf = (record) => fitFolderName(record.name ?? record.folder ?? '');
       const folderIdOf = await ensureFolders(db, records.map(folderOf));
@@ -45,7 +45,7 @@ export function restoreBackup(app, file, onProgress) {
       result.added += added;
       result.duplicates += sites.length + articles.length - added;
       result.prefs = ofType(records, 'prefs')[0]?.prefs ?? result.prefs;
-      await onProgress(shareRead);
+      await onProgress(fractionRead);
     });
     return result;
   });

@@ -4,7 +4,7 @@ import Page from '../../components/Page.js';
 import { t } from '../../i18n/index.js';
 import { useFoldersQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
-import Shelf from './Shelf.js';
+import LibraryList from './LibraryList.js';
 
 export default function Folder({ navigation, route }) {
   const dispatch = useDispatch();
@@ -34,7 +34,7 @@ export default function Folder({ navigation, route }) {
         },
       ]}
     >
-      <Shelf folderId={route.params.id} />
+      <LibraryList folderId={route.params.id} />
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import Page from '../../components/Page.js';
 import { t } from '../../i18n/index.js';
 import { useFoldersQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
-import Shelf from './Shelf.js';
+import LibraryList from './LibraryList.js';
 
 export default function Library() {
   const dispatch = useDispatch();
@@ -23,7 +23,7 @@ export default function Library() {
         },
       ]}
     >
-      <Shelf folderId={null} folders={useFoldersQuery().data} />
+      <LibraryList folderId={null} folders={useFoldersQuery().data} />
     </Page>
   );
 }

@@ -15,7 +15,7 @@ import { formatWeekday } from '../../text/calendar.js';
 
 /** The large Play button, with what it will read. */
 export default function PlayToday({ picks, posts }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const rate = useSelector(selectRate);
@@ -67,7 +67,7 @@ function describe(picks, hasPosts, rate) {
   };
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ const SWIPE_DISTANCE = 30;
 const SHORT_WINDOW = 660;
 
 export default function Onboarding({ navigation }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
   const isShort = useWindowDimensions().height < SHORT_WINDOW;
@@ -85,7 +85,7 @@ export default function Onboarding({ navigation }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.ground },
   skip: {
     alignSelf: 'flex-end',

@@ -14,7 +14,7 @@ import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { buyPlan, restorePlan } from '../../store/commands/plan.js';
 import { usePlansQuery } from '../../store/queries.js';
-import { useStoreErrand } from './useStoreErrand.js';
+import { usePurchase } from './usePurchase.js';
 
 export default function Paywall({ navigation }) {
   const { bottom } = useSafeAreaInsets();
@@ -22,7 +22,7 @@ export default function Paywall({ navigation }) {
   const plans = query.data ?? [];
   const [chosenId, setChosenId] = useState(null);
   const chosen = plans.find(({ id }) => id === chosenId) ?? plans[0];
-  const { isBusy, message, send } = useStoreErrand();
+  const { isBusy, message, send } = usePurchase();
 
   return (
     <Page title={t('paywall.title')} onClose={navigation.goBack}>

@@ -15,7 +15,7 @@ const selectPercent = ({ playback: { item, position } }) =>
   item?.textLength ? Math.round((position / item.textLength) * 100) : 0;
 
 export default function NowPlayingBar() {
-  const styles = useSheet();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const item = useSelector(selectPlayingItem);
   const percent = useSelector(selectPercent);
@@ -56,7 +56,7 @@ export default function NowPlayingBar() {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   bar: { backgroundColor: palette.card },
   track: { height: 2, backgroundColor: palette.divider },
   progress: { height: 2, backgroundColor: palette.accent },

@@ -16,10 +16,10 @@ import { useItemActions } from '../items/useItemActions.js';
 import { useBusyDispatch } from '../useBusyDispatch.js';
 import FollowAlong from './FollowAlong.js';
 import Headline from './Headline.js';
-import Transport from './Transport.js';
+import PlaybackControls from './PlaybackControls.js';
 
 export default function OpenItem({ item: { text, ...item }, exit }) {
-  const styles = useSheet();
+  const styles = useStyles();
   const dispatch = useDispatch();
   const { width } = useWindowDimensions();
   const isOnline = useSelector(selectIsOnline);
@@ -88,11 +88,13 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
       ) : (
         <Column>{headline}</Column>
       )}
-      {(isInPlayer || (mayPlay(item, isOnline) && Boolean(text))) && <Transport item={item} />}
+      {(isInPlayer || (mayPlay(item, isOnline) && Boolean(text))) && (
+        <PlaybackControls item={item} />
+      )}
     </Page>
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   paper: { backgroundColor: palette.card },
 }));

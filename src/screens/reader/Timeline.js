@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText.js';
-import Scrubber from '../../components/Scrubber.js';
+import LabelledSlider from '../../components/LabelledSlider.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { obstacleOf } from '../../rules/fullText.js';
@@ -17,22 +17,22 @@ export default function Timeline({ item }) {
   const position = useSelector(
     ({ playback }) => (playback.item?.id === item.id ? playback : item).position,
   );
-  const [draggedShare, setDraggedShare] = useState(null);
-  const share = item.textLength ? position / item.textLength : 0;
+  const [draggedFraction, setDraggedFraction] = useState(null);
+  const fraction = item.textLength ? position / item.textLength : 0;
   const offsetAt = (part) => Math.round(part * item.textLength);
-  const time = formatDuration(secondsLeft(item, offsetAt(draggedShare ?? share), rate));
+  const time = formatDuration(secondsLeft(item, offsetAt(draggedFraction ?? fraction), rate));
   const timeLeft = t('player.timeLeft', { time });
 
   return (
     <View style={styles.timeline}>
-      <Scrubber
+      <LabelledSlider
         label={t('player.position')}
         valueText={timeLeft}
         min={0}
         max={1}
-        value={draggedShare ?? share}
+        value={draggedFraction ?? fraction}
         disabled={Boolean(obstacleOf(item))}
-        onDrag={setDraggedShare}
+        onDrag={setDraggedFraction}
         onChange={(chosen) => dispatch(playItem(item.id, offsetAt(chosen)))}
       />
       <AppText variant="caption" tone="secondary" style={styles.time}>

@@ -3,9 +3,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { resumePosition } from '../../rules/heard.js';
 import { readerScrolled } from '../../store/shell.js';
-import { scrollToText, shareOfWindow } from './scrolling.js';
+import { scrollToText, fractionOfWindow } from './scrolling.js';
 
-// Shares of the window's height: a sentence is left alone above LOWEST, or brought up to RESTING.
+// Fractions of the window's height: a sentence is left alone above LOWEST, or brought up to RESTING.
 const RESTING = 0.2;
 const LOWEST = 0.8;
 
@@ -28,26 +28,27 @@ export function useFollowVoice(item, paragraphs) {
 
   useEffect(() => {
     if (isLoaded && openAt > 0)
-      return scrollToText(list.current, paragraphs, { offset: openAt, share: 0 });
+      return scrollToText(list.current, paragraphs, { offset: openAt, fraction: 0 });
   }, [isLoaded, openAt, paragraphs]);
 
   useEffect(() => {
     if (!isLoaded || !sentence || isAway) return;
-    const shareOf = (offset) => shareOfWindow(list.current, paragraphs, offset);
-    if (shareOf(sentence.start) > 0 && shareOf(sentence.end) < LOWEST) return;
+    const fractionOf = (offset) => fractionOfWindow(list.current, paragraphs, offset);
+    if (fractionOf(sentence.start) > 0 && fractionOf(sentence.end) < LOWEST) return;
     isByHand.current = false;
     return scrollToText(list.current, paragraphs, {
       offset: sentence.start,
-      share: RESTING,
+      fraction: RESTING,
       mayGlide,
     });
   }, [isLoaded, sentence, isAway, paragraphs, mayGlide]);
 
   function onScroll() {
     if (!isByHand.current) return;
-    const shareOf = (offset) => shareOfWindow(list.current, paragraphs, offset);
-    const isInView = sentence && shareOf(sentence.end) > 0 && shareOf(sentence.start) < 1;
-    const isWellInView = isInView && shareOf(sentence.start) > 0 && shareOf(sentence.end) < LOWEST;
+    const fractionOf = (offset) => fractionOfWindow(list.current, paragraphs, offset);
+    const isInView = sentence && fractionOf(sentence.end) > 0 && fractionOf(sentence.start) < 1;
+    const isWellInView =
+      isInView && fractionOf(sentence.start) > 0 && fractionOf(sentence.end) < LOWEST;
     const top = paragraphs[list.current.getFirstVisibleIndex()]?.start ?? 0;
     dispatch(readerScrolled((isAway ? isWellInView : isInView) ? null : top));
   }

@@ -7,13 +7,13 @@ import { isUnlimited } from '../../rules/freeGate.js';
 import { restorePlan } from '../../store/commands/plan.js';
 import { useEntitlementQuery } from '../../store/queries.js';
 import { screenOpened, selectNow } from '../../store/shell.js';
-import { useStoreErrand } from '../paywall/useStoreErrand.js';
+import { usePurchase } from '../paywall/usePurchase.js';
 
 export default function PlanSettings() {
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const { data: entitlement } = useEntitlementQuery();
-  const { isBusy, message, send } = useStoreErrand();
+  const { isBusy, message, send } = usePurchase();
 
   return (
     <RowGroup title={t('settings.plan')}>

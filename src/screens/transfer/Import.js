@@ -35,7 +35,7 @@ export default function Import({ navigation }) {
             (progress === undefined ? (
               <Spinner />
             ) : (
-              <ProgressBar label={t('transfer.progress')} share={progress} />
+              <ProgressBar label={t('transfer.progress')} fraction={progress} />
             ))}
           {step === 'preview' && cause && <Banner icon="alert-circle-outline" message={cause} />}
           {step === 'choose' && (

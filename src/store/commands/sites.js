@@ -2,7 +2,7 @@ import { findItems } from '../../database/items.js';
 import { deleteSite, updateSite } from '../../database/sites.js';
 import { t } from '../../i18n/index.js';
 import { prepareForOffline } from '../../jobs/catchUp.js';
-import { checkUncheckedSites, refreshFeeds } from '../../jobs/feeds/checkFeeds.js';
+import { checkUncheckedSites, checkAllFeeds } from '../../jobs/feeds/checkFeeds.js';
 import { followSite } from '../../jobs/feeds/follow.js';
 import { noticeShown, readerClosed, shellChanged } from '../shell.js';
 import { command } from './command.js';
@@ -12,7 +12,7 @@ const fetchAhead = command(({ app }) => prepareForOffline(app));
 export const refresh = command(async ({ app, dispatch }) => {
   dispatch(shellChanged({ isRefreshing: true }));
   try {
-    await refreshFeeds(app);
+    await checkAllFeeds(app);
   } finally {
     dispatch(shellChanged({ isRefreshing: false }));
   }

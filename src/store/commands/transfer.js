@@ -30,7 +30,7 @@ export const chooseFile = command(async ({ app, dispatch, getState }) => {
 /** Adds a PDF at once. Any other file is shown as a preview first. */
 export const takeFile = command(async ({ app, pending, dispatch }, file, dateOrder) => {
   const { name } = file;
-  const onProgress = (share) => dispatch(transferProgressed(share));
+  const onProgress = (fraction) => dispatch(transferProgressed(fraction));
   dispatch(transferStepped({ step: 'reading', name }));
   dispatch(screenOpened('Import'));
   pending.transfer = { file };

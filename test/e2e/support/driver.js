@@ -86,10 +86,10 @@ export function createDriver(page, web) {
     setOnline: (isOnline) =>
       page.evaluate((value) => window.earleaf.network.setOnline(value), isOnline),
 
-    async slide(name, share) {
+    async slide(name, fraction) {
       const slider = page.getByRole('slider', { name });
       const { width, height } = await slider.boundingBox();
-      await slider.click({ position: { x: width * share, y: height / 2 } });
+      await slider.click({ position: { x: width * fraction, y: height / 2 } });
     },
 
     /** Presses a button that opens the file picker, and picks a file with this content. */

@@ -93,7 +93,7 @@ test.each([
   expect(await textOf(drawLines(lines))).toBe(text);
 });
 
-describe('page furniture', () => {
+describe('headers and footers', () => {
   const bodies = ['Spring came.', 'Summer passed.', 'Autumn blew in.', 'Winter stayed.'];
   const pagesWith = (label, options) =>
     bodies.map((body, index) => drawLines([label(index + 1)], options) + drawLines([body]));

@@ -7,7 +7,7 @@ import { asDictionary, EMPTY } from '../file/Dictionary.js';
 import { readFont } from '../fonts/readFont.js';
 import { Content } from './Content.js';
 import { isMatrix, multiply } from './geometry.js';
-import { Typesetter } from './Typesetter.js';
+import { TextState } from './TextState.js';
 
 const LINE_BREAK = Uint8Array.of(10);
 // Forms that each draw the next one twice multiply without ever nesting deeply.
@@ -19,7 +19,7 @@ class Page {
     this.file = file;
     this.fonts = fonts;
     this.textlessForms = textlessForms;
-    this.setter = new Typesetter(this.font(EMPTY));
+    this.setter = new TextState(this.font(EMPTY));
     this.formContents = new Map();
     this.openForms = new Set();
     this.redrawnBytes = 0;

@@ -7,7 +7,7 @@ function showOnNextLine(text, setter) {
   setter.show([text]);
 }
 
-/** The operators that bear on text. Each takes its operands, the typesetter and the content. */
+/** The operators that bear on text. Each takes its operands, the textState and the content. */
 export const OPERATORS = new Map(
   Object.entries({
     q: (operands, setter, content) => content.saveState(),

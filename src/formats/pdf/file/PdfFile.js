@@ -4,7 +4,7 @@ import { ByteMeter, unlessBroken } from './damage.js';
 import { asDictionary, Dictionary, EMPTY, Reference } from './Dictionary.js';
 import { openEncryption, UNENCRYPTED } from './encryption.js';
 import { applyFilters } from './filters.js';
-import { salvage } from './salvage.js';
+import { scanForObjects } from './scanForObjects.js';
 import { Scanner } from './Scanner.js';
 
 const MOST_HOPS = 16;
@@ -42,7 +42,7 @@ export class PdfFile {
   repair() {
     if (this.salvaged) return this.salvaged;
     const places = (this.salvaged = new Map());
-    const { trailer, objects } = salvage(this);
+    const { trailer, objects } = scanForObjects(this);
     for (const { number, offset } of objects) places.set(number, { offset });
     this.adoptIndex({ trailer, locate: (number) => places.get(number) });
     // Packed objects can be listed only now that the file's key is known.

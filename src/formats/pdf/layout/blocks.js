@@ -1,4 +1,4 @@
-import { addTo, commonest } from './tally.js';
+import { addTo, commonest } from './counts.js';
 import { runsOn } from './wording.js';
 
 // Distances are in ems.

@@ -1,5 +1,5 @@
 import { WORD_GAP } from '../content/Fragments.js';
-import { addTo } from './tally.js';
+import { addTo } from './counts.js';
 import { startsInLowerCase } from './wording.js';
 
 // Distances are in ems.

@@ -21,7 +21,7 @@ export function tooManyRows() {
  * - `addFailure(row, value, reason)`
  * - `startPart(name)`, before each file of a ZIP, whose rows are numbered from 1 again
  */
-export function createTally() {
+export function createRowCollector() {
   const feeds = [];
   const articles = [];
   const failures = [];

@@ -6,7 +6,7 @@ import NowPlayingBar from '../screens/player/NowPlayingBar.js';
 import { selectPlayingItem } from '../store/playback.js';
 
 /** The foot of a screen: what is playing, then `children`, then room for the home bar. */
-export default function Dock({ children }) {
+export default function BottomBar({ children }) {
   const { card, ground } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const isFilled = useSelector(selectPlayingItem) || children;

@@ -6,14 +6,14 @@ import { t } from '../../i18n/index.js';
 const SUCCESSES = ['purchased', 'restored'];
 
 /** Sends a purchase or a restore to the app store. `message` says why it came to nothing. */
-export function useStoreErrand() {
+export function usePurchase() {
   const dispatch = useDispatch();
   const [state, setState] = useState({});
 
-  async function send(errand) {
+  async function send(request) {
     setState({ isBusy: true });
     try {
-      const outcome = await dispatch(errand);
+      const outcome = await dispatch(request);
       setState(SUCCESSES.includes(outcome) ? {} : { message: t(`paywall.${outcome}`) });
     } catch (error) {
       setState({ message: explain(error) });

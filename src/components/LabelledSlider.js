@@ -8,7 +8,7 @@ const ACTIONS = Object.keys(NUDGES).map((name) => ({ name }));
 const NUDGES_END_TO_END = 20;
 
 /** A slider in our colours. `onDrag` follows the thumb, and `onChange` comes when it is let go. */
-export default function Scrubber({
+export default function LabelledSlider({
   label,
   valueText,
   value,

@@ -5,7 +5,7 @@ import { sentenceAt } from '../text/sentences.js';
 import { wordAt } from '../text/words.js';
 
 /** Keeps the place in one loaded item: on screen at every word, in the database every sentence. */
-export function createBookmark({ app, playback, getPrefs, onError }, item) {
+export function createPlaceTracker({ app, playback, getPrefs, onError }, item) {
   let storedPosition = item.position;
 
   function store(position = playback.state.position) {

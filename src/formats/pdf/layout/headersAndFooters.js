@@ -1,4 +1,4 @@
-// Furniture is what a printer calls running headers, footers and page numbers.
+// Finds running headers, footers and page numbers.
 
 const MARGIN = 0.18;
 const MOST_LINES = 5;
@@ -6,10 +6,10 @@ const LARGEST_TYPE = 1.3;
 const PAGE_NUMBER =
   /^[-–—[(| ]*(?:page |p\. ?)?(?:\d{1,3}|(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3}))(?: ?(?:of|\/) ?\d+)?[-–—\])| ]*$/i;
 const NUMBERS = /\d+|\b[ivx]+$|^[ivx]+\b/g;
-// Each is compared with those of nearby pages. More than this in the margins is not furniture.
+// Each is compared with those of nearby pages. More than this in the margins is body text.
 const MOST_CANDIDATES = 40;
 
-/** What `withoutFurniture` compares between pages: the short blocks near the edges. */
+/** What `withoutHeadersAndFooters` compares between pages: the short blocks near the edges. */
 export function surveyMargins(blocks, box) {
   const across = (box.right - box.left) * MARGIN;
   const down = (box.bottom - box.top) * MARGIN;
@@ -38,7 +38,7 @@ function toMark({ text, y, size, isRow }) {
 }
 
 /** A page's blocks, less those outside its body that number it or recur on the pages nearby. */
-export function withoutFurniture(page, nearby, bodySize) {
+export function withoutHeadersAndFooters(page, nearby, bodySize) {
   // On copies of one page everything recurs, which says nothing.
   const others = nearby.filter((other) => other.margins.outline !== page.margins.outline);
   const recurs = (mark) =>

@@ -1,12 +1,12 @@
 import { uprightBox } from '../content/geometry.js';
 import { isGarbledPassage, isLegible } from '../legibility.js';
 import { findBlocks } from './blocks.js';
+import { addTo, commonest } from './counts.js';
 import { fragmentText } from './fragmentText.js';
-import { surveyMargins, withoutFurniture } from './furniture.js';
+import { surveyMargins, withoutHeadersAndFooters } from './headersAndFooters.js';
 import { findLines } from './lines.js';
 import { createParagraphBuilder } from './paragraphs.js';
 import { inReadingOrder } from './readingOrder.js';
-import { addTo, commonest } from './tally.js';
 
 // Left and right pages have different headers, so a page is compared with two on each side.
 const NEARBY_PAGES = 2;
@@ -16,7 +16,7 @@ const HEADING_SIZE = 1.15;
 const LONGEST_HEADING = 160;
 
 /** Takes pages one at a time and lays each out as soon as its neighbours are known. */
-export class Manuscript {
+export class DocumentLayout {
   constructor() {
     this.builder = createParagraphBuilder();
     this.recentPages = [];
@@ -91,7 +91,7 @@ export class Manuscript {
   }
 
   layOut(page) {
-    const body = withoutFurniture(page, this.recentPages, commonest(this.charactersBySize));
+    const body = withoutHeadersAndFooters(page, this.recentPages, commonest(this.charactersBySize));
     for (const block of [...inReadingOrder(body), ...page.sideways])
       this.builder.addBlock(block, page.number);
   }

@@ -4,8 +4,8 @@ import { passesGate } from '../jobs/plan.js';
 import { obstacleOf } from '../rules/fullText.js';
 import { resumePosition } from '../rules/heard.js';
 import { createSpokenForm } from '../text/spokenForm.js';
-import { createBookmark } from './bookmark.js';
 import { createNarrator } from './narrator.js';
+import { createPlaceTracker } from './placeTracker.js';
 import { isActive } from './playback.js';
 import { readScript } from './script.js';
 import { findVoiceId } from './voices.js';
@@ -14,12 +14,12 @@ import { findVoiceId } from './voices.js';
  * Plays one item at a time. Every way of starting speech comes through `play`, and so through the
  * free gate. `onEnd` is called when the item, or the reason it can't be read, has been spoken.
  */
-export function createDeck(context, onEnd) {
+export function createItemPlayer(context, onEnd) {
   const { app, playback, getPrefs, onError } = context;
   const narrator = createNarrator(app);
   // Each command takes a new turn, and work begun in an earlier turn is abandoned.
   let turn = 0;
-  let bookmark = null;
+  let place = null;
   let needsAnnouncing = false;
   let voiceId = null;
   let lastObstacle = null;
@@ -27,20 +27,20 @@ export function createDeck(context, onEnd) {
   function silence() {
     turn += 1;
     narrator.stop();
-    bookmark?.storeIfMoved();
+    place?.storeIfMoved();
   }
 
-  function eject() {
+  function unload() {
     silence();
-    bookmark = null;
+    place = null;
   }
 
   /** Puts an item on the deck, silent until `play`. */
-  function cue(item, { announce = false, ...state }) {
-    eject();
+  function load(item, { announce = false, ...state }) {
+    unload();
     needsAnnouncing = announce;
-    const place = { position: item.position, sentence: null, word: null };
-    playback.update({ item, ...place, isStarted: false, problem: null, ...state });
+    const start = { position: item.position, sentence: null, word: null };
+    playback.update({ item, ...start, isStarted: false, problem: null, ...state });
   }
 
   function pause(problem = null) {
@@ -50,8 +50,8 @@ export function createDeck(context, onEnd) {
 
   /** Plays on from the current place, or from the offset `from`. */
   async function play(from) {
-    const { item: cued } = playback.state;
-    if (!cued) return;
+    const { item: loaded } = playback.state;
+    if (!loaded) return;
     silence();
     const myTurn = turn;
     const isCurrent = () => turn === myTurn;
@@ -59,7 +59,7 @@ export function createDeck(context, onEnd) {
     try {
       const { item, problem } = await getReady(playback.state, isCurrent);
       // A pause while the item loads stops the speech, but not the move to the place asked for.
-      const isStillWanted = isCurrent() || (!bookmark && playback.state.item === cued);
+      const isStillWanted = isCurrent() || (!place && playback.state.item === loaded);
       if (item && !obstacleOf(item) && isStillWanted) openAt(item, from);
       if (!isCurrent()) return;
       if (problem) return pause(problem);
@@ -76,32 +76,32 @@ export function createDeck(context, onEnd) {
     }
   }
 
-  async function getReady({ item: cued, isStarted }, isCurrent) {
+  async function getReady({ item: loaded, isStarted }, isCurrent) {
     // An item that has begun may finish, even if the plan has lapsed since.
-    if (!isStarted && !(await passesGate(app, cued))) return { problem: 'gated' };
+    if (!isStarted && !(await passesGate(app, loaded))) return { problem: 'gated' };
     // The audio session comes before anything slow, since it is what keeps a locked phone awake.
     if (isCurrent()) await app.playerControls.activate();
     voiceId = await findVoiceId(app, getPrefs().voiceId);
     if (!voiceId) return { problem: 'noVoice' };
-    return { item: await prepareItem(app, cued.id) };
+    return { item: await prepareItem(app, loaded.id) };
   }
 
   function open(item) {
     const { text, ...listed } = item;
-    bookmark = createBookmark(context, item);
+    place = createPlaceTracker(context, item);
     playback.update({ item: listed });
-    bookmark.show(playback.state.isStarted ? item.position : resumePosition(item));
+    place.show(playback.state.isStarted ? item.position : resumePosition(item));
   }
 
   function openAt(item, from) {
-    if (bookmark?.item.text !== item.text) open(item);
+    if (place?.item.text !== item.text) open(item);
     if (from === undefined) return;
-    bookmark.show(from);
-    bookmark.storeIfMoved();
+    place.show(from);
+    place.storeIfMoved();
   }
 
   function speak() {
-    const { item, onSentence, onWord, finish } = bookmark;
+    const { item, onSentence, onWord, finish } = place;
     const { position, isStarted } = playback.state;
     const intro = [];
     if (!isStarted && needsAnnouncing) intro.push(t('spoken.next', item));
@@ -121,7 +121,7 @@ export function createDeck(context, onEnd) {
   }
 
   function explainObstacle({ text, ...item }) {
-    bookmark = null;
+    place = null;
     playback.update({ status: 'playing', item });
     const reason = t(`reason.${obstacleOf(item)}`);
     narrate({ intro: [t('spoken.skipping', { title: item.title, reason })] }, { onEnd });
@@ -139,21 +139,21 @@ export function createDeck(context, onEnd) {
 
   /** Moves to the offset that `locate(text, position)` gives, and plays on if it was playing. */
   async function seek(locate) {
-    if (!bookmark) await openStored();
-    if (!bookmark) return;
+    if (!place) await openStored();
+    if (!place) return;
     const { status, position } = playback.state;
     narrator.stop();
-    bookmark.show(locate(bookmark.item.text, position));
-    bookmark.storeIfMoved();
+    place.show(locate(place.item.text, position));
+    place.storeIfMoved();
     needsAnnouncing = false;
     if (status === 'playing') speak();
   }
 
-  /** Loads the cued item's stored text, so that its place can be shown and moved while paused. */
+  /** Loads the loaded item's stored text, so that its place can be shown and moved while paused. */
   async function openStored() {
-    const { item: cued } = playback.state;
-    const item = cued && (await loadItem(app, cued.id));
-    if (!bookmark && item && playback.state.item === cued && !obstacleOf(item)) open(item);
+    const { item: loaded } = playback.state;
+    const item = loaded && (await loadItem(app, loaded.id));
+    if (!place && item && playback.state.item === loaded && !obstacleOf(item)) open(item);
   }
 
   /** Says a line that belongs to no item, such as a voice's preview. */
@@ -169,5 +169,5 @@ export function createDeck(context, onEnd) {
     if (isActive(playback.state)) await play();
   }
 
-  return { cue, eject, openStored, play, pause, seek, say, applyPrefs };
+  return { load, unload, openStored, play, pause, seek, say, applyPrefs };
 }

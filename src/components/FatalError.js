@@ -4,8 +4,8 @@ import Column from './Column.js';
 import EmptyState from './EmptyState.js';
 
 /** Fills the screen when the app itself can't be shown. */
-export default function FullStop({ title, message, action }) {
-  const styles = useSheet();
+export default function FatalError({ title, message, action }) {
+  const styles = useStyles();
   return (
     <View role="alert" style={styles.ground}>
       <Column style={styles.centre}>
@@ -15,7 +15,7 @@ export default function FullStop({ title, message, action }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   ground: { flex: 1, backgroundColor: palette.card },
   centre: { flexGrow: 1, justifyContent: 'center' },
 }));

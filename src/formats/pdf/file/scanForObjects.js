@@ -11,7 +11,7 @@ const OPENING_BYTES = 1024;
  * Searches a file whose index is wrong or missing. Gives `{ trailer, objects }`, the objects as
  * `{ number, offset, type }` in file order, so that a later version of one comes later.
  */
-export function salvage(file) {
+export function scanForObjects(file) {
   const objects = findObjects(file.bytes);
   const trailers = [
     ...findAll(file.bytes, 'trailer').map((at) =>

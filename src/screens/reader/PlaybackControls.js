@@ -19,8 +19,8 @@ import { overlayOpened } from '../../store/shell.js';
 import VoicePrompt from '../player/VoicePrompt.js';
 import Timeline from './Timeline.js';
 
-export default function Transport({ item }) {
-  const styles = useSheet();
+export default function PlaybackControls({ item }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const isSideways = useIsSideways();
@@ -99,7 +99,7 @@ export default function Transport({ item }) {
   );
 }
 
-const useSheet = paletteStyles((palette) => ({
+const useStyles = paletteStyles((palette) => ({
   panel: {
     paddingTop: space.tiny,
     backgroundColor: palette.card,

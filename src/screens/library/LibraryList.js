@@ -18,7 +18,7 @@ import { usePages } from '../items/usePages.js';
 const FILTERS = ['all', 'unheard', 'heard', 'snoozed'];
 
 /** The `folders`, then the saves of one folder or of the Library's top level. */
-export default function Shelf({ folderId, folders }) {
+export default function LibraryList({ folderId, folders }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');

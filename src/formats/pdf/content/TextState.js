@@ -2,7 +2,7 @@ import { Fragments, WORD_GAP } from './Fragments.js';
 import { IDENTITY, multiply, quarterTurns, UPRIGHT } from './geometry.js';
 
 /** Follows a page's graphics state, and hands each string to `fragments` with its place. */
-export class Typesetter {
+export class TextState {
   constructor(font) {
     this.fragments = new Fragments();
     this.state = {
