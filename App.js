@@ -11,7 +11,7 @@ export default function App({ services, children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AppearanceProvider>
-          <CrashGuard>
+          <CrashGuard onCrash={services.log.crash}>
             <Launch services={services}>
               <Shell />
               {children}

@@ -118,6 +118,19 @@ export default [
     },
   },
   {
+    files: ['src/**'],
+    ignores: ['src/jobs/atomic.js'],
+    rules: {
+      'no-restricted-syntax': [
+        ...hermesRules['no-restricted-syntax'],
+        {
+          selector: 'CallExpression[callee.property.name="transaction"]',
+          message: 'Use atomic(). A query through the outer `app` would wait for ever.',
+        },
+      ],
+    },
+  },
+  {
     files: ['{bench,scripts,plugins,targets,test,dev/server}/**', '**/*.config.{js,cjs}'],
     languageOptions: { globals: globals.node },
   },

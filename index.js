@@ -5,11 +5,13 @@ import App from './App.js';
 import { refreshInBackground } from './src/device/backgroundRefresh.js';
 import { createBilling } from './src/device/billing.js';
 import { createFiles } from './src/device/files.js';
+import { createForeground } from './src/device/foreground.js';
 import { createHttp } from './src/device/http.js';
 import { createLinks } from './src/device/links.js';
 import { createNetwork } from './src/device/network.js';
 import { createNotifier } from './src/device/notifier.js';
 import { createPhoneClock } from './src/device/phoneClock.js';
+import { createPhoneLog } from './src/device/phoneLog.js';
 import { createPlayerControls } from './src/device/playerControls.js';
 import { createShareInbox } from './src/device/shareInbox.js';
 import { createSpeech } from './src/device/speech.js';
@@ -19,24 +21,28 @@ import { catchUp } from './src/jobs/catchUp.js';
 import { openApp } from './src/jobs/openApp.js';
 import { updateWidgets } from './src/jobs/widgets.js';
 
-const clock = createPhoneClock();
+const foreground = createForeground();
+const clock = createPhoneClock({ foreground });
+const log = createPhoneLog({ clock });
 const services = {
-  billing: createBilling({ clock }),
+  billing: createBilling({ clock, log }),
   clock,
-  files: createFiles(),
+  files: createFiles({ clock, log }),
+  foreground,
   http: createHttp({ fetch, clock }),
-  links: createLinks(),
-  network: createNetwork(),
+  links: createLinks({ foreground }),
+  log,
+  network: createNetwork({ foreground, log }),
   notifier: createNotifier(),
-  playerControls: createPlayerControls({ clock }),
+  playerControls: createPlayerControls({ clock, log }),
   prefsStorage: AsyncStorage,
-  shareInbox: createShareInbox(),
+  shareInbox: createShareInbox({ foreground, log }),
   speech: createSpeech({ clock }),
   sqlite: createSqlite(),
-  widgets: createWidgets({ clock, storage: AsyncStorage }),
+  widgets: createWidgets({ clock, log, storage: AsyncStorage }),
 };
 
-refreshInBackground(async () => {
+refreshInBackground(services, async () => {
   const app = await openApp(services);
   await catchUp(app).finally(() => updateWidgets(app));
 });

@@ -9,7 +9,16 @@ const ES_MODULES = [
     '@exodus',
     '@noble',
   ],
-  ...['franc-min', 'trigram-utils', 'n-gram', 'collapse-white-space', 'p-limit', 'yocto-queue'],
+  ...[
+    'franc-min',
+    'trigram-utils',
+    'n-gram',
+    'collapse-white-space',
+    'p-limit',
+    'yocto-queue',
+    'marked',
+    'image-dimensions',
+  ],
 ];
 const NATIVE_MODULES = [
   '(jest-)?react-native',

@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import App from '../App.js';
 import { createClock } from '../src/device/clock.js';
 import { createHttp } from '../src/device/http.js';
+import { createLog } from '../src/device/log.js';
 import { createSpeech } from '../src/device/speech.js';
 import { createSqlite } from '../src/device/sqlite.js';
 import { withDemoSites } from './demo/demoFetch.js';
@@ -11,7 +12,9 @@ import DevPanel from './panel/DevPanel.js';
 import { createLocalBilling } from './standIns/billing.js';
 import { preferBrowserVoices } from './standIns/browserVoices.js';
 import { createBrowserFiles } from './standIns/files.js';
+import { createSwitchableForeground } from './standIns/foreground.js';
 import { createBrowserLinks } from './standIns/links.js';
+import { browserLogFile } from './standIns/logFile.js';
 import { createSwitchableNetwork } from './standIns/network.js';
 import { createLocalNotifier } from './standIns/notifier.js';
 import { createLocalControls } from './standIns/playerControls.js';
@@ -22,13 +25,16 @@ import { createTimedSpeech } from './standIns/timedSpeech.js';
 import { createLocalWidgets } from './standIns/widgets.js';
 
 const clock = createClock(shiftedNow);
+const network = createSwitchableNetwork();
 const services = {
   billing: createLocalBilling({ clock, storage: AsyncStorage }),
   clock,
   files: createBrowserFiles(),
-  http: createHttp({ fetch: withDemoSites(relayFetch, clock), clock }),
+  foreground: createSwitchableForeground(),
+  http: createHttp({ fetch: network.carry(withDemoSites(relayFetch, clock)), clock }),
   links: createBrowserLinks(),
-  network: createSwitchableNetwork(),
+  log: createLog({ clock, file: browserLogFile }),
+  network,
   notifier: createLocalNotifier(),
   playerControls: createLocalControls(),
   prefsStorage: AsyncStorage,
@@ -39,6 +45,12 @@ const services = {
 };
 // For the console and the browser tests.
 window.earleaf = services;
+
+document.addEventListener('visibilitychange', () =>
+  services.foreground.setActive(document.visibilityState === 'visible'),
+);
+window.addEventListener('error', ({ error }) => services.log.crash(error));
+window.addEventListener('unhandledrejection', ({ reason }) => services.log.crash(reason));
 
 function EarleafInBrowser() {
   return (

@@ -18,6 +18,7 @@ test('lint holds imports to one direction, and code to what Hermes runs', () => 
     'export const early = late, late = 1;': 'no-use-before-define',
     '[].toSorted();': 'no-restricted-properties',
     'new Map().keys().map(String);': 'no-restricted-syntax',
+    'export const job = (app) => app.db.transaction(String);': 'no-restricted-syntax',
     'crypto.randomUUID();': 'no-restricted-globals',
     'setTimeout(String);': 'no-restricted-globals',
   };

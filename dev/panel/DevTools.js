@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../src/components/Button.js';
@@ -8,7 +9,7 @@ import ToggleRow from '../../src/components/ToggleRow.js';
 import { DAY } from '../../src/config/time.js';
 import { checkPlan } from '../../src/store/commands/plan.js';
 import { follow, refresh } from '../../src/store/commands/sites.js';
-import { selectIsOnline, selectToday } from '../../src/store/shell.js';
+import { selectHasNetwork, selectToday } from '../../src/store/shell.js';
 import { demoFeeds, demoLinks } from '../demo/sites.js';
 import { fileOf } from '../standIns/files.js';
 import { shiftTime } from '../standIns/shiftedTime.js';
@@ -37,6 +38,7 @@ const planButtons = (billing) => ({
 export default function DevTools({ services, onClose }) {
   const { billing, clock, links, network, playerControls, shareInbox } = services;
   const dispatch = useDispatch();
+  const [isWeak, setIsWeak] = useState(network.isWeak);
   const shown = useSelector(() => playerControls.shown);
   const thenClose = (action) => () => {
     onClose();
@@ -78,8 +80,18 @@ export default function DevTools({ services, onClose }) {
         <ToggleRow
           icon="airplane-outline"
           title="Offline"
-          isOn={!useSelector(selectIsOnline)}
+          isOn={!useSelector(selectHasNetwork)}
           onChange={(isOffline) => network.setOnline(!isOffline)}
+        />
+        <ToggleRow
+          icon="cellular-outline"
+          title="Weak signal"
+          detail="Online, but nothing answers"
+          isOn={isWeak}
+          onChange={(isOn) => {
+            network.setWeak(isOn);
+            setIsWeak(isOn);
+          }}
         />
       </RowGroup>
       <RowGroup title="Lock screen and headphones">

@@ -7,6 +7,7 @@ export function fileOf(name, bytes) {
     name,
     size,
     read: async (offset = 0, length = size) => bytes.slice(offset, offset + length),
+    close() {},
   };
 }
 
@@ -14,6 +15,11 @@ export function fileOf(name, bytes) {
 export function createBrowserFiles() {
   const openCache = () => caches.open('kept-files');
   const addressOf = (name) => `https://kept.invalid/${encodeURIComponent(name)}`;
+
+  async function find(name) {
+    const kept = await (await openCache()).match(addressOf(name));
+    return kept ? fileOf(name, new Uint8Array(await kept.arrayBuffer())) : null;
+  }
 
   return {
     async pick() {
@@ -32,16 +38,13 @@ export function createBrowserFiles() {
       const href = URL.createObjectURL(new Blob(pieces, { type }));
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
-    async keep(name, bytes) {
-      const cache = await openCache();
-      const headers = { 'Content-Type': 'application/pdf' };
-      await cache.put(addressOf(name), new Response(bytes, { headers }));
-    },
-    async open(name) {
-      const cache = await openCache();
-      const kept = await cache.match(addressOf(name));
-      if (!kept) throw new AppError('fileMissing');
-      window.open(URL.createObjectURL(await kept.blob()), '_blank');
+    keep: async (name, bytes) => (await openCache()).put(addressOf(name), new Response(bytes)),
+    discard: async (name) => void (await (await openCache()).delete(addressOf(name))),
+    find,
+    async open(name, type) {
+      const file = await find(name);
+      if (!file) throw new AppError('fileMissing');
+      window.open(URL.createObjectURL(new Blob([await file.read()], { type })), '_blank');
     },
     async keepOnly(names) {
       const cache = await openCache();

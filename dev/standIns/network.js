@@ -1,10 +1,17 @@
 import { createChannel } from './channel.js';
 
-/** Online until `setOnline(false)`, whatever the browser says. */
+/**
+ * Online until `setOnline(false)`, whatever the browser says. While `isWeak` it still says online,
+ * but a fetch made through `carry(fetch)` gets no answer.
+ */
 export function createSwitchableNetwork() {
   const changes = createChannel();
   let online = true;
-  return {
+  const network = {
+    isWeak: false,
+    setWeak: (isWeak) => void (network.isWeak = isWeak),
+    carry: (fetch) => (url, options) =>
+      network.isWeak ? new Promise(() => {}) : fetch(url, options),
     isOnline: async () => online,
     onChange: changes.listen,
     setOnline(isOnline) {
@@ -12,4 +19,5 @@ export function createSwitchableNetwork() {
       changes.send(isOnline);
     },
   };
+  return network;
 }

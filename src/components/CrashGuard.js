@@ -10,6 +10,10 @@ export default class CrashGuard extends Component {
     return { hasCrashed: true };
   }
 
+  componentDidCatch(error) {
+    this.props.onCrash(error);
+  }
+
   render() {
     if (!this.state.hasCrashed) return this.props.children;
     const restart = () => this.setState({ hasCrashed: false });
@@ -17,7 +21,7 @@ export default class CrashGuard extends Component {
       <FatalError
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.restart'), onPress: restart }}
+        actions={[{ label: t('crash.restart'), onPress: restart }]}
       />
     );
   }

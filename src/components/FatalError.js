@@ -4,12 +4,12 @@ import Column from './Column.js';
 import EmptyState from './EmptyState.js';
 
 /** Fills the screen when the app itself can't be shown. */
-export default function FatalError({ title, message, action }) {
+export default function FatalError({ title, message, actions }) {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.ground}>
       <Column style={styles.centre}>
-        <EmptyState icon="leaf-outline" title={title} message={message} actions={[action]} />
+        <EmptyState icon="leaf-outline" title={title} message={message} actions={actions} />
       </Column>
     </View>
   );

@@ -15,6 +15,8 @@ import Tappable from './Tappable.js';
 export default function ItemCard({
   item,
   when,
+  folderName,
+  excerpt,
   length,
   status,
   isPlaying,
@@ -24,7 +26,7 @@ export default function ItemCard({
   onPlay,
   onMenu,
 }) {
-  const { title, siteName, summary } = item;
+  const { title, siteName } = item;
   const actions = [...shortcuts, { label: t('item.more'), run: onMenu }];
   const labelFor = (action) => t('item.actionOn', { action, title });
   return (
@@ -46,16 +48,12 @@ export default function ItemCard({
             {when}
           </AppText>
         </View>
-        <AppText
-          variant="strong"
-          tone={item.listenState === 'heard' ? 'faint' : 'text'}
-          numberOfLines={3}
-        >
+        <AppText variant="strong" tone={item.isHeard ? 'faint' : 'text'} numberOfLines={3}>
           {title}
         </AppText>
-        {Boolean(summary) && (
+        {Boolean(excerpt) && (
           <AppText variant="detail" tone="secondary" numberOfLines={2}>
-            {summary}
+            {excerpt}
           </AppText>
         )}
       </Tappable>
@@ -71,14 +69,16 @@ export default function ItemCard({
               onPress={onPlay}
             />
           )}
-          {status && (
-            <View style={styles.status}>
-              <Icon name={status.icon} size={15} tone="faint" />
-              <AppText variant="caption" tone="faint" style={styles.shrink}>
-                {status.label}
-              </AppText>
-            </View>
-          )}
+          {[status, folderName && { icon: 'folder-outline', label: folderName }]
+            .filter(Boolean)
+            .map(({ icon, label }) => (
+              <View key={icon} style={styles.status}>
+                <Icon name={icon} size={15} tone="faint" />
+                <AppText variant="caption" tone="faint" style={styles.shrink}>
+                  {label}
+                </AppText>
+              </View>
+            ))}
           <View style={styles.shortcuts}>
             {showsShortcuts &&
               shortcuts.map(({ label, run }) => (

@@ -7,7 +7,7 @@ import { paletteStyles } from '../context/appearance.js';
 export default function Paragraph({
   text,
   start,
-  isHeading,
+  type: blockType,
   size,
   isDimmed,
   sentence,
@@ -16,6 +16,7 @@ export default function Paragraph({
 }) {
   const styles = useStyles();
   const words = useMemo(() => [...text.matchAll(/(\S+)(\s*)/g)], [text]);
+  const isHeading = blockType === 'heading';
   const serif = readingText(size);
   const type = isHeading
     ? [styles.heading, { fontSize: size + 2, lineHeight: serif.lineHeight }]

@@ -3,10 +3,12 @@ import { radius } from '../config/tokens.js';
 import { usePalette } from '../context/appearance.js';
 import { t } from '../i18n/index.js';
 import Icon from './Icon.js';
+import Spinner from './Spinner.js';
 import Tappable from './Tappable.js';
 
 export default function PlayButton({
   isPlaying,
+  isBusy,
   size,
   playLabel = t('player.play'),
   isOnAccent,
@@ -19,10 +21,15 @@ export default function PlayButton({
   return (
     <Tappable
       aria-label={isPlaying ? t('player.pause') : playLabel}
+      aria-busy={isBusy}
       style={[styles.button, disc, nudge]}
       {...props}
     >
-      <Icon name={isPlaying ? 'pause' : 'play'} size={size / 2} tone={tone} />
+      {isBusy ? (
+        <Spinner tone={tone} />
+      ) : (
+        <Icon name={isPlaying ? 'pause' : 'play'} size={size / 2} tone={tone} />
+      )}
     </Tappable>
   );
 }

@@ -6,10 +6,10 @@ import { t } from '../i18n/index.js';
 import AppText from './AppText.js';
 import Tappable from './Tappable.js';
 
-export default function Snackbar({ message, onUndo, bottom }) {
+export default function Snackbar({ message, onUndo, edge }) {
   const styles = useStyles();
   return (
-    <View style={[styles.anchor, { bottom, width: usePageWidth() }]}>
+    <View style={[styles.anchor, edge, { width: usePageWidth() }]}>
       <View role="status" style={styles.bar}>
         <AppText variant="detail" tone="card" numberOfLines={4} style={styles.message}>
           {message}

@@ -1,4 +1,4 @@
-import { DAY, SECOND } from './time.js';
+import { DAY, MINUTE, SECOND } from './time.js';
 
 export const MEGABYTE = 1024 * 1024;
 
@@ -15,7 +15,11 @@ export const MAX_PDF_PAGE_BYTES = MAX_UNPACKED_BYTES / 8;
 export const MAX_BACKUP_RECORD_BYTES = 50 * MEGABYTE;
 export const MAX_NESTING = 500;
 
+// How long a request may go without progress, and how long it may take in all.
 export const REQUEST_TIMEOUT = 15 * SECOND;
+export const FEED_TIME_LIMIT = 2 * MINUTE;
+export const DOCUMENT_TIME_LIMIT = 20 * MINUTE;
+
 export const FEEDS_AT_ONCE = 6;
 export const POST_LIFETIME = 14 * DAY;
 export const SNOOZE_LENGTH = 7 * DAY;
@@ -33,3 +37,4 @@ export const RATE = { min: 0.75, max: 3, step: 0.05 };
 export const SKIP_SECONDS = 15;
 export const SLEEP_MINUTES = [15, 30, 60];
 export const END_OF_ITEM = 'endOfItem';
+export const DOUBLE_TAP = 0.5 * SECOND;

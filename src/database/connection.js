@@ -1,39 +1,26 @@
 import pLimit from 'p-limit';
-import { AppError } from '../i18n/AppError.js';
-
-const WRITTEN_TABLE = /^\s*(?:INSERT(?: OR \w+)? INTO|UPDATE|DELETE FROM) (\w+)/;
+import { trackChangedTables } from './changedTables.js';
 
 /**
  * One SQLite connection behind one queue, so that no query can land inside another caller's
- * transaction. `transaction(work)` hands `work` an object with the same four query methods.
+ * transaction. `transaction(work)` hands `work` the same methods, bound to that transaction.
  * `onChange` reports which tables a committed write changed.
  */
-export function createConnection(sqlite) {
+export async function createConnection(direct) {
   const inTurn = pLimit(1);
   const listeners = new Set();
-  const changedTables = new Set();
-
-  const direct = {
-    all: (sql, params = []) => sqlite.getAllAsync(sql, params),
-    first: (sql, params = []) => sqlite.getFirstAsync(sql, params),
-    async run(sql, params = []) {
-      const { changes } = await sqlite.runAsync(sql, params).catch(failToWrite);
-      if (changes > 0) changedTables.add(WRITTEN_TABLE.exec(sql)[1]);
-      return changes;
-    },
-    transaction: (work) => work(direct),
-  };
+  const takeChangedTables = await trackChangedTables(direct);
+  const inside = { ...direct, transaction: (work) => work(inside) };
 
   async function inTransaction(work) {
-    await sqlite.execAsync('BEGIN IMMEDIATE').catch(failToWrite);
+    await direct.exec('BEGIN IMMEDIATE');
     try {
-      const result = await work(direct);
-      await sqlite.execAsync('COMMIT').catch(failToWrite);
+      const result = await work(inside);
+      await direct.exec('COMMIT');
       return result;
     } catch (error) {
-      changedTables.clear();
       // On a full disk SQLite has rolled back already, and the first error is the one to report.
-      await sqlite.execAsync('ROLLBACK').catch(() => {});
+      await Promise.allSettled([direct.exec('ROLLBACK')]);
       throw error;
     }
   }
@@ -41,8 +28,7 @@ export function createConnection(sqlite) {
   const write = (task) =>
     inTurn(async () => {
       const result = await task();
-      const tables = [...changedTables];
-      changedTables.clear();
+      const tables = await takeChangedTables();
       if (tables.length > 0) listeners.forEach((listener) => listener(tables));
       return result;
     });
@@ -51,14 +37,11 @@ export function createConnection(sqlite) {
     all: (sql, params) => inTurn(() => direct.all(sql, params)),
     first: (sql, params) => inTurn(() => direct.first(sql, params)),
     run: (sql, params) => write(() => direct.run(sql, params)),
+    exec: (sql) => write(() => direct.exec(sql)),
     transaction: (work) => write(() => inTransaction(work)),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
   };
-}
-
-function failToWrite(cause) {
-  throw new AppError(/full/i.test(cause.message) ? 'diskFull' : 'writeFailed', {}, { cause });
 }

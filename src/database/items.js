@@ -1,41 +1,125 @@
-import { LIST } from './statements.js';
+import { Outcome } from '../config/outcomes.js';
+import { addressKey } from '../text/addresses.js';
+import { EMPTY_CONTENT } from '../text/content.js';
+import { searchForm } from '../text/words.js';
+import { describeContent, insertContents } from './contents.js';
+import { insertRows, LIST, updateRows } from './statements.js';
 
-// An item is a post or an article, in the one shape that lists, the reader and the player use.
+// An item is a post or a save. Lists, the reader and the player all get it in this one shape.
 
-export const SELECT_ARTICLE_ITEMS = `
-  SELECT a.id, a.kind, a.title, a.siteName, a.sourceUrl AS url, a.savedAt AS date, '' AS summary,
-    a.fetchState, a.readState, a.wordCount, a.textLength, coalesce(position, 0) AS position,
-    a.listenState, a.snoozedUntil, a.folderId, 1 AS isSaved
-  FROM articles a LEFT JOIN positions USING (id)`;
+const FLAGS =
+  'isPassed isHeard isDropped isDeleted isIncomplete isTitleProvisional wantsText'.split(' ');
 
-export const SELECT_POST_ITEMS = `
-  SELECT p.id, 'post' AS kind, p.title, s.title AS siteName, p.url, p.publishedAt AS date, p.summary,
-    p.fetchState, p.readState, p.wordCount, p.textLength, coalesce(position, 0) AS position,
-    coalesce(a.listenState, CASE
-      WHEN p.state = 'heard' THEN 'heard' WHEN position > 0 THEN 'partial' ELSE 'unheard'
-    END) AS listenState,
-    a.snoozedUntil, a.folderId, a.id IS NOT NULL AS isSaved
-  FROM posts p CROSS JOIN sites s ON s.id = p.siteId
-    LEFT JOIN articles a ON a.id = p.id LEFT JOIN positions ON positions.id = p.id`;
+export const ITEM_COLUMNS = `
+  items.id, kind, url, fileName, items.title, siteName, author, image, excerpt, outcome, revision,
+  wordCount, savedAt, folderId, snoozedUntil, items.changedAt, ${FLAGS},
+  coalesce(position, 0) AS position, coalesce(progress, 0) AS progress,
+  coalesce(placedAt, 0) AS placedAt,
+  (SELECT min(listedAt) FROM listings own WHERE own.itemId = items.id) AS listedAt`;
+
+export const ITEMS = 'items LEFT JOIN places ON places.id = items.id';
 
 export function toItem(row) {
-  return { ...row, isSaved: row.isSaved === 1, isSample: row.kind === 'sample' };
+  for (const flag of FLAGS) row[flag] = row[flag] === 1;
+  return row;
 }
 
-/** The items that still exist, in the order of `ids` and without their text. */
+export async function selectItems(db, clauses, params) {
+  return (await db.all(`SELECT ${ITEM_COLUMNS} FROM ${ITEMS} ${clauses}`, params)).map(toItem);
+}
+
+/** The items that still exist, in the order of `ids` and without their content. */
 export async function findItems(db, ids) {
-  const list = JSON.stringify(ids);
-  // A saved post is found twice. The Library copy comes second, and wins.
-  const rows = await db.all(
-    `${SELECT_POST_ITEMS} WHERE p.id IN ${LIST}
-     UNION ALL ${SELECT_ARTICLE_ITEMS} WHERE a.id IN ${LIST}`,
-    [list, list],
-  );
-  const byId = new Map(rows.map((row) => [row.id, toItem(row)]));
+  const items = await selectItems(db, `WHERE items.id IN ${LIST}`, [JSON.stringify(ids)]);
+  const byId = new Map(items.map((item) => [item.id, item]));
   return ids.map((id) => byId.get(id)).filter(Boolean);
 }
 
 export async function findItem(db, id) {
   const [item = null] = await findItems(db, [id]);
   return item;
+}
+
+/** Looks `urls` up at once, and returns a function from one of them to the items at that address. */
+export async function lookUpAddresses(db, urls) {
+  const keys = JSON.stringify(urls.filter(Boolean).map(addressKey));
+  const byKey = new Map();
+  for (const item of await selectItems(db, `WHERE urlKey IN ${LIST}`, [keys])) {
+    const key = addressKey(item.url);
+    byKey.set(key, [...(byKey.get(key) ?? []), item]);
+  }
+  return (url) => (url && byKey.size > 0 && byKey.get(addressKey(url))) || [];
+}
+
+const searchTextOf = ({ title, siteName, url }) => searchForm(`${title} ${siteName} ${url ?? ''}`);
+
+/** Takes items, each with its `content` if it has any. Of two that tie in a list, the later leads. */
+export async function insertItems(db, items) {
+  const rows = items.map((item) => ({
+    id: item.id,
+    kind: item.kind,
+    url: item.url,
+    urlKey: item.url && addressKey(item.url),
+    fileName: item.fileName,
+    title: item.title,
+    siteName: item.siteName,
+    searchText: searchTextOf(item),
+    outcome: item.outcome ?? Outcome.PENDING,
+    savedAt: item.savedAt,
+    folderId: item.folderId,
+    snoozedUntil: item.snoozedUntil,
+    changedAt: item.changedAt ?? 0,
+    ...Object.fromEntries(FLAGS.map((flag) => [flag, item[flag] ?? false])),
+    ...describeContent(item.content ?? EMPTY_CONTENT),
+  }));
+  const inserted = await insertRows(db, 'items', rows);
+  await insertContents(db, items);
+  return inserted;
+}
+
+export function updateItems(db, ids, fields) {
+  return updateRows(db, 'items', ids, fields);
+}
+
+/** Stores the fields of `item` that a search goes by. */
+export function updateNames(db, item) {
+  const { id, url, title, isTitleProvisional, siteName } = item;
+  const keys = { urlKey: url && addressKey(url), searchText: searchTextOf(item) };
+  return updateItems(db, [id], { url, title, isTitleProvisional, siteName, ...keys });
+}
+
+export async function listWantingText(db) {
+  const rows = await db.all('SELECT id FROM items WHERE wantsText ORDER BY changedAt DESC');
+  return rows.map(({ id }) => id);
+}
+
+export async function listFileNames(db) {
+  const rows = await db.all('SELECT fileName FROM items WHERE fileName IS NOT NULL');
+  return rows.map(({ fileName }) => fileName);
+}
+
+/** The items that nothing keeps: not the Library, a feed or the queue. */
+export function listUnusedItems(db) {
+  return selectItems(
+    db,
+    `WHERE savedAt IS NULL AND NOT EXISTS (SELECT 1 FROM listings WHERE itemId = items.id)
+       AND items.id NOT IN (SELECT value ->> 'id' FROM playQueue, json_each(entries))`,
+  );
+}
+
+/** Their content, place and listings go with them. */
+export function deleteItems(db, ids) {
+  return db.run(`DELETE FROM items WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+}
+
+/** Every item's id, in the order that they arrived, in groups of about `words` words of text. */
+export async function groupAllItems(db, words) {
+  // The 100 stands for the rest of an item's record.
+  const rows = await db.all(
+    `SELECT json_group_array(id ORDER BY sequence) AS ids FROM (
+       SELECT id, sequence, sum(wordCount + 100) OVER (ORDER BY sequence) / ${words} AS part
+       FROM items)
+     GROUP BY part ORDER BY part`,
+  );
+  return rows.map(({ ids }) => JSON.parse(ids));
 }

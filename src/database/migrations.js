@@ -1,3 +1,5 @@
+import { toVersion2 } from './version2/migrate.js';
+
 // Times are milliseconds since 1970, and days are local dates such as 2025-03-04.
 // A saved post and its Library copy have the same id, and so share one text and one position.
 const firstTables = `
@@ -110,5 +112,8 @@ const firstTables = `
   INSERT INTO entitlement (tier) VALUES ('free');
 `;
 
-/** Migration n, counting from 1, takes the database to `user_version` n. */
-export const migrations = [firstTables];
+/**
+ * Migration n, counting from 1, takes the database to `user_version` n. It is SQL, or a function
+ * of `(db, { now, onProgress })`.
+ */
+export const migrations = [firstTables, toVersion2];

@@ -1,29 +1,48 @@
+import { MEGABYTE } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { createConnection } from './connection.js';
+import { migrate } from './migrate.js';
 import { migrations } from './migrations.js';
+import { queryMethods } from './queryMethods.js';
 
-/** Opens and upgrades the database. One that can't be opened is left exactly as it is. */
-export async function openDatabase(sqliteService) {
-  let sqlite;
+/**
+ * Opens and upgrades the database. One that can't be opened is left exactly as it is.
+ * `onProgress(fraction)` is awaited now and then during an upgrade.
+ */
+export async function openDatabase({ sqlite, clock, log }, onProgress) {
+  let opened;
   try {
-    sqlite = await sqliteService.open();
-    const { user_version: version } = await sqlite.getFirstAsync('PRAGMA user_version', []);
+    opened = await sqlite.open();
+    const db = queryMethods(opened);
+    const { user_version: version } = await db.first('PRAGMA user_version');
     if (version > migrations.length) throw new AppError('databaseTooNew');
-    await sqlite.execAsync(`
+    await db.exec(`
       PRAGMA busy_timeout = 5000;
       PRAGMA cache_size = -32000;
       PRAGMA journal_mode = WAL;
-      PRAGMA synchronous = NORMAL;
-      PRAGMA foreign_keys = ON;`);
-    for (let next = version; next < migrations.length; next += 1) {
-      await sqlite.execAsync(
-        `BEGIN; ${migrations[next]} PRAGMA user_version = ${next + 1}; COMMIT;`,
-      );
+      PRAGMA journal_size_limit = ${4 * MEGABYTE};
+      PRAGMA synchronous = NORMAL;`);
+    if (version < migrations.length) {
+      await migrate(db, migrations, version, { now: clock.now(), onProgress });
     }
-    return createConnection(sqlite);
+    await db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await makeShrinkable(db).catch(log.caught('database'));
+    return await createConnection(db);
   } catch (cause) {
-    // Closing rolls back a migration that stopped halfway.
-    await sqlite?.closeAsync();
-    throw cause instanceof AppError ? cause : new AppError('databaseUnreadable', {}, { cause });
+    await opened?.closeAsync();
+    if (cause.code === 'databaseTooNew') throw cause;
+    throw new AppError('databaseUnreadable', {}, { cause });
   }
+}
+
+// Makes the file give back the space of what is deleted. Switching that on rewrites the file once,
+// so on a nearly full disk it waits for a later launch.
+async function makeShrinkable(db) {
+  const { auto_vacuum: isOn } = await db.first('PRAGMA auto_vacuum');
+  if (!isOn) await db.exec('PRAGMA auto_vacuum = FULL; VACUUM');
+}
+
+/** Empties the write-ahead log, where deleted text would otherwise stay readable. */
+export function eraseDeleted(db) {
+  return db.exec('PRAGMA wal_checkpoint(TRUNCATE)');
 }

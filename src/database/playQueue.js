@@ -1,12 +1,13 @@
+/** `{ entries, isStarted, playedOn }`. An entry is `{ id, isByHand }`, and the first is loaded. */
 export async function readQueue(db) {
-  const { currentId, isStarted, upNextIds } = await db.first('SELECT * FROM playQueue');
-  return { currentId, isStarted: isStarted === 1, upNextIds: JSON.parse(upNextIds) };
+  const { entries, isStarted, playedOn } = await db.first('SELECT * FROM playQueue');
+  return { entries: JSON.parse(entries), isStarted: isStarted === 1, playedOn };
 }
 
-export function writeQueue(db, { currentId, isStarted, upNextIds }) {
-  return db.run('UPDATE playQueue SET currentId = ?, isStarted = ?, upNextIds = ?', [
-    currentId,
+export function writeQueue(db, { entries, isStarted, playedOn }) {
+  return db.run('UPDATE playQueue SET entries = ?, isStarted = ?, playedOn = ?', [
+    JSON.stringify(entries),
     isStarted,
-    JSON.stringify(upNextIds),
+    playedOn,
   ]);
 }

@@ -1,4 +1,4 @@
-import { insertRows, LIST, updateRow } from './statements.js';
+import { insertRows, LIST, updateRows } from './statements.js';
 
 const toSite = (row) => ({
   ...row,
@@ -21,19 +21,21 @@ export async function findSite(db, id) {
   return site;
 }
 
-export async function hasSites(db) {
-  return (await db.first('SELECT 1 FROM sites LIMIT 1')) !== null;
-}
-
 export function insertSites(db, sites) {
   return insertRows(db, 'sites', sites);
 }
 
 export function updateSite(db, id, fields) {
-  return updateRow(db, 'sites', id, fields);
+  return updateRows(db, 'sites', [id], fields);
 }
 
 /** Its posts go with it. */
 export function deleteSite(db, id) {
   return db.run('DELETE FROM sites WHERE id = ?', [id]);
+}
+
+/** The addresses of the two feeds that answered last. */
+export async function listLastAnsweredFeeds(db) {
+  const rows = await db.all('SELECT feedUrl FROM sites ORDER BY lastSuccessAt DESC LIMIT 2');
+  return rows.map(({ feedUrl }) => feedUrl);
 }

@@ -21,23 +21,29 @@ export async function insertRows(db, table, rows) {
   return inserted;
 }
 
-/** Sets `fields` on one row. Their names come from our code, never from input. */
-export function updateRow(db, table, id, fields) {
+/** Sets `fields` on the rows with these `ids`. Their names come from our code, never from input. */
+export function updateRows(db, table, ids, fields) {
   const assignments = Object.keys(fields).map((column) => `${column} = ?`);
-  return db.run(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...Object.values(fields), id]);
+  return db.run(`UPDATE ${table} SET ${assignments} WHERE id IN ${LIST}`, [
+    ...Object.values(fields),
+    JSON.stringify(ids),
+  ]);
 }
 
 /**
- * One page of items, newest first, as `{ rows, next }`. Pass `next` back as `after` for the page
+ * One page of rows, newest first, as `{ rows, next }`. Pass `next` back as `after` for the page
  * that follows; seeking by it costs the same however deep the page is.
  */
-export async function selectPage(db, { select, where, params, order: [date, id], after }) {
-  const conditions = after ? [...where, `(${date}, ${id}) < (?, ?)`] : where;
+export async function selectPage(db, { columns, from, where, params, order: [date, tie], after }) {
+  const conditions = after ? [...where, `(${date}, ${tie}) < (?, ?)`] : where;
   const rows = await db.all(
-    `${select} WHERE ${conditions.join(' AND ')}
-     ORDER BY ${date} DESC, ${id} DESC LIMIT ${PAGE_SIZE}`,
+    `SELECT ${columns}, json_array(${date}, ${tie}) AS cursor FROM ${from}
+     WHERE ${conditions.join(' AND ')} ORDER BY ${date} DESC, ${tie} DESC LIMIT ${PAGE_SIZE}`,
     [...params, ...(after ?? [])],
   );
   const last = rows[PAGE_SIZE - 1];
-  return { rows, next: last ? [last.date, last.id] : null };
+  return {
+    rows: rows.map(({ cursor, ...row }) => row),
+    next: last ? JSON.parse(last.cursor) : null,
+  };
 }

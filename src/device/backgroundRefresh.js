@@ -9,13 +9,15 @@ const MINUTES_BETWEEN = 3 * 60;
  * Runs `refresh` now and then while the app is not in use, when the system allows. Call this as the
  * bundle loads: the system may start the app for the task alone, without a screen.
  */
-export function refreshInBackground(refresh) {
+export function refreshInBackground({ log }, refresh) {
   defineTask(TASK, () =>
     refresh().then(
       () => BackgroundTaskResult.Success,
-      () => BackgroundTaskResult.Failed,
+      log.caught('background refresh', BackgroundTaskResult.Failed),
     ),
   );
   // Where background work is refused, the app still refreshes on opening.
-  registerTaskAsync(TASK, { minimumInterval: MINUTES_BETWEEN }).catch(() => {});
+  registerTaskAsync(TASK, { minimumInterval: MINUTES_BETWEEN }).catch(
+    log.caught('background refresh'),
+  );
 }

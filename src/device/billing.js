@@ -32,7 +32,7 @@ const unreachable = (cause) => new AppError('storeUnreachable', {}, { cause });
  *   function. The listener is awaited before the sale is finished and before `purchase` resolves.
  * Without an answer from the store, each call rejects with the AppError `storeUnreachable`.
  */
-export function createBilling({ clock }) {
+export function createBilling({ clock, log }) {
   const listeners = new Set();
   const deliveries = new Map();
   let updates = null;
@@ -55,14 +55,17 @@ export function createBilling({ clock }) {
   }
 
   async function grantAndFinish(bought) {
-    const tryAgainLater = () => deliveries.delete(bought.id);
+    function tryAgainLater(error) {
+      log.error('billing', error);
+      deliveries.delete(bought.id);
+    }
     try {
       // A forgotten subscription's renewal must not replace a lifetime plan.
-      const owned = await Store.getAvailablePurchases().catch(() => []);
+      const owned = await Store.getAvailablePurchases().catch(log.caught('billing', []));
       const plan = bestPlan([bought, ...owned], clock.now());
       if (plan) await Promise.all([...listeners].map((listener) => listener(plan)));
     } catch (error) {
-      tryAgainLater();
+      tryAgainLater(error);
       throw error;
     }
     await Store.finishTransaction({ purchase: bought, isConsumable: false }).catch(tryAgainLater);
@@ -73,7 +76,7 @@ export function createBilling({ clock }) {
     // Google refunds a purchase that is left unfinished for three days.
     const unfinished =
       Platform.OS === 'ios'
-        ? await Store.getPendingTransactionsIOS().catch(() => [])
+        ? await Store.getPendingTransactionsIOS().catch(log.caught('billing', []))
         : owned.filter(({ isAcknowledgedAndroid }) => !isAcknowledgedAndroid);
     await Promise.allSettled(unfinished.map(deliver));
     return bestPlan(owned, clock.now());
@@ -82,6 +85,7 @@ export function createBilling({ clock }) {
   async function restore() {
     // Declining Apple's password prompt fails this step, though the phone may know the plan.
     const failure = await ask(Store.restorePurchases).catch((error) => error);
+    if (failure) log.error('billing', failure);
     const plan = await currentPlan();
     if (!plan && failure) throw failure;
     return plan;
@@ -90,6 +94,7 @@ export function createBilling({ clock }) {
   async function purchase(planId) {
     const order = await ask(() => orderFor(planId));
     const { purchases, error } = await checkOut(order, clock);
+    if (error) log.error('buying', error);
     if (UNREACHABLE.includes(error?.code)) throw unreachable(error);
     if (error && error.code !== ErrorCode.AlreadyOwned) return OUTCOMES[error.code] ?? 'refused';
 
@@ -111,7 +116,9 @@ export function createBilling({ clock }) {
     onPlan(listener) {
       listeners.add(listener);
       // A delivery that fails here stays unfinished, so `currentPlan` meets it again.
-      updates ??= Store.purchaseUpdatedListener((bought) => deliver(bought).catch(() => {}));
+      updates ??= Store.purchaseUpdatedListener((bought) =>
+        deliver(bought).catch(log.caught('billing')),
+      );
       return () => listeners.delete(listener);
     },
   };

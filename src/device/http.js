@@ -1,4 +1,4 @@
-import { MEGABYTE, REQUEST_TIMEOUT } from '../config/limits.js';
+import { REQUEST_TIMEOUT } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { mayFollowLink, resolveAddress } from '../text/addresses.js';
 import { joinBytes, refuseIfLarger } from '../text/bytes.js';
@@ -6,66 +6,54 @@ import { decodeText } from '../text/decoding.js';
 
 /**
  * Http
- * `get(url, { headers, maxBytes, isPatient })` resolves, for any status, to `{ ok, status, url,
- * contentType, etag, lastModified, retryAfter, bytes, text() }`. `maxBytes(contentType)` gives the
- * size cap. With `isPatient`, each megabyte restarts the deadline, so that a large PDF can arrive.
- * It rejects with the AppError `unreachable` or `tooLarge`.
+ * `get(url, options)` resolves, for any status, to `{ ok, status, url, contentType, etag,
+ * lastModified, retryAfter, date, bytes, text(), isCutShort }`. It rejects with the AppError
+ * `unreachable` or `tooLarge`. It gives up after 15 seconds without progress. The options are
+ * - `headers`, an abort `signal`, and `timeLimit` for the whole request;
+ * - `maxBytes(contentType, opening)`, which is shown the body's first `openingBytes` and gives its
+ *   size cap, or throws an AppError to refuse it. Without this, no body is read;
+ * - `onAnswer(finalUrl)`, which is called when the headers arrive.
  */
 export function createHttp({ fetch, clock }) {
   async function get(url, options) {
-    const controller = new AbortController();
-    let cancelDeadline, restartDeadline;
-    // An aborted request may never settle on a phone, so the deadline rejects by itself.
-    const deadline = new Promise((_, reject) => {
-      restartDeadline = () => {
-        cancelDeadline?.();
-        cancelDeadline = clock.after(REQUEST_TIMEOUT, () => reject(new AppError('unreachable')));
-      };
-    });
-    const onMegabyte = () => options.isPatient && restartDeadline();
-    restartDeadline();
+    const watch = watchProgress(clock, options);
     try {
-      const response = await Promise.race([
-        request(url, { ...options, onMegabyte }, controller.signal),
-        deadline,
-      ]);
-      // An error page's body is never read, and iOS would go on downloading it.
-      if (response.status >= 400) controller.abort();
-      return response;
+      return await request(url, options, watch);
     } catch (cause) {
-      controller.abort();
       throw cause instanceof AppError ? cause : new AppError('unreachable', {}, { cause });
     } finally {
-      cancelDeadline();
+      watch.end();
     }
   }
 
-  async function request(url, { headers, maxBytes, onMegabyte }, signal) {
-    if (!resolveAddress(url)) throw new AppError('unreachable');
-    const response = await fetch(url, {
-      // iOS would otherwise answer from its own cache.
-      headers: { 'Cache-Control': 'no-cache', ...headers },
-      credentials: 'omit',
-      signal,
-    });
+  async function request(url, options, watch) {
+    if (!resolveAddress(url)) throw new Error('Only http and https addresses are fetched.');
+    const response = await watch.next(
+      fetch(url, {
+        // iOS would otherwise answer from its own cache.
+        headers: { 'Cache-Control': 'no-cache', ...options.headers },
+        credentials: 'omit',
+        signal: watch.signal,
+      }),
+    );
     const finalUrl = response.url || url;
-    if (finalUrl !== url && !mayFollowLink(finalUrl, url)) throw new AppError('unreachable');
+    options.onAnswer?.(finalUrl);
+    if (finalUrl !== url && !mayFollowLink(finalUrl, url))
+      throw new Error('It redirects to a private address.');
 
-    const { ok, status } = response;
-    const contentType = response.headers.get('content-type') ?? '';
-    const bytes =
-      ok && response.body
-        ? await readBody(response, maxBytes(contentType), onMegabyte)
-        : new Uint8Array();
+    const { ok, status, headers } = response;
+    const contentType = headers.get('content-type') ?? '';
+    const hasBody = ok && response.body && options.maxBytes;
+    const { bytes, isCutShort } = hasBody
+      ? await readBody(response, contentType, options, watch)
+      : NO_BODY;
     return {
-      ok,
-      status,
+      ...{ ok, status, contentType, bytes, isCutShort },
       url: finalUrl,
-      contentType,
-      etag: response.headers.get('etag'),
-      lastModified: response.headers.get('last-modified'),
-      retryAfter: response.headers.get('retry-after'),
-      bytes,
+      etag: headers.get('etag'),
+      lastModified: headers.get('last-modified'),
+      retryAfter: headers.get('retry-after'),
+      date: headers.get('date'),
       text: () => decodeText(bytes, contentType),
     };
   }
@@ -73,20 +61,60 @@ export function createHttp({ fetch, clock }) {
   return { get };
 }
 
-async function readBody({ body, headers }, maxBytes, onMegabyte) {
-  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
-  refuseIfLarger(promised, maxBytes);
+const NO_BODY = { bytes: new Uint8Array(), isCutShort: false };
 
+// An aborted request may never settle on a phone, so each step that waits can fail by itself.
+function watchProgress(clock, { timeLimit, signal }) {
+  const controller = new AbortController();
+  const endsAt = clock.now() + timeLimit;
+  let cancelWait;
+
+  const next = (step) =>
+    new Promise((resolve, reject) => {
+      const giveUp = () => reject(new Error('The request was too slow.'));
+      cancelWait?.();
+      const cancelTimer = clock.after(Math.min(REQUEST_TIMEOUT, endsAt - clock.now()), giveUp);
+      signal?.addEventListener('abort', giveUp);
+      cancelWait = () => {
+        cancelTimer();
+        signal?.removeEventListener('abort', giveUp);
+      };
+      if (signal?.aborted) giveUp();
+      step.then(resolve, reject);
+    });
+
+  function end() {
+    cancelWait?.();
+    // iOS would go on downloading a body that is no longer read.
+    controller.abort();
+  }
+
+  return { next, end, signal: controller.signal };
+}
+
+async function readBody({ body, headers }, contentType, { maxBytes, openingBytes = 0 }, watch) {
+  const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
   const reader = body.getReader();
   const chunks = [];
   let size = 0;
-  for (let part = await reader.read(); !part.done; part = await reader.read()) {
-    chunks.push(part.value);
-    size += part.value.length;
-    refuseIfLarger(size, maxBytes);
-    if (size % MEGABYTE < part.value.length) onMegabyte();
+  let failure = null;
+  let isDone = false;
+
+  async function readUpTo(wanted) {
+    while (!isDone && size < wanted) {
+      const { value } = await watch.next(reader.read()).catch((error) => (failure = error));
+      isDone = !value;
+      if (value) chunks.push(value);
+      size += value?.length ?? 0;
+    }
   }
+
+  await readUpTo(openingBytes);
+  const cap = maxBytes(contentType, joinBytes(chunks));
+  refuseIfLarger(promised, cap);
+  await readUpTo(cap + 1);
+  refuseIfLarger(size, cap);
+  if (failure && size === 0) throw failure;
   // Android can report a dropped download as a finished one.
-  if (size < promised) throw new AppError('unreachable');
-  return joinBytes(chunks);
+  return { bytes: joinBytes(chunks), isCutShort: failure !== null || size < promised };
 }

@@ -11,7 +11,7 @@ import { onArrival } from './arrivals.js';
  * - `onLink(listener)` passes it each earleaf:// link once, starting with the one that launched the
  *   app, and returns its own cancel function.
  */
-export function createLinks() {
+export function createLinks({ foreground }) {
   return {
     async open(url) {
       if (!resolveAddress(url)) throw new AppError('invalidAddress');
@@ -22,7 +22,7 @@ export function createLinks() {
         ? Linking.sendIntent('com.android.settings.TTS_SETTINGS')
         : Linking.openSettings(),
     onLink: (listener) =>
-      onArrival(() => {
+      onArrival(foreground, () => {
         // Despite the second name, these hold the latest link and not only the first.
         const url = Linking.getLinkingURL();
         if (!url) return;

@@ -27,14 +27,14 @@ const AUDIO_MODE = {
 };
 
 /** The system's now-playing panel. Calls take effect in the order that they were made. */
-export function createMediaSession() {
+export function createMediaSession({ log }) {
   const inTurn = pLimit(1);
   let isOpen = false;
   let nowPlaying = null;
   let sentMetadata = null;
 
   // A voice's preview needs no session, but the silent switch would mute it. `open` tries again.
-  if (Platform.OS === 'ios') setAudioModeAsync(AUDIO_MODE).catch(() => {});
+  if (Platform.OS === 'ios') setAudioModeAsync(AUDIO_MODE).catch(log.caught('audio'));
 
   async function open() {
     if (isOpen) return;

@@ -1,5 +1,4 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-import { onReturn } from './arrivals.js';
 
 // Only a definite "no" counts, so that an unsure phone still tries.
 const isOnline = ({ isConnected }) => isConnected !== false;
@@ -10,14 +9,14 @@ const isOnline = ({ isConnected }) => isConnected !== false;
  * - `onChange(listener)` passes it the latest answer, which may be the same as the last, and
  *   returns its own cancel function.
  */
-export function createNetwork() {
-  const ask = () => getNetworkStateAsync().then(isOnline, () => true);
+export function createNetwork({ foreground, log }) {
+  const ask = () => getNetworkStateAsync().then(isOnline, log.caught('network', true));
   return {
     isOnline: ask,
     onChange(listener) {
       const changes = addNetworkStateListener((state) => listener(isOnline(state)));
       // Android tells a dozing app that it has no network, and sends no event when it wakes.
-      const cancelReturns = onReturn(() => ask().then(listener));
+      const cancelReturns = foreground.onReturn(() => ask().then(listener));
       return () => {
         changes.remove();
         cancelReturns();

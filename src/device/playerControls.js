@@ -13,8 +13,8 @@ import { createSilentTrack } from './silentTrack.js';
  *   interruptionEnded, and returns its own cancel function. Unplugging, or another app starting to
  *   play, is an interruption that never ends.
  */
-export function createPlayerControls({ clock }) {
-  const session = createMediaSession();
+export function createPlayerControls({ clock, log }) {
+  const session = createMediaSession({ log });
   const listeners = new Set();
   let track = null;
   // playing, interrupted or paused

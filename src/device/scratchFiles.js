@@ -6,12 +6,23 @@ let filesMade = 0;
 /** `name` as a single step of a path. iOS hands names back with their accents decomposed. */
 export const diskName = (name) => name.normalize().replace(/[/\\]|^\.+$/g, '_');
 
-/** A place for a new file, which lasts until the app is next launched. */
+const unreadable = (cause) => new AppError('fileUnreadable', {}, { cause });
+const scratchFolder = () => new Directory(Paths.cache, 'scratch');
+
+export function discard(fileOrFolder) {
+  if (fileOrFolder?.exists) fileOrFolder.delete();
+}
+
+/** Deletes what earlier launches left in the scratch folder. */
+export function emptyOldScratch() {
+  if (filesMade === 0) discard(scratchFolder());
+}
+
+/** A place for a new file, which lasts until the app is next launched at the latest. */
 export function scratchFile(name) {
-  const root = new Directory(Paths.cache, 'scratch');
-  if (filesMade === 0 && root.exists) root.delete();
+  emptyOldScratch();
   filesMade += 1;
-  const folder = new Directory(root, String(filesMade));
+  const folder = new Directory(scratchFolder(), String(filesMade));
   folder.create({ intermediates: true });
   return new File(folder, diskName(name));
 }
@@ -21,20 +32,22 @@ export function scratchFile(name) {
  * If that fails then so does reading it, which is where the listener can be told.
  */
 export function adoptFile(uri, name) {
-  const unreadable = (cause) => new AppError('fileUnreadable', {}, { cause });
   let copy;
   try {
     copy = scratchFile('incoming');
     new File(uri).moveSync(copy);
   } catch (cause) {
-    return { name, size: 0, read: () => Promise.reject(unreadable(cause)) };
+    return { name, size: 0, read: () => Promise.reject(unreadable(cause)), close() {} };
   }
+  return { ...readableFile(copy, name), close: () => discard(copy) };
+}
 
-  const { size } = copy;
+export function readableFile(file, name) {
+  const { size } = file;
   async function read(offset = 0, length = size) {
     let handle;
     try {
-      handle = copy.open(FileMode.ReadOnly);
+      handle = file.open(FileMode.ReadOnly);
       handle.offset = offset;
       return handle.readBytes(Math.max(0, Math.min(length, size - offset)));
     } catch (cause) {

@@ -16,44 +16,45 @@ import { adoptFile } from './scratchFiles.js';
  * that launched the app, and returns its own cancel function. It takes one listener at a time. The
  * file (see files.js) can be read for as long as the app runs.
  */
-export function createShareInbox() {
+export function createShareInbox({ foreground, log }) {
   const inTurn = pLimit(1);
   return {
     onShare: (listener) =>
-      onArrival(async () => {
-        const share = await inTurn(takeShare);
+      onArrival(foreground, async () => {
+        const share = await inTurn(() => takeShare(log));
         if (share) listener(share);
       }),
   };
 }
 
-async function takeShare() {
-  const payload = waitingPayload();
+async function takeShare(log) {
+  const payload = waitingPayload(log);
   if (!payload) return null;
-  const file = await takeFile(payload);
+  const file = await takeFile(payload, log);
   // Another share may have taken its place while the file was being copied.
-  if (waitingPayload()?.value === payload.value) clearSharedPayloads();
+  if (waitingPayload(log)?.value === payload.value) clearSharedPayloads();
   return file ? { file } : { text: payload.value };
 }
 
 // An iOS app may send a file or a link together with its title.
-function waitingPayload() {
+function waitingPayload(log) {
   try {
     const payloads = getSharedPayloads();
     const ofType = (type) => payloads.find(({ shareType }) => shareType === type);
     return ofType('file') ?? ofType('url') ?? ofType('text') ?? payloads[0];
-  } catch {
+  } catch (error) {
     // iOS throws when the app is built without its share extension.
+    log.error('share sheet', error);
     return undefined;
   }
 }
 
-async function takeFile({ shareType, value }) {
+async function takeFile({ shareType, value }, log) {
   if (Platform.OS === 'ios') {
     return ['text', 'url'].includes(shareType) ? null : adoptFile(value, Paths.basename(value));
   }
   // Android calls a text/xml file "text". Links are never resolved, since that would request them.
   if (!value.startsWith('content://')) return null;
-  const [resolved] = await getResolvedSharedPayloadsAsync().catch(() => []);
+  const [resolved] = await getResolvedSharedPayloadsAsync().catch(log.caught('share sheet', []));
   return adoptFile(resolved?.contentUri, resolved?.originalName ?? t('share.unnamedFile'));
 }

@@ -16,8 +16,8 @@ const ANDROID_WIDGET = 'DailyPicks';
  * isHeard }`. They draw them until the day is over. With no widget, it does no harm.
  * Create this as the bundle loads: Android starts the app without a screen to draw its widget.
  */
-export function createWidgets({ clock, storage }) {
-  return Platform.OS === 'ios' ? { show: showOnIos } : createAndroidWidget(clock, storage);
+export function createWidgets(services) {
+  return Platform.OS === 'ios' ? { show: showOnIos } : createAndroidWidget(services);
 }
 
 async function showOnIos(snapshot) {
@@ -25,7 +25,7 @@ async function showOnIos(snapshot) {
   ExtensionStorage.reloadWidget();
 }
 
-function createAndroidWidget(clock, storage) {
+function createAndroidWidget({ clock, log, storage }) {
   function draw(snapshot, { height }) {
     const now = clock.now();
     const picks = snapshot?.day === dayOf(now) ? snapshot.picks : [];
@@ -37,7 +37,7 @@ function createAndroidWidget(clock, storage) {
     const snapshot = await storage
       .getItem(SNAPSHOT_KEY)
       .then(JSON.parse)
-      .catch(() => null);
+      .catch(log.caught('widget', null));
     renderWidget(draw(snapshot, widgetInfo));
   });
 

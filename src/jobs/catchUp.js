@@ -1,20 +1,29 @@
+import { listWantingText } from '../database/items.js';
+import { needsFetch } from '../rules/fullText.js';
 import { checkAllFeeds } from './feeds/checkFeeds.js';
-import { prepareItems } from './fullText.js';
+import { fetchTexts } from './fullText.js';
+import { discardUnused } from './library/discardUnused.js';
 import { preparePicks } from './picks.js';
 import { listNewPosts } from './queues.js';
 
-/** Checks the feeds and gets ready to play offline. Runs on opening and in the background. */
+/** Checks the feeds and gets ready to play offline. The background task runs this. */
 export async function catchUp(app) {
-  await Promise.all([checkAllFeeds(app), preparePicks(app)]);
+  await Promise.all([checkAllFeeds(app), preparePicks(app), fetchWantedTexts(app)]);
+  await discardUnused(app);
   await prepareForOffline(app);
+}
+
+/** Fetches the text of what was saved by hand. */
+export async function fetchWantedTexts(app) {
+  await fetchTexts(app, await listWantingText(app.db));
 }
 
 /** Fetches the text of the picks and of the first posts that Play would reach, and no more. */
 export async function prepareForOffline(app) {
   await preparePicks(app);
-  const posts = await listNewPosts(app);
-  await prepareItems(
+  const posts = (await listNewPosts(app)).filter(needsFetch);
+  await fetchTexts(
     app,
-    posts.filter(({ readState }) => readState !== 'ok').map(({ id }) => id),
+    posts.map(({ id }) => id),
   );
 }

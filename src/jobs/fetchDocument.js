@@ -1,63 +1,60 @@
-import { MAX_FEED_BYTES, MAX_PDF_BYTES } from '../config/limits.js';
-import { readPage } from '../formats/article/readPage.js';
+import { DOCUMENT_TIME_LIMIT } from '../config/limits.js';
+import { Outcome } from '../config/outcomes.js';
+import { detectFormat, OPENING_BYTES } from '../formats/documents.js';
 import { mayBeFeed } from '../formats/feed/parseFeed.js';
-import { isPdf, readPdf } from '../formats/pdf/readPdf.js';
 import { AppError } from '../i18n/AppError.js';
-import { hostOf, isMediaAddress, isMediaType } from '../text/addresses.js';
+import { judgeAnswer, outcomeOfStatus } from '../rules/answers.js';
+import { isMediaAddress, isMediaType } from '../text/addresses.js';
 import { readFeed } from './feeds/fetchFeed.js';
 import { withYielding } from './yielding.js';
 
-const STATE_OF_STATUS = { 401: 'paywall', 402: 'paywall', 404: 'gone', 410: 'gone' };
-const SIGN_IN_WORDS = /wi-?fi|wlan|hotspot|captive|guest network|internet access/i;
+const OUTCOME_OF_ERROR = {
+  offline: Outcome.NO_CONNECTION,
+  unreachable: Outcome.LOAD_FAILED,
+  media: Outcome.MEDIA,
+  binary: Outcome.BINARY,
+};
 
-/** The article at `url`, as `{ state, title?, siteName?, text? }`. Every failure is a state. */
+/** The document at `url` (see formats/documents.js), with its final `url`. Every failure is an outcome. */
 export async function fetchDocument(app, url) {
-  if (isMediaAddress(url)) return { state: 'media' };
   try {
-    const response = await requestDocument(app, url);
-    const document = response && (await readDocument(app, response));
-    return !document || isSignInPage(url, response, document)
-      ? { state: 'noConnection' }
-      : document;
+    return await readDocument(app, url, await requestDocument(app.signal, url));
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    return { state: error.code === 'media' ? 'media' : 'tooLarge' };
+    app.log.error(`fetching ${url}`, error);
+    return { outcome: OUTCOME_OF_ERROR[error.code] ?? Outcome.TOO_LARGE };
   }
 }
 
-// Public Wi-Fi sends every plain http request to a page of its own, which says nothing of the link.
-function isSignInPage(url, response, { state }) {
-  if (state !== 'tooShort' || !url.startsWith('http:')) return false;
-  return (
-    hostOf(response.url) !== hostOf(url) ||
-    (response.url.startsWith('http:') && SIGN_IN_WORDS.test(response.text()))
-  );
+export async function requestDocument(http, url) {
+  if (isMediaAddress(url)) throw new AppError('media');
+  return http.get(url, {
+    headers: { Accept: 'text/html, */*;q=0.8' },
+    openingBytes: OPENING_BYTES,
+    maxBytes,
+    timeLimit: DOCUMENT_TIME_LIMIT,
+  });
 }
 
-/** The response, or null when the site can't be reached. */
-export async function requestDocument(app, url) {
-  try {
-    return await app.http.get(url, {
-      headers: { Accept: 'text/html, */*;q=0.8' },
-      maxBytes,
-      isPatient: true,
-    });
-  } catch (error) {
-    if (error.code === 'unreachable') return null;
-    throw error;
-  }
-}
-
-function maxBytes(contentType) {
+function maxBytes(contentType, opening) {
   if (isMediaType(contentType)) throw new AppError('media');
-  return /^text\/|xml|json/i.test(contentType) ? MAX_FEED_BYTES : MAX_PDF_BYTES;
+  const format = !/^image\//i.test(contentType) && detectFormat(opening);
+  if (!format) throw new AppError('binary');
+  return format.maxBytes;
 }
 
-export async function readDocument(app, response) {
-  if (!response.ok) return { state: STATE_OF_STATUS[response.status] ?? 'loadFailed' };
-  if (isPdf(response.bytes)) return readPdf(response.bytes, { onPage: withYielding(app.clock) });
-  if (/^image\//i.test(response.contentType)) return { state: 'tooShort' };
-  const text = response.text();
-  const feed = mayBeFeed(text) && readFeed(response, text);
-  return feed ? { state: 'feed', title: feed.title, feed } : readPage(text, response.url);
+/** What the `response` to a request for `url` holds. */
+export async function readDocument(app, url, response) {
+  const { ok, status, bytes, contentType } = response;
+  if (!ok) {
+    app.log.error(`fetching ${url}`, new Error(`HTTP ${status}`));
+    return { outcome: outcomeOfStatus(status), url: response.url };
+  }
+  const format = detectFormat(bytes);
+  const feed = format.type.startsWith('text/') && mayBeFeed(bytes) && readFeed(app, response);
+  if (feed) return { outcome: Outcome.FEED, title: feed.title, feed, url: response.url };
+
+  const onProgress = withYielding(app.clock);
+  const document = await format.read(bytes, { url: response.url, contentType, onProgress });
+  return { ...judgeAnswer(url, response, document), url: response.url };
 }

@@ -1,68 +1,74 @@
-import { retitleArticle, updateArticle } from '../database/articles.js';
-import { findItem } from '../database/items.js';
-import { writePosition } from '../database/positions.js';
-import { updatePost } from '../database/posts.js';
-import { readText, replaceText } from '../database/texts.js';
-import { contentAfterFetch, judgeLanguage, needsFetch } from '../rules/fullText.js';
-import { addressKey } from '../text/addresses.js';
+import { ItemKind } from '../config/itemKinds.js';
+import { Outcome } from '../config/outcomes.js';
+import { findItem, updateItems, updateNames } from '../database/items.js';
+import { changesAfterFetch } from '../rules/afterFetch.js';
+import { needsFetch, READ_OUTCOMES } from '../rules/fullText.js';
+import { countSpokenWords } from '../text/content.js';
 import { tidyName } from '../text/words.js';
+import { atomic } from './atomic.js';
+import { loadItem, replaceContent } from './content.js';
 import { fetchDocument } from './fetchDocument.js';
-import { bringBack } from './progress.js';
 
-/** An item with the `text` that is stored for it, or null if it is gone. */
-export async function loadItem(app, id) {
-  const [item, text] = await Promise.all([findItem(app.db, id), readText(app.db, id)]);
-  return item && { ...item, text };
-}
+// Text that has grown by this much since it was heard has not been heard.
+const MUCH_LONGER = 1.25;
 
-/** Like loadItem, but first fetches the full text if that is still to do, or on `retry`. */
-export function prepareItem(app, id, { retry = false } = {}) {
-  return app.once(`prepare ${id}`, async () => {
-    const item = await loadItem(app, id);
-    if (!item) return null;
-    if (item.fetchState === 'full') {
-      if (item.readState !== 'pending') return item;
-      await storeContent(app.db, id, judgeLanguage(item.text, { readState: 'ok' }));
-    } else {
-      const isWanted = item.url && (retry || needsFetch(item));
-      if (!isWanted || !(await app.network.isOnline())) return item;
-      await storeDocument(app.db, item, await fetchDocument(app, item.url));
-    }
-    return loadItem(app, id);
+/** Fetches an item's text if that is still to do, or if the listener asked. Resolves to the item. */
+export function fetchText(app, id, { isAsked = false } = {}) {
+  return app.once(`fetch ${id} ${isAsked}`, async () => {
+    const item = await findItem(app.db, id);
+    const isWanted = item?.url && (isAsked || needsFetch(item));
+    if (!isWanted || !(await app.network.isOnline())) return item;
+    await storeDocument(app, id, await fetchDocument(app, item.url), isAsked);
+    return findItem(app.db, id);
   });
 }
 
 /** One at a time, so that fetching ahead never crowds out what the listener is waiting for. */
-export async function prepareItems(app, ids) {
-  for (const id of ids) await prepareItem(app, id);
+export async function fetchTexts(app, ids) {
+  for (const id of ids) {
+    if (app.signal.isLost()) return;
+    await fetchText(app, id);
+  }
 }
 
-/** Records what was found at an item's address. */
-export function storeDocument(connection, item, document) {
-  return connection.transaction(async (db) => {
-    if (!(await findItem(db, item.id))) return;
-    const content = contentAfterFetch(item, document);
-    await storeContent(db, item.id, content);
-    const hasHeardSummary = item.fetchState === 'summaryOnly' && item.listenState === 'heard';
-    if (hasHeardSummary && content.text) await bringBack({ db }, item.id);
-    // A page with hardly any text may be a sign-in or error page, whose name is not the article's.
-    if (item.kind !== 'web' || (document.state === 'tooShort' && item.url.startsWith('http:')))
-      return;
-    const isUntitled = item.title === tidyName(addressKey(item.url));
-    await retitleArticle(db, {
-      ...item,
-      title: (isUntitled && tidyName(document.title ?? '')) || item.title,
-      siteName: tidyName(document.siteName ?? '') || item.siteName,
-    });
+/** Records what was found at an item's address, against the item as it is by then. */
+export const storeDocument = atomic(async (app, id, document, isAsked) => {
+  const item = await loadItem(app, id);
+  if (!item) return;
+  const { content, ...fields } = changesAfterFetch(item, document, isAsked);
+  if (!fields.outcome) return;
+
+  const wasPartial = item.wordCount > 0 && (item.isIncomplete || item.outcome !== Outcome.OK);
+  const isMostlyNew =
+    wasPartial && content && countSpokenWords(content) > item.wordCount * MUCH_LONGER;
+  await updateItems(app.db, [id], {
+    ...fields,
+    wantsText: item.wantsText && needsFetch({ ...item, ...fields }),
+    // Only listening moves the place, so an item that was marked by hand stays Heard.
+    isHeard: item.isHeard && !(isMostlyNew && item.placedAt >= item.changedAt),
   });
+  if (content) await replaceContent(app, item, withKnownFacts(content, item));
+  if (item.kind === ItemKind.LINK) await updateNames(app.db, withNamesFrom(document, item));
+});
+
+// A feed's author and date are surer than what can be made out on a page.
+function withKnownFacts(content, item) {
+  const known = { ...item.content, author: item.author };
+  const [first, second] = item.kind === ItemKind.LINK ? [content, known] : [known, content];
+  return {
+    ...content,
+    author: first.author ?? second.author,
+    publishedAt: first.publishedAt ?? second.publishedAt,
+    image: content.image ?? item.image,
+  };
 }
 
-export function storeContent(connection, id, { text, ...fields }) {
-  return connection.transaction(async (db) => {
-    await updateArticle(db, id, fields);
-    await updatePost(db, id, fields);
-    if (text === undefined) return;
-    await replaceText(db, id, text);
-    await writePosition(db, id, 0);
-  });
+// The title of a page that couldn't be read is kept only until the page can be.
+function withNamesFrom({ outcome, title = '', siteName = '' }, item) {
+  return {
+    ...item,
+    title: (item.isTitleProvisional && tidyName(title)) || item.title,
+    isTitleProvisional: item.isTitleProvisional && !(title && READ_OUTCOMES.includes(outcome)),
+    siteName: tidyName(siteName) || item.siteName,
+  };
 }

@@ -1,13 +1,16 @@
 import pLimit from 'p-limit';
 import { FEEDS_AT_ONCE } from '../config/limits.js';
 import { openDatabase } from '../database/openDatabase.js';
+import { createRequestLimiter } from './feeds/requestLimiter.js';
+import { watchSignal } from './signal.js';
+import { withYielding } from './yielding.js';
 
 /** Makes `open(services)` run once for those services, unless it fails. */
 export function sharedPerServices(open) {
   const opened = new WeakMap();
-  return (services) => {
+  return (services, ...rest) => {
     if (!opened.has(services)) {
-      opened.set(services, open(services));
+      opened.set(services, open(services, ...rest));
       opened.get(services).catch(() => opened.delete(services));
     }
     return opened.get(services);
@@ -17,13 +20,15 @@ export function sharedPerServices(open) {
 /**
  * The `app` that every job takes: the services, plus
  * - `db`, the open database;
+ * - `signal`, which knows when nothing answers (see signal.js);
  * - `once(key, task)`, which joins a running task with that key rather than start another;
- * - `limitFeedRequests(task)`, which holds feed requests to six at once;
+ * - `limitFeedRequests(request, isUrgent)`, which holds feed requests to six at once;
  * - `limitFeedWrites(task)`, which queues one feed at a time for the database, so that Play can get in.
  * The screens and the background task can share a process, and then share this too.
+ * `onUpgrade(fraction)` is called while an older database is brought up to date.
  */
-export const openApp = sharedPerServices(async (services) => {
-  const db = await openDatabase(services.sqlite);
+export const openApp = sharedPerServices(async (services, onUpgrade) => {
+  const db = await openDatabase(services, withYielding(services.clock, onUpgrade));
   const running = new Map();
 
   function once(key, task) {
@@ -37,9 +42,10 @@ export const openApp = sharedPerServices(async (services) => {
 
   return {
     ...services,
+    ...watchSignal({ ...services, db, once }),
     db,
     once,
-    limitFeedRequests: pLimit(FEEDS_AT_ONCE),
+    limitFeedRequests: createRequestLimiter(FEEDS_AT_ONCE),
     limitFeedWrites: pLimit(1),
   };
 });

@@ -1,14 +1,20 @@
 import { readEntitlement, writePlan } from '../database/entitlement.js';
 import { mayListen } from '../rules/freeGate.js';
+import { atomic } from './atomic.js';
 
-/** An unreachable store is no news: the stored entitlement stands until the store answers. */
-export async function syncPlan({ billing, db }) {
-  const before = await readEntitlement(db);
-  const plan = await billing.currentPlan().catch(() => undefined);
-  // Android returns to the foreground mid-purchase, and that answer must not undo the purchase.
-  const isOutdated = (await readEntitlement(db)).source !== before.source;
-  if (plan !== undefined && !isOutdated) await writePlan(db, plan);
+/** Resolves to whether the store answered. Until it does, the stored entitlement stands. */
+export async function syncPlan(app) {
+  const before = await readEntitlement(app.db);
+  const plan = await app.billing.currentPlan().catch(app.log.caught('checking the plan'));
+  if (plan !== undefined) await replacePlan(app, before, plan);
+  return plan !== undefined;
 }
+
+// A plan can be granted while the store is being asked, and the older answer must not undo it.
+const replacePlan = atomic(async ({ db }, before, plan) => {
+  const { source, expiresAt } = await readEntitlement(db);
+  if (source === before.source && expiresAt === before.expiresAt) await writePlan(db, plan);
+});
 
 /** The free gate. A subscription that looks lapsed may have renewed, so the store is asked first. */
 export async function passesGate(app, item) {

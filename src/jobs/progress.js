@@ -1,29 +1,30 @@
-import { advanceListenState, updateArticle } from '../database/articles.js';
-import { findItem } from '../database/items.js';
-import { writePosition } from '../database/positions.js';
-import { markPostHeard, setPostStates } from '../database/posts.js';
-import { resumePosition } from '../rules/heard.js';
+import { findItem, updateItems } from '../database/items.js';
+import { writePlace } from '../database/places.js';
+import { needsFetch } from '../rules/fullText.js';
+import { countsAsHeard } from '../rules/heard.js';
+import { progressAt } from '../text/progress.js';
+import { atomic } from './atomic.js';
 
-/** Reverses Heard or Drop. */
-export function bringBack(app, id) {
-  return app.db.transaction(async (db) => {
-    const item = await findItem(db, id);
-    const position = resumePosition(item);
-    await writePosition(db, id, position);
-    await updateArticle(db, id, { listenState: position > 0 ? 'partial' : 'unheard' });
-    await setPostStates(db, [id], item.isSaved ? 'saved' : 'new');
-  });
-}
+/** Stores a `position` in a loaded item, and marks it Heard near its end. It never takes Heard away. */
+export const recordPlace = atomic(
+  async ({ db, clock }, item, position, { rate = 1, isFinished } = {}) => {
+    const now = clock.now();
+    const place = {
+      ...item,
+      position,
+      progress: progressAt(item.content, position),
+      placedAt: now,
+    };
+    const isSameText = await writePlace(db, place);
+    if (!isSameText || !(isFinished || (position > 0 && countsAsHeard(place, rate)))) return;
 
-/** Stores how far an item has been listened to. Nothing here takes Heard away. */
-export function recordProgress(app, id, { position, isHeard }) {
-  return app.db.transaction(async (db) => {
-    await writePosition(db, id, position);
-    if (isHeard) {
-      await advanceListenState(db, id, ['unheard', 'partial', 'dropped'], 'heard');
-      await markPostHeard(db, id);
-    } else if (position > 0) {
-      await advanceListenState(db, id, ['unheard'], 'partial');
-    }
-  });
-}
+    const stored = await findItem(db, item.id);
+    // Part of a text is not the item, while the rest may still come.
+    if (stored.isHeard || (stored.isIncomplete && needsFetch(stored))) return;
+    await updateItems(db, [item.id], {
+      isHeard: true,
+      wantsText: needsFetch(stored),
+      changedAt: now,
+    });
+  },
+);

@@ -1,7 +1,9 @@
 import { MAX_QUEUE_LENGTH, NEW_POSTS_SHOWN } from '../config/limits.js';
 import { findItems } from '../database/items.js';
-import { listWaitingPosts } from '../database/posts.js';
-import { withoutRepeats } from '../rules/identity.js';
+import { listWaitingPosts } from '../database/listings.js';
+import { findPickable } from '../database/saves.js';
+import { dayAround } from '../rules/dailyPicks.js';
+import { obstacleOf } from '../rules/fullText.js';
 import { playOrder } from '../rules/playOrder.js';
 import { listPicks } from './picks.js';
 
@@ -10,14 +12,24 @@ export async function latestQueue(app) {
   return playOrder(await listWaitingPosts(app.db, app.clock.now())).slice(0, MAX_QUEUE_LENGTH);
 }
 
-export async function unheardPickIds(app) {
-  const picks = await listPicks(app);
-  return picks.filter(({ listenState }) => listenState !== 'heard').map(({ id }) => id);
+const listUnheardPicks = async (app) => (await listPicks(app)).filter(({ isHeard }) => !isHeard);
+
+/** The ids that Play starts with: the picks, and a save with text for each pick that has none yet. */
+export async function picksQueue(app) {
+  const picks = await listUnheardPicks(app);
+  const ids = picks.map(({ id }) => id);
+  const day = dayAround(app.clock.now());
+  for (let wanted = picks.filter(obstacleOf).length; wanted > 0; wanted -= 1) {
+    const id = await findPickable(app.db, { day, samples: false, outcomes: [], except: ids });
+    if (!id) break;
+    ids.push(id);
+  }
+  return ids;
 }
 
 /** The first posts that Play reaches after the picks. */
 export async function listNewPosts(app) {
-  const pickIds = await unheardPickIds(app);
+  const pickIds = (await listUnheardPicks(app)).map(({ id }) => id);
   const ids = (await latestQueue(app)).filter((id) => !pickIds.includes(id));
-  return withoutRepeats(await findItems(app.db, ids.slice(0, NEW_POSTS_SHOWN)));
+  return findItems(app.db, ids.slice(0, NEW_POSTS_SHOWN));
 }

@@ -2,10 +2,10 @@ import { dayOf } from '../text/calendar.js';
 import { listPicks } from './picks.js';
 
 export async function updateWidgets(app) {
-  const picks = (await listPicks(app)).map(({ title, siteName, listenState }) => ({
+  const picks = (await listPicks(app)).map(({ title, siteName, isHeard }) => ({
     title,
     siteName,
-    isHeard: listenState === 'heard',
+    isHeard,
   }));
   await app.widgets.show({ day: dayOf(app.clock.now()), picks });
 }

@@ -1,33 +1,32 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import EmptyState from '../components/EmptyState.js';
 import { paletteStyles } from '../context/appearance.js';
 import { t } from '../i18n/index.js';
 import Reader from '../screens/reader/Reader.js';
 import { selectPlayingItem } from '../store/playback.js';
-import { readerOpened } from '../store/shell.js';
+import { rootNavigation } from './rootNavigation.js';
 
-/** The right-hand page of an open foldable. */
-export default function ReaderPane() {
-  const dispatch = useDispatch();
-  const isReading = useSelector(({ shell }) => shell.screens.Reader > 0);
+/** The right-hand page of an open foldable. `route` is the reader's, if it is open. */
+export default function ReaderPane({ route }) {
   const playingId = useSelector(selectPlayingItem)?.id;
   const lastPlayingId = useRef(playingId);
+  const isBlank = !route;
 
   // A blank page takes whatever starts to play.
   useEffect(() => {
     const hasChanged = playingId !== lastPlayingId.current;
     lastPlayingId.current = playingId;
-    if (hasChanged && playingId && !isReading) dispatch(readerOpened(playingId));
-  }, [dispatch, playingId, isReading]);
+    if (hasChanged && playingId && isBlank) rootNavigation.navigate('Reader', { id: playingId });
+  }, [playingId, isBlank]);
 
   return (
     <View style={useStyles().page}>
-      {isReading ? (
-        <Reader isPane />
-      ) : (
+      {isBlank ? (
         <EmptyState icon="earleaf" title={t('reader.blank')} message={t('reader.blankDetail')} />
+      ) : (
+        <Reader route={route} onClose={() => rootNavigation.close('Reader')} />
       )}
     </View>
   );

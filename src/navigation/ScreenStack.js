@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { space } from '../config/tokens.js';
@@ -15,8 +16,9 @@ import Sites from '../screens/sites/Sites.js';
 import Suggestions from '../screens/sites/Suggestions.js';
 import Import from '../screens/transfer/Import.js';
 import { leaveImport } from '../store/commands/transfer.js';
-import { readerClosed, screenClosed } from '../store/shell.js';
 import BottomBar from './BottomBar.js';
+import Scene, { inScene } from './Scene.js';
+import { extendStackRouter } from './stackRouter.js';
 import Tabs from './Tabs.js';
 
 const { Navigator, Group, Screen } = createStackNavigator();
@@ -26,46 +28,50 @@ const OPTIONS = {
   headerShown: false,
   cardStyle: { flex: 1 },
   gestureResponseDistance: space.gutter,
+  // A browser measures a detached screen as empty, and its list then loses its rows and its place.
+  detachPreviousScreen: Platform.OS !== 'web',
 };
 
+// Going to a screen that is open already brings it to the top, and doesn't open a second.
+const onlyOne = () => 'only';
+
 const withBottomBar = ({ children }) => (
-  <>
+  <Scene>
     {children}
     <BottomBar />
-  </>
+  </Scene>
 );
 
 export default function ScreenStack({ hasReaderPane }) {
   const dispatch = useDispatch();
   const isOnboarded = useSelector(({ prefs }) => prefs.isOnboarded);
   const stillness = useReducedMotion() && { animation: 'none' };
-  // The store opens some screens, and has to hear when Back closes them.
-  const onLeaving = (action) => ({ beforeRemove: () => dispatch(action) });
 
   return (
-    <Navigator screenOptions={{ ...OPTIONS, ...stillness }}>
+    <Navigator
+      screenOptions={{ ...OPTIONS, ...stillness }}
+      UNSTABLE_router={extendStackRouter}
+      screenLayout={inScene}
+    >
       {isOnboarded ? (
         <Screen name="Tabs" component={Tabs} />
       ) : (
         <Screen name="Onboarding" component={Onboarding} layout={withBottomBar} />
       )}
-      <Screen
-        name="Reader"
-        component={Reader}
-        listeners={hasReaderPane ? {} : onLeaving(readerClosed())}
-      />
-      <Screen name="Paywall" component={Paywall} listeners={onLeaving(screenClosed('Paywall'))} />
+      {!hasReaderPane && <Screen name="Reader" component={Reader} getId={onlyOne} />}
+      <Screen name="Paywall" component={Paywall} getId={onlyOne} />
       <Group screenLayout={withBottomBar}>
         <Screen name="Folder" component={Folder} />
         <Screen name="Sites" component={Sites} />
         <Screen name="Site" component={Site} />
         <Screen name="Directory" component={Directory} />
+        <Screen name="Suggestions" component={Suggestions} getId={onlyOne} />
         <Screen
-          name="Suggestions"
-          component={Suggestions}
-          listeners={onLeaving(screenClosed('Suggestions'))}
+          name="Import"
+          component={Import}
+          getId={onlyOne}
+          listeners={{ beforeRemove: () => dispatch(leaveImport()) }}
         />
-        <Screen name="Import" component={Import} listeners={onLeaving(leaveImport())} />
         <Screen name="Settings" component={Settings} />
         <Screen name="Voices" component={Voices} />
         <Screen name="Pronunciations" component={Pronunciations} />

@@ -3,45 +3,46 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { paletteStyles, usePalette, useScheme } from '../context/appearance.js';
 import { useLayout } from '../context/layout.js';
+import { screenChanged } from '../store/shell.js';
 import Notice from './Notice.js';
 import Overlay from './Overlay.js';
 import ReaderPane from './ReaderPane.js';
-import { rootNavigation } from './rootNavigation.js';
+import { containerRef, dispatchWaiting } from './rootNavigation.js';
 import ScreenStack from './ScreenStack.js';
 import Sidebar from './Sidebar.js';
-import { useRouteWhile } from './useRouteWhile.js';
+import { findRoute } from './stackRouter.js';
 
 /** Arranges the screens for the window's size, with sheets and notices above them. */
 export default function Shell() {
   const styles = useStyles();
+  const dispatch = useDispatch();
   const isDark = useScheme() === 'dark';
   const theme = useNavigationTheme(isDark);
   const { left, right } = useSafeAreaInsets();
   const overlay = useSelector(({ shell }) => shell.overlay);
-  const screens = useSelector(({ shell }) => shell.screens);
   const isOnboarded = useSelector(({ prefs }) => prefs.isOnboarded);
   const layout = useLayout();
   const hasReaderPane = isOnboarded && layout === 'twoPages';
-  const [route, setRoute] = useState(null);
-  const noteRoute = () => setRoute(rootNavigation.getCurrentRoute());
-  const isReady = route !== null;
-  // Folding puts the reader on the stack, so it renews the requests of the screens above it.
-  const requestFor = (name) => isReady && screens[name] > 0 && `${screens[name]} ${hasReaderPane}`;
+  const [{ state, route }, setPlace] = useState({});
 
-  useRouteWhile('Reader', !hasReaderPane && requestFor('Reader'));
-  useRouteWhile('Import', requestFor('Import'));
-  useRouteWhile('Suggestions', requestFor('Suggestions'));
-  useRouteWhile('Paywall', requestFor('Paywall'));
+  function noteRoute() {
+    const current = containerRef.getCurrentRoute();
+    if (route && current.key !== route.key) dispatch(screenChanged());
+    setPlace({ state: containerRef.getRootState(), route: current });
+  }
 
   return (
     <NavigationContainer
-      ref={rootNavigation}
+      ref={containerRef}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={noteRoute}
+      onReady={() => {
+        noteRoute();
+        dispatchWaiting();
+      }}
       onStateChange={noteRoute}
     >
       <View style={styles.pane}>
@@ -54,14 +55,14 @@ export default function Shell() {
           inert={overlay !== null}
           style={[styles.panes, { paddingLeft: left, paddingRight: right }]}
         >
-          {isOnboarded && isReady && layout === 'tablet' && <Sidebar route={route} />}
+          {isOnboarded && route && layout === 'tablet' && <Sidebar route={route} />}
           <View style={styles.pane}>
             <ScreenStack hasReaderPane={hasReaderPane} />
           </View>
-          {hasReaderPane && <ReaderPane />}
+          {hasReaderPane && <ReaderPane route={state?.pane} />}
         </View>
         {overlay && <Overlay {...overlay} />}
-        <Notice />
+        <Notice isOverReader={Boolean(state && findRoute(state, 'Reader'))} />
       </View>
     </NavigationContainer>
   );

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { inScene } from './Scene.js';
 import TabBar from './TabBar.js';
 import { TABS } from './tabList.js';
 
@@ -9,7 +8,7 @@ const { Navigator, Screen } = createBottomTabNavigator();
 export default function Tabs() {
   return (
     <Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={inScene}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
@@ -17,14 +16,5 @@ export default function Tabs() {
         <Screen key={name} name={name} component={screen} />
       ))}
     </Navigator>
-  );
-}
-
-// In a browser, the tabs behind the current one would still take the keyboard's focus.
-function TabScene({ children }) {
-  return (
-    <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
   );
 }

@@ -1,12 +1,17 @@
 import { END_OF_ITEM } from '../config/limits.js';
-import { choosePicks, preparePicks } from '../jobs/picks.js';
-import { latestQueue, unheardPickIds } from '../jobs/queues.js';
+import { findItems } from '../database/items.js';
+import { passesGate } from '../jobs/plan.js';
+import { latestQueue } from '../jobs/queues.js';
+import { obstacleOf } from '../rules/fullText.js';
 import { positionAfterSkip } from '../rules/pace.js';
+import { putBack, replaceQueue, toEntries } from '../rules/queueOrder.js';
+import { dayOf } from '../text/calendar.js';
 import { createItemPlayer } from './itemPlayer.js';
 import { connectLockScreen } from './lockScreen.js';
-import { createPlayback, isActive } from './playback.js';
-import { createQueue } from './queue.js';
+import { createPlayback, entriesOf, isActive, willResume } from './playback.js';
+import { createQueue, idsOf } from './queue.js';
 import { createSleepTimer } from './sleepTimer.js';
+import { createTodayStarter } from './today.js';
 
 /**
  * The player, which outlives every screen. It never waits on a timer or a render, because a locked
@@ -16,17 +21,35 @@ import { createSleepTimer } from './sleepTimer.js';
 export function createPlayer(app, { getPrefs, onError }) {
   const playback = createPlayback();
   const context = { app, playback, getPrefs, onError };
-  const itemPlayer = createItemPlayer(context, onItemEnd);
+  const itemPlayer = createItemPlayer(context, { onEnd, giveWay });
   const queue = createQueue(context, itemPlayer);
+  const startToday = createTodayStarter(context, queue);
 
-  function onItemEnd() {
+  const without = (ids) => (entries) => entries.filter(({ id }) => !ids.includes(id));
+  const remove = (ids, options) => queue.change(without(ids), { announce: true, ...options });
+
+  function onEnd() {
     const shouldStop = playback.state.sleep?.choice === END_OF_ITEM;
     if (shouldStop) playback.update({ sleep: null });
-    queue.advance(!shouldStop).catch(onError);
+    remove([playback.state.item.id], shouldStop && { shouldPlay: false }).catch(onError);
+  }
+
+  // An item whose text is slow to come lets the first that is ready go ahead of it.
+  async function giveWay(slow) {
+    const playable = (await findItems(app.db, idsOf(playback.state.upNext))).filter(
+      (item) => !obstacleOf(item),
+    );
+    const ready =
+      playable.find(({ isIncomplete }) => !isIncomplete) ?? (obstacleOf(slow) && playable[0]);
+    if (!ready) return false;
+    const overtake = (entries) =>
+      entries[0]?.id === slow.id ? [{ id: ready.id }, ...entries] : entries;
+    await queue.change(overtake, { announce: true, patience: 0 });
+    return true;
   }
 
   function suspend() {
-    queue.cancelStart();
+    queue.cancelPlay();
     itemPlayer.pause();
   }
 
@@ -36,68 +59,72 @@ export function createPlayer(app, { getPrefs, onError }) {
   }
 
   async function resume() {
+    if (!playback.state.item) return startToday();
     if (!isActive(playback.state)) await itemPlayer.play();
-  }
-
-  /** Today's picks, then Play Latest. Resolves to false when there is nothing to hear. */
-  async function playToday() {
-    await choosePicks(app);
-    const pickIds = await unheardPickIds(app);
-    if (pickIds.length === 0) return startIfAny(currentFirst(await latestQueue(app)));
-    // Speech starts first. Ordering thousands of posts can happen while it runs.
-    await queue.start(currentFirst(pickIds));
-    if (!pickIds.includes(playback.state.item?.id)) return true;
-    await queue.insert(await latestQueue(app), 'last');
-    queueReplacementPicks(pickIds).catch(onError);
     return true;
   }
 
-  // Play may be pressed before a pick has turned out to be a dead link.
-  async function queueReplacementPicks(queuedIds) {
-    await preparePicks(app);
-    const ids = await unheardPickIds(app);
-    const added = ids.filter((id) => !queuedIds.includes(id));
-    if (added.length === 0 || !playback.state.item) return;
-    const waiting = new Set(playback.state.upNext.map(({ id }) => id));
-    await queue.insert(
-      ids.filter((id) => waiting.has(id) || added.includes(id)),
-      'first',
-    );
-    await queue.remove(queuedIds.filter((id) => waiting.has(id) && !ids.includes(id)));
-  }
-
-  // Play after a pause carries on with the same item.
-  function currentFirst(ids) {
-    const currentId = playback.state.isStarted && playback.state.item.id;
-    return ids.includes(currentId) ? [...new Set([currentId, ...ids])] : ids;
-  }
-
-  async function startIfAny(ids) {
-    await queue.start(ids);
+  async function playItems(ids) {
+    if (ids.length > 0) await queue.change((old) => replaceQueue(old, ids), { shouldPlay: true });
     return ids.length > 0;
   }
+
+  async function followDatabase(tables) {
+    const { item, problem, status } = playback.state;
+    if (tables.includes('items') || (tables.includes('places') && status === 'paused'))
+      await itemPlayer.refresh();
+    const isLetIn =
+      problem === 'gated' && tables.includes('entitlement') && (await passesGate(app, item));
+    if (isLetIn && playback.state.problem === 'gated') playback.update({ problem: null });
+  }
+  app.db.onChange((tables) => followDatabase(tables).catch(onError));
 
   const player = {
     getState: () => playback.state,
     subscribe: playback.subscribe,
     restore: queue.restore,
-    playToday,
-    playLatest: async () => startIfAny(await latestQueue(app)),
-    playItems: queue.start,
+
+    // These three resolve to false when there is nothing to hear.
+    playToday: () => (willResume(playback.state, dayOf(app.clock.now())) ? resume() : startToday()),
+    playLatest: async () => playItems(await latestQueue(app)),
+    playItems,
+
+    /** Plays one item now. What it interrupts comes next, and the rest waits. */
+    playNow: (id, options) =>
+      queue.change((entries) => [{ id }, ...entries], { shouldPlay: true, ...options }),
+    playNext: (...ids) =>
+      queue.change((entries) => [
+        ...entries.slice(0, 1),
+        ...toEntries(ids, true),
+        ...entries.slice(1),
+      ]),
+    remove,
+    /** What `putBack` needs to undo the removal of `ids`. */
+    noteQueue: (ids) => ({
+      ids,
+      before: entriesOf(playback.state),
+      wasPlaying: isActive(playback.state),
+    }),
+    putBack: ({ ids, before, wasPlaying }) =>
+      queue.change(
+        (entries) => putBack(entries, before, ids),
+        !playback.state.item && { shouldPlay: wasPlaying && ids.includes(before[0].id) },
+      ),
+
     pause,
     resume,
     toggle: async () => (isActive(playback.state) ? pause() : resume()),
+    // On the last item there is nothing to go on to, so it plays on.
+    next: () =>
+      queue.change((entries) => entries.slice(Math.min(1, entries.length - 1)), {
+        announce: true,
+        shouldPlay: true,
+      }),
     seek: (offset) => itemPlayer.seek(() => offset),
     skip: (seconds) =>
-      itemPlayer.seek((text, position) =>
-        positionAfterSkip(text, position, seconds, getPrefs().rate),
+      itemPlayer.seek((content, position) =>
+        positionAfterSkip(content, position, seconds, getPrefs().rate),
       ),
-    next: () => queue.advance(true),
-    stop: queue.clear,
-    playNext: (...ids) => queue.insert(ids, 'first'),
-    jumpTo: queue.jumpTo,
-    remove: queue.remove,
-    whileUnloaded: queue.whileUnloaded,
     setSleep: createSleepTimer(context, pause),
     applyPrefs: itemPlayer.applyPrefs,
     say: itemPlayer.say,

@@ -1,7 +1,9 @@
+import { Outcome } from '../config/outcomes.js';
+import { findItem } from '../database/items.js';
 import { t } from '../i18n/index.js';
-import { loadItem, prepareItem } from '../jobs/fullText.js';
+import { loadItem } from '../jobs/content.js';
 import { passesGate } from '../jobs/plan.js';
-import { obstacleOf } from '../rules/fullText.js';
+import { isSummary, obstacleOf } from '../rules/fullText.js';
 import { resumePosition } from '../rules/heard.js';
 import { createSpokenForm } from '../text/spokenForm.js';
 import { createNarrator } from './narrator.js';
@@ -9,12 +11,14 @@ import { createPlaceTracker } from './placeTracker.js';
 import { isActive } from './playback.js';
 import { readScript } from './script.js';
 import { findVoiceId } from './voices.js';
+import { PATIENCE, waitForText } from './waitForText.js';
 
 /**
  * Plays one item at a time. Every way of starting speech comes through `play`, and so through the
  * free gate. `onEnd` is called when the item, or the reason it can't be read, has been spoken.
+ * `giveWay(item)` is asked to play something else when its text is slow to come.
  */
-export function createItemPlayer(context, onEnd) {
+export function createItemPlayer(context, { onEnd, giveWay }) {
   const { app, playback, getPrefs, onError } = context;
   const narrator = createNarrator(app);
   // Each command takes a new turn, and work begun in an earlier turn is abandoned.
@@ -23,6 +27,7 @@ export function createItemPlayer(context, onEnd) {
   let needsAnnouncing = false;
   let voiceId = null;
   let lastObstacle = null;
+  let previewTurn = null;
 
   function silence() {
     turn += 1;
@@ -35,80 +40,92 @@ export function createItemPlayer(context, onEnd) {
     place = null;
   }
 
-  /** Puts an item on the deck, silent until `play`. */
+  /** Loads an item, silent until `play`. */
   function load(item, { announce = false, ...state }) {
     unload();
     needsAnnouncing = announce;
-    const start = { position: item.position, sentence: null, word: null };
-    playback.update({ item, ...start, isStarted: false, problem: null, ...state });
+    const { position, progress } = item;
+    const unstarted = {
+      sentence: null,
+      word: null,
+      isStarted: false,
+      isFetching: false,
+      problem: null,
+    };
+    playback.update({ item, position, progress, ...unstarted, ...state });
   }
 
   function pause(problem = null) {
     silence();
-    if (playback.state.item) playback.update({ status: 'paused', problem });
+    if (playback.state.item) playback.update({ status: 'paused', isFetching: false, problem });
   }
 
-  /** Plays on from the current place, or from the offset `from`. */
-  async function play(from) {
-    const { item: loaded } = playback.state;
-    if (!loaded) return;
+  /** Plays on from the current place. Text that is still to come gets `patience` to arrive. */
+  async function play({ patience = PATIENCE } = {}) {
+    if (!playback.state.item) return;
     silence();
     const myTurn = turn;
     const isCurrent = () => turn === myTurn;
     playback.update({ status: 'loading', problem: null });
     try {
-      const { item, problem } = await getReady(playback.state, isCurrent);
-      // A pause while the item loads stops the speech, but not the move to the place asked for.
-      const isStillWanted = isCurrent() || (!place && playback.state.item === loaded);
-      if (item && !obstacleOf(item) && isStillWanted) openAt(item, from);
+      const { item, problem } = await getReady(app.clock.now() + patience, isCurrent);
       if (!isCurrent()) return;
       if (problem) return pause(problem);
       if (!item) return onEnd();
       // Offline, a run of items that need a connection is explained once.
-      const isOldNews = needsAnnouncing && lastObstacle === 'noConnection';
+      const isOldNews = needsAnnouncing && lastObstacle === Outcome.NO_CONNECTION;
       lastObstacle = obstacleOf(item);
-      if (isOldNews && lastObstacle === 'noConnection') return onEnd();
+      if (isOldNews && lastObstacle === Outcome.NO_CONNECTION) return onEnd();
       if (lastObstacle) return explainObstacle(item);
-      speak();
+      if (place?.item.revision !== item.revision) open(item);
+      speak(item);
     } catch (error) {
       if (isCurrent()) pause();
       onError(error);
     }
   }
 
-  async function getReady({ item: loaded, isStarted }, isCurrent) {
+  async function getReady(deadline, isCurrent) {
+    const { item, isStarted } = playback.state;
     // An item that has begun may finish, even if the plan has lapsed since.
-    if (!isStarted && !(await passesGate(app, loaded))) return { problem: 'gated' };
+    if (!isStarted && !(await passesGate(app, item))) return { problem: 'gated' };
     // The audio session comes before anything slow, since it is what keeps a locked phone awake.
     if (isCurrent()) await app.playerControls.activate();
     voiceId = await findVoiceId(app, getPrefs().voiceId);
     if (!voiceId) return { problem: 'noVoice' };
-    return { item: await prepareItem(app, loaded.id) };
+    if (!isStarted) {
+      await waitForText(context, item.id, {
+        deadline,
+        onFetch: () => isCurrent() && playback.update({ isFetching: true }),
+        giveWay: (slow) => !isCurrent() || giveWay(slow),
+      });
+    }
+    return { item: await loadItem(app, item.id) };
   }
 
   function open(item) {
-    const { text, ...listed } = item;
+    const { content, ...listed } = item;
     place = createPlaceTracker(context, item);
     playback.update({ item: listed });
     place.show(playback.state.isStarted ? item.position : resumePosition(item));
   }
 
-  function openAt(item, from) {
-    if (place?.item.text !== item.text) open(item);
-    if (from === undefined) return;
-    place.show(from);
-    place.storeIfMoved();
-  }
-
-  function speak() {
-    const { item, onSentence, onWord, finish } = place;
+  function speak(item = playback.state.item) {
+    const { onSentence, onWord, finish } = place;
     const { position, isStarted } = playback.state;
-    const intro = [];
-    if (!isStarted && needsAnnouncing) intro.push(t('spoken.next', item));
-    if (!isStarted && item.fetchState === 'summaryOnly') intro.push(t('spoken.summaryOnly'));
-    playback.update({ status: 'playing' });
+    const intro = [
+      needsAnnouncing && t('spoken.next', item),
+      isSummary(item) && t('spoken.summaryOnly'),
+    ];
+    const outro = item.isIncomplete && !isSummary(item) ? [t('spoken.incomplete')] : [];
+    playback.update({ status: 'playing', isFetching: false });
     narrate(
-      { intro, text: item.text, from: position },
+      {
+        intro: isStarted ? [] : intro.filter(Boolean),
+        content: place.item.content,
+        from: position,
+        outro,
+      },
       {
         onSentence,
         onWord,
@@ -120,9 +137,9 @@ export function createItemPlayer(context, onEnd) {
     );
   }
 
-  function explainObstacle({ text, ...item }) {
+  function explainObstacle({ content, ...item }) {
     place = null;
-    playback.update({ status: 'playing', item });
+    playback.update({ status: 'playing', isFetching: false, item });
     const reason = t(`reason.${obstacleOf(item)}`);
     narrate({ intro: [t('spoken.skipping', { title: item.title, reason })] }, { onEnd });
   }
@@ -130,38 +147,54 @@ export function createItemPlayer(context, onEnd) {
   function narrate(passage, listener, voice = voiceId) {
     const { rate, pronunciations } = getPrefs();
     const script = readScript(passage, createSpokenForm(pronunciations));
-    narrator.start(
-      script,
-      { voiceId: voice, rate },
-      { onFail: () => pause('engine'), ...listener },
-    );
+    function onFail() {
+      app.log.error('speaking', new Error(`The voice ${voice} stopped answering.`));
+      pause('engine');
+    }
+    narrator.start(script, { voiceId: voice, rate }, { onFail, ...listener });
   }
 
-  /** Moves to the offset that `locate(text, position)` gives, and plays on if it was playing. */
+  /** Moves to the offset that `locate(content, position)` gives, and plays on if it was playing. */
   async function seek(locate) {
     if (!place) await openStored();
     if (!place) return;
     const { status, position } = playback.state;
     narrator.stop();
-    place.show(locate(place.item.text, position));
+    place.show(locate(place.item.content, position));
     place.storeIfMoved();
     needsAnnouncing = false;
     if (status === 'playing') speak();
   }
 
-  /** Loads the loaded item's stored text, so that its place can be shown and moved while paused. */
+  /** Reads the loaded item's stored text, so that its place can be shown and moved while paused. */
   async function openStored() {
-    const { item: loaded } = playback.state;
-    const item = loaded && (await loadItem(app, loaded.id));
-    if (!place && item && playback.state.item === loaded && !obstacleOf(item)) open(item);
+    const id = playback.state.item?.id;
+    const item = id && (await loadItem(app, id));
+    if (!place && item && playback.state.item?.id === id && !obstacleOf(item)) open(item);
   }
 
-  /** Says a line that belongs to no item, such as a voice's preview. */
+  /** Takes up what has changed about the loaded item in the database: its title, text or place. */
+  async function refresh() {
+    const [tracked, expected] = [place, place?.storedPosition()];
+    const item = playback.state.item && (await findItem(app.db, playback.state.item.id));
+    if (!item || item.id !== playback.state.item?.id) return;
+    playback.update({ item });
+    if (!place || place !== tracked) return;
+    const wasMoved = item.position !== expected && expected === place.storedPosition();
+    if (item.revision === place.item.revision && !wasMoved) return;
+    place = null;
+    await (isActive(playback.state) ? play({ patience: 0 }) : openStored());
+  }
+
+  /** Says a line that belongs to no item, such as a voice's preview, and then carries on. */
   async function say(line, chosenVoiceId = getPrefs().voiceId) {
+    const shouldResume = isActive(playback.state) || previewTurn === turn;
     pause();
     const myTurn = turn;
+    previewTurn = shouldResume ? turn : null;
     const voice = await findVoiceId(app, chosenVoiceId);
-    if (voice && turn === myTurn) narrate({ intro: [line] }, { onEnd() {} }, voice);
+    if (voice && turn === myTurn)
+      narrate({ intro: [line] }, { onEnd: () => shouldResume && play() }, voice);
   }
 
   /** Lets a new rate, voice or pronunciation take effect from the current word. */
@@ -169,5 +202,5 @@ export function createItemPlayer(context, onEnd) {
     if (isActive(playback.state)) await play();
   }
 
-  return { load, unload, openStored, play, pause, seek, say, applyPrefs };
+  return { load, unload, openStored, refresh, play, pause, seek, say, applyPrefs };
 }

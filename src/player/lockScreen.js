@@ -1,7 +1,6 @@
 import { SKIP_SECONDS } from '../config/limits.js';
-import { t } from '../i18n/index.js';
 import { secondsLeft } from '../rules/pace.js';
-import { isActive } from './playback.js';
+import { describePlayback, isActive } from './playback.js';
 
 /** Shows the player on the lock screen, and obeys the lock screen, headphones and phone calls. */
 export function connectLockScreen({ app, playback, getPrefs, onError }, player) {
@@ -10,17 +9,17 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
   let isPausedByInterruption = false;
 
   function show() {
-    const { item, position, problem } = playback.state;
+    const { item, progress } = playback.state;
     if (!item) return playerControls.hide().catch(onError);
     const { rate } = getPrefs();
-    const totalSeconds = secondsLeft(item, 0, rate);
+    const totalSeconds = secondsLeft({ ...item, progress: 0 }, rate);
     playerControls
       .show({
         title: item.title,
-        subtitle: problem ? t(`lockScreen.${problem}`) : item.siteName,
+        subtitle: describePlayback(playback.state),
         isPlaying: isActive(playback.state),
         isInterrupted: isPausedByInterruption,
-        elapsedSeconds: totalSeconds - secondsLeft(item, position, rate),
+        elapsedSeconds: totalSeconds * progress,
         totalSeconds,
       })
       .catch(onError);
@@ -53,7 +52,7 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
 
   playback.subscribe((state, previous) => {
     if (state.status !== 'paused') isPausedByInterruption = false;
-    const shown = ['status', 'item', 'sentence', 'problem'];
+    const shown = ['status', 'item', 'sentence', 'problem', 'isFetching'];
     if (shown.some((field) => state[field] !== previous[field])) show();
   });
 

@@ -1,23 +1,21 @@
 import { spendFreeItem } from '../database/entitlement.js';
-import { recordProgress } from '../jobs/progress.js';
-import { countsAsHeard } from '../rules/heard.js';
+import { recordPlace } from '../jobs/progress.js';
+import { isAlwaysFree } from '../rules/freeGate.js';
+import { progressAt } from '../text/progress.js';
 import { sentenceAt } from '../text/sentences.js';
 import { wordAt } from '../text/words.js';
 
 /** Keeps the place in one loaded item: on screen at every word, in the database every sentence. */
 export function createPlaceTracker({ app, playback, getPrefs, onError }, item) {
+  const { content } = item;
+  const { text } = content;
   let storedPosition = item.position;
 
-  function store(position = playback.state.position) {
-    storedPosition = position;
-    const isHeard = position > 0 && countsAsHeard(item, position, getPrefs().rate);
-    recordProgress(app, item.id, { position, isHeard }).catch(onError);
-  }
+  const at = (position) => ({ position, progress: progressAt(content, position) });
 
-  /** Shows the word at `offset` as the place, without counting it as listened to. */
-  function show(offset) {
-    const word = wordAt(item.text, Math.max(0, Math.min(offset, item.text.length - 1)));
-    playback.update({ position: word.start, word, sentence: sentenceAt(item.text, word.start) });
+  function store(options) {
+    storedPosition = playback.state.position;
+    recordPlace(app, item, storedPosition, { rate: getPrefs().rate, ...options }).catch(onError);
   }
 
   function storeIfMoved() {
@@ -26,31 +24,31 @@ export function createPlaceTracker({ app, playback, getPrefs, onError }, item) {
 
   return {
     item,
-    show,
     storeIfMoved,
+    storedPosition: () => storedPosition,
+
+    /** Shows the word at `offset` as the place, without counting it as listened to. */
+    show(offset) {
+      const word = wordAt(text, Math.max(0, Math.min(offset, text.length - 1)));
+      playback.update({ ...at(word.start), word, sentence: sentenceAt(text, word.start) });
+    },
 
     onSentence({ sentence, start }) {
-      if (!playback.state.isStarted && !item.isSample)
+      if (!playback.state.isStarted && !isAlwaysFree(item))
         spendFreeItem(app.db, item.id).catch(onError);
-      playback.update({
-        position: start,
-        sentence,
-        word: wordAt(item.text, start),
-        isStarted: true,
-      });
+      playback.update({ ...at(start), sentence, word: wordAt(text, start), isStarted: true });
       storeIfMoved();
     },
 
     onWord({ start, toWritten }, index, isExact) {
-      const word = wordAt(item.text, start + toWritten(index));
+      const word = wordAt(text, start + toWritten(index));
       // A guess may run ahead of the voice, so resuming from it could skip words.
-      playback.update(isExact ? { word, position: word.start } : { word });
+      playback.update(isExact ? { word, ...at(word.start) } : { word });
     },
 
     finish() {
-      storedPosition = 0;
-      playback.update({ position: 0 });
-      recordProgress(app, item.id, { position: 0, isHeard: true }).catch(onError);
+      playback.update(at(0));
+      store({ isFinished: true });
     },
   };
 }

@@ -1,11 +1,17 @@
+import { t } from '../i18n/index.js';
+
 const IDLE = {
   status: 'idle',
   item: null,
   position: 0,
+  progress: 0,
   sentence: null,
   word: null,
   isStarted: false,
+  isByHand: false,
   upNext: [],
+  playedOn: null,
+  isFetching: false,
   problem: null,
   sleep: null,
 };
@@ -13,9 +19,13 @@ const IDLE = {
 /**
  * The player's state, for screens and the lock screen to watch.
  * - `status` is idle, loading, playing or paused.
- * - `position` is the offset in the text that speech resumes from.
+ * - `item` is the loaded item, kept as the database has it.
+ * - `position` is the offset in its text that speech resumes from, and `progress` that as a fraction.
  * - `sentence` and `word` are the ranges to highlight.
  * - `isStarted` is true once the item's own text has begun to be spoken.
+ * - `upNext` has an entry `{ id, isByHand }` for each item to come, and `isByHand` is the loaded one's.
+ * - `playedOn` is the last day on which anything played.
+ * - `isFetching` is true while the item waits for the network.
  * - `problem` says why it paused unasked: gated, noVoice or engine.
  */
 export function createPlayback() {
@@ -28,7 +38,7 @@ export function createPlayback() {
       playback.state = next;
       listeners.forEach((listener) => listener(next, previous));
     },
-    reset: () => playback.update(IDLE),
+    reset: () => playback.update({ ...IDLE, playedOn: playback.state.playedOn }),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -38,3 +48,17 @@ export function createPlayback() {
 }
 
 export const isActive = ({ status }) => status === 'playing' || status === 'loading';
+
+/** The whole queue, the loaded item first. */
+export const entriesOf = ({ item, isByHand, upNext }) =>
+  item ? [{ id: item.id, isByHand }, ...upNext] : [];
+
+/** The line under the loaded item's title. */
+export function describePlayback({ item, problem, isFetching }) {
+  if (problem) return t(`lockScreen.${problem}`);
+  return isFetching ? t('lockScreen.fetching') : item?.siteName;
+}
+
+/** Whether the large Play button carries on, or builds the day's queue. */
+export const willResume = ({ item, playedOn, problem }, today) =>
+  item !== null && playedOn === today && problem !== 'gated';

@@ -1,18 +1,22 @@
-import { RATE } from '../config/limits.js';
 import { secondsLeft } from './pace.js';
 
-const HEARD_FRACTION = 0.95;
+const HEARD_PROGRESS = 0.95;
 const HEARD_SECONDS_LEFT = 20;
+const FINISHED_SECONDS_LEFT = 5;
 
-/** Where Play starts an item. One that was left in its last lines starts again. */
-export function resumePosition(item) {
-  const isFinished = item.listenState === 'heard' && countsAsHeard(item, item.position, RATE.max);
-  return isFinished ? 0 : item.position;
+/** Whether Play carries on from an item's place. From the last few seconds it starts again. */
+export function hasPlace(item) {
+  return item.position > 0 && secondsLeft(item, 1) >= FINISHED_SECONDS_LEFT;
 }
 
-export function countsAsHeard(item, position, rate) {
-  return (
-    position >= item.textLength * HEARD_FRACTION ||
-    secondsLeft(item, position, rate) < HEARD_SECONDS_LEFT
-  );
+export const resumePosition = (item) => (hasPlace(item) ? item.position : 0);
+
+export function countsAsHeard(item, rate) {
+  return item.progress >= HEARD_PROGRESS || secondsLeft(item, rate) < HEARD_SECONDS_LEFT;
+}
+
+/** How long Play would take to finish an item. */
+export function minutesLeft(item, rate) {
+  const seconds = secondsLeft(hasPlace(item) ? item : { ...item, progress: 0 }, rate);
+  return Math.max(1, Math.round(seconds / 60));
 }

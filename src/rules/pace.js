@@ -1,4 +1,5 @@
 import { RATE } from '../config/limits.js';
+import { indexAt } from '../text/content.js';
 import { isSpaceAt, skipSpaces, wordAt } from '../text/words.js';
 
 const WORDS_PER_SECOND = 2.5;
@@ -8,23 +9,25 @@ export function clampRate(rate) {
   return Number(Math.min(RATE.max, Math.max(RATE.min, stepped)).toFixed(2));
 }
 
-export function secondsLeft({ wordCount, textLength }, position, rate) {
-  const wordsLeft = textLength ? wordCount * (1 - position / textLength) : 0;
-  return wordsLeft / (WORDS_PER_SECOND * rate);
-}
-
-export function minutesLeft(item, rate) {
-  return Math.max(1, Math.round(secondsLeft(item, item.position, rate) / 60));
+export function secondsLeft({ wordCount, progress }, rate) {
+  return (wordCount * (1 - progress)) / (WORDS_PER_SECOND * rate);
 }
 
 /** The start of the word `seconds` of speech away from `position`. Negative goes back. */
-export function positionAfterSkip(text, position, seconds, rate) {
+export function positionAfterSkip({ text, blocks }, position, seconds, rate) {
   const step = seconds < 0 ? previousWordStart : nextWordStart;
-  let { start } = wordAt(text, position);
-  for (let words = Math.round(Math.abs(seconds) * WORDS_PER_SECOND * rate); words > 0; words -= 1) {
-    start = step(text, start);
+  const isSpoken = (offset) => blocks[indexAt(blocks, offset)]?.isSpoken;
+  // A passage that is usually skipped counts while the listener is in it.
+  let isInSkipped = !isSpoken(position);
+  let reached = wordAt(text, position).start;
+  let wordsLeft = Math.round(Math.abs(seconds) * WORDS_PER_SECOND * rate);
+  for (let at = reached, next; wordsLeft > 0 && (next = step(text, at)) !== at; at = next) {
+    isInSkipped &&= !isSpoken(next);
+    if (!isInSkipped && !isSpoken(next)) continue;
+    reached = next;
+    wordsLeft -= 1;
   }
-  return start;
+  return reached;
 }
 
 function nextWordStart(text, start) {

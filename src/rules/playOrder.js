@@ -3,10 +3,10 @@
  * its waiting posts newest first.
  */
 export function playOrder(sites) {
-  return [
-    ...takeTurns(sites.filter((site) => site.playFirst)),
-    ...takeTurns(sites.filter((site) => !site.playFirst)),
-  ];
+  const first = takeTurns(sites.filter((site) => site.playFirst));
+  const others = takeTurns(sites.filter((site) => !site.playFirst));
+  // Two sites can list one story.
+  return [...new Set([...first, ...others])];
 }
 
 function takeTurns(sites) {

@@ -4,7 +4,7 @@ import { clampRate } from './pace.js';
 export const APPEARANCES = ['system', 'light', 'dark'];
 export const MAX_PRONUNCIATION_LENGTH = 60;
 // The listener's own choices, which a backup carries to another phone.
-const CHOICES = {
+export const CHOICES = {
   rate: 1,
   voiceId: null,
   pronunciations: [],
@@ -14,6 +14,7 @@ const CHOICES = {
   reminderHour: 8,
   reminderMinute: 0,
   suggestionsShown: false,
+  changedAt: {},
 };
 
 export const defaultPrefs = {
@@ -41,6 +42,8 @@ const CHECKS = new Map(
     reminderHour: isBetween(0, 23),
     reminderMinute: isBetween(0, 59),
     suggestionsShown: isBoolean,
+    changedAt: (times) =>
+      typeof times === 'object' && times !== null && Object.values(times).every(Number.isFinite),
 
     isOnboarded: isBoolean,
     firstVersion: isTextOrNull,
@@ -57,10 +60,4 @@ export function validPrefs(prefs) {
 
 export function portablePrefs(prefs) {
   return Object.fromEntries(Object.entries(validPrefs(prefs)).filter(([name]) => name in CHOICES));
-}
-
-/** One list from two. Where both have a word, the `preferred` way of saying it is kept. */
-export function mergePronunciations(preferred, others) {
-  const taken = new Set(preferred.map(({ written }) => written.toLowerCase()));
-  return [...preferred, ...others.filter(({ written }) => !taken.has(written.toLowerCase()))];
 }

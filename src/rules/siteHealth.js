@@ -19,3 +19,8 @@ export function retryTime(retryAfter, now) {
   const time = /^\d+$/.test(retryAfter) ? now + retryAfter * SECOND : parseDate(retryAfter);
   return time && Math.min(time, now + LONGEST_WAIT);
 }
+
+/** A check that seems to lie in the future was made under a wrong clock, and nothing from it holds. */
+export const wasCheckedAhead = ({ lastCheckedAt }, now) => lastCheckedAt > now;
+
+export const isDue = (site, now) => site.retryAt <= now || wasCheckedAhead(site, now);

@@ -1,12 +1,10 @@
-import { writePlan } from '../database/entitlement.js';
 import { updateWidgets } from '../jobs/widgets.js';
 import { isActive } from '../player/playback.js';
 import { playToday } from './commands/listening.js';
-import { checkPlan } from './commands/plan.js';
+import { checkPlan, grantPlan } from './commands/plan.js';
 import { takeFile } from './commands/transfer.js';
 import { overlayOpened } from './shell.js';
 import { selectIsTransferring } from './transfer.js';
-import { onForeground } from './watchers.js';
 
 // What comes from, or goes to, the rest of the phone.
 
@@ -41,21 +39,21 @@ export function watchShares({ dispatch, getState, subscribe }, { shareInbox }) {
 
 function isBusyAdding(state) {
   const { shell, transfer } = state;
-  const isAsking = shell.screens.Import && ['preview', 'askDateOrder'].includes(transfer.step);
+  const isAsking = ['preview', 'askDateOrder'].includes(transfer.step);
   return Boolean(shell.overlay?.props.shared) || isAsking || selectIsTransferring(state);
 }
 
-export function watchPlan({ dispatch }, { billing, db }) {
-  billing.onPlan((plan) => writePlan(db, plan));
+export function watchPlan({ dispatch }, { billing, foreground }) {
+  billing.onPlan((plan) => dispatch(grantPlan(plan)));
   dispatch(checkPlan());
-  onForeground(() => dispatch(checkPlan()));
+  foreground.onReturn(() => dispatch(checkPlan()));
 }
 
 export function keepWidgetsCurrent(app) {
   // A widget that fails to redraw keeps its last picture, which is not worth an interruption.
-  const update = () => updateWidgets(app).catch(() => {});
+  const update = () => updateWidgets(app).catch(app.log.caught('widget'));
   app.db.onChange(
-    (tables) => (tables.includes('dailyPicks') || tables.includes('articles')) && update(),
+    (tables) => (tables.includes('dailyPicks') || tables.includes('items')) && update(),
   );
   update();
 }

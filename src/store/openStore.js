@@ -1,7 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { RELEASE } from '../config/release.js';
+import { listFileNames } from '../database/items.js';
 import { explain } from '../i18n/AppError.js';
-import { discardDeletedPdfs } from '../jobs/library/addPdf.js';
+import { discardUnused } from '../jobs/library/discardUnused.js';
 import { addSamples } from '../jobs/library/save.js';
 import { openApp, sharedPerServices } from '../jobs/openApp.js';
 import { choosePicks } from '../jobs/picks.js';
@@ -10,6 +11,8 @@ import { keepWidgetsCurrent, watchLinks, watchPlan, watchShares } from './arriva
 import { command } from './commands/command.js';
 import { changePrefs } from './commands/settings.js';
 import { suggestOnce } from './commands/transfer.js';
+import { tidyUpAfterUndo } from './commands/undo.js';
+import { createImporter } from './importer.js';
 import { playbackSlice } from './playback.js';
 import { prefsSlice, readPrefs } from './prefs.js';
 import { queries } from './queries.js';
@@ -23,34 +26,41 @@ import {
   watchPlayer,
 } from './watchers.js';
 
-/** The store, with the player behind it. Android can rebuild the screens while both live on. */
-export const openStore = sharedPerServices(async (services) => {
-  const [app, prefs] = await Promise.all([openApp(services), readPrefs(services)]);
+/**
+ * The store, with the player behind it. Android can rebuild the screens while both live on.
+ * `navigation` is what navigation/rootNavigation.js describes.
+ */
+export const openStore = sharedPerServices(async (services, { navigation, onUpgrade }) => {
+  const [app, prefs] = await Promise.all([openApp(services, onUpgrade), readPrefs(services)]);
   const player = createPlayer(app, {
     getPrefs: () => store.getState().prefs,
-    onError: (error) => store.dispatch(noticeShown(explain(error))),
+    onError(error) {
+      app.log.error('player', error);
+      store.dispatch(noticeShown(explain(error)));
+    },
   });
+  const context = { app, player, navigation, importer: createImporter(app) };
   const store = configureStore({
     reducer: combineSlices(playbackSlice, prefsSlice, shellSlice, transferSlice, queries),
     preloadedState: { prefs, playback: player.getState() },
     middleware: (getDefault) =>
       getDefault({
-        // `pending` holds what a later command needs and the store can't: functions and whole files.
-        thunk: { extraArgument: { app, player, pending: {} } },
+        thunk: { extraArgument: context },
         // These checks walk every cached page, at every spoken word.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(queries.middleware),
   });
 
-  watchPlayer(store, player);
+  watchPlayer(store, context);
   watchClock(store, app);
   await Promise.all([watchConnection(store, app), store.dispatch(setUpFirstScreen())]);
-  watchDatabase(store, app);
+  watchDatabase(store, context);
   watchOpening(store, app);
   watchPlan(store, app);
   watchShares(store, app);
   watchLinks(store, app);
+  tidyUpAfterUndo(store);
   keepWidgetsCurrent(app);
   return store;
 });
@@ -66,5 +76,6 @@ const setUpFirstScreen = command(async ({ app, player, dispatch, getState }) => 
     await dispatch(suggestOnce());
   }
   await choosePicks(app);
-  await discardDeletedPdfs(app);
+  await discardUnused(app);
+  await app.files.keepOnly(await listFileNames(app.db));
 });

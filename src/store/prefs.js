@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { withKnownTimes } from '../rules/prefChanges.js';
 import { defaultPrefs, validPrefs } from '../rules/prefs.js';
 
 const STORAGE_KEY = 'prefs';
@@ -14,9 +15,9 @@ export const { prefsChanged } = prefsSlice.actions;
 export const selectPrefs = ({ prefs }) => prefs;
 export const selectRate = ({ prefs }) => prefs.rate;
 
-export async function readPrefs({ prefsStorage }) {
-  const stored = JSON.parse(await prefsStorage.getItem(STORAGE_KEY));
-  return { ...defaultPrefs, ...validPrefs(stored ?? {}) };
+export async function readPrefs({ prefsStorage, clock }) {
+  const stored = validPrefs(JSON.parse(await prefsStorage.getItem(STORAGE_KEY)) ?? {});
+  return { ...defaultPrefs, ...withKnownTimes(stored, clock.now()) };
 }
 
 export function writePrefs({ prefsStorage }, prefs) {

@@ -1,37 +1,41 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { listArticles } from '../database/articles.js';
+import { readContent } from '../database/contents.js';
 import { readEntitlement } from '../database/entitlement.js';
 import { listFolders } from '../database/folders.js';
-import { listPosts } from '../database/posts.js';
-import { findSite, hasSites, listSites } from '../database/sites.js';
+import { findItem, findItems } from '../database/items.js';
+import { listPosts } from '../database/listings.js';
+import { listSaves } from '../database/saves.js';
+import { findSite, listSites } from '../database/sites.js';
 import { explain } from '../i18n/AppError.js';
 import { findFeedOfPage } from '../jobs/feeds/discoverFeed.js';
 import { findSuggestions } from '../jobs/feeds/suggestions.js';
-import { loadItem } from '../jobs/fullText.js';
 import { lookUpLink } from '../jobs/lookUpLink.js';
 import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { listNewPosts } from '../jobs/queues.js';
 import { listVoices } from '../player/voices.js';
+import { shellChanged } from './shell.js';
 
 // Most tags are tables: a query runs again when one that it names is written to.
-// `progress` stands for positions, which change too often to follow while speech runs.
 export const TAGS = [
   'sites',
-  'posts',
-  'articles',
+  'listings',
+  'items',
+  'places',
   'folders',
   'dailyPicks',
   'entitlement',
-  'progress',
   'voices',
+  'plans',
 ];
+const ITEM_TAGS = ['items', 'listings', 'places'];
 
 const reading =
   (read) =>
-  async (argument, { extra }) => {
+  async (argument, { extra, dispatch }) => {
     try {
-      return { data: await read(extra.app, argument) };
+      return { data: await read(extra.app, argument, dispatch) };
     } catch (error) {
+      extra.app.log.error('query', error);
       return { error: explain(error) };
     }
   };
@@ -54,22 +58,26 @@ export const queries = createApi({
       });
 
     return {
-      picks: query(['dailyPicks', 'articles', 'progress'], listPicks),
-      newPosts: query(['dailyPicks', 'articles', 'posts', 'sites', 'progress'], listNewPosts),
-      posts: pages(['posts', 'articles', 'sites', 'progress'], listPosts),
-      articles: pages(['articles', 'folders', 'progress'], listArticles),
-      item: query(['articles', 'posts'], loadItem),
-      whyNoPicks: query(['articles', 'dailyPicks'], explainNoPicks),
+      picks: query([...ITEM_TAGS, 'dailyPicks'], listPicks),
+      newPosts: query([...ITEM_TAGS, 'dailyPicks', 'sites'], listNewPosts),
+      posts: pages(ITEM_TAGS, listPosts),
+      saves: pages(ITEM_TAGS, listSaves),
+      item: query(ITEM_TAGS, ({ db }, id) => findItem(db, id)),
+      items: query(ITEM_TAGS, ({ db }, ids) => findItems(db, ids)),
+      // Asked for by `{ id, revision }`, so that a long text is read again only when it changes.
+      content: query([], ({ db }, { id }) => readContent(db, id)),
+      whyNoPicks: query(['items', 'dailyPicks'], explainNoPicks),
       folders: query(['folders'], ({ db }) => listFolders(db)),
-      hasSites: query(['sites'], ({ db }) => hasSites(db)),
       sites: query(['sites'], ({ db }) => listSites(db)),
       site: query(['sites'], ({ db }, id) => findSite(db, id)),
       entitlement: query(['entitlement'], ({ db }) => readEntitlement(db)),
       voices: query(['voices'], listVoices),
       link: query([], lookUpLink),
       feedOfPage: query([], findFeedOfPage),
-      suggestions: query([], findSuggestions),
-      plans: query([], ({ billing }) => billing.getPlans()),
+      suggestions: query([], (app, _, dispatch) =>
+        findSuggestions(app, (suggested) => dispatch(shellChanged({ suggested }))),
+      ),
+      plans: query(['plans'], ({ billing }) => billing.getPlans()),
     };
   },
 });
@@ -78,11 +86,12 @@ export const {
   usePicksQuery,
   useNewPostsQuery,
   usePostsInfiniteQuery,
-  useArticlesInfiniteQuery,
+  useSavesInfiniteQuery,
   useItemQuery,
+  useItemsQuery,
+  useContentQuery,
   useWhyNoPicksQuery,
   useFoldersQuery,
-  useHasSitesQuery,
   useSitesQuery,
   useSiteQuery,
   useEntitlementQuery,

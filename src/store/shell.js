@@ -1,73 +1,70 @@
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-// What surrounds the screens: the day, the connection, and whatever is open over them.
+// What surrounds the screens: the day, the connection, work under way, and the sheet or notice.
 export const shellSlice = createSlice({
   name: 'shell',
   initialState: {
     now: 0,
     today: '',
     isOnline: true,
-    isRefreshing: false,
+    isSignalLost: false,
+    isStoreReachable: true,
+    // How many of each kind of work are running.
+    work: { checkingFeeds: 0, choosingPicks: 0, changingItems: 0 },
+    // `{ message, undo }`. commands/undo.js describes `undo`.
     notice: null,
     overlay: null,
-    // Screens that the store calls up, each with how often it was asked for since it last closed.
-    screens: { Reader: 0, Import: 0, Paywall: 0, Suggestions: 0 },
-    // The id outlasts closing, so that the reader keeps its text while it slides away.
-    reader: { id: null, scrolledTo: null },
+    // `{ id, offset }` while the reader is scrolled away from the voice.
+    scrolledTo: null,
+    // The feeds that Suggestions has found so far.
+    suggested: [],
+    libraryFilter: 'all',
   },
   reducers: {
     shellChanged: (shell, { payload }) => ({ ...shell, ...payload }),
+    workStarted: (shell, { payload: name }) => void (shell.work[name] += 1),
+    workEnded: (shell, { payload: name }) => void (shell.work[name] -= 1),
     noticeShown: {
-      prepare: (message, canUndo = false) => ({ payload: { message, canUndo } }),
+      prepare: (message, undo = null) => ({ payload: { message, undo } }),
       reducer: (shell, { payload }) => ({ ...shell, notice: payload }),
     },
     noticeDismissed: (shell) => ({ ...shell, notice: null }),
     overlayOpened: {
       prepare: (name, props = {}) => ({ payload: { id: nanoid(), name, props } }),
-      reducer: (shell, { payload }) => ({ ...shell, overlay: payload, notice: null }),
+      reducer(shell, { payload }) {
+        shell.overlay = payload;
+        if (!shell.notice?.undo) shell.notice = null;
+      },
     },
     overlayClosed(shell, { payload: id }) {
       if (shell.overlay?.id === id) shell.overlay = null;
     },
-    screenOpened(shell, { payload: name }) {
-      shell.screens[name] += 1;
-      // A sheet would hide the screen, but one that holds a share must not be lost.
+    screenChanged(shell) {
+      // A sheet would hide the new screen, but one that holds a share must not be lost.
       if (!shell.overlay?.props.shared) shell.overlay = null;
     },
-    screenClosed(shell, { payload: name }) {
-      shell.screens[name] = 0;
-    },
-    readerOpened(shell, { payload: id }) {
-      shell.reader = { id, scrolledTo: null };
-      shell.screens.Reader += 1;
-    },
-    readerMovedOn(shell, { payload: id }) {
-      shell.reader = { id, scrolledTo: null };
-    },
-    readerScrolled(shell, { payload: offset }) {
-      shell.reader.scrolledTo = offset;
-    },
-    readerClosed(shell) {
-      shell.screens.Reader = 0;
-    },
+    readerScrolled: (shell, { payload }) => ({ ...shell, scrolledTo: payload }),
   },
 });
 
 export const {
   shellChanged,
+  workStarted,
+  workEnded,
   noticeShown,
   noticeDismissed,
   overlayOpened,
   overlayClosed,
-  screenOpened,
-  screenClosed,
-  readerOpened,
-  readerMovedOn,
+  screenChanged,
   readerScrolled,
-  readerClosed,
 } = shellSlice.actions;
 
 /** The time to the minute, for screens. */
 export const selectNow = ({ shell }) => shell.now;
 export const selectToday = ({ shell }) => shell.today;
-export const selectIsOnline = ({ shell }) => shell.isOnline;
+/** False also when the phone says that it is online, but nothing answers. */
+export const selectIsOnline = ({ shell }) => shell.isOnline && !shell.isSignalLost;
+/** Whether a request is worth a try when the listener asks for one. */
+export const selectHasNetwork = ({ shell }) => shell.isOnline;
+export const selectIsCheckingFeeds = ({ shell }) => shell.work.checkingFeeds > 0;
+export const selectIsChoosingPicks = ({ shell }) => shell.work.choosingPicks > 0;

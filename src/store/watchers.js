@@ -1,11 +1,10 @@
-import { AppState } from 'react-native';
 import { MINUTE } from '../config/time.js';
 import { dayOf } from '../text/calendar.js';
 import { updatePicks } from './commands/items.js';
 import { refresh } from './commands/sites.js';
 import { playbackChanged } from './playback.js';
 import { queries, TAGS } from './queries.js';
-import { readerMovedOn, screenOpened, shellChanged } from './shell.js';
+import { shellChanged } from './shell.js';
 
 // A refresh writes a hundred times in a second or two. Lists need not redraw for each.
 const REDRAW_INTERVAL = 150;
@@ -14,7 +13,7 @@ const REOPEN_AFTER = 5 * MINUTE;
 
 const { invalidateTags } = queries.util;
 
-export function watchDatabase({ dispatch }, { db, clock }) {
+export function watchDatabase({ dispatch }, { app: { db, clock }, player }) {
   const stale = new Set();
   let isResting = false;
 
@@ -28,32 +27,35 @@ export function watchDatabase({ dispatch }, { db, clock }) {
 
   db.onChange((tables) => {
     for (const table of tables) if (TAGS.includes(table)) stale.add(table);
+    // The place changes too often to follow while speech runs.
+    if (player.getState().status === 'playing') stale.delete('places');
     if (!isResting) redraw();
   });
 }
 
-export function watchPlayer({ dispatch, getState }, player) {
+export function watchPlayer({ dispatch }, { app: { foreground }, player, navigation }) {
   const mirror = () => dispatch(playbackChanged(player.getState()));
-  onForeground(mirror);
+  foreground.onReturn(mirror);
   player.subscribe(({ item, status, problem, upNext }, previous) => {
     // A locked Android phone would save up a redraw for every word, and replay them all on waking.
     const isOnlyPlace =
       item === previous.item && status === previous.status && upNext === previous.upNext;
-    if (isOnlyPlace && AppState.currentState === 'background') return;
+    if (isOnlyPlace && !foreground.isActive()) return;
     mirror();
-    if (problem === 'gated' && previous.problem !== 'gated') dispatch(screenOpened('Paywall'));
+    if (problem === 'gated' && previous.problem !== 'gated')
+      navigation.navigate('Paywall', { hasStoppedPlay: true });
     const hasMovedOn = previous.item && item?.id !== previous.item.id;
     if (hasMovedOn || (status === 'paused' && previous.status === 'playing')) {
-      dispatch(invalidateTags(['progress']));
+      dispatch(invalidateTags(['places']));
     }
-    if (hasMovedOn && item && getState().shell.reader.id === previous.item.id) {
-      dispatch(readerMovedOn(item.id));
+    if (hasMovedOn && item && navigation.paramsOf('Reader')?.id === previous.item.id) {
+      navigation.setParams('Reader', { id: item.id });
     }
   });
 }
 
 /** Reads the date every minute rather than wait for midnight, which moves with the time zone. */
-export function watchClock({ dispatch, getState }, { clock }) {
+export function watchClock({ dispatch, getState }, { clock, foreground, signal }) {
   let cancel;
 
   function tick() {
@@ -65,23 +67,31 @@ export function watchClock({ dispatch, getState }, { clock }) {
       dispatch(updatePicks());
       dispatch(invalidateTags(TAGS));
     }
+    // Nothing announces that a weak signal is back.
+    signal.retest();
     cancel = clock.after(MINUTE - (now % MINUTE), tick);
   }
 
   tick();
-  onForeground(tick);
+  foreground.onReturn(tick);
 }
 
-export async function watchConnection({ dispatch, getState }, { network }) {
+export async function watchConnection({ dispatch, getState }, { network, signal }) {
+  signal.onChange((isSignalLost) => {
+    dispatch(shellChanged({ isSignalLost }));
+    if (!isSignalLost) dispatch(catchUpNow());
+  });
   network.onChange((isOnline) => {
     if (isOnline === getState().shell.isOnline) return;
     dispatch(shellChanged({ isOnline }));
-    if (isOnline) dispatch(catchUpNow());
+    if (!isOnline) return;
+    signal.retest();
+    dispatch(catchUpNow());
   });
   dispatch(shellChanged({ isOnline: await network.isOnline() }));
 }
 
-export function watchOpening({ dispatch }, { clock }) {
+export function watchOpening({ dispatch }, { clock, foreground }) {
   let openedAt = -Infinity;
 
   function open() {
@@ -93,14 +103,10 @@ export function watchOpening({ dispatch }, { clock }) {
   }
 
   open();
-  onForeground(open);
+  foreground.onReturn(open);
 }
 
 const catchUpNow = () => (dispatch) => {
   dispatch(updatePicks());
   dispatch(refresh());
 };
-
-export function onForeground(listener) {
-  AppState.addEventListener('change', (state) => state === 'active' && listener());
-}

@@ -1,5 +1,6 @@
 const PLAIN_ADDRESS = /^https?:\/\/[\w.-]+(?::\d+)?(?:[/?#][!-~]*)?$/;
-const ADDRESS_PARTS = /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)([^?#]*)(?:\?([^#]*))?/i;
+const ADDRESS_PARTS =
+  /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)([^?#]*)(?:\?([^#]*))?(#(?:!\/?|\/)[^/].*?(?=\/?$))?/i;
 const BARE_DOMAIN =
   /^(?:(?:[\p{L}\d-]+\.)+\p{L}{2,}|localhost|\d+(?:\.\d+){3})(?::\d+)?(?:[/?#]\S*)?$/u;
 const TRACKING_PARAMETER =
@@ -44,17 +45,22 @@ export function withoutTrailingPunctuation(link) {
   return link.replace(link.includes('(') ? /[.,;:!?'’\]]+$/ : /[.,;:!?'’)\]]+$/, '');
 }
 
-/** Equal for addresses that differ only in scheme, www., a last slash, a fragment or tracking. */
+/**
+ * Equal for addresses that differ only in scheme, www., a last slash, tracking, or a fragment that
+ * is not a #! or #/ route. Keys are stored, so a change here needs a migration that makes them anew.
+ */
 export function addressKey(address) {
-  const [, host, path, query] = ADDRESS_PARTS.exec(address);
+  const [, host, path, query, route = ''] = ADDRESS_PARTS.exec(address);
   const kept = query?.split('&').filter((pair) => pair && !TRACKING_PARAMETER.test(pair));
   const place = host.toLowerCase().replace(/:(?:80|443)$/, '') + path.replace(/\/$/, '');
-  return kept?.length ? `${place}?${kept.join('&')}` : place;
+  return (kept?.length ? `${place}?${kept.join('&')}` : place) + route;
 }
 
 export function hostOf(address) {
   return ADDRESS_PARTS.exec(address)[1].toLowerCase().replace(/:\d+$/, '');
 }
+
+export const isFrontPage = (address) => !/[/?#]/.test(addressKey(address));
 
 /** A public page or feed must not be able to make the phone call into its own network. */
 export function mayFollowLink(link, foundAt) {

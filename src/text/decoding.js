@@ -7,3 +7,13 @@ export function decodeText(bytes, contentType = '') {
   const encoding = getEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' });
   return legacyHookDecode(bytes, encoding);
 }
+
+// The control characters that no text has, by the MIME Sniffing standard.
+const BINARY_CHARACTERS = /[\0-\x08\x0b\x0e-\x1a\x1c-\x1f]/g;
+const CHARACTERS_PER_STRAY = 100;
+
+/** Whether a file that starts with these bytes is text. A stray control character doesn't decide. */
+export function isText(opening) {
+  const text = decodeText(opening);
+  return (text.match(BINARY_CHARACTERS)?.length ?? 0) * CHARACTERS_PER_STRAY <= text.length;
+}

@@ -38,15 +38,21 @@ const YEAR_LAST = /\b(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)\b/;
 const LONGEST_DATE = 100;
 
 /**
- * A written date in milliseconds, or null. A time with no zone is read as UTC. 03/04/2025 is null
- * unless `order` is 'dayFirst' or 'monthFirst'.
+ * A written date in milliseconds, or null. A time with no zone is read as UTC, and a date with no
+ * time as that day here. 03/04/2025 is null unless `order` is 'dayFirst' or 'monthFirst'.
  */
 export function parseDate(written, order) {
   const parts = splitDate(written);
   const day = parts && readDay(parts.day, order);
   // Generators write the first day of 1970, in any zone, or the year 1, for "no date".
   if (!day) return null;
-  return day + (parts.time ? readTime(parts.time) : 0);
+  return parts.time ? day + readTime(parts.time) : localMidnight(day);
+}
+
+/** The start, in the listener's time zone, of the date that begins at `utcMidnight`. */
+export function localMidnight(utcMidnight) {
+  const date = new Date(utcMidnight);
+  return new Date(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate()).getTime();
 }
 
 /** 'dayFirst' for 31/01/2025, 'monthFirst' for 01/31/2025, 'either' for 03/04/2025, else null. */

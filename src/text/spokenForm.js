@@ -8,26 +8,35 @@ const SILENT = [
   // Engines obey <tags> and [[commands]], which an article must not be able to give.
   String.raw`<(?=[a-z\/?!])|(?<=[a-z"'\/])>|\[{2,}|\]{2,}|[\u0000-\u0008\u000B-\u001F]`,
 ].join('|');
+const ENGINE_MARKUP = /[<>[\]\\\0-\x1f]/g;
+const APOSTROPHE = /['’ʼ]/g;
 
 const escapeForRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');
+const termPattern = (term) => escapeForRegExp(term).replace(APOSTROPHE, APOSTROPHE.source);
+const fold = (term) => term.toLowerCase().replace(APOSTROPHE, "'");
+const isCapitals = (term) => /\p{Lu}.*\p{Lu}/u.test(term) && !/\p{Ll}/u.test(term);
 
 /**
  * Makes a function that turns written text into `{ text, toWritten }`: what the voice should say,
  * and a map from an offset in that back to the written text.
  */
 export function createSpokenForm(pronunciations) {
-  const sayings = new Map(pronunciations.map((pair) => [pair.written.toLowerCase(), pair]));
-  const longestFirst = [...sayings.keys()].sort((a, b) => b.length - a.length);
-  const terms = longestFirst.map(escapeForRegExp).join('|') || '(?!)';
+  const longestFirst = pronunciations
+    .map(({ written }) => written)
+    .sort((a, b) => b.length - a.length);
+  const terms = longestFirst.map(termPattern).join('|') || '(?!)';
   const pattern = new RegExp(
     String.raw`(${WEB_ADDRESS})|(?<![\p{L}\d])(${terms})(?![\p{L}\d])|${SILENT}`,
     'giu',
   );
 
-  // A term in capitals is matched exactly, so that "US" leaves "us" alone.
+  // A word in capitals is another word: "US" is not "us".
   function sayTerm(found) {
-    const { written, said = found } = sayings.get(found.toLowerCase()) ?? {};
-    return /^\p{Lu}{2,}$/u.test(written) && found !== written ? found : said;
+    const alike = pronunciations.filter(({ written }) => fold(written) === fold(found));
+    const exact = alike.find(({ written }) => isCapitals(written) === isCapitals(found));
+    // A name is still itself in a heading set in capitals.
+    const name = isCapitals(found) && alike.find(({ written }) => /^\p{Lu}.{3}/u.test(written));
+    return (exact ?? name)?.said?.replace(ENGINE_MARKUP, ' ') ?? found;
   }
 
   return (written) => {

@@ -69,3 +69,8 @@ export function excerpt(text, length) {
   const lastGap = opening.lastIndexOf(' ');
   return `${lastGap > 0 ? opening.slice(0, lastGap) : opening}…`;
 }
+
+/** A text's words, without their case or punctuation. */
+export function plainWords(text) {
+  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}

@@ -1,12 +1,12 @@
 import { palettes } from '../../src/config/tokens.js';
 import directory from '../../src/data/directory.json';
 import { sampleArticles } from '../../src/data/samples.js';
-import { siteIdOf } from '../../src/rules/identity.js';
+import { idOfAddress } from '../../src/rules/identity.js';
 import { countWords } from '../../src/text/words.js';
 
 test('the directory has over 120 different sites in 12 topics', () => {
   expect(directory.length).toBeGreaterThan(120);
-  expect(new Set(directory.map(({ feedUrl }) => siteIdOf(feedUrl))).size).toBe(directory.length);
+  expect(new Set(directory.map(({ feedUrl }) => idOfAddress(feedUrl))).size).toBe(directory.length);
   expect(new Set(directory.map(({ topic }) => topic)).size).toBe(12);
 });
 

@@ -5,6 +5,7 @@ import { createLocalBilling } from '../../dev/standIns/billing.js';
 import { DAY, MINUTE } from '../../src/config/time.js';
 import { createBilling } from '../../src/device/billing.js';
 import { createManualClock } from '../support/manualClock.js';
+import { baseServices } from './support/services.js';
 
 const LIFETIME = { source: 'lifetime', expiresAt: null };
 const UNREACHABLE = { code: 'storeUnreachable' };
@@ -20,7 +21,7 @@ async function open(create) {
   resetStore();
   await storage.clear();
   clock = createManualClock();
-  billing = create({ clock, storage });
+  billing = create(baseServices({ clock, storage }));
   storePlan = jest.fn();
   stopListening = billing.onPlan(storePlan);
 }

@@ -7,6 +7,7 @@ import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { createBrowserFiles } from '../../dev/standIns/files.js';
 import { createFiles } from '../../src/device/files.js';
+import { baseServices } from './support/services.js';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
@@ -18,7 +19,7 @@ const encode = (text) => new TextEncoder().encode(text);
 const decode = (bytes) => new TextDecoder().decode(bytes);
 
 const onPhone = () => ({
-  files: createFiles(),
+  files: createFiles(baseServices()),
   choose: (name, text) =>
     getDocumentAsync.mockResolvedValue({
       canceled: !name,
@@ -111,16 +112,16 @@ test('a failed write is explained', async () => {
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('ENOSPC');
   });
-  await expect(createFiles().keep('a.pdf', encode('%PDF'))).rejects.toMatchObject({
+  await expect(createFiles(baseServices()).keep('a.pdf', encode('%PDF'))).rejects.toMatchObject({
     code: 'writeFailed',
   });
 });
 
 test('with no PDF viewer, a kept file goes to the share sheet', async () => {
-  const files = createFiles();
+  const files = createFiles(baseServices());
   startActivityAsync.mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
   await files.keep('b.pdf', encode('%PDF'));
-  await files.open('b.pdf');
+  await files.open('b.pdf', 'application/pdf');
   expect(sheet.offered.at(-1)).toEqual({
     name: 'b.pdf',
     mimeType: 'application/pdf',

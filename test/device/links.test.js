@@ -1,12 +1,13 @@
 import { comeToFront, launchWith, openWhileRunning, settle } from './support/phone.js';
 import { Linking } from 'react-native';
 import { createLinks } from '../../src/device/links.js';
+import { baseServices } from './support/services.js';
 
 const PLAY = 'earleaf://play';
 
 async function collectLinks(happen) {
   const links = [];
-  const cancel = createLinks().onLink((url) => links.push(url));
+  const cancel = createLinks(baseServices()).onLink((url) => links.push(url));
   await settle();
   await happen();
   await comeToFront();
@@ -28,7 +29,7 @@ test.each([
 });
 
 test('only web addresses are opened', async () => {
-  const links = createLinks();
+  const links = createLinks(baseServices());
   await links.open('https://example.com/story');
   await expect(links.open('tel:123')).rejects.toMatchObject({ code: 'invalidAddress' });
   expect(Linking.openURL.mock.calls).toEqual([['https://example.com/story']]);

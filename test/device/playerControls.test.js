@@ -9,6 +9,7 @@ import {
 import { isIos, settle } from './support/phone.js';
 import { createLocalControls } from '../../dev/standIns/playerControls.js';
 import { createPlayerControls } from '../../src/device/playerControls.js';
+import { baseServices } from './support/services.js';
 
 const PLAYING = {
   title: 'Tides',
@@ -28,7 +29,7 @@ let clock, controls, commands, stopListening;
 function open(create) {
   resetAudio();
   clock = { pulse: jest.fn() };
-  controls = create({ clock });
+  controls = create(baseServices({ clock }));
   commands = [];
   stopListening = controls.onCommand((command) => commands.push(command));
 }

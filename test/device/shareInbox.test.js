@@ -3,6 +3,7 @@ import { comeToFront, isIos, launchWith, openWhileRunning, settle } from './supp
 import { fileOf } from '../../dev/standIns/files.js';
 import { createLocalShareInbox } from '../../dev/standIns/shareInbox.js';
 import { createShareInbox } from '../../src/device/shareInbox.js';
+import { baseServices } from './support/services.js';
 
 const SHARE_LINK = 'earleaf://expo-sharing';
 const STORY = 'https://example.com/story';
@@ -11,7 +12,7 @@ let inbox, shares, stopListening;
 
 function open(create) {
   Object.assign(sheet, { waiting: [], requestedLinks: [] });
-  inbox = create();
+  inbox = create(baseServices());
   shares = [];
 }
 

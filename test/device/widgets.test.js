@@ -8,6 +8,7 @@ import { createWidgets } from '../../src/device/widgets.js';
 import { dayOf, formatWeekday } from '../../src/text/calendar.js';
 import { NOW } from '../support/content.js';
 import { createManualClock } from '../support/manualClock.js';
+import { baseServices } from './support/services.js';
 
 const SNAPSHOT = {
   day: dayOf(NOW),
@@ -24,7 +25,7 @@ beforeEach(async () => {
   await storage.clear();
   Object.assign(homeScreen, { placed: [], drawn: null });
   clock = createManualClock();
-  widgets = createWidgets({ clock, storage });
+  widgets = createWidgets(baseServices({ clock, storage }));
 });
 
 if (isIos) {

@@ -88,8 +88,9 @@ test('offline, Latest says so and a summary waits for the connection', async ({ 
   await app.open();
   await app.add(feedUrl, 'Follow');
   await app.showTab('Latest');
-  await expect(app.card('Tides')).toContainText('Needs a connection.');
+  await expect(app.card('Tides')).toBeVisible();
   await app.setOnline(false);
+  await expect(app.card('Tides')).toContainText('Summary only');
   await app.expectText('Offline, showing posts already fetched.');
   await app.read('Tides');
   await expect(app.reader).toContainText('Summary only. Needs a connection.');
@@ -134,8 +135,52 @@ test('the directory can be searched, and Follow takes effect with no connection'
   await app.open();
   await app.setOnline(false);
   await app.press('Browse directory');
-  await page.getByRole('textbox').fill('jazeera');
-  await app.press(/^Follow: /);
+  await page.getByRole('textbox').fill('https://www.aljazeera.com/');
+  await page.getByRole('checkbox', { name: 'Science' }).click();
+  await app.press('Search all topics');
+  await app.button(/^Follow: /).dblclick({ delay: 100 });
   await expect(app.button('Following: Al Jazeera')).toBeVisible();
+  await expect(app.sheet).toBeHidden();
   expect(web.requests).toEqual([]);
+});
+
+test('Latest keeps its place behind a post, and fills again after its only site has gone', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.follow('Harbour', titled(...numbered('Post ', 30)));
+  await app.showTab('Latest');
+  await app.card('Post 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(app.card('Post 20')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await app.read('Post 20');
+  await app.press('Back');
+  await expect(app.card('Post 20')).toBeInViewport();
+
+  await openSite(app, 'Harbour');
+  await app.press('Unfollow');
+  await app.press('Unfollow', app.sheet);
+  await app.follow('Kitchen', titled('Onions'));
+  await app.press('Back');
+  await expect(app.card('Onions')).toBeInViewport();
+});
+
+test('Latest says that it is checking, or couldn’t check, and not that nothing is new', async ({
+  app,
+  web,
+}) => {
+  await app.open();
+  const feedUrl = await app.follow('Harbour', []);
+  await app.showTab('Latest');
+  await app.expectText('Nothing new');
+  let fail;
+  const failure = new Promise((resolve) => (fail = () => resolve({ status: 503 })));
+  web.serve(feedUrl, () => failure);
+  await app.press('Refresh');
+  await app.expectText('Checking your sites');
+  fail();
+  await app.expectText('Your sites couldn’t be checked');
 });

@@ -96,6 +96,10 @@ test('folders, filters, search, a long press and Undo', async ({ app, page }) =>
   await app.card(lighthouses).getByText(lighthouses).click({ delay: 900 });
   await app.press('Move');
   await page.getByRole('radio', { name: 'Sea' }).click();
+  await page.getByRole('textbox').fill('lighthouse');
+  await app.expectTitles([lighthouses]);
+  await expect(app.card(lighthouses).getByText('Sea', { exact: true })).toBeVisible();
+  await app.press('Clear search');
   await app.press('Sea');
   await app.expectTitles([lighthouses]);
   await app.press('Delete folder');
@@ -186,7 +190,7 @@ test('Suggestions appear once after an update, when there are saves to go by', a
 }) => {
   await app.open({ prefs: { isOnboarded: true, firstVersion: '0.9.0' } });
   await app.expectText('Save an article to get daily picks');
-  await app.add(web.servePage('https://saves.example/a'), 'Save');
+  await app.add(web.servePage('https://saves.example/'), 'Save');
   await page.reload();
   await app.expectText('Nothing to suggest yet');
   await page.reload();

@@ -2,15 +2,18 @@ import { spawnSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { integer, sample } from 'fast-check';
 import { findItem } from '../../src/database/items.js';
+import { prose } from '../support/content.js';
 import { createNodeSqlite } from '../support/nodeSqlite.js';
-import { newScratchPath } from '../support/scratch.js';
+import { newScratchPath, scratchCopyOf } from '../support/scratch.js';
 import { openTestApp } from '../support/testApp.js';
+import { writeVersion1 } from '../support/version1.js';
 
 const KILLS = { refresh: 6, import: 6, restore: 6, playback: 7 };
 
-function runWorkday(killAt = 0) {
-  const path = newScratchPath();
-  const { stdout, signal } = spawnSync(process.execPath, ['test/faults/workday.js', path, killAt]);
+const runWorkday = (killAt) => runScript('workday', newScratchPath(), killAt);
+
+function runScript(name, path, killAt = 0) {
+  const { stdout, signal } = spawnSync(process.execPath, [`test/faults/${name}.js`, path, killAt]);
   const log = `${stdout}`
     .split('\n')
     .filter(Boolean)
@@ -28,23 +31,19 @@ async function expectWhole({ path, log }) {
 
   expect(await db.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
   expect(await db.all('PRAGMA foreign_key_check')).toEqual([]);
-  for (const table of ['posts', 'articles']) {
-    expect(
-      await count(
-        `${table} LEFT JOIN texts USING (id) WHERE textLength != coalesce(length(text), 0)`,
-      ),
-    ).toBe(0);
-  }
+  expect(
+    await count('items LEFT JOIN contents USING (id) WHERE (wordCount > 0) != (text IS NOT NULL)'),
+  ).toBe(0);
   for (const { id, lastSuccessAt } of await db.all('SELECT * FROM sites')) {
     const check = [
-      await count(`posts WHERE siteId = '${id}'`),
+      await count(`listings WHERE siteId = '${id}'`),
       await count(`seenEntries WHERE siteId = '${id}'`),
       lastSuccessAt !== null,
     ];
     expect(allOrNothing('refresh', [20, 1, true], [0, 0, false])).toContainEqual(check);
   }
-  expect(allOrNothing('import', 1500)).toContain(await count("articles WHERE title LIKE 'Notes%'"));
-  expect(allOrNothing('restore', 150)).toContain(await count("articles WHERE id LIKE 'kept%'"));
+  expect(allOrNothing('import', 1500)).toContain(await count("items WHERE title LIKE 'Notes%'"));
+  expect(allOrNothing('restore', 150)).toContain(await count("items WHERE id LIKE 'kept%'"));
 
   const sentences = [
     0,
@@ -75,3 +74,23 @@ test.each(Object.entries(KILLS))(
     }
   },
 );
+
+test('killed at writes all through an upgrade, it upgrades whole the next time', async () => {
+  const original = newScratchPath();
+  await writeVersion1(original, 1200, 40);
+  const [{ lastWrite }] = runScript('upgrade', scratchCopyOf(original)).log;
+  for (let twelfths = 1; twelfths <= 12; twelfths += 1) {
+    const { path, signal } = runScript(
+      'upgrade',
+      scratchCopyOf(original),
+      Math.floor((lastWrite * twelfths) / 12),
+    );
+    const { db } = await openTestApp({ sqlite: createNodeSqlite(path) });
+    const saves = await db.all(
+      `SELECT count(*) AS count, text, position FROM items
+       LEFT JOIN contents USING (id) LEFT JOIN places USING (id) GROUP BY text, position`,
+    );
+    expect([signal, saves]).toEqual(['SIGKILL', [{ count: 1200, text: prose(40), position: 49 }]]);
+    expect(await db.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  }
+});

@@ -1,6 +1,4 @@
 // Refreshes, imports, restores and listens on a real file: node workday.js DATABASE [KILL_AT]
-// It kills itself at its KILL_AT-th write to disk, and logs what it has done as JSON lines.
-import fs from 'node:fs';
 import { writePlan } from '../../src/database/entitlement.js';
 import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
@@ -12,10 +10,9 @@ import { numbered, saveArticles, titled } from '../support/seed.js';
 import { openTestApp, settle } from '../support/testApp.js';
 import { startPlayer } from '../support/testPlayer.js';
 import { importText, pocketExport, sharedText } from '../support/transfer.js';
+import { runUntilKilled } from './killSwitch.js';
 
 const [path, killAt] = process.argv.slice(2);
-const { writeSync } = fs;
-const log = (entry) => writeSync(1, `${JSON.stringify(entry)}\n`);
 
 const app = await openTestApp({ sqlite: createNodeSqlite(path), speech: createHandSpeech() });
 await writePlan(app.db, { source: 'lifetime' });
@@ -31,7 +28,7 @@ const STAGES = {
     await saveArticles(oldPhone, numbered('kept', 150), { text: prose(2000) });
     await importText(app, await sharedText(oldPhone, (sharing) => shareBackup(sharing, {})));
   },
-  async playback() {
+  async playback(log) {
     const { player, speech } = await startPlayer(app);
     await player.playItems(['book']);
     for (let sentence = 0; sentence < 30; sentence += 1) {
@@ -43,15 +40,4 @@ const STAGES = {
   },
 };
 
-let writes = 0;
-fs.writeSync = (...args) => {
-  writes += 1;
-  if (writes === Number(killAt)) process.kill(process.pid, 'SIGKILL');
-  return writeSync(...args);
-};
-
-for (const [stage, run] of Object.entries(STAGES)) {
-  const firstWrite = writes + 1;
-  await run();
-  log({ stage, firstWrite, lastWrite: writes });
-}
+await runUntilKilled(STAGES, killAt);

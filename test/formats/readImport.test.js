@@ -32,3 +32,26 @@ test('takes rows up to the limit and no more', () => {
   expect(read(table(MAX_IMPORT_ROWS)).duplicates).toBe(MAX_IMPORT_ROWS - 1);
   expect(refusalOf(table(MAX_IMPORT_ROWS + 1)).code).toBe('tooManyRows');
 });
+
+test.each(['Favorites', 'Reading List', 'Inbox', 'Bookmarks'])(
+  'a user’s own folder named %s is kept',
+  (name) => {
+    const link = 'https://a.example/';
+    const files = [
+      `URL,Title,Selection,Folder\n${link},A,,${name}`,
+      `<title>Instapaper: Export</title><h1>${name}</h1><ol><li><a href="${link}">A</a></ol>`,
+      `<dl><dt><h3>Work</h3><dl><dt><h3>${name}</h3><dl><dt><a href="${link}">A</a></dl></dl></dl>`,
+    ];
+    expect(files.map((file) => read(file).articles[0].folder)).toEqual([name, name, name]);
+  },
+);
+
+test('in a Windows-1252 file, a link that has lost a letter fails its row', () => {
+  const { articles, failed } = read(
+    Buffer.from('url\nhttps://a.example/tea\nhttps://a.example/café', 'latin1'),
+  );
+  expect([articles.length, failed]).toMatchObject([
+    1,
+    [{ row: 3, reason: expect.stringContaining('UTF-8') }],
+  ]);
+});

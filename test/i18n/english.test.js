@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import english from '../../src/i18n/english.js';
 
 const source = readdirSync('src', { recursive: true })
-  .filter((name) => name.endsWith('.js') && !name.endsWith('english.js'))
+  .filter((name) => name.endsWith('.js') && !name.includes('english'))
   .map((name) => readFileSync(`src/${name}`, 'utf8'))
   .join('\n');
 

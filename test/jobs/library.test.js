@@ -1,16 +1,25 @@
-import { updateArticle } from '../../src/database/articles.js';
-import { deleteFolder } from '../../src/database/folders.js';
-import { loadItem } from '../../src/jobs/fullText.js';
-import { nameFolder } from '../../src/jobs/library/folders.js';
-import { savePost } from '../../src/jobs/library/save.js';
-import { deleteItem, dropItem, passDay, snoozeItem } from '../../src/jobs/library/setAside.js';
-import { bringBack, recordProgress } from '../../src/jobs/progress.js';
+import { loadItem } from '../../src/jobs/content.js';
+import { nameFolder, removeFolder } from '../../src/jobs/library/folders.js';
+import {
+  deleteItems,
+  dropItems,
+  markHeard,
+  markUnheard,
+  moveItems,
+  passDay,
+  passPosts,
+  restoreStatuses,
+  saveItems,
+  snoozeItems,
+  undropItems,
+} from '../../src/jobs/library/status.js';
 import { latestQueue } from '../../src/jobs/queues.js';
 import { daysAgo, NOW } from '../support/content.js';
 import {
   followFeed,
   latest,
   library,
+  listenUpTo,
   numbered,
   saveArticles,
   titled,
@@ -26,23 +35,23 @@ beforeEach(async () => {
 const libraryTitles = async (options) => titlesOf(await library(app, options));
 
 test('pages lose and repeat nothing, even when saves share a date', async () => {
-  await saveArticles(app, numbered('A', 130), { date: NOW, text: '' });
+  await saveArticles(app, numbered('A', 130), { savedAt: NOW, text: '' });
   expect((await libraryTitles()).sort()).toEqual(numbered('A', 130).sort());
 });
 
 test('the four filters', async () => {
   await saveArticles(app, ['Unheard', 'Partial', 'Heard', 'Snoozed', 'Dropped']);
-  await recordProgress(app, 'Partial', { position: 49 });
-  await recordProgress(app, 'Heard', { position: 0, isHeard: true });
-  await snoozeItem(app, 'Snoozed');
-  await dropItem(app, 'Dropped');
+  await listenUpTo(app, 'Partial', 49);
+  await listenUpTo(app, 'Heard');
+  await snoozeItems(app, ['Snoozed']);
+  await dropItems(app, ['Dropped']);
   expect(await libraryTitles({ filter: 'all' })).toHaveLength(5);
   expect(await libraryTitles({ filter: 'unheard' })).toEqual(['Partial', 'Unheard']);
   expect(await libraryTitles({ filter: 'heard' })).toEqual(['Heard']);
   expect(await libraryTitles({ filter: 'snoozed' })).toEqual(['Snoozed']);
 
-  await bringBack(app, 'Heard');
-  await bringBack(app, 'Dropped');
+  await markUnheard(app, ['Heard']);
+  await undropItems(app, ['Dropped']);
   expect(await libraryTitles({ filter: 'unheard' })).toHaveLength(4);
 });
 
@@ -72,18 +81,18 @@ test('deleting a folder moves its items to the top', async () => {
   const folderId = await nameFolder(app, 'Essays');
   await saveArticles(app, ['A'], { folderId });
   expect([await libraryTitles(), await libraryTitles({ folderId })]).toEqual([[], ['A']]);
-  await deleteFolder(app.db, folderId);
+  await removeFolder(app, folderId);
   expect(await libraryTitles()).toEqual(['A']);
 });
 
 test('undoing Delete brings back the text, the place and the folder', async () => {
   await saveArticles(app, ['A']);
-  await updateArticle(app.db, 'A', { folderId: await nameFolder(app, 'Essays') });
-  await recordProgress(app, 'A', { position: 49 });
+  await moveItems(app, ['A'], await nameFolder(app, 'Essays'));
+  await listenUpTo(app, 'A', 49);
   const before = await loadItem(app, 'A');
-  const { undo } = await deleteItem(app, 'A');
-  expect(await app.db.all('SELECT id FROM texts')).toEqual([]);
-  await undo();
+  const statuses = await deleteItems(app, ['A']);
+  expect(await library(app, { search: 'A' })).toEqual([]);
+  await restoreStatuses(app, statuses);
   expect(await loadItem(app, 'A')).toEqual(before);
 });
 
@@ -94,24 +103,49 @@ test('Let this day pass takes that day only, and Undo restores each post as it w
   }));
   await followFeed(app, 'Harbour', [...today, { title: 'Earlier', publishedAt: daysAgo(1) }]);
   const [, saved, heard] = await latest(app);
-  await savePost(app, saved.id);
-  await recordProgress(app, heard.id, { position: 0, isHeard: true });
+  await saveItems(app, [saved.id]);
+  await listenUpTo(app, heard.id);
   const before = await latest(app);
 
-  const { undo } = await passDay(app, NOW);
+  const statuses = await passDay(app, NOW);
   expect(titlesOf(await latest(app))).toEqual(['Earlier']);
   expect(await libraryTitles()).toEqual(['Saved']);
-  await undo();
-  expect(await latest(app)).toEqual(before);
+  await restoreStatuses(app, statuses);
+  expect(await latest(app)).toMatchObject(before.map(({ changedAt, ...post }) => post));
 });
 
 test('for a post, Snooze saves it first and Drop lets it pass', async () => {
   await followFeed(app, 'Harbour', titled('Snoozed', 'Dropped'));
   const [snoozed, dropped] = await latest(app);
-  await snoozeItem(app, snoozed.id);
-  await dropItem(app, dropped.id);
-  await recordProgress(app, dropped.id, { position: 0, isHeard: true });
+  await snoozeItems(app, [snoozed.id]);
+  await dropItems(app, [dropped.id]);
+  await listenUpTo(app, dropped.id);
   expect(await libraryTitles({ filter: 'snoozed' })).toEqual(['Snoozed']);
   expect(titlesOf(await latest(app))).toEqual(['Snoozed']);
   expect(await latestQueue(app)).toEqual([]);
+});
+
+test('saved, passed, heard, dropped and snoozed are independent', async () => {
+  await followFeed(app, 'Harbour', titled('Tides'));
+  const [{ id }] = await latest(app);
+  await listenUpTo(app, id, 49);
+  for (const change of [saveItems, passPosts, markHeard, markUnheard]) await change(app, [id]);
+  expect(await latest(app)).toEqual([]);
+  expect(await loadItem(app, id)).toMatchObject({ position: 49 });
+
+  for (const change of [snoozeItems, markHeard, dropItems]) await change(app, [id]);
+  expect(await libraryTitles({ filter: 'heard' })).toEqual(['Tides']);
+  for (const change of [markUnheard, undropItems]) {
+    expect(await libraryTitles({ filter: 'snoozed' })).toEqual([]);
+    await change(app, [id]);
+  }
+  expect(await libraryTitles({ filter: 'snoozed' })).toEqual(['Tides']);
+});
+
+test('a filter looks in every folder, except inside one', async () => {
+  const folderId = await nameFolder(app, 'Essays');
+  await saveArticles(app, ['Loose', 'Filed'], { isHeard: true });
+  await moveItems(app, ['Filed'], folderId);
+  expect(await libraryTitles({ filter: 'heard' })).toEqual(['Filed', 'Loose']);
+  expect(await libraryTitles({ filter: 'heard', folderId })).toEqual(['Filed']);
 });

@@ -1,13 +1,23 @@
 import { DAY, MINUTE } from '../../src/config/time.js';
 import { writeQueue } from '../../src/database/playQueue.js';
 import { deleteSite, findSite, updateSite } from '../../src/database/sites.js';
+import { loadItem } from '../../src/jobs/content.js';
 import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
-import { loadItem } from '../../src/jobs/fullText.js';
-import { saveLink, savePost } from '../../src/jobs/library/save.js';
-import { deleteItem, passPost } from '../../src/jobs/library/setAside.js';
+import { discardUnused } from '../../src/jobs/library/discardUnused.js';
+import { saveLink } from '../../src/jobs/library/save.js';
+import { deleteItems, passPosts, saveItems } from '../../src/jobs/library/status.js';
+import { listPicks, preparePicks } from '../../src/jobs/picks.js';
 import { findSiteTrouble } from '../../src/rules/siteHealth.js';
 import { daysAgo, NOW, prose } from '../support/content.js';
-import { followFeed, latest, library, titled, titlesOf } from '../support/seed.js';
+import {
+  followFeed,
+  latest,
+  library,
+  listenUpTo,
+  numbered,
+  titled,
+  titlesOf,
+} from '../support/seed.js';
 import { openTestApp } from '../support/testApp.js';
 
 let app;
@@ -17,8 +27,9 @@ beforeEach(async () => {
 
 async function republish(posts, daysLater = 0) {
   app.clock.advance(daysLater * DAY);
-  app.web.publish('Harbour', posts);
+  app.web.publish('Harbour', posts, { serverTime: app.clock.now() });
   await checkAllFeeds(app);
+  await discardUnused(app);
   return titlesOf(await latest(app));
 }
 
@@ -30,19 +41,20 @@ test('an undated or future post is dated once, expires, and never comes back', a
   ];
   await followFeed(app, 'Harbour', posts);
   await republish(posts, 3);
-  expect((await latest(app)).map(({ date }) => date)).toEqual([NOW, NOW]);
+  expect((await latest(app)).map(({ listedAt }) => listedAt)).toEqual([NOW, NOW]);
   expect(await republish(posts, 12)).toEqual([]);
   expect(await republish(posts, 1)).toEqual([]);
-  expect(await app.db.all('SELECT id FROM posts UNION SELECT id FROM texts')).toEqual([]);
+  expect(await app.db.all('SELECT id FROM items UNION SELECT id FROM contents')).toEqual([]);
 });
 
 test('expiry spares the Library copy and the post that is playing', async () => {
   await followFeed(app, 'Harbour', titled('Saved', 'Playing'));
   const [saved, playing] = await latest(app);
-  await savePost(app, saved.id);
-  await writeQueue(app.db, { currentId: playing.id, isStarted: true, upNextIds: [] });
+  await saveItems(app, [saved.id]);
+  await writeQueue(app.db, { entries: [{ id: playing.id }], isStarted: true, playedOn: null });
   expect(await republish([], 15)).toEqual([]);
-  for (const { id } of [saved, playing]) expect((await loadItem(app, id)).text).toBe(prose(320));
+  for (const { id } of [saved, playing])
+    expect((await loadItem(app, id)).content.text).toBe(prose(320));
 });
 
 test('a post is the same after its guid, scheme or title changes, even once passed', async () => {
@@ -50,7 +62,7 @@ test('a post is the same after its guid, scheme or title changes, even once pass
     { title: 'Tides', url: 'http://harbour.example/t' },
     { title: 'Ropse', guid: '2' },
   ]);
-  await passPost(app, (await latest(app))[0].id);
+  await passPosts(app, [(await latest(app))[0].id]);
   await republish([]);
   const changed = [
     { title: 'Tides', url: 'https://harbour.example/t/' },
@@ -91,7 +103,7 @@ test('Save every post takes later posts, even aged ones, and never re-saves a de
   expect(await republish(posts, 20)).toEqual(['Fresh']);
   expect(titlesOf(await library(app)).sort()).toEqual(['Aged', 'Fresh']);
 
-  await deleteItem(app, (await latest(app))[0].id);
+  await deleteItems(app, [(await latest(app))[0].id]);
   await republish(posts);
   expect(titlesOf(await library(app))).toEqual(['Aged']);
 });
@@ -101,18 +113,19 @@ test('a saved link and its post are one item, whichever came first', async () =>
   await followFeed(app, 'Harbour', titled('Tides', 'Ropes'));
   const later = await saveLink(app, 'http://harbour.example/ropes/');
   expect(await latest(app)).toMatchObject([
-    { id: early, isSaved: true },
-    { id: later, isSaved: true },
+    { id: early, savedAt: NOW },
+    { id: later, savedAt: NOW },
   ]);
   expect(await library(app)).toHaveLength(2);
 });
 
 test('unfollowing removes the posts and keeps what was saved', async () => {
   const site = await followFeed(app, 'Harbour', titled('Tides', 'Ropes'));
-  await savePost(app, (await latest(app))[0].id);
+  await saveItems(app, [(await latest(app))[0].id]);
   await deleteSite(app.db, site.id);
+  await discardUnused(app);
   expect(await latest(app)).toEqual([]);
-  expect(await app.db.all('SELECT id FROM texts')).toEqual([{ id: (await library(app))[0].id }]);
+  expect(await app.db.all('SELECT id FROM contents')).toEqual([{ id: (await library(app))[0].id }]);
 });
 
 test('offline, no check is tried and no failure counted', async () => {
@@ -152,4 +165,96 @@ test('a site is noted after five failures or thirty quiet days', async () => {
   expect(await trouble()).toBeNull();
   await republish(posts, 29);
   expect(await trouble()).toEqual({ since: daysAgo(2), isUnreachable: false });
+});
+
+test('a story that two feeds list is one row, one save and one pick, and stays deleted', async () => {
+  const story = [{ title: 'Vote', url: 'https://news.example/vote' }];
+  const publishIn = async (...titles) => {
+    titles.forEach((title) => app.web.publish(title, story));
+    await checkAllFeeds(app);
+  };
+  const sites = [];
+  for (const title of ['World', 'Europe', 'Late', 'Later'])
+    sites.push(await followFeed(app, title, []));
+  for (const { id } of sites) await updateSite(app.db, id, { saveEvery: true });
+  await publishIn('World', 'Europe');
+  await preparePicks(app);
+  const [{ id }] = await latest(app);
+  await listenUpTo(app, id);
+  for (const list of [latest, library, listPicks])
+    expect(await list(app)).toMatchObject([{ id, isHeard: true }]);
+
+  await deleteItems(app, [id]);
+  await publishIn('Late');
+  expect(await library(app)).toEqual([]);
+  for (const site of sites.slice(0, 3)) {
+    expect(await latest(app)).toHaveLength(1);
+    await deleteSite(app.db, site.id);
+  }
+  await discardUnused(app);
+  await publishIn('Later');
+  expect([await library(app), titlesOf(await latest(app))]).toEqual([[], ['Vote']]);
+});
+
+test('posts that tie keep the feed’s order', async () => {
+  const titles = numbered('Note', 60);
+  await followFeed(
+    app,
+    'Harbour',
+    titles.map((title) => ({ title, publishedAt: null })),
+  );
+  expect(titlesOf(await latest(app))).toEqual(titles);
+});
+
+test('a daily post with a fixed link and title arrives each day, and an edit doesn’t', async () => {
+  const daily = (guid, day, words) => [
+    { title: 'Today', guid, publishedAt: daysAgo(day), text: prose(words) },
+  ];
+  await followFeed(app, 'Harbour', daily('1', 3, 300));
+  expect(await republish(daily('edited', 3, 310))).toHaveLength(1);
+  expect(await republish(daily('redated', 2, 310))).toHaveLength(1);
+  await republish(daily('2', 1, 320));
+  expect((await latest(app)).map(({ wordCount }) => wordCount)).toEqual([320, 300]);
+});
+
+test('one empty copy of an undated feed brings no expired post back', async () => {
+  const posts = numbered('Note', 1000).map((title) => ({
+    title,
+    publishedAt: null,
+    text: 'A note.',
+  }));
+  await followFeed(app, 'Harbour', posts);
+  await republish([], 15);
+  await republish([]);
+  expect(await republish(posts)).toEqual([]);
+});
+
+test.each([true, false])(
+  'a clock that was 15 days ahead has cost nothing (online: %s)',
+  async (isOnline) => {
+    await followFeed(app, 'Harbour', titled('Tides'));
+    await listenUpTo(app, (await latest(app))[0].id, 49);
+    app.web.publish('Harbour', [{ title: 'Ropes', publishedAt: NOW }]);
+    for (const [time, online] of [
+      [NOW + 15 * DAY, isOnline],
+      [NOW, true],
+    ]) {
+      app.clock.set(time);
+      app.network.setOnline(online);
+      await checkAllFeeds(app);
+      await discardUnused(app);
+    }
+    expect(await latest(app)).toMatchObject([{ title: 'Ropes' }, { title: 'Tides', position: 49 }]);
+  },
+);
+
+test('Retry-After holds back neither a check that is asked for, nor one after a wrong clock', async () => {
+  const { feedUrl } = await followFeed(app, 'Harbour', []);
+  app.web.serve(feedUrl, { status: 429, headers: { 'retry-after': '3600' } });
+  app.clock.set(NOW + 365 * DAY);
+  await checkAllFeeds(app);
+  app.clock.set(NOW);
+  await checkAllFeeds(app);
+  await checkAllFeeds(app, { isAsked: true });
+  expect(app.web.requests).toHaveLength(4);
 });

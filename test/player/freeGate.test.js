@@ -1,6 +1,7 @@
 import { HOUR } from '../../src/config/time.js';
 import { writePlan } from '../../src/database/entitlement.js';
-import { addSamples, savePost } from '../../src/jobs/library/save.js';
+import { addSamples } from '../../src/jobs/library/save.js';
+import { saveItems } from '../../src/jobs/library/status.js';
 import { NOW } from '../support/content.js';
 import { followFeed, latest, saveArticles, titled } from '../support/seed.js';
 import { openTestPlayer, startPlayer } from '../support/testPlayer.js';
@@ -25,9 +26,8 @@ test('samples and one other item play, and the gate comes before "Next" is spoke
 });
 
 test.each([
-  ['a row', ({ player }) => player.playItems(['B'])],
-  ['a tapped word', ({ player }) => player.playItems(['B'], 1000)],
-  ['Up next', ({ player }) => player.jumpTo('B')],
+  ['a new queue', ({ player }) => player.playItems(['B'])],
+  ['a row', ({ player }) => player.playNow('B')],
   ['the headphones', ({ controls }) => controls.press('next').then(() => controls.press('play'))],
 ])('a second item can’t be started from %s', async (_, start) => {
   const rig = await openFree();
@@ -36,7 +36,7 @@ test.each([
   await start(rig);
   expect(rig.player.getState().problem).toBe('gated');
   expect(rig.queued()).toEqual([]);
-  expect(await rig.stored('B')).toMatchObject({ listenState: 'unheard' });
+  expect(await rig.stored('B')).toMatchObject({ isHeard: false, position: 0 });
 });
 
 test('after the Paywall, Play goes back to the unfinished free item', async () => {
@@ -61,7 +61,7 @@ test('the free post can be saved, left and resumed after a restart', async () =>
   const [{ id }] = await latest(app);
   await player.playItems([id]);
   speech.reach('came');
-  await savePost(app, id);
+  await saveItems(app, [id]);
   await player.playItems(['sample-bees']);
 
   const restarted = await startPlayer(app);
@@ -89,6 +89,6 @@ test('a plan that lapses mid-item lets that item finish', async () => {
   app.clock.advance(2 * HOUR);
   await player.resume();
   await listen();
-  expect(await stored('B')).toMatchObject({ listenState: 'heard' });
+  expect(await stored('B')).toMatchObject({ isHeard: true });
   expect(player.getState()).toMatchObject({ item: { id: 'C' }, problem: 'gated' });
 });

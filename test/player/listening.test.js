@@ -32,7 +32,7 @@ test('pauses and resumes at the word, ignoring what the stopped engine still rep
   expect(queued()).toEqual([]);
   expect(await stored('A')).toMatchObject({
     position: FIRST.indexOf('came'),
-    listenState: 'partial',
+    isHeard: false,
   });
 
   await player.resume();
@@ -70,32 +70,56 @@ test.each([
 });
 
 test.each([
-  ['94% of a long text', 2000, 0.94, 'partial'],
-  ['96% of a long text', 2000, 0.96, 'heard'],
-  ['24 seconds from the end', 200, 0.7, 'partial'],
-  ['16 seconds from the end', 200, 0.8, 'heard'],
-])('seeking to %s', async (_, words, fraction, listenState) => {
+  ['94% of a long text', 2000, 0.94, false],
+  ['96% of a long text', 2000, 0.96, true],
+  ['24 seconds from the end', 200, 0.7, false],
+  ['16 seconds from the end', 200, 0.8, true],
+])('seeking to %s', async (_, words, fraction, isHeard) => {
   const { player, text, stored } = await playing(prose(words));
   await player.seek(Math.round(text.length * fraction));
-  expect(await stored('A')).toMatchObject({ listenState });
+  expect(await stored('A')).toMatchObject({ isHeard });
   expect(player.getState().status).toBe('playing');
 });
 
-test('a pause while an item loads keeps the place that was asked for', async () => {
+test('a seek and a pause while an item loads keep the place that was asked for', async () => {
   const { app, player, speech, stored, queued } = await openTestPlayer();
   await saveArticles(app, ['A']);
-  speech.listVoices = async () => (player.pause(), speech.voices);
-  await player.playItems(['A'], 49);
+  speech.listVoices = async () => (await player.seek(49), player.pause(), speech.voices);
+  await player.playItems(['A']);
   expect(await stored('A')).toMatchObject({ position: 49 });
   expect(queued()).toEqual([]);
 });
 
-test('an item left in its last lines starts again next time', async () => {
-  const { player, text, queued } = await playing();
-  await player.seek(text.length - 100);
-  player.stop();
-  await player.playItems(['A']);
-  expect(queued()[0]).toBe(FIRST);
+test.each([
+  ['in its last few seconds starts again', (text) => text.length - 30, FIRST],
+  [
+    'Heard, with half an hour to go, carries on',
+    (text) => text.indexOf('number 9549'),
+    'number 9549 came back to the harbour.',
+  ],
+])('a long item left %s', async (_, placeIn, expected) => {
+  const { app, player, text, queued, stored } = await playing(prose(100_000));
+  await saveArticles(app, ['B']);
+  await player.seek(placeIn(text));
+  await player.playNow('B');
+  await player.playNow('A');
+  expect([queued()[0], (await stored('A')).isHeard]).toEqual([expected, true]);
+});
+
+test('a voice’s preview lets the article carry on, unless it was paused', async () => {
+  const { player, speech, queued } = await playing();
+  speech.reach('came');
+  await player.say('Hello.');
+  await player.say('Hello again.');
+  speech.finish();
+  await settle();
+  expect(queued()[0]).toBe('came back to the harbour.');
+
+  player.pause();
+  await player.say('Hello.');
+  speech.finish();
+  await settle();
+  expect(queued()).toEqual([]);
 });
 
 test('the highlight stays on the written word when the spoken text differs', async () => {
@@ -132,7 +156,7 @@ test.each([
   expect(rig.queued()).toEqual([FIRST, SECOND]);
   fail(rig);
   expect(rig.player.getState()).toMatchObject({ status: 'paused', problem: 'engine' });
-  expect(await rig.stored('A')).toMatchObject({ listenState: 'unheard', position: 0 });
+  expect(await rig.stored('A')).toMatchObject({ isHeard: false, position: 0 });
 });
 
 test('uses the chosen voice, else the best, and asks for one when there is none', async () => {

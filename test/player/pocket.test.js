@@ -31,7 +31,7 @@ async function playingInPocket() {
 test('a ten-item queue is fetched and played to its end on engine events alone', async () => {
   const { listen, stored, controls } = await playingInPocket();
   await listen();
-  for (const id of IDS) expect(await stored(id)).toMatchObject({ listenState: 'heard' });
+  for (const id of IDS) expect(await stored(id)).toMatchObject({ isHeard: true });
   expect(controls.shown).toBeNull();
 });
 
@@ -40,8 +40,11 @@ test('a stalled fetch times out on the audio session’s pulse, and the queue go
   app.web.serve('https://saves.example/A1', () => new Promise(() => {}));
   player.playItems(['A1', 'A2']);
   await settle();
-  jest.setSystemTime(NOW + 15 * SECOND);
-  app.clock.pulse();
+  for (const seconds of [3, 15]) {
+    jest.setSystemTime(NOW + seconds * SECOND);
+    app.clock.pulse();
+    await settle();
+  }
   await listen();
   expect(speech.said.slice(0, 2)).toEqual([
     'Skipping A1. This page didn’t load.',
@@ -54,6 +57,16 @@ test('next on the headphones begins the next item with its announcement', async 
   await controls.press('next');
   expect(queued()[0]).toBe('Next: A2, from Saves.');
   expect(controls.shown).toMatchObject({ title: 'A2', subtitle: 'Saves', isPlaying: true });
+});
+
+test('next on the last item plays on, and Play after the end starts the day’s listening', async () => {
+  const { player, controls, listen } = await pocketed();
+  await player.playItems(['A9']);
+  await controls.press('next');
+  expect(controls.shown).toMatchObject({ title: 'A9', isPlaying: true });
+  await listen();
+  await controls.press('play');
+  expect(controls.shown).toMatchObject({ title: 'A1', isPlaying: true });
 });
 
 test.each([

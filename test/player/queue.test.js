@@ -1,9 +1,17 @@
+import { findItems } from '../../src/database/items.js';
 import { updateSite } from '../../src/database/sites.js';
-import { savePost } from '../../src/jobs/library/save.js';
+import { saveItems } from '../../src/jobs/library/status.js';
+import { entriesOf } from '../../src/player/playback.js';
 import { followFeed, latest, numbered, saveArticles, titled, titlesOf } from '../support/seed.js';
 import { openTestPlayer, startPlayer } from '../support/testPlayer.js';
 
-const lineUp = (player) => titlesOf([player.getState().item, ...player.getState().upNext]);
+const lineUp = async (app, player) =>
+  titlesOf(
+    await findItems(
+      app.db,
+      entriesOf(player.getState()).map(({ id }) => id),
+    ),
+  );
 const asides = (speech) => speech.said.filter((line) => /^(Next|Skipping|Summary)/.test(line));
 
 test('Play Latest mixes sites, with Play first ones ahead', async () => {
@@ -11,22 +19,22 @@ test('Play Latest mixes sites, with Play first ones ahead', async () => {
   const b = await followFeed(app, 'B', titled('B1', 'B2'));
   await followFeed(app, 'A', titled(...numbered('A', 5)));
   await player.playLatest();
-  expect(lineUp(player)).toEqual(['A1', 'B1', 'A2', 'B2', 'A3', 'A4', 'A5']);
+  expect(await lineUp(app, player)).toEqual(['A1', 'B1', 'A2', 'B2', 'A3', 'A4', 'A5']);
 
   await updateSite(app.db, b.id, { playFirst: true });
   await player.playLatest();
-  expect(lineUp(player)).toEqual(['B1', 'B2', ...numbered('A', 5)]);
+  expect(await lineUp(app, player)).toEqual(['B1', 'B2', ...numbered('A', 5)]);
 });
 
 test('Play reads the picks and then new posts, and a saved post only once', async () => {
   const { app, player, speech, listen } = await openTestPlayer();
   await saveArticles(app, ['Old']);
   await followFeed(app, 'Harbour', titled('Tides', 'Ropes'));
-  await savePost(app, (await latest(app))[1].id);
+  await saveItems(app, [(await latest(app))[1].id]);
   await player.playToday();
   await listen();
   expect(asides(speech)).toEqual(['Next: Ropes, from Harbour.', 'Next: Tides, from Harbour.']);
-  expect((await latest(app)).map(({ listenState }) => listenState)).toEqual(['heard', 'heard']);
+  expect((await latest(app)).map(({ isHeard }) => isHeard)).toEqual([true, true]);
   expect(await player.playToday()).toBe(false);
 });
 
@@ -35,7 +43,7 @@ test('a story that two followed feeds list is heard once', async () => {
   for (const title of ['World', 'Europe'])
     await followFeed(app, title, [{ title: 'Vote', url: 'https://news.example/vote' }]);
   await player.playLatest();
-  expect(lineUp(player)).toEqual(['Vote']);
+  expect(await lineUp(app, player)).toEqual(['Vote']);
   await listen();
   expect(await player.playLatest()).toBe(false);
 });
@@ -43,11 +51,13 @@ test('a story that two followed feeds list is heard once', async () => {
 test('Play pressed before dead picks are found out still reads three live ones', async () => {
   const { app, player, listen, stored } = await openTestPlayer();
   await saveArticles(app, [...numbered('dead', 6), ...numbered('live', 3)], { text: '' });
+  numbered('dead', 6).forEach((name) =>
+    app.web.serve(`https://saves.example/${name}`, { status: 404 }),
+  );
   numbered('live', 3).forEach((name) => app.web.servePage(`https://saves.example/${name}`));
   await player.playToday();
   await listen();
-  for (const id of numbered('live', 3))
-    expect(await stored(id)).toMatchObject({ listenState: 'heard' });
+  for (const id of numbered('live', 3)) expect(await stored(id)).toMatchObject({ isHeard: true });
 });
 
 test('offline, stored text plays, and the rest is skipped with its reason and stays unheard', async () => {
@@ -59,7 +69,7 @@ test('offline, stored text plays, and the rest is skipped with its reason and st
   await listen();
   expect(asides(speech)).toEqual(['Skipping B. Needs a connection.', 'Next: C, from Saves.']);
   const states = await Promise.all(['A', 'B', 'C'].map(stored));
-  expect(states.map(({ listenState }) => listenState)).toEqual(['heard', 'unheard', 'heard']);
+  expect(states.map(({ isHeard }) => isHeard)).toEqual([true, false, true]);
   expect(app.web.requests).toEqual([]);
 });
 
@@ -86,11 +96,11 @@ test('the queue can be added to, jumped about and thinned, and survives a restar
   await player.playItems(['A', 'B', 'C', 'D']);
   await player.playNext('E');
   await player.playNext('D');
-  expect(lineUp(player)).toEqual(['A', 'D', 'E', 'B', 'C']);
-  await player.jumpTo('B');
+  expect(await lineUp(app, player)).toEqual(['A', 'D', 'E', 'B', 'C']);
+  await player.playNow('B');
   await player.remove(['E']);
-  expect(lineUp(player)).toEqual(['B', 'D', 'C']);
+  expect(await lineUp(app, player)).toEqual(['B', 'A', 'D', 'C']);
   await player.remove(['B']);
   expect(player.getState().status).toBe('playing');
-  expect(lineUp((await startPlayer(app)).player)).toEqual(['D', 'C']);
+  expect(await lineUp(app, (await startPlayer(app)).player)).toEqual(['A', 'D', 'C']);
 });

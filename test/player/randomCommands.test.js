@@ -72,11 +72,12 @@ async function move(rig, name, luck, passedOver) {
   const { item, position } = rig.player.getState();
   await MOVES[name](rig, luck);
   if (!item) return;
-  const end = name === 'next' ? WORDS : rig.player.getState().position / WORD_LENGTH;
+  const hasLeft = rig.player.getState().item.id !== item.id;
+  const end = hasLeft ? WORDS : rig.player.getState().position / WORD_LENGTH;
   wordsOf(item.id)
     .slice(position / WORD_LENGTH, end)
     .forEach((word) => passedOver.add(word));
-  if (name === 'next') expect(await rig.stored(item.id)).toMatchObject({ position });
+  if (hasLeft) expect(await rig.stored(item.id)).toMatchObject({ position });
 }
 
 function expectOneVoice({ player, speech }) {
@@ -125,5 +126,10 @@ test('never two voices at once, no text skipped unasked, and no position lost', 
     );
     expect(skipped).toEqual([]);
   });
-  await assert(property, { seed: 12, numRuns: 150 });
+  await assert(property, {
+    seed: 12,
+    numRuns: 150,
+    endOnFailure: true,
+    includeErrorInReport: true,
+  });
 });

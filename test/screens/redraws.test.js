@@ -7,10 +7,11 @@ import CrashGuard from '../../src/components/CrashGuard.js';
 import SpokenParagraph from '../../src/screens/reader/SpokenParagraph.js';
 import { playbackChanged, playbackSlice } from '../../src/store/playback.js';
 import { prefsSlice } from '../../src/store/prefs.js';
-import { findParagraphs } from '../../src/text/paragraphs.js';
+import { plainContent } from '../../src/text/plainContent.js';
 import { sentenceAt } from '../../src/text/sentences.js';
 import { wordAt } from '../../src/text/words.js';
 import { prose } from '../support/content.js';
+import { createTestLog } from '../support/testLog.js';
 
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
@@ -33,7 +34,7 @@ test('a spoken word redraws its own paragraph and no other', () => {
   say('came');
   render(
     <Provider store={store}>
-      {findParagraphs(text).map((range, index) => (
+      {plainContent(text).blocks.map((range, index) => (
         <Profiler key={index} id={`paragraph ${index + 1}`} onRender={onRender}>
           <SpokenParagraph itemId="A" {...range} text={text.slice(range.start, range.end)} />
         </Profiler>
@@ -49,17 +50,19 @@ test('a spoken word redraws its own paragraph and no other', () => {
 
 test('a crash while drawing shows no raw error, and offers a restart', () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
+  const log = createTestLog();
   let isBroken = true;
   function Fragile() {
     if (isBroken) throw new Error('undefined is not a function');
     return <Text>Listen Now</Text>;
   }
   render(
-    <CrashGuard>
+    <CrashGuard onCrash={log.crash}>
       <Fragile />
     </CrashGuard>,
   );
   expect(screen.queryByText(/undefined/)).toBeNull();
+  expect(log.read()).toContain('undefined is not a function');
 
   isBroken = false;
   fireEvent.press(screen.getByLabelText('Restart Earleaf'));

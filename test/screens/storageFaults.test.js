@@ -1,17 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createLocalBilling } from '../../dev/standIns/billing.js';
-import { createBrowserLinks } from '../../dev/standIns/links.js';
-import { createSwitchableNetwork } from '../../dev/standIns/network.js';
-import { createLocalControls } from '../../dev/standIns/playerControls.js';
-import { createLocalShareInbox } from '../../dev/standIns/shareInbox.js';
-import { createLocalWidgets } from '../../dev/standIns/widgets.js';
 import Launch from '../../src/navigation/Launch.js';
 import Notice from '../../src/navigation/Notice.js';
-import { keepLink } from '../../src/store/commands/items.js';
+import { saveLink } from '../../src/store/commands/items.js';
 import { openStore } from '../../src/store/openStore.js';
+import { plainContent } from '../../src/text/plainContent.js';
 import { prose } from '../support/content.js';
-import { createManualClock } from '../support/manualClock.js';
 import { createNodeSqlite } from '../support/nodeSqlite.js';
+import { createStoreServices } from '../support/testStore.js';
 
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock(
@@ -20,20 +15,7 @@ jest.mock(
 );
 
 function launch(sqlite) {
-  const clock = createManualClock();
-  const storage = { getItem: async () => null, setItem: async () => {} };
-  const services = {
-    billing: createLocalBilling({ clock, storage }),
-    clock,
-    files: { keepOnly: async () => {} },
-    links: createBrowserLinks(),
-    network: createSwitchableNetwork(),
-    playerControls: createLocalControls(),
-    prefsStorage: storage,
-    shareInbox: createLocalShareInbox(),
-    sqlite,
-    widgets: createLocalWidgets(),
-  };
+  const services = createStoreServices({ sqlite });
   render(
     <Launch services={services}>
       <Notice />
@@ -57,7 +39,9 @@ test('a save that finds the disk full says so', async () => {
   const store = await act(() => openStore(services));
   sqlite.raw.exec('PRAGMA max_page_count = 1');
   await act(() =>
-    store.dispatch(keepLink('https://a.example/', { state: 'ok', text: prose(5000) })),
+    store.dispatch(
+      saveLink('https://a.example/', { outcome: 'ok', content: plainContent(prose(5000)) }),
+    ),
   );
   expect(await screen.findByText(/out of space/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { DAY, HOUR } from '../../src/config/time.js';
+import { plainContent } from '../../src/text/plainContent.js';
 
 /** Noon on Wednesday 12 March 2025, which is the same date in nearly every time zone. */
 export const NOW = Date.UTC(2025, 2, 12, 12);
@@ -22,3 +23,5 @@ export function prose(words) {
   }
   return text.trim();
 }
+
+export const contentOf = (text) => ({ ...plainContent(text), isPlain: false });

@@ -1,9 +1,13 @@
-import { insertArticles, listArticles } from '../../src/database/articles.js';
-import { listPosts } from '../../src/database/posts.js';
+import { ItemKind } from '../../src/config/itemKinds.js';
+import { Outcome } from '../../src/config/outcomes.js';
+import { insertItems } from '../../src/database/items.js';
+import { listPosts } from '../../src/database/listings.js';
+import { listSaves } from '../../src/database/saves.js';
+import { loadItem } from '../../src/jobs/content.js';
 import { checkAllFeeds } from '../../src/jobs/feeds/checkFeeds.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
-import { measure } from '../../src/text/words.js';
-import { daysAgo, prose } from './content.js';
+import { recordPlace } from '../../src/jobs/progress.js';
+import { contentOf, daysAgo, prose } from './content.js';
 
 export const titlesOf = (items) => items.map(({ title }) => title);
 export const titled = (...titles) => titles.map((title) => ({ title }));
@@ -20,18 +24,28 @@ export async function followFeed(app, title, posts, options) {
 
 /** Saves articles, oldest first, whose ids are their titles. With `text: ''` they are unfetched. */
 export function saveArticles(app, titles, { text = prose(200), ...fields } = {}) {
-  const content = text && { fetchState: 'full', readState: 'ok', ...measure(text) };
+  const content = text && {
+    outcome: Outcome.OK,
+    content: contentOf(text),
+  };
   const articles = titles.map((title, index) => ({
     id: title,
-    kind: 'web',
+    kind: ItemKind.LINK,
     url: `https://saves.example/${title}`,
     title,
     siteName: 'Saves',
-    date: daysAgo(100) + index,
+    savedAt: daysAgo(100) + index,
     ...content,
     ...fields,
   }));
-  return insertArticles(app.db, articles);
+  return insertItems(app.db, articles);
+}
+
+/** Stores a place as the player would. With no `position`, the item is heard to its end. */
+export async function listenUpTo(app, id, position) {
+  await recordPlace(app, await loadItem(app, id), position ?? 0, {
+    isFinished: position === undefined,
+  });
 }
 
 async function listAll(list, { db, clock }, options) {
@@ -45,4 +59,4 @@ async function listAll(list, { db, clock }, options) {
 }
 
 export const latest = (app) => listAll(listPosts, app);
-export const library = (app, options) => listAll(listArticles, app, options);
+export const library = (app, options) => listAll(listSaves, app, options);

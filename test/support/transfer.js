@@ -1,7 +1,7 @@
 import { fileOf } from '../../dev/standIns/files.js';
 import { examineFile } from '../../src/jobs/transfer/examineFile.js';
 
-const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
+export const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
 
 export async function importText(app, text) {
   return (await examineFile(app, textFile(text))).store();
@@ -9,10 +9,8 @@ export async function importText(app, text) {
 
 /** The text that `share(app)` hands to the share sheet. */
 export async function sharedText(app, share) {
-  const pieces = [];
-  const files = { share: (name, type, fill) => fill(async (piece) => pieces.push(piece)) };
-  await share({ ...app, files });
-  return pieces.join('');
+  await share(app);
+  return app.files.shared;
 }
 
 /** A Pocket export of that many saves, in no order of date, across 200 hosts. */

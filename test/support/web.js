@@ -1,5 +1,5 @@
 import { atomFeed, rssFeed, webPage } from '../../dev/demo/markup.js';
-import { hoursAgo, prose } from './content.js';
+import { hoursAgo, NOW, prose } from './content.js';
 
 const slug = (title) => title.toLowerCase().replace(/\W+/g, '-');
 
@@ -10,7 +10,7 @@ export function createWeb() {
   const web = {
     requests: [],
 
-    /** `answer` is `{ body, status, headers }`, or a function that resolves to one. */
+    /** `answer` is `{ body, status, headers }` or `{ movedTo }`, or a function that resolves to one. */
     serve: (url, answer) => answers.set(url, answer),
 
     servePage(url, page) {
@@ -19,7 +19,7 @@ export function createWeb() {
     },
 
     /** Serves a feed whose posts default to full text, an hour apart. */
-    publish(title, posts, { isSummaries } = {}) {
+    publish(title, posts, { isSummaries, serverTime = NOW } = {}) {
       const homeUrl = `https://${slug(title)}.example/`;
       const entries = posts.map((post, index) => ({
         url: homeUrl + slug(post.title),
@@ -28,7 +28,8 @@ export function createWeb() {
         ...post,
       }));
       const feedUrl = `${homeUrl}feed.xml`;
-      web.serve(feedUrl, { body: (isSummaries ? atomFeed : rssFeed)({ title, homeUrl, entries }) });
+      const body = (isSummaries ? atomFeed : rssFeed)({ title, homeUrl, entries });
+      web.serve(feedUrl, { body, headers: { date: new Date(serverTime).toUTCString() } });
       return { title, feedUrl, entries };
     },
 
@@ -36,8 +37,10 @@ export function createWeb() {
       web.requests.push(url);
       const served = answers.get(url);
       if (!served) throw new TypeError('fetch failed');
-      const { body, ...init } = typeof served === 'function' ? await served(options) : served;
-      return new Response(body, init);
+      const { body, movedTo, ...init } =
+        typeof served === 'function' ? await served(options) : served;
+      if (movedTo) return web.fetch(movedTo, options);
+      return Object.defineProperty(new Response(body, init), 'url', { value: url });
     },
   };
   return web;

@@ -21,7 +21,13 @@ test.each([
 test('addresses are the same but for scheme, www., last slash, fragment and tracking', () => {
   const key = addressKey('https://example.com/a?id=1');
   expect(addressKey('http://WWW.Example.com/a/?utm_source=x&id=1&fbclid=y#top')).toBe(key);
-  for (const other of ['example.com/a?id=2', 'example.com/A?id=1', 'blog.example.com/a?id=1']) {
+  for (const other of [
+    'example.com/a?id=2',
+    'example.com/a?id=1#!/2',
+    'example.com/a?id=1#/2',
+    'example.com/A?id=1',
+    'blog.example.com/a?id=1',
+  ]) {
     expect(addressKey(`https://${other}`)).not.toBe(key);
   }
 });

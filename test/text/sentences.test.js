@@ -1,5 +1,6 @@
-import { findParagraphs, joinParagraphs } from '../../src/text/paragraphs.js';
+import { plainContent } from '../../src/text/plainContent.js';
 import { sentenceAt, splitSentences } from '../../src/text/sentences.js';
+import { shortBlocks } from '../../src/text/shortBlocks.js';
 import { prose } from '../support/content.js';
 
 // A bar marks each place where a sentence should end.
@@ -51,24 +52,9 @@ test('the sentence at any offset is one of those found from the start', () => {
   );
 });
 
-test('paragraphs and headings survive being stored as plain text', () => {
-  const paragraphs = [
-    { text: 'One\nline.', isHeading: false },
-    { text: 'A heading', isHeading: true },
-    { text: 'Two.', isHeading: false },
-  ];
-  const text = joinParagraphs(paragraphs);
-  expect(
-    findParagraphs(text).map(({ start, end, isHeading }) => ({
-      text: text.slice(start, end),
-      isHeading,
-    })),
-  ).toEqual(paragraphs);
-});
-
 test('a huge paragraph is shown in pieces that end with sentences', () => {
   const text = prose(3000).replaceAll('\n\n', ' ');
-  const pieces = findParagraphs(text).map(({ start, end }) => text.slice(start, end));
+  const pieces = shortBlocks(plainContent(text)).map(({ start, end }) => text.slice(start, end));
   expect(pieces.join(' ')).toBe(text);
   expect(pieces.filter((piece) => piece.length > 1500 || !piece.endsWith('.'))).toEqual([]);
 });

@@ -67,3 +67,15 @@ export function dropNoteMarker(block, { index, count, sizes }) {
     Object.assign(block, sizes);
   }
 }
+
+/** A block as a part of the content. */
+export function toPart(block) {
+  const text = textOf(block);
+  if (block.isHeading) return { type: 'heading', level: Number(block.box.name[1]), text };
+  let level = 0;
+  for (let { box } = block; box; box = box.parent) {
+    if (box.name === 'blockquote') return { type: 'quote', text };
+    if (box.name === 'li') level += 1;
+  }
+  return level > 0 ? { type: 'item', level, text } : { type: 'paragraph', text };
+}

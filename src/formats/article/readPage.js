@@ -1,8 +1,10 @@
 import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
+import { Outcome } from '../../config/outcomes.js';
 import { hostOf } from '../../text/addresses.js';
+import { buildContent } from '../../text/content.js';
 import { isEnglish } from '../../text/language.js';
-import { joinParagraphs } from '../../text/paragraphs.js';
 import { countWords } from '../../text/words.js';
+import { toPart } from './blocks.js';
 import { findFeedLinks } from './feedLinks.js';
 import { findBody } from './findBody.js';
 import { findNames, repeatsTitle } from './names.js';
@@ -15,8 +17,8 @@ import { trimEnds } from './trimEnds.js';
 const MOST_LETTERS_PER_WORD = 15;
 
 /**
- * A web page as `{ state, title, siteName, text, feeds }`. `state` is ok, paywall, tooShort or
- * nonEnglish, and `text` is given whatever the state.
+ * A web page as `{ outcome, title, siteName, content, feeds, isCutShort }`. The outcome is OK, PAYWALL,
+ * TOO_SHORT or NON_ENGLISH, and `content` is given whichever it is.
  */
 export function readPage(html, url) {
   const host = /^https?:\/\//i.test(url) ? hostOf(url) : '';
@@ -25,16 +27,30 @@ export function readPage(html, url) {
   const body = findBody(outline, headline);
   const found = spokenBlocks(outline.blocks, body).filter((block) => !repeatsTitle(block, title));
   const spoken = trimEnds(found, headline);
-  const text = joinParagraphs(spoken);
+  const isCutShort = stopsEarly(html);
+  const content = buildContent(spoken.map(toPart), { isIncomplete: isCutShort });
   const feeds = findFeedLinks(outline.declarations, url);
-  return { state: judge(text, outline, spoken), title, siteName, text, feeds };
+  return {
+    outcome: judge(content.text, outline, spoken),
+    title,
+    siteName,
+    content,
+    feeds,
+    isCutShort,
+  };
+}
+
+// A page may leave out its last closing tags on purpose, but then it leaves out its others too.
+function stopsEarly(html) {
+  const has = (tag) => html.lastIndexOf(tag) >= 0 || html.includes(tag.toUpperCase());
+  return !['</html', '</body', '</main', '</article'].some(has) && has('<body') && has('</p>');
 }
 
 function judge(text, outline, spoken) {
   const wordCount = countWords(text);
   const isShort = wordCount < MIN_ARTICLE_WORDS;
-  if (isPaywalled(outline, spoken, wordCount)) return 'paywall';
+  if (isPaywalled(outline, spoken, wordCount)) return Outcome.PAYWALL;
   const isUnspaced = text.length > MOST_LETTERS_PER_WORD * wordCount;
-  if ((!isShort || isUnspaced) && !isEnglish(text)) return 'nonEnglish';
-  return isShort ? 'tooShort' : 'ok';
+  if ((!isShort || isUnspaced) && !isEnglish(text)) return Outcome.NON_ENGLISH;
+  return isShort ? Outcome.TOO_SHORT : Outcome.OK;
 }

@@ -65,3 +65,10 @@ function markParagraphs(text) {
 function isInlineXhtml({ attributes, source }) {
   return attributes.type?.includes('xhtml') && source.includes('<');
 }
+
+const SAMPLE_LENGTH = 60;
+
+/** Enough of a body to tell it from another, at a cost that doesn't grow with it. */
+export function sampleOf(body) {
+  return `${body.length}${body.slice(0, SAMPLE_LENGTH)}${body.slice(-SAMPLE_LENGTH)}`;
+}

@@ -1,7 +1,7 @@
 import { AppError } from '../../i18n/AppError.js';
 import { isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
-import { plainTextAsMarkup, tidyTitle } from './fields.js';
+import { plainTextAsMarkup, sampleOf, tidyTitle } from './fields.js';
 
 const asText = (value) =>
   typeof value === 'string' || typeof value === 'number' ? `${value}` : '';
@@ -16,26 +16,36 @@ export function parseJsonFeed(json, feedUrl) {
     homeUrl: resolveAddress(asText(feed.home_page_url), feedUrl),
     entries: feed.items
       .filter((item) => item && typeof item === 'object')
-      .map((item) => readItem(item, feedUrl)),
+      .map((item) => readItem(item, feed, feedUrl)),
   };
 }
 
 function parseJson(json) {
   try {
     return JSON.parse(json);
-  } catch {
+  } catch (cause) {
     const isCutShort = json.includes('jsonfeed') && !json.endsWith('}');
-    throw new AppError(isCutShort ? 'feedCutShort' : 'notAFeed');
+    throw new AppError(isCutShort ? 'feedCutShort' : 'notAFeed', {}, { cause });
   }
 }
 
-function readItem(item, feedUrl) {
+function readAuthor({ authors, author }) {
+  const names = [authors ?? author].flat().map((person) => asText(person?.name));
+  return tidyTitle(names.filter(Boolean).join(', ')) || null;
+}
+
+function readItem(item, feed, feedUrl) {
+  const body = asText(item.content_html) || asText(item.content_text);
   const link = asText(item.url) || asText(item.external_url);
   return {
     guid: asText(item.id) || null,
     url: resolveAddress(link, feedUrl) ?? resolveAddress(asText(item.id)),
     title: tidyTitle(asText(item.title)),
     publishedAt: parseDate(asText(item.date_published)) ?? parseDate(asText(item.date_modified)),
+    author: readAuthor(item) ?? readAuthor(feed),
+    image: resolveAddress(asText(item.image) || asText(item.banner_image), feedUrl),
+    hasOnlySummary: !body,
+    bodySample: sampleOf(body || asText(item.summary)),
     hasMedia: [item.attachments].flat().some((file) => isMediaType(asText(file?.mime_type))),
     readMarkup: () =>
       asText(item.content_html) ||

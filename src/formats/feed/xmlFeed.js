@@ -1,7 +1,8 @@
 import { AppError } from '../../i18n/AppError.js';
 import { hostOf, isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
-import { findField, readAttribute, readBody, readTitle, readValue } from './fields.js';
+import { readAuthor, readImage } from './credits.js';
+import { findField, readAttribute, readBody, readTitle, readValue, sampleOf } from './fields.js';
 import { parseXml } from './xmlTree.js';
 
 // RSS 2.0, RSS 1.0 and Atom borrow each other's fields, so one list of names serves them all.
@@ -30,10 +31,14 @@ export function parseXmlFeed(xml, feedUrl) {
   // RSS is often served from another host than the site that its relative links belong to.
   const isAway =
     !base || (channel !== root && base === feedUrl && homeUrl && hostOf(homeUrl) !== hostOf(base));
+  // In Atom, the feed's author wrote every entry that names no other.
+  const author = channel === root ? readAuthor(root) : null;
   return {
     title: readTitle(findField(channel, TITLES)),
     homeUrl,
-    entries: findEntries(root, []).map((entry) => readEntry(entry, isAway ? homeUrl : base)),
+    entries: findEntries(root, []).map((entry) =>
+      readEntry(entry, isAway ? homeUrl : base, author),
+    ),
   };
 }
 
@@ -59,23 +64,29 @@ function findEntries(parent, found) {
   return found;
 }
 
-function readEntry(entry, feedBase) {
+function readEntry(entry, feedBase, feedAuthor) {
   const guidField = findField(entry, GUIDS);
   const guid = readValue(guidField) || readAttribute(entry, 'rdf:about') || null;
   const guidIsLink = guidField?.attributes.ispermalink !== 'false';
+  const full = findField(entry, FULL_BODIES);
+  const summary = findField(entry, SUMMARIES);
+  const base = baseOf(entry, feedBase);
   return {
     guid,
-    url: readLink(entry, baseOf(entry, feedBase)) ?? (guidIsLink ? resolveAddress(guid) : null),
+    url: readLink(entry, base) ?? (guidIsLink ? resolveAddress(guid) : null),
     title: readTitle(findField(entry, TITLES)),
     publishedAt: readDate(entry),
+    author: readAuthor(entry) ?? feedAuthor,
+    image: readImage(entry, base),
     hasMedia: entry.children.some(isMedia),
-    readMarkup: () => readLongestBody(entry),
+    // RSS has one field for both, but Atom's summary is never the post.
+    hasOnlySummary: !full && summary?.name === 'summary',
+    bodySample: sampleOf((full ?? summary)?.source ?? ''),
+    readMarkup: () => readLongestBody(full, summary),
   };
 }
 
-function readLongestBody(entry) {
-  const full = findField(entry, FULL_BODIES);
-  const summary = findField(entry, SUMMARIES);
+function readLongestBody(full, summary) {
   const isStub = summary?.source.length > 2 * full?.source.length;
   return (!isStub && readBody(full)) || readBody(summary);
 }

@@ -22,12 +22,19 @@ const COLUMN_NAMES = Object.entries({
   queued: 'inqueue',
 }).map(([meaning, names]) => [meaning, names.split(/\s+/)]);
 
+// The columns that tell which app wrote a table.
+const APP_COLUMNS = {
+  instapaper: ['folder', 'selection'],
+  raindrop: ['folder', 'excerpt'],
+  wallabag: ['mimetype', 'creationdate'],
+};
+
 const isLink = (cell) => /^\s*https?:\/\/\S+\s*$/i.test(cell);
 const nameOf = (cell) =>
   cell.length > LONGEST_COLUMN_NAME ? '' : keywordOf(cell.replace(/\(.*\)/, ''));
 
 /**
- * How to read a table, as `{ delimiter, headerRow, width, columns, usualDateOrder }`, or null if it
+ * How to read a table, as `{ delimiter, headerRow, width, columns, app }`, or null if it
  * has no links. `columns` gives the index for each meaning. `headerRow` is 0 if there is no header.
  */
 export function findLayout(text) {
@@ -49,12 +56,14 @@ function layoutsByName({ delimiter, rows }) {
     const names = cells.map(nameOf);
     const columns = nameColumns(names);
     if (columns.link === undefined) return [];
-    const isWallabag = names.includes('mimetype') && names.includes('creationdate');
+    const app = Object.keys(APP_COLUMNS).find((name) =>
+      APP_COLUMNS[name].every((column) => names.includes(column)),
+    );
     return {
       ...shapeOf(cells, delimiter),
       headerRow: index + 1,
       columns,
-      usualDateOrder: isWallabag ? 'dayFirst' : undefined,
+      app,
       score:
         Object.keys(columns).length +
         rows.slice(index + 1).filter((row) => isLink(row[columns.link])).length,

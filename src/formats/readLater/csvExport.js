@@ -10,8 +10,9 @@ const MOST_EMPTY_ROWS = 2 ** 20;
 
 /** Adds each row of a table to `collector`. `layout` is from findLayout. */
 export function readCsvExport(text, layout, collector) {
-  const { delimiter, headerRow, columns, usualDateOrder } = layout;
-  const listOf = remembering(describeList);
+  const { delimiter, headerRow, columns, app = 'unknown' } = layout;
+  const usualDateOrder = app === 'wallabag' ? 'dayFirst' : undefined;
+  const listOf = remembering((name) => describeList(name, app));
   const saysArchived = archiveTest(columns);
   const looksMerged = (cells) => holdsOtherRows(cells, layout);
   let linkHeading = null;

@@ -6,9 +6,10 @@ import { describeList } from './labels.js';
 import { forEachTag } from './tags.js';
 
 const OPENING_LENGTH = 16_384;
+const APP_TITLE = /<title>\s*(?:(pocket|instapaper)|read it later)\W+export\s*</i;
 const SIGNS_OF_EXPORT = [
   /<!doctype\s+netscape-bookmark/i,
-  /<title>\s*(?:pocket|instapaper|read it later)\W+export\s*</i,
+  APP_TITLE,
   /<a\s[^<>]*\b(?:add_date|time_added)\s*=/i,
 ];
 const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
@@ -24,7 +25,10 @@ const NO_LIST = { folder: null, isArchived: false };
  * heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
  */
 export function readHtmlExport(html, collector) {
-  if (!isExport(html.slice(0, OPENING_LENGTH))) throw new AppError('importIsPage');
+  const opening = html.slice(0, OPENING_LENGTH);
+  if (!isExport(opening)) throw new AppError('importIsPage');
+  const app =
+    APP_TITLE.exec(opening)?.[1]?.toLowerCase() ?? (/<dl/i.test(opening) ? 'browser' : 'unknown');
   const openFolders = [];
   let section = NO_LIST;
   let nextFolder = null;
@@ -69,7 +73,11 @@ export function readHtmlExport(html, collector) {
     else if (tag === 'dl') openFolder();
     else if (tag === '/dl') openFolders.pop();
     else if (tag[0] === 'h') {
-      section = BROWSER_OWN_FOLDER.test(source) ? NO_LIST : describeList(readElement(source).text);
+      // An app's own lists are all at the top.
+      const owner = openFolders.length <= 1 ? app : undefined;
+      section = BROWSER_OWN_FOLDER.test(source)
+        ? NO_LIST
+        : describeList(readElement(source).text, owner);
       nextFolder = tag === 'h1' ? null : section;
     }
   });

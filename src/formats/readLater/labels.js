@@ -1,14 +1,23 @@
 import { tidyName, wordSet } from '../../text/words.js';
 
-const ARCHIVES = wordSet('archive archived readarchive');
-// Safari marks its own lists by name alone, in the language of the Mac.
-const OTHER_BUILT_IN_LISTS = wordSet(`
-  unread starred liked unsorted unlabeled unfiled uncategorized inbox mylist saves
-  bookmarks bookmarksbar bookmarkbar bookmarkstoolbar bookmarkstoolbarfolder bookmarksmenu
-  otherbookmarks mobilebookmarks unsortedbookmarks readinglist
-  favorites favourites favoritesbar favouritesbar otherfavorites otherfavourites mobilefavorites
-  favoris menusignets favoriten lesezeichenmenü favoritos preferiti favorieten
-`);
+const lists = (archives, others) => ({ archives: wordSet(archives), others: wordSet(others) });
+
+// The lists that each app makes by itself. In any other app's file, such a name is the user's own.
+const BUILT_IN_LISTS = {
+  instapaper: lists('archive', 'unread starred liked'),
+  pocket: lists('archive readarchive', 'unread mylist saves'),
+  raindrop: lists('', 'unsorted'),
+  // Safari marks its own lists by name alone, in the language of the Mac.
+  browser: lists(
+    '',
+    `
+    bookmarks bookmarksbar bookmarkbar bookmarkstoolbar bookmarkstoolbarfolder bookmarksmenu
+    otherbookmarks mobilebookmarks unsortedbookmarks unsorted unlabeled readinglist
+    favorites favourites favoritesbar favouritesbar otherfavorites otherfavourites mobilefavorites
+    favoris menusignets favoriten lesezeichenmenü favoritos preferiti favorieten`,
+  ),
+  unknown: lists('archive archived readarchive', 'unread unsorted unfiled uncategorized'),
+};
 
 const ALREADY_TIDY = /^[ -~¡-ÿ‐-…]{0,200}$/;
 
@@ -26,11 +35,11 @@ export function tidyLabel(text) {
   return ALREADY_TIDY.test(label) && !label.includes('  ') ? label : tidyName(label).normalize();
 }
 
-/** What being in the old app's list `name` means, as `{ folder, isArchived }`. */
-export function describeList(name) {
+/** What being in the list `name` of `app` means, as `{ folder, isArchived }`. With no app, a folder. */
+export function describeList(name, app) {
   const label = tidyLabel(name);
   const keyword = keywordOf(label);
-  const isArchived = ARCHIVES.has(keyword);
-  const isFolder = label && !isArchived && !OTHER_BUILT_IN_LISTS.has(keyword);
+  const isArchived = BUILT_IN_LISTS[app]?.archives.has(keyword) ?? false;
+  const isFolder = label && !isArchived && !BUILT_IN_LISTS[app]?.others.has(keyword);
   return { folder: isFolder ? label : null, isArchived };
 }

@@ -7,6 +7,7 @@ import { tidyLabel } from './labels.js';
 import { createDateReader, findRoundedDates } from './savedDates.js';
 
 const LONGEST_VALUE = 80;
+const UNDECODED = '\uFFFD';
 // Stricter than what can be typed into Add, since a stray cell such as "Node.js" is no address.
 const LACKS_ONLY_SCHEME = /^(?:feed:|www\.|[\w.-]{1,250}\.[a-z]{2,24}\/)\S*$/i;
 
@@ -40,13 +41,9 @@ export function createRowCollector() {
   function addLink(list, entry) {
     const link = entry.link.trim();
     entry.url = readAddress(link);
-    if (entry.url) add(list, entry);
-    else
-      addFailure(
-        entry.row,
-        `${entry.title} ${link}`,
-        t(link ? 'import.notAnAddress' : 'import.noAddress'),
-      );
+    const fault = findFault(link, entry.url);
+    if (fault) addFailure(entry.row, `${entry.title} ${link}`, t(fault));
+    else add(list, entry);
   }
 
   function readArticles(dateOrder) {
@@ -99,6 +96,12 @@ export function createRowCollector() {
 function readAddress(link) {
   if (/^https?:/i.test(link)) return resolveAddress(link);
   return LACKS_ONLY_SCHEME.test(link) ? findAddress(link) : null;
+}
+
+function findFault(link, url) {
+  if (link.includes(UNDECODED)) return 'import.notUtf8';
+  if (url) return null;
+  return link ? 'import.notAnAddress' : 'import.noAddress';
 }
 
 // Pocket writes the address where it had no title.

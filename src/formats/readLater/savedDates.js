@@ -1,6 +1,6 @@
 import { DAY, SECOND } from '../../config/time.js';
 import { AppError } from '../../i18n/AppError.js';
-import { dateOrderOf, parseDate } from '../../text/parseDate.js';
+import { dateOrderOf, localMidnight, parseDate } from '../../text/parseDate.js';
 
 // A number is a date only in the one unit that puts it between these.
 const EARLIEST = Date.UTC(1990, 0);
@@ -13,7 +13,10 @@ const UNITS = [
   (microseconds) => microseconds / 1e3,
   (nanoseconds) => nanoseconds / 1e6,
   (microseconds) => CHROME_EPOCH + microseconds / 1e3,
-  (days) => SPREADSHEET_EPOCH + Math.round((days * DAY) / SECOND) * SECOND,
+  (days) => {
+    const time = SPREADSHEET_EPOCH + Math.round((days * DAY) / SECOND) * SECOND;
+    return Number.isInteger(days) ? localMidnight(time) : time;
+  },
 ];
 
 const NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i;

@@ -1,56 +1,75 @@
-import { deleteExpiredPosts } from '../../database/posts.js';
+import { deleteExpiredListings } from '../../database/listings.js';
 import { findSite, listSites, updateSite } from '../../database/sites.js';
-import { retryTime } from '../../rules/siteHealth.js';
+import { isDue, retryTime, wasCheckedAhead } from '../../rules/siteHealth.js';
+import { parseDate } from '../../text/parseDate.js';
 import { readFeed, requestFeed } from './fetchFeed.js';
 import { storeFeed } from './storeFeed.js';
 
-/** Expires old posts and checks every feed. A second call joins the one that is running. */
-export function checkAllFeeds(app) {
-  return app.once('refresh', async () => {
-    await deleteExpiredPosts(app.db, app.clock.now());
-    // Longest unchecked first, since the system may end a background refresh early.
-    const sites = (await listSites(app.db)).sort((a, b) => a.lastCheckedAt - b.lastCheckedAt);
+/**
+ * Checks every feed and expires old posts. A second call joins the checks that are running.
+ * `isAsked` means that the listener asked, and then no site's Retry-After holds it back.
+ */
+export function checkAllFeeds(app, { isAsked = false } = {}) {
+  return app.once(`refresh ${isAsked}`, async () => {
+    const sites = (await listSites(app.db)).filter(
+      (site) => isAsked || isDue(site, app.clock.now()),
+    );
+    // Sound sites go first, as failing ones may hang. Then the longest unchecked, since the system
+    // may end a background refresh early.
+    sites.sort(
+      (a, b) =>
+        Math.sign(a.failCount) - Math.sign(b.failCount) || a.lastCheckedAt - b.lastCheckedAt,
+    );
     await checkSites(app, sites);
+    await deleteExpiredListings(app.db, app.clock.now());
   });
 }
 
-/** Gives newly followed sites their first check. */
+/** Gives newly followed sites their first check, ahead of any refresh. */
 export async function checkUncheckedSites(app) {
-  const sites = await listSites(app.db);
-  await checkSites(
-    app,
-    sites.filter(({ lastCheckedAt }) => lastCheckedAt === null),
-  );
+  const unchecked = (await listSites(app.db)).filter(({ lastCheckedAt }) => lastCheckedAt === null);
+  await checkSites(app, unchecked, true);
 }
 
 /** Stores each feed as it arrives. Only a failure to store is thrown, and only at the end. */
-async function checkSites(app, sites) {
-  const checks = sites.map(({ id }) => app.once(`check ${id}`, () => checkSite(app, id)));
+async function checkSites(app, sites, isUrgent) {
+  const checks = sites.map(({ id }) => app.once(`check ${id}`, () => checkSite(app, id, isUrgent)));
   await Promise.allSettled(checks);
   await Promise.all(checks);
 }
 
-async function checkSite(app, id) {
-  const result = await app.limitFeedRequests(async () => {
-    const site = await findSite(app.db, id);
-    const isDue = site && site.retryAt <= app.clock.now() && (await app.network.isOnline());
-    return isDue ? { site, response: await requestFeed(app, site).catch(() => null) } : null;
-  });
-  if (result) await app.limitFeedWrites(() => recordCheck(app, result));
+async function checkSite(app, id, isUrgent) {
+  const check = await app.limitFeedRequests((signal) => requestSite(app, id, signal), isUrgent);
+  if (check) await app.limitFeedWrites(() => recordCheck(app, check));
+}
+
+// Resolves to null when there is no connection, which is no fault of the site's.
+async function requestSite(app, id, signal) {
+  const site = await findSite(app.db, id);
+  if (!site || !(await app.network.isOnline())) return null;
+  // Under a wrong clock new posts looked too old to add, so the whole feed is needed again.
+  if (wasCheckedAhead(site, app.clock.now()))
+    Object.assign(site, { etag: null, lastModified: null });
+  try {
+    return { site, response: await requestFeed(app.signal, site, signal) };
+  } catch (error) {
+    app.log.error(`checking ${site.feedUrl}`, error);
+    return error.code === 'offline' ? null : { site };
+  }
 }
 
 async function recordCheck(app, { site, response }) {
-  const { id } = site;
   const now = app.clock.now();
-  const success = { lastCheckedAt: now, lastSuccessAt: now, failCount: 0, retryAt: null };
-  const feed = response?.ok && readFeed(response);
-  if (feed) {
-    const { etag, lastModified } = response;
-    await storeFeed(app, id, feed, { ...success, etag, lastModified });
-  } else if (response?.status === 304) {
-    await updateSite(app.db, id, success);
-  } else if (response || (await app.network.isOnline())) {
+  const feed = response?.ok && readFeed(app, response);
+  const { etag, lastModified } = feed ? response : site;
+  const check = { lastCheckedAt: now, etag, lastModified };
+  if (!feed && response?.status !== 304) {
+    if (response?.ok === false)
+      app.log.error(`checking ${site.feedUrl}`, new Error(`HTTP ${response.status}`));
     const retryAt = retryTime(response?.retryAfter, now);
-    await updateSite(app.db, id, { lastCheckedAt: now, failCount: site.failCount + 1, retryAt });
+    return updateSite(app.db, site.id, { ...check, failCount: site.failCount + 1, retryAt });
   }
+  const confirmedAt = Math.max(site.confirmedAt, Math.min(now, parseDate(response.date)));
+  const success = { ...check, lastSuccessAt: now, failCount: 0, retryAt: null, confirmedAt };
+  return feed ? storeFeed(app, site.id, feed, success) : updateSite(app.db, site.id, success);
 }

@@ -1,6 +1,9 @@
+import { Outcome } from '../../config/outcomes.js';
+import { mayBeFeed } from '../../formats/feed/parseFeed.js';
+import { AppError } from '../../i18n/AppError.js';
 import { mayFollowLink, resolveAddress } from '../../text/addresses.js';
 import { readFeed, requestFeed } from './fetchFeed.js';
-import { isFollowing, toSite } from './follow.js';
+import { findFollowed, toSite } from './follow.js';
 
 const USUAL_PATHS = ['feed', 'rss', 'feed.xml', 'rss.xml', 'atom.xml', 'index.xml'];
 const LINKS_TRIED = 4;
@@ -8,39 +11,46 @@ const LINKS_TRIED = 4;
 /** What the Follow button needs to know about a feed that was just read from `feedUrl`. */
 export async function describeFeed(app, feed, feedUrl, response) {
   const { title, homeUrl } = toSite({ ...feed, feedUrl });
-  return { feedUrl, title, homeUrl, isFollowed: await isFollowing(app, [feedUrl, response.url]) };
+  const isFollowed = Boolean(await findFollowed(app, [feedUrl, response.url]));
+  return { feedUrl, title, homeUrl, isFollowed };
 }
 
-/** The feed of the site that a page is on, or null. `feeds` are those that the page advertises. */
-export async function findFeedOfPage(app, { url, state, feeds = [] }) {
+/**
+ * The feed of the site that a page is on, or null if it has none. `feeds` are those that the page
+ * advertises. Throws `feedUnavailable` when it may have one that can't be had just now.
+ */
+export async function findFeedOfPage(app, { url, outcome, feeds = [] }) {
+  const links = feeds.filter((link) => mayFollowLink(link, url)).slice(0, LINKS_TRIED);
   // A page that is no article may be the front of a blog within a larger site.
-  const section = state === 'ok' ? undefined : url;
-  return (await findLinkedFeed(app, url, feeds)) ?? guessFeed(app, url, section);
-}
+  const section = outcome !== Outcome.OK && url.replace(/\/?(?:[?#].*)?$/, '/');
+  const folders = [...new Set([section, resolveAddress('/', url)])].filter(Boolean);
+  const rounds = [
+    ...links.map((link) => [link]),
+    ...folders.map((folder) => USUAL_PATHS.map((path) => folder + path)),
+  ];
 
-async function findLinkedFeed(app, pageUrl, links) {
-  for (const link of links.filter((url) => mayFollowLink(url, pageUrl)).slice(0, LINKS_TRIED)) {
-    const feed = await tryFeed(app, link);
-    if (feed) return feed;
-  }
-  return null;
-}
-
-/** Looks where sites usually keep a feed: under `sectionUrl`, if given, and then at the root. */
-async function guessFeed(app, pageUrl, sectionUrl) {
-  const folders = [sectionUrl?.replace(/\/?(?:[?#].*)?$/, '/'), resolveAddress('/', pageUrl)];
-  for (const folder of new Set(folders.filter(Boolean))) {
-    const tries = USUAL_PATHS.map((path) => tryFeed(app, folder + path));
-    for (const attempt of tries) {
-      const feed = await attempt;
+  let isUnsure = false;
+  for (const addresses of rounds) {
+    for (const attempt of addresses.map((address) =>
+      tryFeed(app, address, links.includes(address)),
+    )) {
+      const { feed, mayBeThere } = await attempt;
       if (feed) return feed;
+      isUnsure ||= mayBeThere;
     }
   }
+  if (isUnsure) throw new AppError('feedUnavailable');
   return null;
 }
 
-async function tryFeed(app, feedUrl) {
-  const response = await requestFeed(app, { feedUrl }).catch(() => null);
-  const feed = response?.ok && readFeed(response);
-  return feed ? describeFeed(app, feed, feedUrl, response) : null;
+async function tryFeed(app, feedUrl, isAdvertised) {
+  const response = await requestFeed(app.http, { feedUrl }).catch(
+    app.log.caught(`looking for ${feedUrl}`),
+  );
+  if (!response) return { mayBeThere: isAdvertised };
+  const { ok, status, bytes } = response;
+  if (!ok) return { mayBeThere: status === 429 || status >= 500 || (isAdvertised && status < 404) };
+  if (!mayBeFeed(bytes)) return { mayBeThere: false };
+  const feed = readFeed(app, response);
+  return { feed: feed && (await describeFeed(app, feed, feedUrl, response)), mayBeThere: true };
 }

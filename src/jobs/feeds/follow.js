@@ -1,21 +1,22 @@
-import { findSites, insertSites } from '../../database/sites.js';
-import { siteIdOf } from '../../rules/identity.js';
+import { writeDeletions } from '../../database/deletions.js';
+import { deleteSite, findSites, insertSites } from '../../database/sites.js';
+import { idOfAddress } from '../../rules/identity.js';
 import { hostOf } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
+import { atomic } from '../atomic.js';
 
-export async function isFollowing(app, feedUrls) {
-  return (await findSites(app.db, feedUrls.map(siteIdOf))).length > 0;
+/** The followed site that any of `feedUrls` belongs to. */
+export async function findFollowed(app, feedUrls) {
+  return (await findSites(app.db, feedUrls.map(idOfAddress)))[0];
 }
 
-export function toSite({ feedUrl, homeUrl, title, topic, playFirst, saveEvery }, followedAt) {
+export function toSite({ feedUrl, homeUrl, title, topic }, followedAt) {
   return {
-    id: siteIdOf(feedUrl),
+    id: idOfAddress(feedUrl),
     feedUrl,
     homeUrl: homeUrl ?? feedUrl,
     title: tidyName(title ?? '') || hostOf(feedUrl),
     topic,
-    playFirst: Boolean(playFirst),
-    saveEvery: Boolean(saveEvery),
     followedAt,
   };
 }
@@ -26,3 +27,8 @@ export async function followSite(app, feed) {
   await insertSites(app.db, [site]);
   return site;
 }
+
+export const unfollowSite = atomic(async ({ db, clock }, id) => {
+  await deleteSite(db, id);
+  await writeDeletions(db, [{ key: id, deletedAt: clock.now() }]);
+});

@@ -1,39 +1,49 @@
 import { POST_LIFETIME } from '../../config/limits.js';
 import { DAY } from '../../config/time.js';
-import { insertArticles } from '../../database/articles.js';
-import { insertPosts, syncPostStates } from '../../database/posts.js';
 import { readSeenKeys, writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, updateSite } from '../../database/sites.js';
-import { findUnseen } from '../../rules/identity.js';
-import { hostOf } from '../../text/addresses.js';
+import { findUnseen } from '../../rules/unseenEntries.js';
+import { addressKey, hostOf } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
-import { joinWithLibrary } from './joinWithLibrary.js';
-import { dateOfEntry, toPost } from './toPost.js';
+import { atomic } from '../atomic.js';
+import { addPosts } from './addPosts.js';
+import { toPost } from './toPost.js';
 
 /** Adds a feed's new entries as posts, together with the site's `checkFields` or not at all. */
-export function storeFeed(app, siteId, feed, checkFields) {
-  const now = app.clock.now();
-  return app.db.transaction(async (db) => {
-    const stored = await findSite(db, siteId);
-    if (!stored) return;
-    const site = { ...stored, ...namesFrom(feed, stored) };
-    const { unseen, keysToRemember } = findUnseen(feed.entries, await readSeenKeys(db, siteId));
-    const oldest = oldestWanted(site, now);
-    const posts = unseen
-      .filter(({ entry }) => dateOfEntry(entry, now) > oldest)
-      .map(({ entry, key }) => toPost(entry, key, site, now))
-      .filter(Boolean);
+export const storeFeed = atomic(async (app, siteId, feed, checkFields) => {
+  const { db } = app;
+  const stored = await findSite(db, siteId);
+  if (!stored) return;
+  const site = { ...stored, ...namesFrom(feed, stored) };
+  // This phone's clock may be behind.
+  const now = Math.max(app.clock.now(), site.confirmedAt);
+  // An entry with no date, or a future one, is dated when it is first seen.
+  const dateOf = ({ entry }) => Math.min(entry.publishedAt ?? now, now);
+  const isWanted = (found) => dateOf(found) > oldestWanted(site, now);
 
-    if (posts.length > 0) await addPosts(db, site, await joinWithLibrary(db, posts), now);
-    await writeSeenKeys(db, siteId, keysToRemember);
-    const newestPostAt = unseen.reduce(
-      (newest, { entry }) => Math.max(newest, dateOfEntry(entry, now)),
-      site.newestPostAt,
-    );
-    const { title, homeUrl } = site;
-    await updateSite(db, siteId, { ...checkFields, title, homeUrl, newestPostAt });
+  const { unseen, remember } = findUnseen(feed.entries, await readSeenKeys(db, siteId));
+  const wanted = unseen.filter(isWanted);
+  const context = wanted.length > 0 && { site, isLinkShared: findSharedLinks(feed.entries) };
+  const posts = wanted.flatMap((found) => {
+    const post = toPost(app, found, context);
+    return post ? { ...post, listedAt: dateOf(found) } : [];
   });
-}
+  if (posts.length > 0) await addPosts(app, site, posts);
+
+  const latest = (times, known) => times.reduce((a, b) => Math.max(a, b), known);
+  const pastDates = unseen.map(({ entry }) => entry.publishedAt).filter((date) => date <= now);
+  const confirmedAt = latest(pastDates, checkFields.confirmedAt);
+  // What only this phone's clock calls too old is looked at again next time.
+  const isInDoubt = (found) => !isWanted(found) && dateOf(found) > confirmedAt - POST_LIFETIME;
+  await writeSeenKeys(db, siteId, remember(unseen.filter(isInDoubt)));
+  await updateSite(db, siteId, {
+    ...checkFields,
+    title: site.title,
+    homeUrl: site.homeUrl,
+    newestPostAt: latest(unseen.map(dateOf), site.newestPostAt),
+    confirmedAt,
+  });
+});
 
 // A title from the directory or an OPML file is usually tidier than the feed's own.
 function namesFrom(feed, site) {
@@ -50,20 +60,11 @@ function oldestWanted(site, now) {
   return Math.min(now - POST_LIFETIME, site.saveEvery ? sinceLastCheck : now);
 }
 
-async function addPosts(db, site, posts, now) {
-  await insertPosts(
-    db,
-    posts.filter(({ expiresAt }) => expiresAt > now),
-  );
-  if (site.saveEvery) {
-    const copy = { kind: 'savedPost', siteName: site.title, date: now };
-    await insertArticles(
-      db,
-      posts.map((post) => ({ ...post, ...copy })),
-    );
+function findSharedLinks(entries) {
+  const met = new Set();
+  const shared = new Set();
+  for (const key of entries.flatMap(({ url }) => (url ? addressKey(url) : []))) {
+    (met.has(key) ? shared : met).add(key);
   }
-  await syncPostStates(
-    db,
-    posts.map(({ id }) => id),
-  );
+  return (url) => shared.size > 0 && shared.has(addressKey(url));
 }

@@ -1,50 +1,60 @@
-import { MIN_FULL_POST_WORDS, POST_LIFETIME } from '../../config/limits.js';
-import { markupToText } from '../../formats/article/markupToText.js';
+import { ItemKind } from '../../config/itemKinds.js';
+import { MIN_FULL_POST_WORDS } from '../../config/limits.js';
+import { Outcome } from '../../config/outcomes.js';
+import { describeContent } from '../../database/contents.js';
+import { readMarkup } from '../../formats/article/readMarkup.js';
 import { t } from '../../i18n/index.js';
-import { isSummary } from '../../rules/fullText.js';
-import { addressKey, isMediaAddress, mayFollowLink } from '../../text/addresses.js';
+import { idOfAddress } from '../../rules/identity.js';
+import { looksCutOff, promisesMore } from '../../rules/summaries.js';
+import { isMediaAddress, mayFollowLink } from '../../text/addresses.js';
+import { EMPTY_CONTENT } from '../../text/content.js';
 import { fingerprint } from '../../text/fingerprint.js';
-import { excerpt, measure, tidyName } from '../../text/words.js';
+import { isEnglish } from '../../text/language.js';
+import { excerpt, tidyName } from '../../text/words.js';
 
-const SUMMARY_LENGTH = 220;
 const BORROWED_TITLE_LENGTH = 70;
 
-/** An entry with no date, or a future one, is dated when it is first seen. */
-export function dateOfEntry({ publishedAt }, now) {
-  return Math.min(publishedAt ?? now, now);
+/** An entry's body as content, with what the feed says about it. */
+export function readEntryContent(
+  { readMarkup: markupOf, url, author, publishedAt, image },
+  homeUrl,
+) {
+  const content = readMarkup(markupOf(), url ?? homeUrl);
+  return { ...content, author, publishedAt, image: image ?? content.image };
 }
 
-/** A feed entry as a post, or null when there is nothing in it to read. */
-export function toPost(entry, key, site, now) {
+/** A feed entry as an item, or null when there is nothing in it to read. */
+export function toPost({ log }, { entry, key }, { site, isLinkShared }) {
   const url = entry.url && mayFollowLink(entry.url, site.feedUrl) ? entry.url : null;
-  const body = measure(readBody(entry));
+  let content = EMPTY_CONTENT;
+  try {
+    content = readEntryContent(entry, site.homeUrl);
+  } catch (error) {
+    // A body past our limits costs its own text, never the feed.
+    log.error(`reading a post of ${site.feedUrl}`, error);
+  }
+  const { wordCount, excerpt: opening } = describeContent(content);
+  const isShort = wordCount < MIN_FULL_POST_WORDS;
   const isMedia = entry.hasMedia || (url && isMediaAddress(url));
-  if ((isMedia && body.wordCount < MIN_FULL_POST_WORDS) || (!url && !body.text)) return null;
+  if ((isMedia && isShort) || (!url && wordCount === 0)) return null;
 
-  const publishedAt = dateOfEntry(entry, now);
+  const isNote = !url || (isLinkShared(url) && wordCount > 0);
+  const isIncomplete = isShort
+    ? looksCutOff(content, { ...entry, wordCount })
+    : promisesMore(content.text);
+  const mayHaveMore = !isNote && (isShort || isIncomplete);
+  const noteId = fingerprint(`${site.id} ${key}`);
   return {
-    id: fingerprint(`${site.id} ${key}`),
-    siteId: site.id,
-    guid: entry.guid,
+    id: isNote ? noteId : idOfAddress(url),
+    noteId,
+    kind: isNote ? ItemKind.NOTE : ItemKind.POST,
     url,
-    urlKey: url && addressKey(url),
-    title: tidyName(entry.title) || excerpt(body.text, BORROWED_TITLE_LENGTH) || t('item.untitled'),
-    publishedAt,
-    expiresAt: publishedAt + POST_LIFETIME,
-    summary: excerpt(body.text, SUMMARY_LENGTH),
-    state: 'new',
-    fetchState: url && isSummary(body) ? 'pending' : 'full',
-    // Judging the language is slow, so it waits until the post is opened or queued.
-    readState: 'pending',
-    ...body,
+    title: tidyName(entry.title) || excerpt(opening, BORROWED_TITLE_LENGTH) || t('item.untitled'),
+    siteName: site.title,
+    excerpt: opening,
+    outcome: mayHaveMore ? Outcome.PENDING : judgeLanguage(content),
+    content: { ...content, isIncomplete: mayHaveMore && isIncomplete },
   };
 }
 
-// A body past our limits costs its own text, never the feed.
-function readBody(entry) {
-  try {
-    return markupToText(entry.readMarkup());
-  } catch {
-    return '';
-  }
-}
+const judgeLanguage = ({ text }) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);

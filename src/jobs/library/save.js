@@ -1,81 +1,60 @@
+import { ItemKind } from '../../config/itemKinds.js';
+import { Outcome } from '../../config/outcomes.js';
 import { sampleArticles } from '../../data/samples.js';
-import { findArticlesAt, insertArticles } from '../../database/articles.js';
-import { findItem, findItems } from '../../database/items.js';
-import { findPostsAt, syncPostStates } from '../../database/posts.js';
+import { findItem, insertItems, lookUpAddresses } from '../../database/items.js';
 import { t } from '../../i18n/index.js';
+import { idOfAddress, isPage } from '../../rules/identity.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
-import { fingerprint } from '../../text/fingerprint.js';
-import { measure, tidyName } from '../../text/words.js';
+import { plainContent } from '../../text/plainContent.js';
+import { tidyName } from '../../text/words.js';
+import { atomic } from '../atomic.js';
 import { storeDocument } from '../fullText.js';
+import { withFreeIds } from './freeIds.js';
+import { saveItems } from './status.js';
 
-/** A link as an article whose text is still to be fetched. */
-export function toWebArticle(url, title, date) {
-  const key = addressKey(url);
-  const name = tidyName(title && title !== url ? title : key);
-  return { id: fingerprint(key), kind: 'web', url, title: name, siteName: hostOf(url), date };
+/** A link as an item whose text is still to be fetched. */
+export function toLinkItem(url, title) {
+  const hasTitle = Boolean(title) && title !== url;
+  return {
+    id: idOfAddress(url),
+    kind: ItemKind.LINK,
+    url,
+    title: tidyName(hasTitle ? title : addressKey(url)),
+    // The page's own title also replaces one that lost letters to its file's encoding.
+    isTitleProvisional: !hasTitle || title.includes('\uFFFD'),
+    siteName: hostOf(url),
+  };
 }
 
-/**
- * Stores articles made by toWebArticle, and returns them as stored. A link to a post in Latest
- * becomes that post's copy, so that it is heard only once.
- */
-export async function addLinks(db, links) {
-  const found = await findPostsAt(
-    db,
-    links.map(({ url }) => addressKey(url)),
-  );
-  const postIds = found.map(({ id }) => id);
-  const posts = new Map();
-  for (const post of await findItems(db, postIds)) {
-    // A link that several posts share is none of them.
-    posts.set(addressKey(post.url), posts.has(addressKey(post.url)) ? null : post);
-  }
-
-  const articles = links.map((link) => {
-    const post = posts.size > 0 && posts.get(addressKey(link.url));
-    if (!post) return link;
-    const listenState = link.listenState === 'heard' ? 'heard' : post.listenState;
-    return { ...post, kind: 'savedPost', date: link.date, folderId: link.folderId, listenState };
-  });
-  await insertArticles(db, articles);
-  await syncPostStates(db, postIds);
-  return articles;
+/** The item that is the page at `url`, whether a save or a post. */
+export async function findPageItem({ db }, url) {
+  return (await lookUpAddresses(db, [url]))(url).find(isPage);
 }
+
+/** Puts `item` in the Library, unless it is there already, and returns its id. */
+export const saveNewItem = atomic(async (app, item) => {
+  if (await findItem(app.db, item.id)) await saveItems(app, [item.id]);
+  else await insertItems(app.db, [{ ...item, savedAt: app.clock.now() }]);
+  return item.id;
+});
 
 /** Saves a link and returns its item's id. `page` is what looking it up found, if anything. */
-export function saveLink(app, url, page) {
-  return app.db.transaction(async (db) => {
-    const [saved] = await findArticlesAt(db, [addressKey(url)]);
-    if (saved) return saved.id;
+export const saveLink = atomic(async (app, url, page) => {
+  const [link] = await withFreeIds(app, [{ ...toLinkItem(url), wantsText: true }]);
+  const id = await saveNewItem(app, (await findPageItem(app, url)) ?? link);
+  if (page) await storeDocument(app, id, page);
+  return id;
+});
 
-    const [article] = await addLinks(db, [toWebArticle(url, null, app.clock.now())]);
-    const wasFetched = page && page.state !== 'noConnection';
-    if (wasFetched && article.kind === 'web') await storeDocument(db, article, page);
-    return article.id;
-  });
-}
-
-/** Copies a post to the Library, where it never expires. */
-export function savePost(app, id) {
-  return app.db.transaction(async (db) => {
-    const post = await findItem(db, id);
-    if (!post || post.isSaved) return;
-    await insertArticles(db, [{ ...post, kind: 'savedPost', date: app.clock.now() }]);
-    await syncPostStates(db, [id]);
-  });
-}
-
-export function addSamples(app) {
-  const now = app.clock.now();
-  const articles = sampleArticles.map(({ id, title, text }, index) => ({
+export const addSamples = atomic(({ db, clock }) => {
+  const samples = sampleArticles.map(({ id, title, text }, index) => ({
     id,
-    kind: 'sample',
+    kind: ItemKind.SAMPLE,
     title,
     siteName: t('item.sampleSite'),
-    date: now - sampleArticles.length + index,
-    fetchState: 'full',
-    readState: 'ok',
-    ...measure(text),
+    savedAt: clock.now() - sampleArticles.length + index,
+    outcome: Outcome.OK,
+    content: plainContent(text),
   }));
-  return app.db.transaction((db) => insertArticles(db, articles));
-}
+  return insertItems(db, samples);
+});

@@ -1,27 +1,27 @@
 import { MAX_IMPORT_BYTES } from '../../config/limits.js';
-import { isBackup } from '../../formats/backup.js';
-import { isPdf } from '../../formats/pdf/readPdf.js';
+import { isBackup } from '../../formats/backup/backupFile.js';
+import { detectFormat, OPENING_BYTES } from '../../formats/documents.js';
 import { readImport } from '../../formats/readImport.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { addPdf } from '../library/addPdf.js';
+import { addFile } from '../library/addFile.js';
 import { withYielding } from '../yielding.js';
 import { measureBackup, restoreBackup } from './restore.js';
 import { storeImport } from './storeImport.js';
 
-const TELLING_BYTES = 1024;
-
 /**
- * What a chosen or shared file holds, going by its content: `{ kind, size, store }`. `kind` is pdf,
- * backup or import, and `size` is `{ sites, articles }`. Nothing changes until `store()` is called.
+ * What a chosen or shared file holds, going by its content: `{ kind, size, store }`. `kind` is
+ * document, backup or import, and `size` is `{ sites, articles }`. Nothing changes until `store()`.
  */
 export async function examineFile(app, file, { dateOrder, onProgress } = {}) {
   const report = withYielding(app.clock, onProgress);
-  const opening = await file.read(0, Math.min(file.size, TELLING_BYTES));
+  const opening = await file.read(0, Math.min(file.size, OPENING_BYTES));
   if (isBackup(opening)) {
     const size = await measureBackup(file, report);
-    return { kind: 'backup', size, store: () => restoreBackup(app, file, report) };
+    return { kind: 'backup', size, store: (options) => restoreBackup(app, file, report, options) };
   }
-  if (isPdf(opening)) return { kind: 'pdf', store: () => addPdf(app, file, report) };
+  const format = detectFormat(opening);
+  if (format?.extension)
+    return { kind: 'document', store: () => addFile(app, file, format, report) };
 
   refuseIfLarger(file.size, MAX_IMPORT_BYTES);
   const found = readImport(await file.read(), { dateOrder });

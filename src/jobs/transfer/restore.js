@@ -1,17 +1,16 @@
-import { findArticlesAt, insertArticles, updateArticle } from '../../database/articles.js';
-import { ensureFolders } from '../../database/folders.js';
-import { findItems } from '../../database/items.js';
-import { writePosition } from '../../database/positions.js';
-import { syncPostStates } from '../../database/posts.js';
-import { insertSites } from '../../database/sites.js';
-import { readBackup } from '../../formats/backup.js';
-import { mergeArticle } from '../../rules/restoring.js';
-import { addressKey } from '../../text/addresses.js';
-import { measure } from '../../text/words.js';
-import { toSite } from '../feeds/follow.js';
-import { storeContent } from '../fullText.js';
-import { fitFolderName } from '../library/folders.js';
-import { savePost } from '../library/save.js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { readPicks, writePicks } from '../../database/dailyPicks.js';
+import { listFileNames } from '../../database/items.js';
+import { readQueue, writeQueue } from '../../database/playQueue.js';
+import { readBackup } from '../../formats/backup/backupFile.js';
+import { isSaved } from '../../rules/status.js';
+import { joinBytes } from '../../text/bytes.js';
+import { atomic } from '../atomic.js';
+import { SAMPLE_IDS } from '../picks.js';
+import { restoreDeletions } from './restoreDeletions.js';
+import { restoreFolders } from './restoreFolders.js';
+import { restoreItems } from './restoreItems.js';
+import { restoreSites } from './restoreSites.js';
 
 const ofType = (records, wanted) => records.filter(({ type }) => type === wanted);
 
@@ -20,71 +19,74 @@ export async function measureBackup(file, onProgress) {
   const size = { sites: 0, articles: 0 };
   await readBackup(file, (records, fractionRead) => {
     size.sites += ofType(records, 'site').length;
-    size.articles += ofType(records, 'article').length;
+    size.articles += ofType(records, 'item').filter(isSaved).length;
     return onProgress(fractionRead);
   });
   return size;
 }
 
-/** Merges a backup in, all of it or none. Returns `{ added, duplicates, failed, prefs }`. */
-export function restoreBackup(app, file, onProgress) {
-  return app.db.transaction(async (db) => {
-    const result = { added: 0, duplicates: 0, failed: [], prefs: {} };
-    await readBackup(file, async (records, fractionRead) => {
-      const sites = ofType(records, 'site').map((site) => toSite(site, app.clock.now()));
-      const folderOf = (record) => fitFolderName(record.name ?? record.folder ?? '');
-      const folderIdOf = await ensureFolders(db, records.map(folderOf));
-      const articles = ofType(records, 'article').map((article) => ({
-        ...article,
-        ...measure(article.text),
-        folderId: folderIdOf(folderOf(article)),
-      }));
+// Each takes `(app, records, restoring)`, and they run in this order.
+const RESTORERS = {
+  prefs: (app, [{ prefs }], { result }) => (result.prefs = prefs),
+  deletion: restoreDeletions,
+  folder: restoreFolders,
+  site: restoreSites,
+  item: restoreItems,
+  file: restoreFiles,
+  picks: restorePicks,
+  queue: restoreQueue,
+};
 
-      const added =
-        (await insertSites(db, sites)) + (await restoreArticles({ ...app, db }, articles));
-      result.added += added;
-      result.duplicates += sites.length + articles.length - added;
-      result.prefs = ofType(records, 'prefs')[0]?.prefs ?? result.prefs;
+/**
+ * Merges a backup in, all of it or none. Returns `{ added, duplicates, deleted, failed, prefs,
+ * createdAt }`, where `deleted` counts what was left out because it was deleted here since. With
+ * `takesDeleted`, nothing is.
+ */
+export const restoreBackup = atomic(
+  async (app, file, onProgress, { takesDeleted = false } = {}) => {
+    const restoring = {
+      takesDeleted,
+      result: { added: 0, duplicates: 0, deleted: 0, failed: [], prefs: {} },
+      // From what the backup calls a thing to its id here.
+      folderIds: new Map(),
+      siteIds: new Map(),
+      itemIds: new Map(),
+      fileParts: [],
+    };
+    const createdAt = await readBackup(file, async (records, fractionRead) => {
+      for (const [type, restore] of Object.entries(RESTORERS)) {
+        const batch = ofType(records, type);
+        if (batch.length > 0) await restore(app, batch, restoring);
+      }
       await onProgress(fractionRead);
     });
-    return result;
-  });
+    return { ...restoring.result, createdAt };
+  },
+);
+
+async function restoreFiles({ db, files }, records, { fileParts }) {
+  for (const { fileName, base64, isLast } of records) {
+    fileParts.push(fromBase64(base64));
+    if (!isLast) continue;
+    const bytes = joinBytes(fileParts.splice(0));
+    const isMissing = (await files.find(fileName))?.size !== bytes.length;
+    if (isMissing && (await listFileNames(db)).includes(fileName))
+      await files.keep(fileName, bytes);
+  }
 }
 
-async function restoreArticles(app, articles) {
-  const findTwin = await lookUpTwins(app.db, articles);
-  for (const article of articles.filter(findTwin)) await merge(app, findTwin(article), article);
-  return insertArticles(
-    app.db,
-    articles.filter((article) => !findTwin(article)),
-  );
+async function restorePicks({ db }, records, { itemIds }) {
+  for (const { date, itemIds: pickIds } of records) {
+    const here = await readPicks(db, date);
+    if (!here.itemIds.every((id) => SAMPLE_IDS.includes(id))) continue;
+    await writePicks(db, date, { ...here, itemIds: pickIds.map((id) => itemIds.get(id) ?? id) });
+  }
 }
 
-async function lookUpTwins(db, articles) {
-  const keyOf = ({ url }) => url && addressKey(url);
-  const sameIds = await findItems(
-    db,
-    articles.map(({ id }) => id),
-  );
-  const sameLinks = await findArticlesAt(db, articles.map(keyOf));
-  const byId = new Map(sameIds.map((item) => [item.id, item]));
-  const byLink = new Map(sameLinks.map((item) => [keyOf(item), item]));
-  return (article) => {
-    const linked = byLink.get(keyOf(article));
-    // Different posts can share one link.
-    const isSame =
-      linked && ([linked.kind, article.kind].includes('web') || linked.title === article.title);
-    return byId.get(article.id) ?? (isSame ? linked : undefined);
-  };
-}
-
-async function merge(app, here, backedUp) {
-  const { db } = app;
-  const { fields, takesText, takesPlace } = mergeArticle(here, backedUp);
-  const { fetchState, readState, text, position } = backedUp;
-  if (!here.isSaved) await savePost(app, here.id);
-  await updateArticle(db, here.id, fields);
-  if (takesText) await storeContent(db, here.id, { fetchState, readState, ...measure(text) });
-  if (takesPlace) await writePosition(db, here.id, position);
-  if (fields.listenState !== here.listenState) await syncPostStates(db, [here.id]);
+async function restoreQueue({ db }, [{ entries, playedOn }], { itemIds }) {
+  // A phone that has played anything has had a queue of its own since.
+  const here = await readQueue(db);
+  if (here.entries.length > 0 || here.playedOn !== null) return;
+  const restored = entries.map((entry) => ({ ...entry, id: itemIds.get(entry.id) ?? entry.id }));
+  await writeQueue(db, { entries: restored, isStarted: false, playedOn });
 }

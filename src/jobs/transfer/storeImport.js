@@ -1,39 +1,57 @@
-import { findArticlesAt } from '../../database/articles.js';
 import { ensureFolders } from '../../database/folders.js';
+import { insertItems, lookUpAddresses, updateItems } from '../../database/items.js';
 import { insertSites } from '../../database/sites.js';
-import { addressKey } from '../../text/addresses.js';
+import { isPage } from '../../rules/identity.js';
+import { isSaved } from '../../rules/status.js';
+import { atomic } from '../atomic.js';
 import { toSite } from '../feeds/follow.js';
 import { fitFolderName } from '../library/folders.js';
-import { addLinks, toWebArticle } from '../library/save.js';
+import { withFreeIds } from '../library/freeIds.js';
+import { toLinkItem } from '../library/save.js';
 
 const ROWS_PER_STEP = 500;
 
 /** Stores what readImport found, all of it or none. Returns `{ added, duplicates, failed }`. */
-export function storeImport(app, { feeds, articles, duplicates, failed }, onProgress) {
-  const now = app.clock.now();
-  return app.db.transaction(async (db) => {
+export const storeImport = atomic(
+  async (app, { feeds, articles, duplicates, failed }, onProgress) => {
+    const now = app.clock.now();
     let added = await insertSites(
-      db,
+      app.db,
       feeds.map((feed) => toSite({ ...feed, feedUrl: feed.url }, now)),
     );
-    for (let from = 0; from < articles.length; from += ROWS_PER_STEP) {
-      await onProgress(from / articles.length);
-      added += await storeRows(db, articles.slice(from, from + ROWS_PER_STEP), now);
+    // Of rows that tie the later leads, so the file's first row goes in last.
+    const rows = [...articles].reverse();
+    for (let from = 0; from < rows.length; from += ROWS_PER_STEP) {
+      await onProgress(from / rows.length);
+      added += await storeRows(app, rows.slice(from, from + ROWS_PER_STEP), now);
     }
-    return { added, duplicates: duplicates + feeds.length + articles.length - added, failed };
-  });
-}
+    return { added, duplicates: duplicates + feeds.length + rows.length - added, failed };
+  },
+);
 
-async function storeRows(db, rows, now) {
-  const keys = rows.map(({ url }) => addressKey(url));
-  const saved = new Set((await findArticlesAt(db, keys)).map(({ url }) => addressKey(url)));
-  const fresh = rows.filter((_, index) => !saved.has(keys[index]));
-  const folders = fresh.map(({ folder }) => folder && fitFolderName(folder));
-  const folderIdOf = await ensureFolders(db, folders);
-  const links = fresh.map((row, index) => ({
-    ...toWebArticle(row.url, row.title, Math.min(row.savedAt ?? now, now)),
-    listenState: row.isArchived ? 'heard' : 'unheard',
-    folderId: folderIdOf(folders[index]),
-  }));
-  return (await addLinks(db, links)).length;
+async function storeRows(app, rows, now) {
+  const { db } = app;
+  const itemsAt = await lookUpAddresses(
+    db,
+    rows.map(({ url }) => url),
+  );
+  const itemOf = ({ url }) => itemsAt(url).find(isPage);
+  const unsaved = rows.filter((row) => !itemOf(row) || !isSaved(itemOf(row)));
+  const folderOf = ({ folder }) => folder && fitFolderName(folder);
+  const folderIdOf = await ensureFolders(db, unsaved.map(folderOf), now);
+
+  const links = [];
+  for (const row of unsaved) {
+    const post = itemOf(row);
+    const status = {
+      savedAt: Math.min(row.savedAt ?? now, now),
+      folderId: folderIdOf(folderOf(row)),
+      isHeard: Boolean(row.isArchived || post?.isHeard),
+      isDeleted: false,
+    };
+    if (post) await updateItems(db, [post.id], status);
+    else links.push({ ...toLinkItem(row.url, row.title), ...status });
+  }
+  await insertItems(db, await withFreeIds(app, links));
+  return unsaved.length;
 }

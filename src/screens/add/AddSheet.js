@@ -57,7 +57,7 @@ export default function AddSheet({ shared, draft = '', onClose }) {
         onChangeText={edit}
         onSubmitEditing={() => submit(typed)}
       />
-      {link && <LinkChoices link={link} onDone={onClose} />}
+      {link && <LinkChoices link={link} onLookUp={submit} onDone={onClose} />}
       {!link && typed !== '' && (
         <Button label={t('add.lookUp')} isBusy={lookup.isFetching} onPress={() => submit(typed)} />
       )}

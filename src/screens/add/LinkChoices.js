@@ -4,22 +4,26 @@ import Button from '../../components/Button.js';
 import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import Waiting from '../../components/Waiting.js';
+import { Outcome } from '../../config/outcomes.js';
 import { t } from '../../i18n/index.js';
-import { keepLink } from '../../store/commands/items.js';
+import { saveLink } from '../../store/commands/items.js';
 import { follow } from '../../store/commands/sites.js';
 import { useFeedOfPageQuery } from '../../store/queries.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
 
 /** Save, Follow or both, for a link that has been looked up. */
-export default function LinkChoices({ link, onDone }) {
+export default function LinkChoices({ link, onLookUp, onDone }) {
   const dispatch = useDispatch();
   const { url, page, isSaved } = link;
   const search = useFeedOfPageQuery(
-    { url: page?.url, state: page?.state, feeds: page?.feeds },
+    { url: page?.url, outcome: page?.outcome, feeds: page?.feeds },
     { skip: !page?.url },
   );
   const feed = link.feed ?? search.currentData;
-  const note = !search.isFetching && noteFor(link, feed);
+  const note = !search.isFetching && noteFor(link, feed, search.error);
+  const remedy = link.plainUrl
+    ? { label: t('add.tryPlain'), onPress: () => onLookUp(link.plainUrl) }
+    : search.error && { label: t('common.tryAgain'), onPress: () => search.refetch() };
   const choose = (thunk) => async () => (await dispatch(thunk)) && onDone();
 
   const saveRow = page && (
@@ -30,7 +34,7 @@ export default function LinkChoices({ link, onDone }) {
       detail={isSaved ? t('add.alreadySaved') : page.siteName || hostOf(url)}
       lines={3}
       control={
-        !isSaved && <Button isSmall label={t('item.save')} onPress={choose(keepLink(url, page))} />
+        !isSaved && <Button isSmall label={t('item.save')} onPress={choose(saveLink(url, page))} />
       }
     />
   );
@@ -53,18 +57,19 @@ export default function LinkChoices({ link, onDone }) {
     <>
       <RowGroup>{[saveRow, followRow]}</RowGroup>
       {search.isFetching && <Waiting message={t('add.findingFeed')} />}
-      {note && <Banner message={note} />}
+      {note && <Banner message={note} actions={remedy && [remedy]} />}
     </>
   );
 }
 
-function noteFor({ page, isOffline }, feed) {
+function noteFor({ page, isOffline, plainUrl }, feed, feedError) {
   if (!page) return null;
-  if (page.state === 'noConnection') return t(isOffline ? 'add.offline' : 'add.unreachable');
+  const { outcome } = page;
+  if (isOffline) return t('add.offline');
+  if (outcome === Outcome.NO_CONNECTION) return t(plainUrl ? 'add.noHttps' : 'add.unreachable');
   // A site's front page is "too short" as an article, which is no news to someone following it.
-  const isFine = page.state === 'ok' || (page.state === 'tooShort' && feed);
-  return (
-    [!isFine && t(`reason.${page.state}`), !feed && t('add.noFeed')].filter(Boolean).join(' ') ||
-    null
-  );
+  const isFine = outcome === Outcome.OK || (outcome === Outcome.TOO_SHORT && feed);
+  // A page that didn't load may name a feed that we never saw.
+  const feedNote = feedError ?? (!feed && outcome !== Outcome.LOAD_FAILED && t('add.noFeed'));
+  return [!isFine && t(`reason.${outcome}`), feedNote].filter(Boolean).join(' ') || null;
 }

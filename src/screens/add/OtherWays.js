@@ -3,8 +3,7 @@ import { useDispatch } from 'react-redux';
 import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import { t } from '../../i18n/index.js';
-import { chooseFile, openImport } from '../../store/commands/transfer.js';
-import { screenOpened } from '../../store/shell.js';
+import { chooseFile } from '../../store/commands/transfer.js';
 
 export default function OtherWays({ onLeave }) {
   const dispatch = useDispatch();
@@ -12,8 +11,8 @@ export default function OtherWays({ onLeave }) {
   const ways = [
     ['document-outline', 'add.pdf', () => dispatch(chooseFile())],
     ['compass-outline', 'directory.browse', () => navigation.navigate('Directory')],
-    ['sparkles-outline', 'suggestions.title', () => dispatch(screenOpened('Suggestions'))],
-    ['download-outline', 'add.import', () => dispatch(openImport())],
+    ['sparkles-outline', 'suggestions.title', () => navigation.navigate('Suggestions')],
+    ['download-outline', 'add.import', () => navigation.navigate('Import')],
   ];
   return (
     <RowGroup title={t('add.otherWays')}>

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import Sheet from '../../components/Sheet.js';
-import { isSnoozed } from '../../rules/listenState.js';
+import { isInLatest, isSaved, isSnoozed } from '../../rules/status.js';
 import { selectPlayingItem } from '../../store/playback.js';
 import { selectNow } from '../../store/shell.js';
 import { hasOriginal, mayPlay } from './describeItem.js';
@@ -12,23 +12,23 @@ export default function ItemMenu({ item, onClose }) {
   const now = useSelector(selectNow);
   const playing = useSelector(selectPlayingItem);
   const actions = useItemActions(item);
-  const isPost = item.kind === 'post';
-  const isHeard = item.listenState === 'heard';
-  const isDropped = item.listenState === 'dropped';
+  const { isHeard, isDropped } = item;
+  const isInLibrary = isSaved(item);
 
   const offered = {
     playNext: playing?.id !== item.id && mayPlay(item, true),
-    save: !item.isSaved,
-    pass: isPost,
-    move: !isPost,
+    save: !isInLibrary,
+    pass: isInLatest(item, now),
+    move: isInLibrary,
     snooze: !isHeard && !isDropped && !isSnoozed(item, now),
     endSnooze: isSnoozed(item, now),
     markHeard: !isHeard,
     markUnheard: isHeard,
-    drop: !isPost && !isDropped,
+    drop: isInLibrary && !isDropped,
     undrop: isDropped,
+    fetchAgain: Boolean(item.url),
     openOriginal: hasOriginal(item),
-    delete: !isPost,
+    delete: isInLibrary,
   };
   const shown = Object.keys(offered).filter((name) => offered[name]);
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import ItemCard from '../../components/ItemCard.js';
@@ -5,15 +6,24 @@ import SwipeActions from '../../components/SwipeActions.js';
 import { pausePlayback, playItem } from '../../store/commands/listening.js';
 import { selectIsSpeaking } from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
-import { overlayOpened, readerOpened, selectIsOnline, selectNow } from '../../store/shell.js';
+import { overlayOpened, selectHasNetwork, selectIsOnline, selectNow } from '../../store/shell.js';
 import { describeLength, describeStatus, mayPlay } from './describeItem.js';
 import { useItemActions } from './useItemActions.js';
 
-function ItemRow({ item, when, isPick }) {
+const SHORTCUTS = {
+  picks: ['snooze', 'drop'],
+  posts: ['save', 'pass'],
+  saves: ['move', 'snooze', 'delete'],
+};
+
+/** `list` says what the row is among: picks, posts or saves. */
+function ItemRow({ item, list, when, folderName }) {
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const rate = useSelector(selectRate);
   const now = useSelector(selectNow);
   const isOnline = useSelector(selectIsOnline);
+  const hasNetwork = useSelector(selectHasNetwork);
   const isPlaying = useSelector((state) => selectIsSpeaking(state, item.id));
   const actions = useItemActions(item);
 
@@ -21,29 +31,27 @@ function ItemRow({ item, when, isPick }) {
     <ItemCard
       item={item}
       when={when}
+      folderName={folderName}
+      excerpt={list === 'posts' && item.excerpt}
       length={describeLength(item, rate)}
-      status={describeStatus(item, { now, isOnline })}
+      status={describeStatus(item, { now, isOnline, isPost: list === 'posts' })}
       isPlaying={isPlaying}
-      shortcuts={shortcutNames(item, isPick).map((name) => actions[name])}
-      showsShortcuts={isPick && item.listenState !== 'heard'}
-      onOpen={() => dispatch(readerOpened(item.id))}
+      shortcuts={SHORTCUTS[list].map((name) => actions[name])}
+      showsShortcuts={list === 'picks' && !item.isHeard}
+      onOpen={() => navigation.navigate('Reader', { id: item.id })}
       onPlay={
-        mayPlay(item, isOnline) && (() => dispatch(isPlaying ? pausePlayback() : playItem(item.id)))
+        mayPlay(item, hasNetwork) &&
+        (() => dispatch(isPlaying ? pausePlayback() : playItem(item.id)))
       }
       onMenu={() => dispatch(overlayOpened('itemMenu', { item }))}
     />
   );
-  if (item.kind !== 'post') return card;
+  if (list !== 'posts') return card;
   return (
     <SwipeActions toRight={actions.save} toLeft={actions.pass}>
       {card}
     </SwipeActions>
   );
-}
-
-function shortcutNames(item, isPick) {
-  if (isPick) return ['snooze', 'drop'];
-  return item.kind === 'post' ? ['save', 'pass'] : ['move', 'snooze', 'delete'];
 }
 
 export default memo(ItemRow);

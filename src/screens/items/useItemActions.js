@@ -1,31 +1,32 @@
 import { useDispatch } from 'react-redux';
 import { t } from '../../i18n/index.js';
-import * as items from '../../store/commands/items.js';
+import { fetchTextAgain, openOriginal } from '../../store/commands/items.js';
 import { playNext } from '../../store/commands/listening.js';
-import { deleteItem, dropItem, passPost, snoozeItem } from '../../store/commands/setAside.js';
+import * as status from '../../store/commands/status.js';
 import { overlayOpened } from '../../store/shell.js';
 
 /** Everything that can be done to an item, by name, as `{ icon, label, run }`. */
 export function useItemActions(item) {
   const dispatch = useDispatch();
-  const { id } = item;
+  const ids = [item.id];
   const action = (name, icon, thunk) => ({
     icon,
     label: t(`item.${name}`),
     run: () => dispatch(thunk),
   });
   return {
-    playNext: action('playNext', 'return-down-forward-outline', playNext(id)),
-    save: action('save', 'bookmark-outline', items.keepPost(id)),
-    pass: action('pass', 'leaf-outline', passPost(id)),
-    snooze: action('snooze', 'time-outline', snoozeItem(id)),
-    endSnooze: action('endSnooze', 'sunny-outline', items.endSnooze(id)),
-    drop: action('drop', 'remove-circle-outline', dropItem(id)),
-    undrop: action('undrop', 'arrow-undo-outline', items.bringBack(id)),
-    markHeard: action('markHeard', 'checkmark-circle-outline', items.markHeard(id)),
-    markUnheard: action('markUnheard', 'ellipse-outline', items.bringBack(id)),
+    playNext: action('playNext', 'return-down-forward-outline', playNext(item.id)),
+    save: action('save', 'bookmark-outline', status.saveItems(ids)),
+    pass: action('pass', 'leaf-outline', status.passPosts(ids)),
+    snooze: action('snooze', 'time-outline', status.snoozeItems(ids)),
+    endSnooze: action('endSnooze', 'sunny-outline', status.endSnoozes(ids)),
+    drop: action('drop', 'remove-circle-outline', status.dropItems(ids)),
+    undrop: action('undrop', 'arrow-undo-outline', status.undropItems(ids)),
+    markHeard: action('markHeard', 'checkmark-circle-outline', status.markHeard(ids)),
+    markUnheard: action('markUnheard', 'ellipse-outline', status.markUnheard(ids)),
     move: action('move', 'folder-outline', overlayOpened('move', { item })),
-    openOriginal: action('openOriginal', 'open-outline', items.openOriginal(item)),
-    delete: { ...action('delete', 'trash-outline', deleteItem(id)), tone: 'danger' },
+    fetchAgain: action('fetchAgain', 'refresh', fetchTextAgain(item.id)),
+    openOriginal: action('openOriginal', 'open-outline', openOriginal(item)),
+    delete: { ...action('delete', 'trash-outline', status.deleteItems(ids)), tone: 'danger' },
   };
 }

@@ -4,7 +4,7 @@ import Button from '../../components/Button.js';
 import SectionTitle from '../../components/SectionTitle.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
-import { passDay } from '../../store/commands/setAside.js';
+import { passDay } from '../../store/commands/status.js';
 import { selectToday } from '../../store/shell.js';
 import { formatDay } from '../../text/calendar.js';
 

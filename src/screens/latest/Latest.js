@@ -9,7 +9,7 @@ import { t } from '../../i18n/index.js';
 import { playLatest } from '../../store/commands/listening.js';
 import { refresh } from '../../store/commands/sites.js';
 import { usePostsInfiniteQuery } from '../../store/queries.js';
-import { selectIsOnline } from '../../store/shell.js';
+import { selectHasNetwork, selectIsCheckingFeeds, selectIsOnline } from '../../store/shell.js';
 import { dayOf, formatTime } from '../../text/calendar.js';
 import ItemRow from '../items/ItemRow.js';
 import { usePages } from '../items/usePages.js';
@@ -20,9 +20,10 @@ import NoPosts from './NoPosts.js';
 export default function Latest({ navigation }) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const isRefreshing = useSelector(({ shell }) => shell.isRefreshing);
+  const hasNetwork = useSelector(selectHasNetwork);
+  const isRefreshing = useSelector(selectIsCheckingFeeds);
   const hasSidebar = useLayout() === 'tablet';
-  const [isPulled, pull] = useBusyDispatch(refresh());
+  const [isPulled, pull] = useBusyDispatch(refresh({ isAsked: true }));
   const query = usePostsInfiniteQuery({});
   const { items, loadMore } = usePages(query);
   const rows = useMemo(() => withDayHeadings(items), [items]);
@@ -40,8 +41,8 @@ export default function Latest({ navigation }) {
           icon: 'refresh',
           caption: t('latest.refresh'),
           isBusy: isRefreshing,
-          disabled: !isOnline,
-          onPress: () => dispatch(refresh()),
+          disabled: !hasNetwork,
+          onPress: () => dispatch(refresh({ isAsked: true })),
         },
         {
           icon: 'play-circle',
@@ -53,12 +54,12 @@ export default function Latest({ navigation }) {
     >
       <LongList
         rows={rows}
-        getItemType={({ kind }) => kind}
+        getItemType={({ kind }) => (kind === 'day' ? 'day' : 'post')}
         renderRow={(row) =>
           row.kind === 'day' ? (
             <DayHeading date={row.date} />
           ) : (
-            <ItemRow item={row} when={formatTime(row.date)} />
+            <ItemRow item={row} list="posts" when={formatTime(row.listedAt)} />
           )
         }
         header={!isOnline && <Banner icon="cloud-offline-outline" message={t('latest.offline')} />}
@@ -77,8 +78,8 @@ export default function Latest({ navigation }) {
 
 function withDayHeadings(posts) {
   return posts.flatMap((post, index) => {
-    const day = dayOf(post.date);
-    const isSameDay = index > 0 && dayOf(posts[index - 1].date) === day;
-    return isSameDay ? [post] : [{ id: day, kind: 'day', date: post.date }, post];
+    const day = dayOf(post.listedAt);
+    const isSameDay = index > 0 && dayOf(posts[index - 1].listedAt) === day;
+    return isSameDay ? [post] : [{ id: day, kind: 'day', date: post.listedAt }, post];
   });
 }

@@ -4,7 +4,8 @@ import Dialog from '../../components/Dialog.js';
 import TextField from '../../components/TextField.js';
 import { explain } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
-import { moveItem, saveFolder } from '../../store/commands/items.js';
+import { nameFolder } from '../../store/commands/items.js';
+import { moveItems } from '../../store/commands/status.js';
 
 /** Renames `folder`, or creates a folder and moves `item`, if there is one, into it. */
 export default function FolderNameDialog({ folder, item, onClose }) {
@@ -14,8 +15,8 @@ export default function FolderNameDialog({ folder, item, onClose }) {
 
   async function save() {
     try {
-      const id = await dispatch(saveFolder(name, folder?.id));
-      if (item) dispatch(moveItem(item.id, { id, name }));
+      const id = await dispatch(nameFolder(name, folder?.id));
+      if (item) dispatch(moveItems([item.id], { id, name }));
       onClose();
     } catch (failure) {
       setError(explain(failure));

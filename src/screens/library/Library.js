@@ -1,7 +1,6 @@
 import { useDispatch } from 'react-redux';
 import Page from '../../components/Page.js';
 import { t } from '../../i18n/index.js';
-import { useFoldersQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
 import LibraryList from './LibraryList.js';
 
@@ -23,7 +22,7 @@ export default function Library() {
         },
       ]}
     >
-      <LibraryList folderId={null} folders={useFoldersQuery().data} />
+      <LibraryList folderId={null} />
     </Page>
   );
 }

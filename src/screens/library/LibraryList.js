@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
 import LongList from '../../components/LongList.js';
@@ -9,32 +9,39 @@ import Row from '../../components/Row.js';
 import SearchField from '../../components/SearchField.js';
 import Segments from '../../components/Segments.js';
 import { t } from '../../i18n/index.js';
-import { useArticlesInfiniteQuery } from '../../store/queries.js';
-import { overlayOpened } from '../../store/shell.js';
+import { useFoldersQuery, useSavesInfiniteQuery } from '../../store/queries.js';
+import { overlayOpened, shellChanged } from '../../store/shell.js';
 import { formatDate } from '../../text/calendar.js';
 import ItemRow from '../items/ItemRow.js';
 import { usePages } from '../items/usePages.js';
 
 const FILTERS = ['all', 'unheard', 'heard', 'snoozed'];
 
-/** The `folders`, then the saves of one folder or of the Library's top level. */
-export default function LibraryList({ folderId, folders }) {
+/** The saves of one folder, or with no `folderId` the folders and the saves outside them. */
+export default function LibraryList({ folderId }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [typed, setTyped] = useState('');
-  const [filter, setFilter] = useState('all');
+  const filter = useSelector(({ shell }) => shell.libraryFilter);
+  const { data: folders } = useFoldersQuery();
   const search = typed.trim();
-  const query = useArticlesInfiniteQuery({ folderId, filter, search });
+  const query = useSavesInfiniteQuery({ folderId, filter, search });
   const { items, loadMore } = usePages(query);
+  const showsFolders = folders && !folderId && !search && filter === 'all';
   const rows = useMemo(
-    () => (folders && !search ? [...folders, ...items] : items),
-    [folders, search, items],
+    () => (showsFolders ? [...folders, ...items] : items),
+    [showsFolders, folders, items],
   );
   const emptiness = whyEmpty({ search, filter, folderId });
   const add = { label: t('add.link'), icon: 'link', onPress: () => dispatch(overlayOpened('add')) };
 
   function renderRow(row) {
-    if (row.kind) return <ItemRow item={row} when={formatDate(row.date)} />;
+    if (row.kind) {
+      const folder = row.folderId !== folderId && folders?.find(({ id }) => id === row.folderId);
+      return (
+        <ItemRow item={row} list="saves" when={formatDate(row.savedAt)} folderName={folder?.name} />
+      );
+    }
     return (
       <Card>
         <Row
@@ -61,7 +68,7 @@ export default function LibraryList({ folderId, folders }) {
             choices={FILTERS}
             labelOf={(name) => t(`library.${name}`)}
             chosen={filter}
-            onChoose={setFilter}
+            onChoose={(libraryFilter) => dispatch(shellChanged({ libraryFilter }))}
           />
         </>
       }

@@ -4,7 +4,7 @@ import ChoiceRow from '../../components/ChoiceRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import Sheet from '../../components/Sheet.js';
 import { t } from '../../i18n/index.js';
-import { moveItem } from '../../store/commands/items.js';
+import { moveItems } from '../../store/commands/status.js';
 import { useFoldersQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
 
@@ -20,7 +20,7 @@ export default function MoveSheet({ item, onClose }) {
             icon={folder ? 'folder' : 'library'}
             title={folder?.name ?? t('folder.none')}
             isChosen={(folder?.id ?? null) === item.folderId}
-            onPress={() => dispatch(moveItem(item.id, folder)).then(onClose)}
+            onPress={() => dispatch(moveItems([item.id], folder)).then(onClose)}
           />
         ))}
       </RowGroup>

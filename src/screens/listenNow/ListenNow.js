@@ -38,13 +38,13 @@ export default function ListenNow({ navigation }) {
       ]}
     >
       <Column style={{ gap: space.medium }}>
-        <PlayToday picks={picks} posts={posts} />
+        <PlayToday picks={picksQuery.data} posts={postsQuery.data} />
 
         <SectionTitle>{t('listenNow.picks')}</SectionTitle>
         <QueryState query={picksQuery}>
           {picks.length === 0 && <NoPicks />}
           {picks.map((pick) => (
-            <ItemRow key={pick.id} item={pick} isPick />
+            <ItemRow key={pick.id} item={pick} list="picks" />
           ))}
         </QueryState>
 
@@ -52,7 +52,12 @@ export default function ListenNow({ navigation }) {
         <QueryState query={postsQuery}>
           {posts.length === 0 && <NoPosts />}
           {posts.map((post) => (
-            <ItemRow key={post.id} item={post} when={formatDay(post.date, today)} />
+            <ItemRow
+              key={post.id}
+              item={post}
+              list="posts"
+              when={formatDay(post.listedAt, today)}
+            />
           ))}
         </QueryState>
       </Column>

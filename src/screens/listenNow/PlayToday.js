@@ -5,25 +5,39 @@ import PlayButton from '../../components/PlayButton.js';
 import { radius, READING_FONT, space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
-import { obstacleOf } from '../../rules/fullText.js';
-import { minutesLeft } from '../../rules/pace.js';
+import { minutesLeft } from '../../rules/heard.js';
 import { pausePlayback, playToday } from '../../store/commands/listening.js';
-import { selectIsSpeaking, selectPlayingItem } from '../../store/playback.js';
+import {
+  selectIsActive,
+  selectIsFetching,
+  selectPlayingItem,
+  selectWillResume,
+} from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
-import { selectNow } from '../../store/shell.js';
+import { selectIsCheckingFeeds, selectIsChoosingPicks, selectNow } from '../../store/shell.js';
 import { formatWeekday } from '../../text/calendar.js';
+import { isUnmeasured } from '../items/describeItem.js';
 
-/** The large Play button, with what it will read. */
+/** The large Play button, with what it will do. */
 export default function PlayToday({ picks, posts }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
   const rate = useSelector(selectRate);
-  const playingId = useSelector(selectPlayingItem)?.id;
-  const unheard = picks.filter(({ listenState }) => listenState !== 'heard');
-  const isToday = [...picks, ...posts].some(({ id }) => id === playingId);
-  const isPlaying = useSelector((state) => isToday && selectIsSpeaking(state, playingId));
-  const { headline, detail } = describe(unheard, posts.length > 0, rate);
+  const item = useSelector(selectPlayingItem);
+  const isPlaying = useSelector(selectIsActive);
+  const isFetching = useSelector((state) => selectIsFetching(state, item?.id));
+  const willResume = useSelector(selectWillResume);
+  const isLooking = useSelector(
+    (state) => selectIsCheckingFeeds(state) || selectIsChoosingPicks(state),
+  );
+  const { headline, detail, isEmpty } =
+    isPlaying || willResume
+      ? {
+          headline: t(`listenNow.${isFetching ? 'fetching' : isPlaying ? 'playing' : 'paused'}`),
+          detail: item.title,
+        }
+      : describeDay(picks, posts, { rate, isLooking });
 
   return (
     <View style={styles.card}>
@@ -39,7 +53,7 @@ export default function PlayToday({ picks, posts }) {
         >
           {headline}
         </AppText>
-        <AppText variant="detail" tone="onAccent">
+        <AppText variant="detail" tone="onAccent" numberOfLines={2}>
           {detail}
         </AppText>
       </View>
@@ -47,22 +61,31 @@ export default function PlayToday({ picks, posts }) {
         size={76}
         isOnAccent
         isPlaying={isPlaying}
-        playLabel={t('listenNow.play')}
-        disabled={!isPlaying && unheard.length + posts.length === 0}
+        isBusy={isFetching}
+        playLabel={t(willResume ? 'listenNow.resume' : 'listenNow.play')}
+        disabled={isEmpty}
         onPress={() => dispatch(isPlaying ? pausePlayback() : playToday())}
       />
     </View>
   );
 }
 
-function describe(picks, hasPosts, rate) {
+function describeDay(allPicks, posts, { rate, isLooking }) {
+  const picks = allPicks?.filter(({ isHeard }) => !isHeard) ?? [];
+  const hasPosts = posts?.length > 0;
+  const words = (state) => ({
+    headline: t(`listenNow.${state}`),
+    detail: t(`listenNow.${state}Detail`),
+  });
+  if (!allPicks || !posts) return words('looking');
   if (picks.length === 0) {
-    const state = hasPosts ? 'onlyPosts' : 'nothing';
-    return { headline: t(`listenNow.${state}`), detail: t(`listenNow.${state}Detail`) };
+    return hasPosts
+      ? words('onlyPosts')
+      : { ...words(isLooking ? 'looking' : 'nothing'), isEmpty: true };
   }
   const minutes = picks.reduce((sum, pick) => sum + minutesLeft(pick, rate), 0);
   return {
-    headline: picks.some(obstacleOf) ? t('listenNow.ready') : t('listenNow.minutes', { minutes }),
+    headline: picks.some(isUnmeasured) ? t('listenNow.ready') : t('listenNow.minutes', { minutes }),
     detail: t(hasPosts ? 'listenNow.picksThenPosts' : 'listenNow.picksOnly'),
   };
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { explain } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
+import { shellChanged } from '../../store/shell.js';
 
 const SUCCESSES = ['purchased', 'restored'];
 
@@ -9,6 +10,7 @@ const SUCCESSES = ['purchased', 'restored'];
 export function usePurchase() {
   const dispatch = useDispatch();
   const [state, setState] = useState({});
+  const isStoreReachable = useSelector(({ shell }) => shell.isStoreReachable);
 
   async function send(request) {
     setState({ isBusy: true });
@@ -16,9 +18,11 @@ export function usePurchase() {
       const outcome = await dispatch(request);
       setState(SUCCESSES.includes(outcome) ? {} : { message: t(`paywall.${outcome}`) });
     } catch (error) {
-      setState({ message: explain(error) });
+      const wasUnreachable = error.code === 'storeUnreachable';
+      if (wasUnreachable) dispatch(shellChanged({ isStoreReachable: false }));
+      setState({ message: explain(error), wasUnreachable });
     }
   }
 
-  return { ...state, send };
+  return { ...(state.wasUnreachable && isStoreReachable ? {} : state), send };
 }

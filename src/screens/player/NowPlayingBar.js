@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText.js';
@@ -8,19 +9,26 @@ import { space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
 import { togglePlayback } from '../../store/commands/listening.js';
-import { selectIsSpeaking, selectPlayingItem } from '../../store/playback.js';
-import { overlayOpened, readerOpened } from '../../store/shell.js';
+import {
+  selectIsFetching,
+  selectIsSpeaking,
+  selectPlaybackLine,
+  selectPlayingItem,
+} from '../../store/playback.js';
+import { overlayOpened } from '../../store/shell.js';
 
-const selectPercent = ({ playback: { item, position } }) =>
-  item?.textLength ? Math.round((position / item.textLength) * 100) : 0;
+const selectPercent = ({ playback }) => Math.round(playback.progress * 100);
 
 export default function NowPlayingBar() {
   const styles = useStyles();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const item = useSelector(selectPlayingItem);
   const percent = useSelector(selectPercent);
   const problem = useSelector(({ playback }) => playback.problem);
   const isPlaying = useSelector((state) => selectIsSpeaking(state, item?.id));
+  const isFetching = useSelector((state) => selectIsFetching(state, item?.id));
+  const line = useSelector(selectPlaybackLine);
   if (!item) return null;
 
   return (
@@ -29,14 +37,17 @@ export default function NowPlayingBar() {
         <View style={[styles.progress, { width: `${percent}%` }]} />
       </View>
       <View style={styles.row}>
-        <Tappable style={styles.item} onPress={() => dispatch(readerOpened(item.id))}>
+        <Tappable
+          style={styles.item}
+          onPress={() => navigation.navigate('Reader', { id: item.id })}
+        >
           <IconTile name="headset" />
           <View style={styles.words}>
             <AppText variant="label" numberOfLines={1}>
               {item.title}
             </AppText>
             <AppText variant="caption" tone={problem ? 'danger' : 'secondary'} numberOfLines={1}>
-              {problem ? t(`lockScreen.${problem}`) : item.siteName}
+              {line}
             </AppText>
           </View>
         </Tappable>
@@ -48,6 +59,7 @@ export default function NowPlayingBar() {
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}
           size={24}
+          isBusy={isFetching}
           label={t(isPlaying ? 'player.pause' : 'player.play')}
           onPress={() => dispatch(togglePlayback())}
         />

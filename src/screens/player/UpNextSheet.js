@@ -5,14 +5,17 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import Sheet from '../../components/Sheet.js';
 import { t } from '../../i18n/index.js';
-import { jumpToItem, removeFromQueue, stopPlayback } from '../../store/commands/listening.js';
+import { jumpToItem, removeFromQueue, clearQueue } from '../../store/commands/listening.js';
 import { selectPlayingItem } from '../../store/playback.js';
+import { useItemsQuery } from '../../store/queries.js';
 
 export default function UpNextSheet({ onClose }) {
   const dispatch = useDispatch();
   const playing = useSelector(selectPlayingItem);
-  const upNext = useSelector(({ playback }) => playback.upNext);
-  const stop = () => dispatch(stopPlayback()).then(onClose);
+  const entries = useSelector(({ playback }) => playback.upNext);
+  const { data: upNext } = useItemsQuery(entries.map(({ id }) => id));
+  const clear = () => dispatch(clearQueue()).then(onClose);
+  if (!upNext) return null;
 
   return (
     <Sheet title={t('player.upNext')} onClose={onClose}>
@@ -23,7 +26,7 @@ export default function UpNextSheet({ onClose }) {
             title={playing.title}
             detail={playing.siteName}
             lines={2}
-            control={<Button kind="plain" isSmall label={t('player.clear')} onPress={stop} />}
+            control={<Button kind="plain" isSmall label={t('player.clear')} onPress={clear} />}
           />
         </RowGroup>
       )}

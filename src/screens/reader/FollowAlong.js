@@ -6,19 +6,22 @@ import Button from '../../components/Button.js';
 import { contentColumn, radius, space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { obstacleOf } from '../../rules/fullText.js';
-import { playItem } from '../../store/commands/listening.js';
-import { findParagraphs } from '../../text/paragraphs.js';
+import { resumePosition } from '../../rules/heard.js';
+import { seekTo } from '../../store/commands/listening.js';
+import { shortBlocks } from '../../text/shortBlocks.js';
 import SpokenParagraph from './SpokenParagraph.js';
 import { useFollowVoice } from './useFollowVoice.js';
 
 /** An item's text, drawn a screenful at a time and kept scrolled to the sentence being spoken. */
-export default function FollowAlong({ item, text, header }) {
+export default function FollowAlong({ item, content, header }) {
   const dispatch = useDispatch();
-  const paragraphs = useMemo(() => findParagraphs(text), [text]);
+  const paragraphs = useMemo(() => shortBlocks(content), [content]);
   const { listProps, isAway, comeBack } = useFollowVoice(item, paragraphs);
   const { id } = item;
+  const { text } = content;
+  const place = resumePosition(item);
   const canSeek = !obstacleOf(item);
-  const seek = useCallback((offset) => dispatch(playItem(id, offset)), [dispatch, id]);
+  const seek = useCallback((offset) => dispatch(seekTo(id, offset)), [dispatch, id]);
 
   const renderParagraph = useCallback(
     ({ item: paragraph }) => (
@@ -26,12 +29,13 @@ export default function FollowAlong({ item, text, header }) {
         <SpokenParagraph
           {...paragraph}
           itemId={id}
+          place={paragraph.start <= place && place < paragraph.end ? place : 0}
           text={text.slice(paragraph.start, paragraph.end)}
           onPressWord={canSeek ? seek : undefined}
         />
       </View>
     ),
-    [id, text, canSeek, seek],
+    [id, text, place, canSeek, seek],
   );
 
   return (

@@ -4,10 +4,10 @@ import AppText from '../../components/AppText.js';
 import { space } from '../../config/tokens.js';
 import { selectNow } from '../../store/shell.js';
 import { formatDate } from '../../text/calendar.js';
-import { describeListenState } from '../items/describeItem.js';
+import { describeListening } from '../items/describeItem.js';
 
-export default function Headline({ item, children }) {
-  const listenState = describeListenState(item, useSelector(selectNow));
+export default function Headline({ item, content, children }) {
+  const listening = describeListening(item, useSelector(selectNow));
   return (
     <View style={styles.headline}>
       <AppText variant="label" tone="accent" numberOfLines={2}>
@@ -17,7 +17,9 @@ export default function Headline({ item, children }) {
         {item.title}
       </AppText>
       <AppText variant="detail" tone="secondary" style={styles.facts}>
-        {[formatDate(item.date), listenState?.label].filter(Boolean).join(' · ')}
+        {[formatDate(content.publishedAt ?? item.listedAt ?? item.savedAt), listening?.label]
+          .filter(Boolean)
+          .join(' · ')}
       </AppText>
       {children}
     </View>

@@ -1,68 +1,41 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Banner from '../../components/Banner.js';
 import Column from '../../components/Column.js';
-import EmptyState from '../../components/EmptyState.js';
 import Page from '../../components/Page.js';
-import Waiting from '../../components/Waiting.js';
 import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
-import { needsFetch } from '../../rules/fullText.js';
-import { fetchText, fetchTextAgain } from '../../store/commands/items.js';
+import { obstacleOf } from '../../rules/fullText.js';
+import { isSaved } from '../../rules/status.js';
+import { fetchText } from '../../store/commands/items.js';
+import { useContentQuery } from '../../store/queries.js';
 import { overlayOpened, selectIsOnline } from '../../store/shell.js';
-import { hasOriginal, mayPlay } from '../items/describeItem.js';
+import { hasOriginal } from '../items/describeItem.js';
 import { useItemActions } from '../items/useItemActions.js';
-import { useBusyDispatch } from '../useBusyDispatch.js';
 import FollowAlong from './FollowAlong.js';
 import Headline from './Headline.js';
+import MissingText from './MissingText.js';
 import PlaybackControls from './PlaybackControls.js';
 
-export default function OpenItem({ item: { text, ...item }, exit }) {
+export default function OpenItem({ item, exit }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { width } = useWindowDimensions();
+  const { id, revision } = item;
+  const { data: content } = useContentQuery({ id, revision });
   const isOnline = useSelector(selectIsOnline);
-  const isInPlayer = useSelector(({ playback }) => playback.item?.id === item.id);
-  const [isRetrying, retry] = useBusyDispatch(fetchTextAgain(item.id));
+  const isInPlayer = useSelector(({ playback }) => playback.item?.id === id);
   const { save, snooze, drop, openOriginal } = useItemActions(item);
 
   useEffect(() => {
-    dispatch(fetchText(item.id));
-  }, [dispatch, item.id, isOnline]);
+    dispatch(fetchText(id));
+  }, [dispatch, id, isOnline]);
 
-  const isFetching = isRetrying || (isOnline && item.fetchState === 'pending');
-  const reason = needsFetch(item) && !isOnline ? 'noConnection' : item.readState;
-  const follow = () => dispatch(overlayOpened('add', { shared: item.url }));
-  const remedies = [
-    reason === 'feed' && { label: t('site.follow'), onPress: follow },
-    hasOriginal(item) && { label: openOriginal.label, onPress: openOriginal.run },
-    item.url && { label: t('common.tryAgain'), disabled: !isOnline, onPress: retry },
-  ];
-
-  function renderShortfall() {
-    if (isFetching) return <Waiting message={t('reader.fetching')} />;
-    if (item.fetchState === 'full') return null;
-    const why = t(`reason.${reason}`);
-    if (!text) {
-      return (
-        <EmptyState
-          icon="volume-mute-outline"
-          title={why}
-          message={t(`reason.${reason}Detail`)}
-          actions={remedies}
-        />
-      );
-    }
-    return (
-      <Banner
-        message={reason === 'nonEnglish' ? why : t('reader.summaryOnly', { why })}
-        actions={remedies}
-      />
-    );
-  }
-
-  const headline = <Headline item={item}>{renderShortfall()}</Headline>;
+  const headline = (
+    <Headline item={item} content={content}>
+      <MissingText item={item} />
+    </Headline>
+  );
   const inBar = ({ icon, label, run }, caption = label) => ({ icon, label, caption, onPress: run });
 
   return (
@@ -72,7 +45,7 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
       aria-label={t('reader.title')}
       style={styles.paper}
       actions={[
-        !item.isSaved && inBar(save),
+        !isSaved(item) && inBar(save),
         inBar(snooze),
         inBar(drop),
         hasOriginal(item) && inBar(openOriginal, t('reader.original')),
@@ -83,13 +56,18 @@ export default function OpenItem({ item: { text, ...item }, exit }) {
         },
       ]}
     >
-      {text ? (
-        <FollowAlong key={`${text.length} ${width}`} item={item} text={text} header={headline} />
+      {content?.text ? (
+        <FollowAlong
+          key={`${content.text.length} ${width}`}
+          item={item}
+          content={content}
+          header={headline}
+        />
       ) : (
-        <Column>{headline}</Column>
+        <Column>{content && headline}</Column>
       )}
-      {(isInPlayer || (mayPlay(item, isOnline) && Boolean(text))) && (
-        <PlaybackControls item={item} />
+      {content && (isInPlayer || !obstacleOf(item)) && (
+        <PlaybackControls item={item} content={content} />
       )}
     </Page>
   );

@@ -12,20 +12,21 @@ import { useIsSideways } from '../../context/layout.js';
 import { t } from '../../i18n/index.js';
 import { pausePlayback, playItem, skipBy, skipToNext } from '../../store/commands/listening.js';
 import { changePrefs } from '../../store/commands/settings.js';
-import { selectIsSpeaking } from '../../store/playback.js';
+import { selectIsFetching, selectIsSpeaking } from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
 import { useVoicesQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
 import VoicePrompt from '../player/VoicePrompt.js';
 import Timeline from './Timeline.js';
 
-export default function PlaybackControls({ item }) {
+export default function PlaybackControls({ item, content }) {
   const styles = useStyles();
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const isSideways = useIsSideways();
   const rate = useSelector(selectRate);
   const isPlaying = useSelector((state) => selectIsSpeaking(state, item.id));
+  const isFetching = useSelector((state) => selectIsFetching(state, item.id));
   const isIdle = useSelector(({ playback }) => playback.item?.id !== item.id);
   const hasNext = useSelector(({ playback }) => playback.upNext.length > 0);
   const isSleepSet = useSelector(({ playback }) => playback.sleep !== null);
@@ -40,7 +41,7 @@ export default function PlaybackControls({ item }) {
         {hasEngineFailed && (
           <Banner icon="alert-circle-outline" message={t('player.engineFailed')} />
         )}
-        <Timeline item={item} />
+        <Timeline item={item} content={content} />
         <View style={isSideways && styles.sideBySide}>
           <View style={[styles.buttons, isSideways && styles.half]}>
             <IconButton
@@ -62,6 +63,7 @@ export default function PlaybackControls({ item }) {
             <PlayButton
               size={60}
               isPlaying={isPlaying}
+              isBusy={isFetching}
               onPress={press(isPlaying ? pausePlayback() : playItem(item.id))}
             />
             <IconButton

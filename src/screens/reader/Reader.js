@@ -1,18 +1,15 @@
-import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState.js';
 import Page from '../../components/Page.js';
 import QueryState from '../../components/QueryState.js';
 import { t } from '../../i18n/index.js';
 import { useItemQuery } from '../../store/queries.js';
-import { readerClosed } from '../../store/shell.js';
 import OpenItem from './OpenItem.js';
 
-/** A screen of its own on a phone, and with `isPane` the right-hand page of a foldable. */
-export default function Reader({ isPane }) {
-  const dispatch = useDispatch();
-  const id = useSelector(({ shell }) => shell.reader.id);
+/** A screen of its own on a phone, and with `onClose` the right-hand page of a foldable. */
+export default function Reader({ route, navigation, onClose }) {
+  const { id } = route.params;
   const query = useItemQuery(id);
-  const exit = { [isPane ? 'onClose' : 'onBack']: () => dispatch(readerClosed()) };
+  const exit = onClose ? { onClose } : { onBack: navigation.goBack };
 
   if (query.currentData) return <OpenItem key={id} item={query.currentData} exit={exit} />;
   return (

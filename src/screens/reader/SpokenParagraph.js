@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import Paragraph from '../../components/Paragraph.js';
 
 /** Watches only the highlights that fall inside it, so a spoken word redraws one paragraph. */
-function SpokenParagraph({ itemId, ...paragraph }) {
+function SpokenParagraph({ itemId, place, ...paragraph }) {
   const { start, end } = paragraph;
   const inside =
     (name) =>
@@ -11,6 +11,8 @@ function SpokenParagraph({ itemId, ...paragraph }) {
       const range = playback.item?.id === itemId && playback[name];
       return range && range.start < end && range.end > start ? range : null;
     };
+  const spokenWord = useSelector(inside('word'));
+  const isLoaded = useSelector(({ playback }) => playback.item?.id === itemId);
   return (
     <Paragraph
       {...paragraph}
@@ -19,7 +21,7 @@ function SpokenParagraph({ itemId, ...paragraph }) {
         ({ playback }) => playback.item?.id === itemId && playback.sentence !== null,
       )}
       sentence={useSelector(inside('sentence'))}
-      word={useSelector(inside('word'))}
+      word={isLoaded ? spokenWord : place > 0 && { start: place, end: place + 1 }}
     />
   );
 }

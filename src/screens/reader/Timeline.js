@@ -7,20 +7,22 @@ import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { obstacleOf } from '../../rules/fullText.js';
 import { secondsLeft } from '../../rules/pace.js';
-import { playItem } from '../../store/commands/listening.js';
+import { seekTo } from '../../store/commands/listening.js';
 import { selectRate } from '../../store/prefs.js';
 import { formatDuration } from '../../text/calendar.js';
+import { positionAt } from '../../text/progress.js';
+import { wordAt } from '../../text/words.js';
 
-export default function Timeline({ item }) {
+export default function Timeline({ item, content }) {
   const dispatch = useDispatch();
   const rate = useSelector(selectRate);
-  const position = useSelector(
-    ({ playback }) => (playback.item?.id === item.id ? playback : item).position,
+  const progress = useSelector(
+    ({ playback }) => (playback.item?.id === item.id ? playback : item).progress,
   );
   const [draggedFraction, setDraggedFraction] = useState(null);
-  const fraction = item.textLength ? position / item.textLength : 0;
-  const offsetAt = (part) => Math.round(part * item.textLength);
-  const time = formatDuration(secondsLeft(item, offsetAt(draggedFraction ?? fraction), rate));
+  const time = formatDuration(
+    secondsLeft({ ...item, progress: draggedFraction ?? progress }, rate),
+  );
   const timeLeft = t('player.timeLeft', { time });
 
   return (
@@ -30,10 +32,12 @@ export default function Timeline({ item }) {
         valueText={timeLeft}
         min={0}
         max={1}
-        value={draggedFraction ?? fraction}
+        value={draggedFraction ?? progress}
         disabled={Boolean(obstacleOf(item))}
         onDrag={setDraggedFraction}
-        onChange={(chosen) => dispatch(playItem(item.id, offsetAt(chosen)))}
+        onChange={(chosen) =>
+          dispatch(seekTo(item.id, wordAt(content.text, positionAt(content, chosen)).start))
+        }
       />
       <AppText variant="caption" tone="secondary" style={styles.time}>
         {timeLeft}

@@ -18,9 +18,9 @@ export function useFollowVoice(item, paragraphs) {
     playback.item?.id === item.id ? playback.sentence : null,
   );
   // Turning or folding the phone builds the list anew, so the store keeps where it was scrolled to.
-  const isAway = useSelector(({ shell }) => shell.reader.scrolledTo !== null);
-  const [openAt] = useState(
-    () => store.getState().shell.reader.scrolledTo ?? (sentence ? 0 : resumePosition(item)),
+  const isAway = useSelector(({ shell }) => shell.scrolledTo?.id === item.id);
+  const [openAt] = useState(() =>
+    isAway ? store.getState().shell.scrolledTo.offset : sentence ? 0 : resumePosition(item),
   );
   const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef(null);
@@ -50,7 +50,9 @@ export function useFollowVoice(item, paragraphs) {
     const isWellInView =
       isInView && fractionOf(sentence.start) > 0 && fractionOf(sentence.end) < LOWEST;
     const top = paragraphs[list.current.getFirstVisibleIndex()]?.start ?? 0;
-    dispatch(readerScrolled((isAway ? isWellInView : isInView) ? null : top));
+    dispatch(
+      readerScrolled((isAway ? isWellInView : isInView) ? null : { id: item.id, offset: top }),
+    );
   }
 
   const takeInHand = () => (isByHand.current = true);

@@ -1,4 +1,5 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
 import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import Spinner from '../../components/Spinner.js';
@@ -6,11 +7,11 @@ import { t } from '../../i18n/index.js';
 import { isUnlimited } from '../../rules/freeGate.js';
 import { restorePlan } from '../../store/commands/plan.js';
 import { useEntitlementQuery } from '../../store/queries.js';
-import { screenOpened, selectNow } from '../../store/shell.js';
+import { selectNow } from '../../store/shell.js';
 import { usePurchase } from '../paywall/usePurchase.js';
 
 export default function PlanSettings() {
-  const dispatch = useDispatch();
+  const navigation = useNavigation();
   const now = useSelector(selectNow);
   const { data: entitlement } = useEntitlementQuery();
   const { isBusy, message, send } = usePurchase();
@@ -29,7 +30,7 @@ export default function PlanSettings() {
           title={t('settings.freePlan')}
           detail={t('settings.freePlanDetail')}
           mark="chevron-forward"
-          onPress={() => dispatch(screenOpened('Paywall'))}
+          onPress={() => navigation.navigate('Paywall')}
         />
       )}
       <Row

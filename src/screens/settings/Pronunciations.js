@@ -12,9 +12,10 @@ import RowGroup from '../../components/RowGroup.js';
 import TextField from '../../components/TextField.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
-import { MAX_PRONUNCIATION_LENGTH, mergePronunciations } from '../../rules/prefs.js';
+import { MAX_PRONUNCIATION_LENGTH } from '../../rules/prefs.js';
 import { previewSpeech } from '../../store/commands/listening.js';
 import { changePrefs } from '../../store/commands/settings.js';
+import { offerUndo } from '../../store/commands/undo.js';
 import { selectPrefs } from '../../store/prefs.js';
 import { collapseSpaces } from '../../text/words.js';
 
@@ -28,7 +29,13 @@ export default function Pronunciations({ navigation }) {
   const store = (list) => dispatch(changePrefs({ pronunciations: list }));
 
   async function add() {
-    if (await store(mergePronunciations([typed], pronunciations))) setDraft(BLANK);
+    const others = pronunciations.filter(({ written }) => written !== typed.written);
+    if (await store([typed, ...others])) setDraft(BLANK);
+  }
+
+  async function remove(pair) {
+    if (await store(pronunciations.filter((other) => other !== pair)))
+      dispatch(offerUndo(t('notice.deleted'), { prefs: { pronunciations } }));
   }
 
   return (
@@ -66,7 +73,7 @@ export default function Pronunciations({ navigation }) {
                     icon="trash-outline"
                     tone="danger"
                     label={t('pronunciations.remove', pair)}
-                    onPress={() => store(pronunciations.filter((other) => other !== pair))}
+                    onPress={() => remove(pair)}
                   />
                 }
                 onPress={() => dispatch(previewSpeech(pair.written))}

@@ -1,4 +1,3 @@
-import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import Page from '../../components/Page.js';
@@ -6,7 +5,6 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import { RELEASE } from '../../config/release.js';
 import { t } from '../../i18n/index.js';
-import { openImport } from '../../store/commands/transfer.js';
 import ExportRow from '../transfer/ExportRow.js';
 import DisplaySettings from './DisplaySettings.js';
 import ListeningSettings from './ListeningSettings.js';
@@ -14,7 +12,6 @@ import PlanSettings from './PlanSettings.js';
 import ReminderSettings from './ReminderSettings.js';
 
 export default function Settings({ navigation }) {
-  const dispatch = useDispatch();
   return (
     <Page title={t('settings.title')} onBack={navigation.goBack}>
       <Column>
@@ -27,7 +24,7 @@ export default function Settings({ navigation }) {
             title={t('settings.import')}
             detail={t('add.importDetail')}
             mark="chevron-forward"
-            onPress={() => dispatch(openImport())}
+            onPress={() => navigation.navigate('Import')}
           />
           <ExportRow kind="opml" />
           <ExportRow kind="backup" />
@@ -35,6 +32,7 @@ export default function Settings({ navigation }) {
         <PlanSettings />
         <RowGroup title={t('settings.privacy')}>
           <Row title={t('settings.privacyNote')} detail={t('settings.privacyDetail')} />
+          <ExportRow kind="log" />
         </RowGroup>
         <AppText variant="caption" tone="secondary" isCentred>
           {t('settings.version', { version: RELEASE })}

@@ -9,7 +9,7 @@ import SectionTitle from '../../components/SectionTitle.js';
 import { space } from '../../config/tokens.js';
 import directory from '../../data/directory.json';
 import { t } from '../../i18n/index.js';
-import { hostOf } from '../../text/addresses.js';
+import { findAddress, hostOf } from '../../text/addresses.js';
 import { searchForm, searchTerms } from '../../text/words.js';
 import FollowRow from './FollowRow.js';
 
@@ -22,6 +22,7 @@ export default function Directory({ navigation }) {
     () => listSections(search, onlyTopic ? [onlyTopic] : TOPICS),
     [search, onlyTopic],
   );
+  const isHidingMatches = rows.length === 0 && listSections(search, TOPICS).length > 0;
 
   return (
     <Page title={t('directory.title')} onBack={navigation.goBack}>
@@ -56,11 +57,20 @@ export default function Directory({ navigation }) {
           </>
         }
         empty={
-          <EmptyState
-            icon="search"
-            title={t('library.noMatch')}
-            message={t('directory.noMatchDetail')}
-          />
+          isHidingMatches ? (
+            <EmptyState
+              icon="search"
+              title={t('directory.noMatchIn', { topic: onlyTopic })}
+              message={t('directory.matchesElsewhere')}
+              actions={[{ label: t('directory.allTopics'), onPress: () => setOnlyTopic(null) }]}
+            />
+          ) : (
+            <EmptyState
+              icon="search"
+              title={t('library.noMatch')}
+              message={t('directory.noMatchDetail')}
+            />
+          )
         }
       />
     </Page>
@@ -68,9 +78,11 @@ export default function Directory({ navigation }) {
 }
 
 function listSections(search, topics) {
-  const terms = searchTerms(search);
-  const matches = directory.filter(({ title, topic, homeUrl }) => {
-    const words = searchForm(`${title} ${topic} ${hostOf(homeUrl)}`);
+  const terms = searchTerms(search).map((term) =>
+    findAddress(term) ? hostOf(findAddress(term)) : term.replace(/^https?:\/*(?:www\.)?/, ''),
+  );
+  const matches = directory.filter(({ title, topic, homeUrl, feedUrl }) => {
+    const words = searchForm(`${title} ${topic} ${hostOf(homeUrl)} ${hostOf(feedUrl)}`);
     return terms.every((term) => words.includes(term));
   });
   return topics.flatMap((topic) => {

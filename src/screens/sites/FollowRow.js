@@ -3,15 +3,14 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import { t } from '../../i18n/index.js';
-import { siteIdOf } from '../../rules/identity.js';
-import { follow } from '../../store/commands/sites.js';
+import { idOfAddress } from '../../rules/identity.js';
+import { askToUnfollow, follow } from '../../store/commands/sites.js';
 import { useSitesQuery } from '../../store/queries.js';
-import { overlayOpened } from '../../store/shell.js';
 import { hostOf } from '../../text/addresses.js';
 
 export default function FollowRow({ feed }) {
   const dispatch = useDispatch();
-  const id = siteIdOf(feed.feedUrl);
+  const id = idOfAddress(feed.feedUrl);
   const site = useSitesQuery().data?.find((followed) => followed.id === id);
   const action = t(site ? 'site.following' : 'site.follow');
   return (
@@ -27,7 +26,7 @@ export default function FollowRow({ feed }) {
             icon={site ? 'checkmark' : 'add'}
             label={action}
             aria-label={t('item.actionOn', { action, title: feed.title })}
-            onPress={() => dispatch(site ? overlayOpened('unfollow', { site }) : follow(feed))}
+            onPress={() => dispatch(site ? askToUnfollow(site) : follow(feed))}
           />
         }
       />

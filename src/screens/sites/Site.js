@@ -39,7 +39,9 @@ export default function Site({ navigation, route }) {
     >
       <LongList
         rows={items}
-        renderRow={(post) => <ItemRow item={post} when={formatDay(post.date, today)} />}
+        renderRow={(post) => (
+          <ItemRow item={post} list="posts" when={formatDay(post.listedAt, today)} />
+        )}
         header={site && <SiteDetails site={site} now={now} />}
         empty={
           <QueryState query={query}>
@@ -53,6 +55,7 @@ export default function Site({ navigation, route }) {
 }
 
 function whyEmpty(site, now) {
+  if (site.failCount > 0) return 'site.checkFailed';
   if (site.lastSuccessAt === null) return 'site.noPostsYet';
   return site.newestPostAt > now - POST_LIFETIME ? 'site.nothingWaiting' : 'site.nothingRecent';
 }

@@ -1,3 +1,4 @@
+import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -9,14 +10,16 @@ import FollowRow from './FollowRow.js';
 
 export default function Suggestions({ navigation }) {
   const query = useSuggestionsQuery();
-  const feeds = query.data ?? [];
+  const feeds = useSelector(({ shell }) => shell.suggested);
   return (
     <Page title={t('suggestions.title')} onClose={navigation.goBack}>
       <Column>
+        {feeds.length > 0 && <AppText tone="secondary">{t('suggestions.intro')}</AppText>}
+        {feeds.map((feed) => (
+          <FollowRow key={feed.feedUrl} feed={feed} />
+        ))}
         <QueryState query={query} waiting={t('suggestions.looking')}>
-          {feeds.length > 0 ? (
-            <AppText tone="secondary">{t('suggestions.intro')}</AppText>
-          ) : (
+          {feeds.length === 0 && (
             <EmptyState
               icon="sparkles-outline"
               title={t('suggestions.none')}
@@ -26,9 +29,6 @@ export default function Suggestions({ navigation }) {
               ]}
             />
           )}
-          {feeds.map((feed) => (
-            <FollowRow key={feed.feedUrl} feed={feed} />
-          ))}
         </QueryState>
       </Column>
     </Page>

@@ -7,12 +7,7 @@ import ProgressBar from '../../components/ProgressBar.js';
 import RowGroup from '../../components/RowGroup.js';
 import Spinner from '../../components/Spinner.js';
 import { t } from '../../i18n/index.js';
-import {
-  chooseDateOrder,
-  chooseFile,
-  confirmImport,
-  openImport,
-} from '../../store/commands/transfer.js';
+import { readFile, chooseFile, confirmImport, resetImport } from '../../store/commands/transfer.js';
 import { selectIsTransferring } from '../../store/transfer.js';
 import ExportRow from './ExportRow.js';
 import ImportResults from './ImportResults.js';
@@ -68,7 +63,7 @@ const STEPS = {
     title: t('transfer.dateOrder'),
     message: cause,
     actions: ['dayFirst', 'monthFirst'].map((order) => ({
-      ...button(`transfer.${order}`, chooseDateOrder(order)),
+      ...button(`transfer.${order}`, readFile(order)),
       kind: 'primary',
     })),
   }),
@@ -78,7 +73,7 @@ const STEPS = {
     message: t(`transfer.${kind}Preview`, { name }),
     actions: [
       button(`transfer.${kind}Confirm`, confirmImport()),
-      button('common.cancel', openImport()),
+      button('common.cancel', resetImport()),
     ],
   }),
   failed: ({ cause }, button) => ({

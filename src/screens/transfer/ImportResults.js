@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
+import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -8,8 +10,11 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import SectionTitle from '../../components/SectionTitle.js';
 import { t } from '../../i18n/index.js';
+import { confirmImport } from '../../store/commands/transfer.js';
 
-export default function ImportResults({ kind, result: { added, duplicates, failed }, onDone }) {
+export default function ImportResults({ kind, result, onDone }) {
+  const dispatch = useDispatch();
+  const { added, duplicates, deleted, failed } = result;
   const rows = useMemo(() => failed.map((failure, id) => ({ ...failure, id })), [failed]);
   return (
     <LongList
@@ -31,6 +36,17 @@ export default function ImportResults({ kind, result: { added, duplicates, faile
               />
             ))}
           </RowGroup>
+          {deleted > 0 && (
+            <Banner
+              message={t('transfer.deletedSince', { size: deleted.toLocaleString() })}
+              actions={[
+                {
+                  label: t('transfer.restoreDeleted'),
+                  onPress: () => dispatch(confirmImport({ takesDeleted: true })),
+                },
+              ]}
+            />
+          )}
           <Button label={t('common.done')} onPress={onDone} />
           {rows.length > 0 && <SectionTitle>{t('transfer.failedRows')}</SectionTitle>}
         </>

@@ -1,15 +1,21 @@
 import { explain } from '../../i18n/AppError.js';
-import { noticeShown } from '../shell.js';
+import { noticeShown, workEnded, workStarted } from '../shell.js';
 
 /**
- * Makes a thunk creator of `run({ app, player, dispatch, getState }, ...arguments)`. A failure
- * rejects, for the screen to show beside its cause.
+ * Makes a thunk creator of `run({ app, player, navigation, importer, dispatch, getState }, ...args)`.
+ * A failure is logged and rejects, for the screen to show beside its cause.
  */
 export const request =
   (run) =>
   (...args) =>
-  async (dispatch, getState, extra) =>
-    run({ ...extra, dispatch, getState }, ...args);
+  async (dispatch, getState, extra) => {
+    try {
+      return await run({ ...extra, dispatch, getState }, ...args);
+    } catch (error) {
+      extra.app.log.error('command', error);
+      throw error;
+    }
+  };
 
 /** Like `request`, but a failure is shown as a notice. Resolves to whether it worked. */
 export const command =
@@ -24,3 +30,9 @@ export const command =
       return false;
     }
   };
+
+/** Runs `task`, while the store knows that work of that `name` is under way. */
+export function during(dispatch, name, task) {
+  dispatch(workStarted(name));
+  return task().finally(() => dispatch(workEnded(name)));
+}

@@ -1,70 +1,50 @@
-import { updateArticle } from '../../database/articles.js';
-import { deleteFolder } from '../../database/folders.js';
 import { findItem } from '../../database/items.js';
+import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
-import { prepareItem } from '../../jobs/fullText.js';
-import { pdfFileName } from '../../jobs/library/addPdf.js';
-import { nameFolder } from '../../jobs/library/folders.js';
-import { saveLink, savePost } from '../../jobs/library/save.js';
-import { preparePicks, retryPicks } from '../../jobs/picks.js';
-import * as progress from '../../jobs/progress.js';
-import { resumePosition } from '../../rules/heard.js';
+import { fetchWantedTexts } from '../../jobs/catchUp.js';
+import * as fullText from '../../jobs/fullText.js';
+import { openKeptFile } from '../../jobs/library/addFile.js';
+import * as folders from '../../jobs/library/folders.js';
+import * as saves from '../../jobs/library/save.js';
+import * as picks from '../../jobs/picks.js';
 import { noticeShown } from '../shell.js';
-import { command, request } from './command.js';
+import { command, during, request } from './command.js';
 
-export const updatePicks = command(({ app }) => preparePicks(app));
+export const updatePicks = command(async ({ app, dispatch }) => {
+  await during(dispatch, 'choosingPicks', () => picks.preparePicks(app));
+  await fetchWantedTexts(app);
+});
 
-export const tryPicksAgain = command(({ app }) => retryPicks(app));
-
-export const fetchText = command(({ app }, id) => prepareItem(app, id));
-
-export const fetchTextAgain = command(({ app, player }, id) =>
-  player.whileUnloaded(id, () => prepareItem(app, id, { retry: true })),
+export const retryPicks = command(({ app, dispatch }) =>
+  during(dispatch, 'choosingPicks', () => picks.retryPicks(app)),
 );
 
+export const fetchText = command(({ app }, id, options) => fullText.fetchText(app, id, options));
+
+export const fetchTextAgain = command(async ({ app, dispatch }, id) => {
+  if (!(await app.network.isOnline())) throw new AppError('offline');
+  dispatch(noticeShown(t('reader.fetching')));
+  const before = await findItem(app.db, id);
+  const after = await fullText.fetchText(app, id, { isAsked: true });
+  dispatch(
+    noticeShown(t(after?.revision > before?.revision ? 'notice.fetched' : 'notice.notFetched')),
+  );
+});
+
 /** Tells the listener, and gets the new save ready to play offline. */
-export const announceSave = (id) => (dispatch) => {
+export const announceSave = () => (dispatch) => {
   dispatch(noticeShown(t('notice.saved')));
-  dispatch(fetchText(id));
   dispatch(updatePicks());
 };
 
-export const keepLink = command(async ({ app, dispatch }, url, page) => {
-  dispatch(announceSave(await saveLink(app, url, page)));
+export const saveLink = command(async ({ app, dispatch }, url, page) => {
+  await saves.saveLink(app, url, page);
+  dispatch(announceSave());
 });
 
-export const keepPost = command(async ({ app, dispatch }, id) => {
-  await savePost(app, id);
-  dispatch(announceSave(id));
-});
-
-export const endSnooze = command(async ({ app, dispatch }, id) => {
-  await updateArticle(app.db, id, { snoozedUntil: null });
-  dispatch(updatePicks());
-});
-
-export const markHeard = command(({ app, player }, id) =>
-  Promise.all([
-    player.remove([id]),
-    progress.recordProgress(app, id, { position: 0, isHeard: true }),
-  ]),
+export const openOriginal = command(({ app }, { url, fileName }) =>
+  url ? app.links.open(url) : openKeptFile(app, fileName),
 );
 
-export const bringBack = command(async ({ app, player, dispatch }, id) => {
-  const job = () => progress.bringBack(app, id);
-  const keepsPlace = resumePosition(await findItem(app.db, id)) > 0;
-  await (keepsPlace ? job() : player.whileUnloaded(id, job));
-  dispatch(updatePicks());
-});
-
-export const moveItem = command(async ({ app, dispatch }, id, folder) => {
-  await updateArticle(app.db, id, { folderId: folder?.id ?? null });
-  dispatch(noticeShown(t('notice.moved', { folder: folder?.name ?? t('library.title') })));
-});
-
-export const openOriginal = command(({ app }, item) =>
-  item.url ? app.links.open(item.url) : app.files.open(pdfFileName(item.id)),
-);
-
-export const saveFolder = request(({ app }, name, id) => nameFolder(app, name, id));
-export const removeFolder = command(({ app }, id) => deleteFolder(app.db, id));
+export const nameFolder = request(({ app }, name, id) => folders.nameFolder(app, name, id));
+export const removeFolder = command(({ app }, id) => folders.removeFolder(app, id));

@@ -1,6 +1,11 @@
 import { t } from '../../i18n/index.js';
+import { loadItem } from '../../jobs/content.js';
+import { recordPlace } from '../../jobs/progress.js';
+import { entriesOf } from '../../player/playback.js';
+import { queries } from '../queries.js';
 import { noticeShown, readerScrolled } from '../shell.js';
 import { command } from './command.js';
+import { itemChange, offerUndo } from './undo.js';
 
 export const playToday = command(async ({ player, dispatch }) => {
   if (!(await player.playToday())) dispatch(noticeShown(t('notice.nothingToPlay')));
@@ -10,15 +15,18 @@ export const playLatest = command(async ({ player, dispatch }) => {
   if (!(await player.playLatest())) dispatch(noticeShown(t('notice.nothingToPlay')));
 });
 
-/** Plays one item, from the offset `from` if given. The item in the player keeps its queue. */
-export const playItem = command(async ({ player, dispatch, getState }, id, from) => {
-  const { item, upNext } = player.getState();
-  const isSeek = from !== undefined;
-  // A tap on another item's text may be a slip, so it leaves the queue waiting behind that item.
-  const waiting = isSeek && item ? [item, ...upNext].map((each) => each.id) : [];
-  if (item?.id !== id) await player.playItems([id, ...waiting], from);
-  else await (isSeek ? player.seek(from) : player.resume());
-  if (getState().shell.reader.id === id) dispatch(readerScrolled(null));
+export const playItem = command(({ player, dispatch }, id) => {
+  dispatch(readerScrolled(null));
+  return player.playNow(id);
+});
+
+/** Moves an item's place to an offset. Speech follows only if that item is playing. */
+export const seekTo = command(async ({ app, player, dispatch, getState }, id, offset) => {
+  dispatch(readerScrolled(null));
+  if (player.getState().item?.id === id) return player.seek(offset);
+  const item = await loadItem(app, id);
+  if (item) await recordPlace(app, item, offset, { rate: getState().prefs.rate });
+  dispatch(queries.util.invalidateTags(['places']));
 });
 
 export const playNext = command(async ({ player, dispatch }, id) => {
@@ -26,13 +34,23 @@ export const playNext = command(async ({ player, dispatch }, id) => {
   dispatch(noticeShown(t('notice.playsNext')));
 });
 
+const removeWithUndo = itemChange(async ({ player, dispatch }, ids, noticeKey) => {
+  dispatch(offerUndo(t(noticeKey), { queue: player.noteQueue(ids) }));
+  await player.remove(ids);
+});
+
+export const removeFromQueue = (id) => removeWithUndo([id], 'notice.unqueued');
+
+export const clearQueue = () => (dispatch, getState) => {
+  const ids = entriesOf(getState().playback).map(({ id }) => id);
+  return dispatch(removeWithUndo(ids, 'notice.queueCleared'));
+};
+
 export const togglePlayback = command(({ player }) => player.toggle());
 export const pausePlayback = command(({ player }) => player.pause());
 export const resumePlayback = command(({ player }) => player.resume());
-export const stopPlayback = command(({ player }) => player.stop());
 export const skipBy = command(({ player }, seconds) => player.skip(seconds));
 export const skipToNext = command(({ player }) => player.next());
-export const jumpToItem = command(({ player }, id) => player.jumpTo(id));
-export const removeFromQueue = command(({ player }, id) => player.remove([id]));
+export const jumpToItem = command(({ player }, id) => player.playNow(id, { announce: true }));
 export const setSleep = command(({ player }, choice) => player.setSleep(choice));
 export const previewSpeech = command(({ player }, line, voiceId) => player.say(line, voiceId));

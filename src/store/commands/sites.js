@@ -1,27 +1,37 @@
+import { DOUBLE_TAP } from '../../config/limits.js';
 import { findItems } from '../../database/items.js';
-import { deleteSite, updateSite } from '../../database/sites.js';
+import { updateSite } from '../../database/sites.js';
 import { t } from '../../i18n/index.js';
 import { prepareForOffline } from '../../jobs/catchUp.js';
-import { checkUncheckedSites, checkAllFeeds } from '../../jobs/feeds/checkFeeds.js';
-import { followSite } from '../../jobs/feeds/follow.js';
-import { noticeShown, readerClosed, shellChanged } from '../shell.js';
-import { command } from './command.js';
+import { checkAllFeeds, checkUncheckedSites } from '../../jobs/feeds/checkFeeds.js';
+import { followSite, unfollowSite } from '../../jobs/feeds/follow.js';
+import { entriesOf } from '../../player/playback.js';
+import { isSaved } from '../../rules/status.js';
+import { noticeShown, overlayOpened } from '../shell.js';
+import { command, during } from './command.js';
+import { tidyUp } from './undo.js';
 
 const fetchAhead = command(({ app }) => prepareForOffline(app));
 
-export const refresh = command(async ({ app, dispatch }) => {
-  dispatch(shellChanged({ isRefreshing: true }));
-  try {
-    await checkAllFeeds(app);
-  } finally {
-    dispatch(shellChanged({ isRefreshing: false }));
-  }
-  dispatch(letGoOfRemovedPosts());
+/** Takes out of the queue those of `entries` that are neither saved nor in any feed. */
+const unqueueUnlisted = command(async ({ app, player, dispatch }, entries) => {
+  const items = await findItems(
+    app.db,
+    entries.map(({ id }) => id),
+  );
+  const unlisted = items.filter((item) => !isSaved(item) && item.listedAt === null);
+  if (unlisted.length > 0) await player.remove(unlisted.map(({ id }) => id));
+  await dispatch(tidyUp());
+});
+
+export const refresh = command(async ({ app, player, dispatch }, options) => {
+  await during(dispatch, 'checkingFeeds', () => checkAllFeeds(app, options));
+  await dispatch(unqueueUnlisted(player.getState().upNext.filter(({ isByHand }) => !isByHand)));
   dispatch(fetchAhead());
 });
 
 export const checkNewSites = command(async ({ app, dispatch }) => {
-  await checkUncheckedSites(app);
+  await during(dispatch, 'checkingFeeds', () => checkUncheckedSites(app));
   dispatch(fetchAhead());
 });
 
@@ -31,20 +41,23 @@ export const follow = command(async ({ app, dispatch }, feed) => {
   dispatch(checkNewSites());
 });
 
-export const unfollow = command(async ({ app, dispatch }, site) => {
-  await deleteSite(app.db, site.id);
+/** Does nothing for the second tap of a double tap on Follow. */
+export const askToUnfollow = command(({ app, dispatch }, site) => {
+  const isJustFollowed = Math.abs(app.clock.now() - site.followedAt) < DOUBLE_TAP;
+  if (!isJustFollowed) dispatch(overlayOpened('unfollow', { site }));
+});
+
+export const unfollow = command(async ({ app, player, dispatch }, site) => {
+  const entries = entriesOf(player.getState());
+  const queued = await findItems(
+    app.db,
+    entries.map(({ id }) => id),
+  );
+  await unfollowSite(app, site.id);
   dispatch(noticeShown(t('notice.unfollowed', site)));
-
-  await dispatch(letGoOfRemovedPosts());
+  await dispatch(unqueueUnlisted(queued.filter(({ listedAt }) => listedAt !== null)));
 });
 
-const letGoOfRemovedPosts = command(async ({ app, player, dispatch, getState }) => {
-  const { playback, shell } = getState();
-  const inUse = [playback.item?.id, shell.reader.id, ...playback.upNext.map(({ id }) => id)];
-  const kept = (await findItems(app.db, inUse)).map(({ id }) => id);
-  const gone = inUse.filter((id) => id && !kept.includes(id));
-  if (gone.includes(getState().shell.reader.id)) dispatch(readerClosed());
-  await player.remove(gone);
-});
-
-export const changeSite = command(({ app }, id, fields) => updateSite(app.db, id, fields));
+export const changeSite = command(({ app }, id, fields) =>
+  updateSite(app.db, id, { ...fields, changedAt: app.clock.now() }),
+);

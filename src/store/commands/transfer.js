@@ -1,14 +1,13 @@
-import { hasOwnSaves } from '../../database/articles.js';
+import { hasOwnSaves } from '../../database/saves.js';
 import { explain } from '../../i18n/AppError.js';
 import { shareBackup, shareOpml } from '../../jobs/transfer/backUp.js';
-import { examineFile } from '../../jobs/transfer/examineFile.js';
-import { mergePronunciations, portablePrefs } from '../../rules/prefs.js';
-import { readerOpened, screenClosed, screenOpened } from '../shell.js';
+import { portablePrefs } from '../../rules/prefs.js';
 import { selectIsTransferring, transferProgressed, transferStepped } from '../transfer.js';
 import { command } from './command.js';
 import { announceSave, updatePicks } from './items.js';
-import { changePrefs, changeReminder } from './settings.js';
+import { restorePrefs, changePrefs } from './settings.js';
 import { checkNewSites } from './sites.js';
+import { tidyUp } from './undo.js';
 
 export const exportOpml = command(({ app }) => shareOpml(app));
 
@@ -16,86 +15,78 @@ export const backUp = command(({ app, getState }) =>
   shareBackup(app, portablePrefs(getState().prefs)),
 );
 
-export const openImport = () => (dispatch, getState) => {
-  if (!selectIsTransferring(getState())) dispatch(transferStepped({ step: 'choose' }));
-  dispatch(screenOpened('Import'));
-};
+/** Goes back to the first step, unless a file is being read or stored. */
+export const resetImport = command(({ importer, dispatch, getState }) => {
+  if (selectIsTransferring(getState())) return;
+  importer.close();
+  dispatch(transferStepped({ step: 'choose' }));
+});
 
-export const chooseFile = command(async ({ app, dispatch, getState }) => {
-  if (selectIsTransferring(getState())) return dispatch(openImport());
+export const chooseFile = command(async ({ app, navigation, dispatch, getState }) => {
+  if (selectIsTransferring(getState())) return navigation.navigate('Import');
   const file = await app.files.pick();
   if (file) await dispatch(takeFile(file));
 });
 
-/** Adds a PDF at once. Any other file is shown as a preview first. */
-export const takeFile = command(async ({ app, pending, dispatch }, file, dateOrder) => {
-  const { name } = file;
-  const onProgress = (fraction) => dispatch(transferProgressed(fraction));
-  dispatch(transferStepped({ step: 'reading', name }));
-  dispatch(screenOpened('Import'));
-  pending.transfer = { file };
-  try {
-    const { kind, size, store } = await examineFile(app, file, { dateOrder, onProgress });
-    if (kind === 'pdf') return dispatch(showAddedPdf(await store()));
-    pending.transfer = { store };
-    dispatch(transferStepped({ step: 'preview', name, kind, size }));
-  } catch (error) {
-    const step = error.code === 'ambiguousDates' ? 'askDateOrder' : 'failed';
-    dispatch(transferStepped({ step, cause: explain(error) }));
-  }
+/** Adds a document at once. Any other file is shown as a preview first. */
+export const takeFile = command(({ importer, navigation, dispatch }, file) => {
+  importer.open(file);
+  dispatch(transferStepped({ step: 'reading', name: file.name }));
+  navigation.navigate('Import');
+  return dispatch(readFile());
 });
 
-const showAddedPdf = command(({ pending, dispatch }, id) => {
-  pending.transfer = null;
-  dispatch(screenClosed('Import'));
-  dispatch(transferStepped({ step: 'choose' }));
-  dispatch(announceSave(id));
-  dispatch(readerOpened(id));
-});
-
-export const chooseDateOrder = command(({ pending, dispatch }, order) =>
-  dispatch(takeFile(pending.transfer.file, order)),
+/** Reads the open file. `dateOrder` is the listener's answer, if they were asked. */
+export const readFile = command(
+  async ({ app, importer, navigation, dispatch, getState }, dateOrder) => {
+    const { name } = getState().transfer;
+    const onProgress = (fraction) => dispatch(transferProgressed(fraction));
+    dispatch(transferStepped({ step: 'reading', name }));
+    try {
+      const { kind, size } = await importer.examine({ dateOrder, onProgress });
+      if (kind !== 'document')
+        return dispatch(transferStepped({ step: 'preview', name, kind, size }));
+      const id = await importer.store();
+      importer.close();
+      navigation.close('Import');
+      navigation.navigate('Reader', { id });
+      dispatch(announceSave());
+      dispatch(transferStepped({ step: 'choose' }));
+    } catch (error) {
+      app.log.error('reading a file', error);
+      const step = error.code === 'ambiguousDates' ? 'askDateOrder' : 'failed';
+      dispatch(transferStepped({ step, name, cause: explain(error) }));
+    }
+  },
 );
 
-export const confirmImport = command(async ({ player, pending, dispatch, getState }) => {
-  const preview = getState().transfer;
-  if (preview.step !== 'preview') return;
-  dispatch(transferStepped({ step: 'storing', name: preview.name, progress: 0 }));
-  try {
-    // A backup may bring a place for the item in the player, if that has none of its own yet.
-    const { item, isStarted } = player.getState();
-    const affectedId = preview.kind === 'backup' && item && !isStarted ? item.id : null;
-    const { prefs, ...result } = await player.whileUnloaded(affectedId, pending.transfer.store);
-    pending.transfer = null;
-    dispatch(transferStepped({ step: 'done', kind: preview.kind, result }));
-    if (prefs) dispatch(restorePrefs(portablePrefs(prefs)));
-    dispatch(updatePicks());
-    dispatch(checkNewSites());
-  } catch (error) {
-    dispatch(transferStepped({ ...preview, cause: explain(error) }));
-  }
-});
-
-const restorePrefs = command(async ({ dispatch, getState }, { isReminderOn, ...prefs }) => {
-  const pronunciations = mergePronunciations(
-    getState().prefs.pronunciations,
-    prefs.pronunciations ?? [],
-  );
-  await dispatch(changePrefs({ ...prefs, pronunciations }));
-  if (isReminderOn || getState().prefs.isReminderOn)
-    await dispatch(changeReminder({ isReminderOn: true }));
-});
+export const confirmImport = command(
+  async ({ app, importer, player, dispatch, getState }, options) => {
+    const before = getState().transfer;
+    if (before.step !== (options?.takesDeleted ? 'done' : 'preview')) return;
+    const { name, kind } = before;
+    dispatch(transferStepped({ step: 'storing', name, progress: 0 }));
+    try {
+      const { prefs, createdAt, ...result } = await importer.store(options);
+      if (prefs) await Promise.all([dispatch(restorePrefs(prefs, createdAt)), player.restore()]);
+      dispatch(transferStepped({ step: 'done', name, kind, result }));
+    } catch (error) {
+      app.log.error('importing', error);
+      return dispatch(transferStepped({ ...before, cause: explain(error) }));
+    }
+    await Promise.all([tidyUp(), updatePicks(), checkNewSites()].map(dispatch));
+  },
+);
 
 /** Shows Suggestions if they have never been shown and there are saves to go by. */
-export const suggestOnce = command(async ({ app, dispatch, getState }) => {
+export const suggestOnce = command(async ({ app, navigation, dispatch, getState }) => {
   if (getState().prefs.suggestionsShown || !(await hasOwnSaves(app.db))) return;
-  dispatch(screenOpened('Suggestions'));
+  navigation.navigate('Suggestions');
   await dispatch(changePrefs({ suggestionsShown: true }));
 });
 
 export const leaveImport = () => (dispatch, getState) => {
-  const { transfer, shell } = getState();
-  if (!shell.screens.Import) return;
-  dispatch(screenClosed('Import'));
-  if (transfer.step === 'done' && transfer.kind === 'import') dispatch(suggestOnce());
+  const { step, kind } = getState().transfer;
+  dispatch(resetImport());
+  if (step === 'done' && kind === 'import') dispatch(suggestOnce());
 };

@@ -36,7 +36,7 @@ async function answerFrom(web, route) {
   if (new URL(url).hostname === '127.0.0.1') return route.continue();
   const response = await web.fetch(url).catch(() => null);
   if (!response) return route.fulfill({ status: 204 });
-  const envelope = { status: response.status, url, headers: [...response.headers] };
+  const envelope = { status: response.status, url: response.url, headers: [...response.headers] };
   return route.fulfill({
     headers: { 'x-earleaf-relay': encodeURIComponent(JSON.stringify(envelope)) },
     body: Buffer.from(await response.arrayBuffer()),

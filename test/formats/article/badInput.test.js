@@ -1,9 +1,8 @@
 import { MAX_NESTING, MAX_PAGE_BYTES } from '../../../src/config/limits.js';
-import { markupToText } from '../../../src/formats/article/markupToText.js';
-import { readPage } from '../../../src/formats/article/readPage.js';
 import { decodeText } from '../../../src/text/decoding.js';
 import { expectResultOrRefusal } from '../../support/damage.js';
-import { HEADLINE, PAGE_URL, STORY, TEXTS, page, paragraphs } from './pages.js';
+import { readPage } from '../../support/documents.js';
+import { markupToText, HEADLINE, PAGE_URL, STORY, TEXTS, page, paragraphs } from './pages.js';
 
 test.each([
   ['too many bytes', 'tooLarge', 'a', MAX_PAGE_BYTES + 1],

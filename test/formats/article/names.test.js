@@ -1,4 +1,4 @@
-import { readPage } from '../../../src/formats/article/readPage.js';
+import { readPage } from '../../support/documents.js';
 import { HEADLINE, PAGE_URL, STORY, TITLE, paragraphs } from './pages.js';
 
 const meta = (property, content) => `<meta property="${property}" content="${content}">`;

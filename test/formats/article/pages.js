@@ -1,5 +1,7 @@
-import { readPage } from '../../../src/formats/article/readPage.js';
+import { readMarkup } from '../../../src/formats/article/readMarkup.js';
+import { spokenText } from '../../../src/text/content.js';
 import { prose } from '../../support/content.js';
+import { readPage } from '../../support/documents.js';
 
 export const PAGE_URL = 'https://harbour.example/stories/ferry';
 export const TITLE = 'The ferry returns';
@@ -24,3 +26,5 @@ export const readArticle = (inside, head) => read(`<article>${HEADLINE}${inside}
 
 /** The story's text when `markup` interrupts it. */
 export const textAround = (markup) => readArticle(paragraphs(0, 2) + markup + paragraphs(2)).text;
+
+export const markupToText = (html) => spokenText(readMarkup(html, PAGE_URL));

@@ -7,8 +7,8 @@ import {
   MAX_PDF_PAGES,
   MAX_UNPACKED_BYTES,
 } from '../../../src/config/limits.js';
-import { readPdf } from '../../../src/formats/pdf/readPdf.js';
 import { expectResultOrRefusal } from '../../support/damage.js';
+import { readPdf } from '../../support/documents.js';
 import { drawLines, drawnPdf, pdfObjects, pdfSource, stream } from '../../support/pdfFile.js';
 import { fixture, form, inText, readDrawn, textOf } from './reading.js';
 

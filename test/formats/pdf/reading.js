@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { readPdf } from '../../../src/formats/pdf/readPdf.js';
+import { readPdf } from '../../support/documents.js';
 import { drawnPdf, stream } from '../../support/pdfFile.js';
 
 /** What every fixture says. They are one `pdfFile`, packed or encrypted by qpdf. */

@@ -1,0 +1,59 @@
+import { countSpokenWords, EMPTY_CONTENT, textIn } from '../text/content.js';
+import { plainContent } from '../text/plainContent.js';
+import { excerpt } from '../text/words.js';
+import { insertRows, LIST, updateRows } from './statements.js';
+
+const EXCERPT_LENGTH = 220;
+
+/** What an item's own row repeats of its content, so that lists never read that. */
+export function describeContent(content) {
+  const { author, image, isIncomplete } = content;
+  const wordCount = countSpokenWords(content);
+  return { author, image, isIncomplete, wordCount, excerpt: openingOf(content) };
+}
+
+function openingOf(content) {
+  let opening = '';
+  for (const block of content.blocks) {
+    if (opening.length > EXCERPT_LENGTH) break;
+    if (block.isSpoken && block.type !== 'heading') opening += ` ${textIn(content, block)}`;
+  }
+  return excerpt(opening.trimStart(), EXCERPT_LENGTH);
+}
+
+const toRow = (id, { text, ...structure }) => ({ id, text, structure: JSON.stringify(structure) });
+
+function toContent({ text, structure, isIncomplete }) {
+  const content = structure ? { ...JSON.parse(structure), text } : plainContent(text);
+  return { ...content, isIncomplete: isIncomplete === 1 };
+}
+
+/** Reads the content of `ids` at once, and returns a function from an id to its content. */
+export async function readContents(db, ids) {
+  const rows = await db.all(
+    `SELECT id, text, structure, isIncomplete FROM contents JOIN items USING (id) WHERE id IN ${LIST}`,
+    [JSON.stringify(ids)],
+  );
+  const byId = new Map(rows.map((row) => [row.id, toContent(row)]));
+  return (id) => byId.get(id) ?? EMPTY_CONTENT;
+}
+
+export async function readContent(db, id) {
+  return (await readContents(db, [id]))(id);
+}
+
+/** Takes anything with an `id` and a `content`. Content that is already stored stays. */
+export function insertContents(db, items) {
+  const withText = items.filter(({ content }) => content?.blocks.length > 0);
+  return insertRows(
+    db,
+    'contents',
+    withText.map(({ id, content }) => toRow(id, content)),
+  );
+}
+
+export async function writeContent(db, { id, revision }, content) {
+  const { text, structure } = toRow(id, content);
+  await db.run('INSERT OR REPLACE INTO contents VALUES (?, ?, ?)', [id, text, structure]);
+  await updateRows(db, 'items', [id], { ...describeContent(content), revision: revision + 1 });
+}

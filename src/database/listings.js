@@ -1,0 +1,63 @@
+import { POST_LIFETIME } from '../config/limits.js';
+import { ITEM_COLUMNS, toItem } from './items.js';
+import { insertRows, LIST, selectPage } from './statements.js';
+
+// A listing says that a followed feed lists an item. A story that two feeds list has two.
+
+const IS_FIRST_LISTING = `NOT EXISTS (SELECT 1 FROM listings earlier
+  WHERE earlier.itemId = listings.itemId AND earlier.sequence < listings.sequence)`;
+
+/** Takes `{ itemId, siteId, listedAt }`. Of two with the same date, the later leads. */
+export function insertListings(db, listings) {
+  return insertRows(db, 'listings', listings);
+}
+
+export function findListings(db, itemIds) {
+  return db.all(
+    `SELECT itemId, siteId, listedAt FROM listings WHERE itemId IN ${LIST} ORDER BY sequence`,
+    [JSON.stringify(itemIds)],
+  );
+}
+
+/** A page of Latest, or of one site's posts, as `{ items, next }`. */
+export async function listPosts(db, { siteId, now, after }) {
+  const { rows, next } = await selectPage(db, {
+    columns: ITEM_COLUMNS,
+    from: 'listings CROSS JOIN items ON items.id = itemId LEFT JOIN places ON places.id = itemId',
+    where: ['NOT isPassed', 'listings.listedAt > ?', siteId ? 'siteId = ?' : IS_FIRST_LISTING],
+    params: [now - POST_LIFETIME, ...(siteId ? [siteId] : [])],
+    order: ['listings.listedAt', 'listings.sequence'],
+    after,
+  });
+  return { items: rows.map(toItem), next };
+}
+
+/** For each site, the posts that Play Latest would read: `[{ playFirst, newestAt, postIds }]`. */
+export async function listWaitingPosts(db, now) {
+  const rows = await db.all(
+    `SELECT playFirst, max(listedAt) AS newestAt,
+       json_group_array(itemId ORDER BY listedAt DESC, listings.sequence DESC) AS postIds
+     FROM sites CROSS JOIN listings ON siteId = sites.id CROSS JOIN items ON items.id = itemId
+     WHERE listedAt > ? AND NOT (isPassed OR isHeard OR isDropped) AND coalesce(snoozedUntil, 0) <= ?
+     GROUP BY sites.id`,
+    [now - POST_LIFETIME, now],
+  );
+  return rows.map((row) => ({ ...row, postIds: JSON.parse(row.postIds) }));
+}
+
+export async function listPostIdsBetween(db, from, to) {
+  const rows = await db.all(
+    `SELECT itemId FROM listings JOIN items ON items.id = itemId
+     WHERE listedAt >= ? AND listedAt < ? AND NOT isPassed AND ${IS_FIRST_LISTING}`,
+    [from, to],
+  );
+  return rows.map(({ itemId }) => itemId);
+}
+
+/** Goes by the latest time that a site has confirmed, in case this phone's clock is ahead. */
+export function deleteExpiredListings(db, now) {
+  return db.run(
+    'DELETE FROM listings WHERE listedAt <= min(?, (SELECT max(confirmedAt) FROM sites)) - ?',
+    [now, POST_LIFETIME],
+  );
+}

@@ -1,0 +1,16 @@
+import { insertRows } from './statements.js';
+
+/** A position is true only of one revision of the text. For any other, this does nothing. */
+export function writePlace(db, { id, revision, position, progress, placedAt }) {
+  return db.run(
+    'INSERT OR REPLACE INTO places SELECT id, ?, ?, ? FROM items WHERE id = ? AND revision = ?',
+    [position, progress, placedAt, id, revision],
+  );
+}
+
+export function insertPlaces(db, items) {
+  const rows = items
+    .filter(({ placedAt }) => placedAt > 0)
+    .map(({ id, position, progress, placedAt }) => ({ id, position, progress, placedAt }));
+  return insertRows(db, 'places', rows);
+}

@@ -1,0 +1,9 @@
+/**
+ * Makes a job whose writes happen together or not at all. The `app` that the job gets is bound to
+ * the transaction, so it can be handed to any other job, and atomic ones join in. It has no `http`:
+ * every other query waits until the job ends, so the job must not wait for the network.
+ */
+export function atomic(job) {
+  return ({ db, clock, files, log }, ...args) =>
+    db.transaction((inside) => job({ db: inside, clock, files, log }, ...args));
+}

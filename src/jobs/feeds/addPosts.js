@@ -1,0 +1,84 @@
+import { ItemKind } from '../../config/itemKinds.js';
+import { lookUpDeletions } from '../../database/deletions.js';
+import { insertItems, lookUpAddresses, updateItems, updateNames } from '../../database/items.js';
+import { findListings, insertListings } from '../../database/listings.js';
+import { isSameStory } from '../../rules/identity.js';
+import { hasBetterText } from '../../rules/merging.js';
+import { isSaved } from '../../rules/status.js';
+import { countSpokenWords } from '../../text/content.js';
+import { loadItem, replaceContent } from '../content.js';
+import { withFreeIds } from '../library/freeIds.js';
+
+/** Lists a site's new posts. A story that another feed or a save has brought stays that one item. */
+export async function addPosts(app, site, posts) {
+  const { db } = app;
+  // Of rows that tie the later leads, so a feed's first entry goes in last.
+  const { known, fresh } = await sortOut(app, site, [...posts].reverse());
+  const now = app.clock.now();
+  const deletedAt = await lookUpDeletions(
+    db,
+    fresh.map(({ id }) => id),
+  );
+  const added = await withFreeIds(
+    app,
+    fresh.map((post) => ({
+      ...post,
+      savedAt: site.saveEvery && deletedAt(post.id) < 0 ? now : null,
+    })),
+  );
+  await insertItems(db, added);
+
+  for (const { item, post } of known) {
+    if (site.saveEvery && !isSaved(item) && !item.isDeleted)
+      await updateItems(db, [item.id], { savedAt: now });
+    await takeBetterText(app, item, post);
+  }
+  const listed = [
+    ...known.map(({ item, post }) => ({ id: item.id, listedAt: item.listedAt ?? post.listedAt })),
+    ...added,
+  ];
+  await insertListings(
+    db,
+    listed.map(({ id, listedAt }) => ({ itemId: id, siteId: site.id, listedAt })),
+  );
+}
+
+async function sortOut({ db }, site, posts) {
+  const itemsAt = await lookUpAddresses(
+    db,
+    posts.map(({ url }) => url),
+  );
+  const listings = await findListings(
+    db,
+    posts.flatMap(({ url }) => itemsAt(url).map(({ id }) => id)),
+  );
+  // Different entries of one feed stay apart, even when they share a page.
+  const taken = new Set(
+    listings.filter(({ siteId }) => siteId === site.id).map(({ itemId }) => itemId),
+  );
+  const known = [];
+  const fresh = [];
+  for (const post of posts) {
+    const twins = itemsAt(post.url).filter((item) => isSameStory(item, post));
+    const item = twins.find(({ id }) => !taken.has(id));
+    const isPageTaken = twins.length > 0 || taken.has(post.id);
+    if (item) known.push({ item, post });
+    else fresh.push(isPageTaken ? { ...post, id: post.noteId, kind: ItemKind.NOTE } : post);
+    taken.add(item?.id ?? post.id);
+  }
+  return { known, fresh };
+}
+
+async function takeBetterText(app, item, { outcome, content, title }) {
+  const offered = {
+    outcome,
+    isIncomplete: content.isIncomplete,
+    wordCount: countSpokenWords(content),
+  };
+  if (offered.wordCount > 0 && hasBetterText(offered, item)) {
+    await replaceContent(app, await loadItem(app, item.id), content);
+    await updateItems(app.db, [item.id], { outcome });
+  }
+  if (item.isTitleProvisional)
+    await updateNames(app.db, { ...item, title, isTitleProvisional: false });
+}

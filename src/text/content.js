@@ -1,0 +1,94 @@
+import { countWords } from './words.js';
+
+/**
+ * Content is an item's text with its structure. Every format makes it, and it travels whole.
+ * - `text` is all that is shown. Positions are character offsets into it.
+ * - `blocks` are `{ type, start, end, isSpoken }`, in order, with a blank line between them:
+ *   - heading, with `level` from 1; paragraph, where a line break is kept; quote; code; note;
+ *   - item, with `level` from 1 for its depth, and `number` in a numbered list;
+ *   - table, a row to a line with tabs between cells, and `hasHeader`;
+ *   - image, whose text is its caption, with `src`, `alt`, and `width` and `height` if known.
+ * - `ranges` are `{ type, start, end }` in order of `start`, each within one block: link (with
+ *   `href`), emphasis, strong or code.
+ * - `sections` are `{ title, level, start }` if the document has contents of its own, else null.
+ * - `author`, `publishedAt` and `image` (the lead picture's address) are null if unknown.
+ * - `isIncomplete` is true when more of the text is known to exist.
+ * - `isPlain` is true for text that was stored without its structure.
+ */
+export const EMPTY_CONTENT = {
+  text: '',
+  blocks: [],
+  ranges: [],
+  sections: null,
+  author: null,
+  publishedAt: null,
+  image: null,
+  isIncomplete: false,
+  isPlain: false,
+};
+
+const SPOKEN_TYPES = ['heading', 'paragraph', 'item', 'quote'];
+export const BLOCK_TYPES = [...SPOKEN_TYPES, 'code', 'table', 'image', 'note'];
+export const RANGE_TYPES = ['link', 'emphasis', 'strong', 'code'];
+export const BLOCK_GAP = '\n\n';
+
+/**
+ * Content from `parts`: blocks that have their own `text`, and `ranges` that count from its start.
+ * A part's type says whether it is spoken, unless it has `isSpoken`.
+ */
+export function buildContent(parts, facts) {
+  const blocks = [];
+  const ranges = [];
+  const texts = [];
+  let end = 0;
+  for (const { text, ranges: ownRanges, ...block } of parts) {
+    const start = text && end > 0 ? end + BLOCK_GAP.length : end;
+    end = start + text.length;
+    if (text) texts.push(text);
+    blocks.push({ isSpoken: SPOKEN_TYPES.includes(block.type), ...block, start, end });
+    ownRanges?.forEach((range) => ranges.push(shifted(range, start)));
+  }
+  return { ...EMPTY_CONTENT, ...facts, text: texts.join(BLOCK_GAP), blocks, ranges };
+}
+
+const shifted = (range, by) => ({ ...range, start: range.start + by, end: range.end + by });
+
+export const textIn = ({ text }, { start, end }) => text.slice(start, end);
+
+/** The prose that is read aloud, with a second blank line above each heading. */
+export function spokenText(content) {
+  return content.blocks
+    .filter(({ isSpoken }) => isSpoken)
+    .map((block) => (block.type === 'heading' ? '\n' : '') + textIn(content, block))
+    .join(BLOCK_GAP)
+    .trim();
+}
+
+export function countSpokenWords(content) {
+  let count = 0;
+  for (const block of content.blocks)
+    if (block.isSpoken) count += countWords(textIn(content, block));
+  return count;
+}
+
+/** The index of the first of `ranges` that ends after `offset`, or their number if none does. */
+export function indexAt(ranges, offset) {
+  let low = 0;
+  let high = ranges.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ranges[middle].end > offset) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The document's own contents, or else its headings. */
+export function sectionsOf(content) {
+  return (
+    content.sections ??
+    content.blocks
+      .filter(({ type }) => type === 'heading')
+      .map((block) => ({ title: textIn(content, block), level: block.level, start: block.start }))
+  );
+}
