@@ -21,6 +21,7 @@ import { createLocalControls } from './standIns/playerControls.js';
 import { relayFetch } from './standIns/relayFetch.js';
 import { createLocalShareInbox } from './standIns/shareInbox.js';
 import { shiftedNow } from './standIns/shiftedTime.js';
+import { withTimedPauses } from './standIns/timedPauses.js';
 import { createTimedSpeech } from './standIns/timedSpeech.js';
 import { createLocalWidgets } from './standIns/widgets.js';
 
@@ -39,7 +40,10 @@ const services = {
   playerControls: createLocalControls(),
   prefsStorage: AsyncStorage,
   shareInbox: createLocalShareInbox(),
-  speech: preferBrowserVoices(createSpeech({ clock }), createTimedSpeech({ clock })),
+  speech: preferBrowserVoices(
+    withTimedPauses(createSpeech({ clock }), clock),
+    createTimedSpeech({ clock }),
+  ),
   sqlite: createSqlite(),
   widgets: createLocalWidgets(),
 };

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 
 const LOOPBACK = /^(?:::1|(?:::ffff:)?127\.\d+\.\d+\.\d+)$/;
 const OWN_HOST = /^(?:localhost|127\.0\.0\.1|\[::1\])(?::\d+)?$/;
-const PASSED_BACK = ['content-type', 'etag', 'last-modified', 'retry-after'];
+const PASSED_BACK = ['content-type', 'etag', 'last-modified', 'retry-after', 'refresh', 'date'];
 
 /** Middleware that fetches a site for the dev page, which CORS stops from doing so itself. */
 export function withRelay(next) {

@@ -11,6 +11,11 @@ export function createTimedSpeech({ clock }) {
   const queue = [];
   let cancel = null;
 
+  function beginAfterPause() {
+    const { pauseBefore = 0 } = queue[0];
+    return clock.after((pauseBefore * speech.msPerWord) / MS_PER_WORD, begin);
+  }
+
   function begin() {
     const { text, onStart } = queue[0];
     speech.spoken = [...speech.spoken.slice(-REMEMBERED), text];
@@ -23,7 +28,7 @@ export function createTimedSpeech({ clock }) {
     const { rate, onWord, onDone } = queue[0];
     if (offset === undefined) {
       queue.shift();
-      cancel = queue.length > 0 ? clock.after(0, begin) : null;
+      cancel = queue.length > 0 ? beginAfterPause() : null;
       onDone();
     } else {
       cancel = clock.after(speech.msPerWord / rate, () => say(later));
@@ -38,7 +43,7 @@ export function createTimedSpeech({ clock }) {
     listVoices: async () => speech.voices,
     speak(text, options) {
       queue.push({ text, ...options });
-      cancel ??= clock.after(0, begin);
+      cancel ??= beginAfterPause();
     },
     stop() {
       cancel?.();

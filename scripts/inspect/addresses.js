@@ -31,9 +31,9 @@ export const addressInspectors = {
 
   async follow(address, { isSpoken }) {
     const app = await openThrowawayApp({ isOnline: true });
-    const { feed, page } = await lookUpLink(app, address);
+    const { feed, page, url, login } = await lookUpLink(app, address);
     if (page && !page.url) throw new AppError('unreachable');
-    const found = feed ?? (await findFeedOfPage(app, page));
+    const found = feed ?? (await findFeedOfPage(app, { ...page, access: { url, login } }));
     if (!found) throw new AppError('notAFeed');
     const { title, feedUrl } = await followSite(app, found);
     await checkAllFeeds(app);

@@ -1,4 +1,4 @@
-import { readEntryContent } from '../../src/jobs/feeds/toPost.js';
+import { readEntry } from '../../src/jobs/feeds/toPost.js';
 import { sectionsOf, spokenText, textIn } from '../../src/text/content.js';
 
 export const isoDate = (time) => (time === null ? null : new Date(time).toISOString());
@@ -27,7 +27,7 @@ export function describeFeed({ title, homeUrl, entries }, feedUrl) {
   const items = entries.map((entry) => ({
     title: entry.title,
     url: entry.url,
-    ...describeContent(readEntryContent(entry, homeUrl ?? feedUrl)),
+    ...describeContent(readEntry(entry, homeUrl ?? feedUrl).content),
   }));
   return { title, items };
 }

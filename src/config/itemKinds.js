@@ -6,7 +6,9 @@ export const ItemKind = {
   POST: 'post',
   // A feed's entry that has words of its own about an address: a link blog's, or one of many notes.
   NOTE: 'note',
+  // An added file, or pasted text.
   FILE: 'file',
+  BOOK: 'book',
   SAMPLE: 'sample',
 };
 

@@ -37,4 +37,8 @@ export const RATE = { min: 0.75, max: 3, step: 0.05 };
 export const SKIP_SECONDS = 15;
 export const SLEEP_MINUTES = [15, 30, 60];
 export const END_OF_ITEM = 'endOfItem';
+export const END_OF_SECTION = 'endOfSection';
+// The silence before each of these at normal speed, beyond the voice's own between sentences.
+export const PAUSES = { item: 200, paragraph: 450, heading: 900, article: 1500 };
 export const DOUBLE_TAP = 0.5 * SECOND;
+export const MAX_ARTICLE_PAGES = 20;

@@ -2,6 +2,7 @@ import { Outcome } from '../config/outcomes.js';
 import { addressKey } from '../text/addresses.js';
 import { EMPTY_CONTENT } from '../text/content.js';
 import { searchForm } from '../text/words.js';
+import { findAliases } from './aliases.js';
 import { describeContent, insertContents } from './contents.js';
 import { insertRows, LIST, updateRows } from './statements.js';
 
@@ -28,11 +29,38 @@ export async function selectItems(db, clauses, params) {
   return (await db.all(`SELECT ${ITEM_COLUMNS} FROM ${ITEMS} ${clauses}`, params)).map(toItem);
 }
 
+async function selectByIds(db, ids) {
+  const items =
+    ids.length > 0 ? await selectItems(db, `WHERE items.id IN ${LIST}`, [JSON.stringify(ids)]) : [];
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+// Pairs of an alias and its item.
+async function selectByAliases(db, names) {
+  const aliases = names.length > 0 ? await findAliases(db, names) : [];
+  const byId = await selectByIds(
+    db,
+    aliases.map(({ itemId }) => itemId),
+  );
+  return aliases.map(({ alias, itemId }) => [alias, byId.get(itemId)]);
+}
+
+/** Looks `ids` up at once, and returns a function from an id to its item, which may have a newer id. */
+export async function lookUpItems(db, ids) {
+  const byId = await selectByIds(db, ids);
+  const merged = new Map(
+    await selectByAliases(
+      db,
+      ids.filter((id) => !byId.has(id)),
+    ),
+  );
+  return (id) => byId.get(id) ?? merged.get(id);
+}
+
 /** The items that still exist, in the order of `ids` and without their content. */
 export async function findItems(db, ids) {
-  const items = await selectItems(db, `WHERE items.id IN ${LIST}`, [JSON.stringify(ids)]);
-  const byId = new Map(items.map((item) => [item.id, item]));
-  return ids.map((id) => byId.get(id)).filter(Boolean);
+  const items = ids.map(await lookUpItems(db, ids)).filter(Boolean);
+  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 export async function findItem(db, id) {
@@ -42,12 +70,14 @@ export async function findItem(db, id) {
 
 /** Looks `urls` up at once, and returns a function from one of them to the items at that address. */
 export async function lookUpAddresses(db, urls) {
-  const keys = JSON.stringify(urls.filter(Boolean).map(addressKey));
+  const keys = urls.filter(Boolean).map(addressKey);
+  const items = await selectItems(db, `WHERE urlKey IN ${LIST}`, [JSON.stringify(keys)]);
+  const pairs = [
+    ...items.map((item) => [addressKey(item.url), item]),
+    ...(await selectByAliases(db, keys)),
+  ];
   const byKey = new Map();
-  for (const item of await selectItems(db, `WHERE urlKey IN ${LIST}`, [keys])) {
-    const key = addressKey(item.url);
-    byKey.set(key, [...(byKey.get(key) ?? []), item]);
-  }
+  for (const [key, item] of pairs) byKey.set(key, [...(byKey.get(key) ?? []), item]);
   return (url) => (url && byKey.size > 0 && byKey.get(addressKey(url))) || [];
 }
 

@@ -1,4 +1,4 @@
-import { insertRows, LIST, updateRows } from './statements.js';
+import { insertRows, updateRows } from './statements.js';
 
 const toSite = (row) => ({
   ...row,
@@ -10,15 +10,9 @@ export async function listSites(db) {
   return (await db.all('SELECT * FROM sites ORDER BY title COLLATE NOCASE')).map(toSite);
 }
 
-export async function findSites(db, ids) {
-  return (await db.all(`SELECT * FROM sites WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(
-    toSite,
-  );
-}
-
 export async function findSite(db, id) {
-  const [site = null] = await findSites(db, [id]);
-  return site;
+  const row = await db.first('SELECT * FROM sites WHERE id = ?', [id]);
+  return row && toSite(row);
 }
 
 export function insertSites(db, sites) {

@@ -4,10 +4,12 @@ import { mayFollowLink, resolveAddress } from '../text/addresses.js';
 import { joinBytes, refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
 
+const USER_AGENT = 'Mozilla/5.0 (compatible; Earleaf)';
+
 /**
  * Http
  * `get(url, options)` resolves, for any status, to `{ ok, status, url, contentType, etag,
- * lastModified, retryAfter, date, bytes, text(), isCutShort }`. It rejects with the AppError
+ * lastModified, retryAfter, refresh, date, bytes, text(), isCutShort }`. It rejects with the AppError
  * `unreachable` or `tooLarge`. It gives up after 15 seconds without progress. The options are
  * - `headers`, an abort `signal`, and `timeLimit` for the whole request;
  * - `maxBytes(contentType, opening)`, which is shown the body's first `openingBytes` and gives its
@@ -31,12 +33,13 @@ export function createHttp({ fetch, clock }) {
     const response = await watch.next(
       fetch(url, {
         // iOS would otherwise answer from its own cache.
-        headers: { 'Cache-Control': 'no-cache', ...options.headers },
+        headers: { 'Cache-Control': 'no-cache', 'User-Agent': USER_AGENT, ...options.headers },
         credentials: 'omit',
         signal: watch.signal,
       }),
     );
-    const finalUrl = response.url || url;
+    // A fragment is never sent, and so never comes back.
+    const finalUrl = response.url && response.url !== url.split('#')[0] ? response.url : url;
     options.onAnswer?.(finalUrl);
     if (finalUrl !== url && !mayFollowLink(finalUrl, url))
       throw new Error('It redirects to a private address.');
@@ -53,6 +56,7 @@ export function createHttp({ fetch, clock }) {
       etag: headers.get('etag'),
       lastModified: headers.get('last-modified'),
       retryAfter: headers.get('retry-after'),
+      refresh: headers.get('refresh'),
       date: headers.get('date'),
       text: () => decodeText(bytes, contentType),
     };

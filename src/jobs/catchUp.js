@@ -1,3 +1,4 @@
+import { ItemKind } from '../config/itemKinds.js';
 import { listWantingText } from '../database/items.js';
 import { needsFetch } from '../rules/fullText.js';
 import { checkAllFeeds } from './feeds/checkFeeds.js';
@@ -5,6 +6,9 @@ import { fetchTexts } from './fullText.js';
 import { discardUnused } from './library/discardUnused.js';
 import { preparePicks } from './picks.js';
 import { listNewPosts } from './queues.js';
+
+// A post that points elsewhere is fetched only when it is opened or queued.
+const isOnOwnSite = ({ kind }) => kind === ItemKind.POST;
 
 /** Checks the feeds and gets ready to play offline. The background task runs this. */
 export async function catchUp(app) {
@@ -21,7 +25,7 @@ export async function fetchWantedTexts(app) {
 /** Fetches the text of the picks and of the first posts that Play would reach, and no more. */
 export async function prepareForOffline(app) {
   await preparePicks(app);
-  const posts = (await listNewPosts(app)).filter(needsFetch);
+  const posts = (await listNewPosts(app)).filter(isOnOwnSite).filter(needsFetch);
   await fetchTexts(
     app,
     posts.map(({ id }) => id),

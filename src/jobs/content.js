@@ -8,7 +8,7 @@ import { atomic } from './atomic.js';
 /** An item with its `content`, or null if it is gone. */
 export async function loadItem({ db }, id) {
   const [item, content] = await Promise.all([findItem(db, id), readContent(db, id)]);
-  return item && { ...item, content };
+  return item && (item.id === id ? { ...item, content } : loadItem({ db }, item.id));
 }
 
 /** Gives a loaded item new content, and moves its place to the same words. */

@@ -1,13 +1,16 @@
-import { DOCUMENT_TIME_LIMIT } from '../config/limits.js';
+import { DOCUMENT_TIME_LIMIT, MAX_ARTICLE_PAGES, MIN_ARTICLE_WORDS } from '../config/limits.js';
 import { Outcome } from '../config/outcomes.js';
 import { detectFormat, OPENING_BYTES } from '../formats/documents.js';
 import { mayBeFeed } from '../formats/feed/parseFeed.js';
 import { AppError } from '../i18n/AppError.js';
-import { judgeAnswer, outcomeOfStatus } from '../rules/answers.js';
-import { isMediaAddress, isMediaType } from '../text/addresses.js';
+import { judgeAnswer, outcomeOfStatus, redirectOf } from '../rules/answers.js';
+import { addressKey, hostOf, isMediaAddress, isMediaType } from '../text/addresses.js';
+import { appendNewBlocks, countSpokenWords } from '../text/content.js';
+import { authorization } from '../text/logins.js';
 import { readFeed } from './feeds/fetchFeed.js';
 import { withYielding } from './yielding.js';
 
+const MOST_REDIRECTING_PAGES = 4;
 const OUTCOME_OF_ERROR = {
   offline: Outcome.NO_CONNECTION,
   unreachable: Outcome.LOAD_FAILED,
@@ -15,10 +18,14 @@ const OUTCOME_OF_ERROR = {
   binary: Outcome.BINARY,
 };
 
-/** The document at `url` (see formats/documents.js), with its final `url`. Every failure is an outcome. */
+/** The whole document at `url` (see formats/documents.js), with its final `url`. Every failure is an outcome. */
 export async function fetchDocument(app, url) {
+  return withLaterPages(app, await fetchPage(app, url));
+}
+
+async function fetchPage(app, url) {
   try {
-    return await readDocument(app, url, await requestDocument(app.signal, url));
+    return await requestPage({ ...app, http: app.signal }, url);
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     app.log.error(`fetching ${url}`, error);
@@ -26,35 +33,72 @@ export async function fetchDocument(app, url) {
   }
 }
 
-export async function requestDocument(http, url) {
+/** The first page of the document that `url` leads to. It throws when there is no answer to read. */
+export async function requestPage(app, url, { login, redirects = 0 } = {}) {
   if (isMediaAddress(url)) throw new AppError('media');
-  return http.get(url, {
-    headers: { Accept: 'text/html, */*;q=0.8' },
+  const response = await app.http.get(url, {
+    headers: { Accept: 'text/html, */*;q=0.8', ...authorization(login) },
     openingBytes: OPENING_BYTES,
-    maxBytes,
+    maxBytes: (contentType, opening) => formatOf(url, contentType, opening).maxBytes,
     timeLimit: DOCUMENT_TIME_LIMIT,
+  });
+  if (!response.ok) {
+    app.log.error(`fetching ${url}`, new Error(`HTTP ${response.status}`));
+    return {
+      outcome: outcomeOfStatus(response.status),
+      url: response.url,
+      needsLogin: response.status === 401,
+    };
+  }
+  const document = await readDocument(app, url, response);
+  const target = redirects < MOST_REDIRECTING_PAGES && redirectOf(response, document);
+  if (target) return requestPage(app, target, { redirects: redirects + 1 });
+  return { ...judgeAnswer(url, response, document), url: response.url };
+}
+
+function formatOf(url, contentType, opening) {
+  if (isMediaType(contentType)) throw new AppError('media');
+  const format =
+    !/^image\//i.test(contentType) && detectFormat(opening, { name: url, contentType });
+  if (!format) throw new AppError('binary');
+  return format;
+}
+
+async function readDocument(app, url, response) {
+  const { bytes, contentType } = response;
+  const format = formatOf(url, contentType, bytes);
+  const feed = format.type.startsWith('text/') && mayBeFeed(bytes) && readFeed(app, response);
+  if (feed) return { outcome: Outcome.FEED, title: feed.title, feed };
+  if (feed === null && /rss|atom|(?:text|application)\/xml/i.test(contentType))
+    return { outcome: Outcome.LOAD_FAILED };
+  return format.read(bytes, {
+    url: response.url,
+    contentType,
+    onProgress: withYielding(app.clock),
   });
 }
 
-function maxBytes(contentType, opening) {
-  if (isMediaType(contentType)) throw new AppError('media');
-  const format = !/^image\//i.test(contentType) && detectFormat(opening);
-  if (!format) throw new AppError('binary');
-  return format.maxBytes;
-}
+/** An article's `first` page with the pages that follow it. */
+export async function withLaterPages(app, first) {
+  const hasText = ({ outcome }) => outcome === Outcome.OK || outcome === Outcome.TOO_SHORT;
+  if (!hasText(first) || !first.nextPageUrl) return first;
+  const visited = new Set([addressKey(first.url)]);
+  const isNew = (url) => url && hostOf(url) === hostOf(first.url) && !visited.has(addressKey(url));
+  let { content, nextPageUrl } = first;
+  const unfinished = (outcome) => ({
+    ...first,
+    outcome,
+    content: { ...content, isIncomplete: true },
+  });
 
-/** What the `response` to a request for `url` holds. */
-export async function readDocument(app, url, response) {
-  const { ok, status, bytes, contentType } = response;
-  if (!ok) {
-    app.log.error(`fetching ${url}`, new Error(`HTTP ${status}`));
-    return { outcome: outcomeOfStatus(status), url: response.url };
+  while (isNew(nextPageUrl)) {
+    if (visited.size === MAX_ARTICLE_PAGES) return unfinished(Outcome.OK);
+    visited.add(addressKey(nextPageUrl));
+    const page = await fetchPage(app, nextPageUrl);
+    if (!hasText(page)) return unfinished(Outcome.CUT_SHORT);
+    content = appendNewBlocks(content, page.content);
+    ({ nextPageUrl } = page);
   }
-  const format = detectFormat(bytes);
-  const feed = format.type.startsWith('text/') && mayBeFeed(bytes) && readFeed(app, response);
-  if (feed) return { outcome: Outcome.FEED, title: feed.title, feed, url: response.url };
-
-  const onProgress = withYielding(app.clock);
-  const document = await format.read(bytes, { url: response.url, contentType, onProgress });
-  return { ...judgeAnswer(url, response, document), url: response.url };
+  const isShort = countSpokenWords(content) < MIN_ARTICLE_WORDS;
+  return { ...first, content, outcome: isShort ? Outcome.TOO_SHORT : Outcome.OK };
 }

@@ -1,13 +1,16 @@
 import { ItemKind } from '../config/itemKinds.js';
 import { Outcome } from '../config/outcomes.js';
 import { findItem, updateItems, updateNames } from '../database/items.js';
-import { changesAfterFetch } from '../rules/afterFetch.js';
+import { changesAfterFetch, isComment } from '../rules/afterFetch.js';
 import { needsFetch, READ_OUTCOMES } from '../rules/fullText.js';
+import { hostOf } from '../text/addresses.js';
 import { countSpokenWords } from '../text/content.js';
 import { tidyName } from '../text/words.js';
 import { atomic } from './atomic.js';
 import { loadItem, replaceContent } from './content.js';
 import { fetchDocument } from './fetchDocument.js';
+import { settleAddress } from './library/mergeItems.js';
+import { learnRepeatedLines } from './repeatedLines.js';
 
 // Text that has grown by this much since it was heard has not been heard.
 const MUCH_LONGER = 1.25;
@@ -41,14 +44,21 @@ export const storeDocument = atomic(async (app, id, document, isAsked) => {
   const wasPartial = item.wordCount > 0 && (item.isIncomplete || item.outcome !== Outcome.OK);
   const isMostlyNew =
     wasPartial && content && countSpokenWords(content) > item.wordCount * MUCH_LONGER;
-  await updateItems(app.db, [id], {
+  await updateItems(app.db, [item.id], {
     ...fields,
     wantsText: item.wantsText && needsFetch({ ...item, ...fields }),
     // Only listening moves the place, so an item that was marked by hand stays Heard.
     isHeard: item.isHeard && !(isMostlyNew && item.placedAt >= item.changedAt),
   });
-  if (content) await replaceContent(app, item, withKnownFacts(content, item));
+  if (content) {
+    const skipRepeated = await learnRepeatedLines(app, document.url ?? item.url, [
+      { id: item.id, content },
+    ]);
+    await replaceContent(app, item, skipRepeated(withKnownFacts(content, item)));
+  }
   if (item.kind === ItemKind.LINK) await updateNames(app.db, withNamesFrom(document, item));
+  if (fields.outcome === Outcome.OK && !isComment(item, document))
+    await settleAddress(app, item, document);
 });
 
 // A feed's author and date are surer than what can be made out on a page.
@@ -64,11 +74,13 @@ function withKnownFacts(content, item) {
 }
 
 // The title of a page that couldn't be read is kept only until the page can be.
-function withNamesFrom({ outcome, title = '', siteName = '' }, item) {
+function withNamesFrom({ outcome, url, title = '', siteName = '' }, item) {
+  const isElsewhere = url && outcome !== Outcome.LOAD_FAILED && hostOf(url) !== hostOf(item.url);
   return {
     ...item,
     title: (item.isTitleProvisional && tidyName(title)) || item.title,
     isTitleProvisional: item.isTitleProvisional && !(title && READ_OUTCOMES.includes(outcome)),
-    siteName: tidyName(siteName) || item.siteName,
+    siteName:
+      tidyName(siteName) || (isElsewhere ? hostOf(url) : item.siteName),
   };
 }

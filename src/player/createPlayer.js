@@ -1,37 +1,38 @@
-import { END_OF_ITEM } from '../config/limits.js';
+import { END_OF_ITEM, END_OF_SECTION, PAUSES } from '../config/limits.js';
 import { findItems } from '../database/items.js';
 import { passesGate } from '../jobs/plan.js';
-import { latestQueue } from '../jobs/queues.js';
 import { obstacleOf } from '../rules/fullText.js';
+import { JUST_STARTED, positionAfterStep } from '../rules/moving.js';
 import { positionAfterSkip } from '../rules/pace.js';
-import { putBack, replaceQueue, toEntries } from '../rules/queueOrder.js';
 import { dayOf } from '../text/calendar.js';
+import { positionAt } from '../text/progress.js';
 import { createItemPlayer } from './itemPlayer.js';
 import { connectLockScreen } from './lockScreen.js';
-import { createPlayback, entriesOf, isActive, willResume } from './playback.js';
+import { createPlayback, isActive, willResume } from './playback.js';
 import { createQueue, idsOf } from './queue.js';
+import { createQueueCommands } from './queueCommands.js';
 import { createSleepTimer } from './sleepTimer.js';
 import { createTodayStarter } from './today.js';
 
 /**
  * The player, which outlives every screen. It never waits on a timer or a render, because a locked
- * Android phone stops both. `getPrefs` returns `{ rate, voiceId, pronunciations }`, and `onError`
- * is told of failures that no caller is waiting on.
+ * Android phone stops both. `getPrefs` returns the prefs, and `onError` is told of failures that no
+ * caller is waiting on.
  */
 export function createPlayer(app, { getPrefs, onError }) {
   const playback = createPlayback();
   const context = { app, playback, getPrefs, onError };
   const itemPlayer = createItemPlayer(context, { onEnd, giveWay });
   const queue = createQueue(context, itemPlayer);
+  const { moveOn, moveBack, ...queueCommands } = createQueueCommands(context, queue);
   const startToday = createTodayStarter(context, queue);
 
-  const without = (ids) => (entries) => entries.filter(({ id }) => !ids.includes(id));
-  const remove = (ids, options) => queue.change(without(ids), { announce: true, ...options });
-
   function onEnd() {
-    const shouldStop = playback.state.sleep?.choice === END_OF_ITEM;
+    const shouldStop = [END_OF_ITEM, END_OF_SECTION].includes(playback.state.sleep?.choice);
     if (shouldStop) playback.update({ sleep: null });
-    remove([playback.state.item.id], shouldStop && { shouldPlay: false }).catch(onError);
+    moveOn(
+      shouldStop ? { shouldPlay: false, isNext: false } : { firstPause: PAUSES.article },
+    ).catch(onError);
   }
 
   // An item whose text is slow to come lets the first that is ready go ahead of it.
@@ -44,7 +45,7 @@ export function createPlayer(app, { getPrefs, onError }) {
     if (!ready) return false;
     const overtake = (entries) =>
       entries[0]?.id === slow.id ? [{ id: ready.id }, ...entries] : entries;
-    await queue.change(overtake, { announce: true, patience: 0 });
+    await queue.change(overtake, { isNext: true, patience: 0 });
     return true;
   }
 
@@ -64,12 +65,18 @@ export function createPlayer(app, { getPrefs, onError }) {
     return true;
   }
 
-  async function playItems(ids) {
-    if (ids.length > 0) await queue.change((old) => replaceQueue(old, ids), { shouldPlay: true });
-    return ids.length > 0;
+  /** Starts the item again, or near its start goes to the one before. */
+  async function previous() {
+    let isNearStart = true;
+    await itemPlayer.seek((content, position) => {
+      isNearStart = position - positionAt(content, 0) < JUST_STARTED;
+      return 0;
+    });
+    if (isNearStart) await moveBack();
   }
 
   async function followDatabase(tables) {
+    if (tables.includes('aliases') && playback.state.item) await queue.change((entries) => entries);
     const { item, problem, status } = playback.state;
     if (tables.includes('items') || (tables.includes('places') && status === 'paused'))
       await itemPlayer.refresh();
@@ -80,51 +87,23 @@ export function createPlayer(app, { getPrefs, onError }) {
   app.db.onChange((tables) => followDatabase(tables).catch(onError));
 
   const player = {
+    ...queueCommands,
     getState: () => playback.state,
     subscribe: playback.subscribe,
     restore: queue.restore,
-
-    // These three resolve to false when there is nothing to hear.
+    /** Resolves to false when there is nothing to hear. */
     playToday: () => (willResume(playback.state, dayOf(app.clock.now())) ? resume() : startToday()),
-    playLatest: async () => playItems(await latestQueue(app)),
-    playItems,
-
-    /** Plays one item now. What it interrupts comes next, and the rest waits. */
-    playNow: (id, options) =>
-      queue.change((entries) => [{ id }, ...entries], { shouldPlay: true, ...options }),
-    playNext: (...ids) =>
-      queue.change((entries) => [
-        ...entries.slice(0, 1),
-        ...toEntries(ids, true),
-        ...entries.slice(1),
-      ]),
-    remove,
-    /** What `putBack` needs to undo the removal of `ids`. */
-    noteQueue: (ids) => ({
-      ids,
-      before: entriesOf(playback.state),
-      wasPlaying: isActive(playback.state),
-    }),
-    putBack: ({ ids, before, wasPlaying }) =>
-      queue.change(
-        (entries) => putBack(entries, before, ids),
-        !playback.state.item && { shouldPlay: wasPlaying && ids.includes(before[0].id) },
-      ),
-
     pause,
     resume,
     toggle: async () => (isActive(playback.state) ? pause() : resume()),
-    // On the last item there is nothing to go on to, so it plays on.
-    next: () =>
-      queue.change((entries) => entries.slice(Math.min(1, entries.length - 1)), {
-        announce: true,
-        shouldPlay: true,
-      }),
+    previous,
     seek: (offset) => itemPlayer.seek(() => offset),
     skip: (seconds) =>
       itemPlayer.seek((content, position) =>
         positionAfterSkip(content, position, seconds, getPrefs().rate),
       ),
+    step: (unit, direction) =>
+      itemPlayer.seek((content, position) => positionAfterStep(content, position, unit, direction)),
     setSleep: createSleepTimer(context, pause),
     applyPrefs: itemPlayer.applyPrefs,
     say: itemPlayer.say,

@@ -3,13 +3,11 @@ import { findItem } from '../database/items.js';
 import { t } from '../i18n/index.js';
 import { loadItem } from '../jobs/content.js';
 import { passesGate } from '../jobs/plan.js';
-import { isSummary, obstacleOf } from '../rules/fullText.js';
+import { obstacleOf } from '../rules/fullText.js';
 import { resumePosition } from '../rules/heard.js';
-import { createSpokenForm } from '../text/spokenForm.js';
-import { createNarrator } from './narrator.js';
 import { createPlaceTracker } from './placeTracker.js';
 import { isActive } from './playback.js';
-import { readScript } from './script.js';
+import { createSpeaker } from './speaker.js';
 import { findVoiceId } from './voices.js';
 import { PATIENCE, waitForText } from './waitForText.js';
 
@@ -20,18 +18,18 @@ import { PATIENCE, waitForText } from './waitForText.js';
  */
 export function createItemPlayer(context, { onEnd, giveWay }) {
   const { app, playback, getPrefs, onError } = context;
-  const narrator = createNarrator(app);
+  const speaker = createSpeaker(context, () => pause('engine'));
   // Each command takes a new turn, and work begun in an earlier turn is abandoned.
   let turn = 0;
   let place = null;
-  let needsAnnouncing = false;
+  let entrance = {};
   let voiceId = null;
   let lastObstacle = null;
   let previewTurn = null;
 
   function silence() {
     turn += 1;
-    narrator.stop();
+    speaker.stop();
     place?.storeIfMoved();
   }
 
@@ -41,13 +39,14 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
   }
 
   /** Loads an item, silent until `play`. */
-  function load(item, { announce = false, ...state }) {
+  function load(item, { isNext = false, firstPause = 0, ...state }) {
     unload();
-    needsAnnouncing = announce;
+    entrance = { isNext, firstPause };
     const { position, progress } = item;
     const unstarted = {
       sentence: null,
       word: null,
+      section: null,
       isStarted: false,
       isFetching: false,
       problem: null,
@@ -73,12 +72,14 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
       if (problem) return pause(problem);
       if (!item) return onEnd();
       // Offline, a run of items that need a connection is explained once.
-      const isOldNews = needsAnnouncing && lastObstacle === Outcome.NO_CONNECTION;
+      const isOldNews = entrance.isNext && lastObstacle === Outcome.NO_CONNECTION;
       lastObstacle = obstacleOf(item);
       if (isOldNews && lastObstacle === Outcome.NO_CONNECTION) return onEnd();
       if (lastObstacle) return explainObstacle(item);
       if (place?.item.revision !== item.revision) open(item);
-      speak(item);
+      const { content, ...listed } = item;
+      playback.update({ status: 'playing', isFetching: false, item: listed });
+      speak({ entrance });
     } catch (error) {
       if (isCurrent()) pause();
       onError(error);
@@ -110,48 +111,23 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
     place.show(playback.state.isStarted ? item.position : resumePosition(item));
   }
 
-  function speak(item = playback.state.item) {
-    const { onSentence, onWord, finish } = place;
-    const { position, isStarted } = playback.state;
-    const intro = [
-      needsAnnouncing && t('spoken.next', item),
-      isSummary(item) && t('spoken.summaryOnly'),
-    ];
-    const outro = item.isIncomplete && !isSummary(item) ? [t('spoken.incomplete')] : [];
-    playback.update({ status: 'playing', isFetching: false });
-    narrate(
-      {
-        intro: isStarted ? [] : intro.filter(Boolean),
-        content: place.item.content,
-        from: position,
-        outro,
-      },
-      {
-        onSentence,
-        onWord,
-        onEnd() {
-          finish();
-          onEnd();
-        },
-      },
-    );
+  function speak(options) {
+    function onSleep() {
+      playback.update({ sleep: null });
+      pause();
+    }
+    speaker.readOn(place, { voiceId, onEnd, onSleep, ...options });
+    entrance = { ...entrance, firstPause: 0 };
   }
 
   function explainObstacle({ content, ...item }) {
     place = null;
     playback.update({ status: 'playing', isFetching: false, item });
-    const reason = t(`reason.${obstacleOf(item)}`);
-    narrate({ intro: [t('spoken.skipping', { title: item.title, reason })] }, { onEnd });
-  }
-
-  function narrate(passage, listener, voice = voiceId) {
-    const { rate, pronunciations } = getPrefs();
-    const script = readScript(passage, createSpokenForm(pronunciations));
-    function onFail() {
-      app.log.error('speaking', new Error(`The voice ${voice} stopped answering.`));
-      pause('engine');
-    }
-    narrator.start(script, { voiceId: voice, rate }, { onFail, ...listener });
+    const line = t('spoken.skipping', {
+      title: item.title,
+      reason: t(`reason.${obstacleOf(item)}`),
+    });
+    speaker.sayLine(line, { ...entrance, voiceId, onEnd });
   }
 
   /** Moves to the offset that `locate(content, position)` gives, and plays on if it was playing. */
@@ -159,10 +135,10 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
     if (!place) await openStored();
     if (!place) return;
     const { status, position } = playback.state;
-    narrator.stop();
+    speaker.stop();
     place.show(locate(place.item.content, position));
     place.storeIfMoved();
-    needsAnnouncing = false;
+    entrance = {};
     if (status === 'playing') speak();
   }
 
@@ -194,7 +170,7 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
     previewTurn = shouldResume ? turn : null;
     const voice = await findVoiceId(app, chosenVoiceId);
     if (voice && turn === myTurn)
-      narrate({ intro: [line] }, { onEnd: () => shouldResume && play() }, voice);
+      speaker.sayLine(line, { voiceId: voice, onEnd: () => shouldResume && play() });
   }
 
   /** Lets a new rate, voice or pronunciation take effect from the current word. */

@@ -58,6 +58,7 @@ export function createNarrator({ speech, clock }) {
     speech.speak(utterance.text, {
       voiceId: reading.voiceId,
       rate: reading.rate,
+      pauseBefore: Math.round(utterance.pause / reading.rate),
       onStart: whileCurrent(() => noteSpeaking(request)),
       onWord: whileCurrent((index) => noteWord(request, index)),
       // An engine that is stopped from outside also says "done", with nothing spoken.
@@ -115,7 +116,8 @@ export function createNarrator({ speech, clock }) {
     speech.stop();
     reading.failures += 1;
     if (reading.failures > RETRIES) return release().listener.onFail();
-    unfinished.forEach(({ utterance }) => send(utterance));
+    // It may be the pause that the engine can't manage.
+    unfinished.forEach(({ utterance }) => send({ ...utterance, pause: 0 }));
     watchForSilence();
   }
 

@@ -1,7 +1,8 @@
 import { spendFreeItem } from '../database/entitlement.js';
 import { recordPlace } from '../jobs/progress.js';
 import { isAlwaysFree } from '../rules/freeGate.js';
-import { progressAt } from '../text/progress.js';
+import { sectionAt } from '../rules/longItems.js';
+import { positionAt, progressAt } from '../text/progress.js';
 import { sentenceAt } from '../text/sentences.js';
 import { wordAt } from '../text/words.js';
 
@@ -9,17 +10,24 @@ import { wordAt } from '../text/words.js';
 export function createPlaceTracker({ app, playback, getPrefs, onError }, item) {
   const { content } = item;
   const { text } = content;
+  // A book's first spoken words come after its front matter, and are stored as no place at all.
+  const opening = positionAt(content, 0);
+  const placeToStore = () => (playback.state.position === opening ? 0 : playback.state.position);
   let storedPosition = item.position;
 
-  const at = (position) => ({ position, progress: progressAt(content, position) });
+  const at = (position) => ({
+    position,
+    progress: progressAt(content, position),
+    section: sectionAt(item, content, position),
+  });
 
   function store(options) {
-    storedPosition = playback.state.position;
+    storedPosition = placeToStore();
     recordPlace(app, item, storedPosition, { rate: getPrefs().rate, ...options }).catch(onError);
   }
 
   function storeIfMoved() {
-    if (playback.state.position !== storedPosition) store();
+    if (placeToStore() !== storedPosition) store();
   }
 
   return {
@@ -29,7 +37,7 @@ export function createPlaceTracker({ app, playback, getPrefs, onError }, item) {
 
     /** Shows the word at `offset` as the place, without counting it as listened to. */
     show(offset) {
-      const word = wordAt(text, Math.max(0, Math.min(offset, text.length - 1)));
+      const word = wordAt(text, offset > 0 ? Math.min(offset, text.length - 1) : opening);
       playback.update({ ...at(word.start), word, sentence: sentenceAt(text, word.start) });
     },
 

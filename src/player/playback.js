@@ -7,6 +7,8 @@ const IDLE = {
   progress: 0,
   sentence: null,
   word: null,
+  section: null,
+  artwork: null,
   isStarted: false,
   isByHand: false,
   upNext: [],
@@ -22,6 +24,7 @@ const IDLE = {
  * - `item` is the loaded item, kept as the database has it.
  * - `position` is the offset in its text that speech resumes from, and `progress` that as a fraction.
  * - `sentence` and `word` are the ranges to highlight.
+ * - `section` is the chapter of a book or long paper, and `artwork` a picture for the lock screen.
  * - `isStarted` is true once the item's own text has begun to be spoken.
  * - `upNext` has an entry `{ id, isByHand }` for each item to come, and `isByHand` is the loaded one's.
  * - `playedOn` is the last day on which anything played.

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { findItems } from '../database/items.js';
+import { lookUpItems } from '../database/items.js';
 import { readQueue, writeQueue } from '../database/playQueue.js';
 import { fetchTexts } from '../jobs/fullText.js';
 import { distinct } from '../rules/queueOrder.js';
@@ -36,10 +36,12 @@ export function createQueue({ app, playback, onError }, itemPlayer) {
   async function change(edit, { shouldPlay, patience, ...options } = {}) {
     const pausesBefore = pauses;
     const { playing } = await inTurn(async () => {
-      const wanted = distinct(edit(entriesOf(playback.state)));
-      const items = await findItems(app.db, idsOf(wanted));
-      const existing = new Set(idsOf(items));
-      const [first, ...upNext] = wanted.filter(({ id }) => existing.has(id));
+      const wanted = edit(entriesOf(playback.state));
+      const itemOf = await lookUpItems(app.db, idsOf(wanted));
+      const existing = wanted.filter(({ id }) => itemOf(id));
+      const [first, ...upNext] = distinct(
+        existing.map((entry) => ({ ...entry, id: itemOf(entry.id).id })),
+      );
       if (!first) return clear();
 
       const isAsked = shouldPlay !== undefined && pauses === pausesBefore;
@@ -49,7 +51,11 @@ export function createQueue({ app, playback, onError }, itemPlayer) {
         playback.update(rest);
         return { playing: willPlay && !isActive(playback.state) && itemPlayer.play() };
       }
-      itemPlayer.load(items[0], { ...rest, status: willPlay ? 'loading' : 'paused', ...options });
+      itemPlayer.load(itemOf(first.id), {
+        ...rest,
+        status: willPlay ? 'loading' : 'paused',
+        ...options,
+      });
       return { playing: willPlay ? itemPlayer.play({ patience }) : itemPlayer.openStored() };
     });
     await playing;
@@ -63,6 +69,7 @@ export function createQueue({ app, playback, onError }, itemPlayer) {
 
   return {
     change,
+    whenSettled: () => inTurn(() => {}),
 
     /** Takes up the stored queue, unless there is one here already. */
     async restore() {

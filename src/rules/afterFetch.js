@@ -1,5 +1,8 @@
+import { ItemKind } from '../config/itemKinds.js';
 import { Outcome } from '../config/outcomes.js';
-import { countSpokenWords } from '../text/content.js';
+import { t } from '../i18n/index.js';
+import { hostOf } from '../text/addresses.js';
+import { buildContent, countSpokenWords, partsOf } from '../text/content.js';
 import { isEnglish } from '../text/language.js';
 import { obstacleOf, READ_OUTCOMES } from './fullText.js';
 import { isSamePiece, opensAlike } from './samePiece.js';
@@ -17,6 +20,7 @@ export function changesAfterFetch(item, document, isAsked) {
   const { outcome, content } = document;
   const wasRead = READ_OUTCOMES.includes(outcome);
   if (outcome === Outcome.NO_CONNECTION) return {};
+  if (isComment(item, document)) return withLinkedArticle(item, document);
   if (wasRead && (obstacleOf(item) || improves(item, document, isAsked)))
     return { outcome, content };
   if (READ_OUTCOMES.includes(item.outcome)) return {};
@@ -46,4 +50,40 @@ function judgeFeedText(item, document) {
   const isConfirmed = isShortPost || (outcome === Outcome.OK && isSamePiece(item, document));
   if (isConfirmed && !promisesMore(text)) return { outcome: Outcome.OK, isIncomplete: false };
   return { outcome: READ_OUTCOMES.includes(outcome) ? Outcome.LOAD_FAILED : outcome };
+}
+
+/** Whether an item has words of its own about `document`, and is not that document from a feed. */
+export function isComment({ kind, content }, document) {
+  return (
+    kind === ItemKind.NOTE &&
+    !(document.content && !content.linkedFrom && opensAlike(content, document.content))
+  );
+}
+
+function withLinkedArticle(item, { outcome, url, title, siteName, content }) {
+  const ownEnd = item.content.linkedFrom ?? item.content.text.length;
+  const isOneOfMany = item.outcome === Outcome.OK && !item.content.linkedFrom;
+  if (outcome !== Outcome.OK || isOneOfMany) {
+    if (READ_OUTCOMES.includes(item.outcome)) return {};
+    if (outcome === Outcome.CUT_SHORT) return { outcome: Outcome.LOAD_FAILED };
+    // An English comment on an article in another language is still heard.
+    return {
+      outcome:
+        outcome === Outcome.NON_ENGLISH && isEnglish(item.content.text) ? Outcome.OK : outcome,
+    };
+  }
+  const own = partsOf(item.content).filter((_, index) => item.content.blocks[index].end <= ownEnd);
+  const text = t('reader.linkedArticle', { siteName: siteName || hostOf(url), title }).replace(
+    /: $/,
+    '',
+  );
+  const parts = [...own, { type: 'heading', level: 1, text }, ...partsOf(content)];
+  return {
+    outcome,
+    content: buildContent(parts, {
+      ...item.content,
+      isIncomplete: content.isIncomplete,
+      linkedFrom: ownEnd,
+    }),
+  };
 }

@@ -1,5 +1,11 @@
 import { Outcome } from '../config/outcomes.js';
-import { hostOf } from '../text/addresses.js';
+import {
+  addressKey,
+  hostOf,
+  isFrontPage,
+  mayFollowLink,
+  resolveAddress,
+} from '../text/addresses.js';
 import { isBotCheck } from '../text/botCheck.js';
 
 const { PAYWALL, GONE } = Outcome;
@@ -13,6 +19,8 @@ export const outcomeOfStatus = (status) => OUTCOME_OF_STATUS[status] ?? Outcome.
 /** `document`, unless the `response` that it was read from is not the whole page at `url`. */
 export function judgeAnswer(url, response, document) {
   const { outcome, content } = document;
+  if (isSentToFrontPage(url, response.url) && outcome !== Outcome.FEED)
+    return { outcome: GONE, feeds: document.feeds };
   if (response.isCutShort || document.isCutShort) {
     if (outcome !== Outcome.OK) return { outcome: Outcome.LOAD_FAILED };
     return { ...document, outcome: Outcome.CUT_SHORT, content: { ...content, isIncomplete: true } };
@@ -33,4 +41,20 @@ function isSignInPage(url, finalUrl, html) {
   return (
     hostOf(finalUrl) !== hostOf(url) || (finalUrl.startsWith('http:') && SIGN_IN_WORDS.test(html))
   );
+}
+
+// This is how many sites answer for an article that they have removed.
+function isSentToFrontPage(url, finalUrl) {
+  const isFront = isFrontPage(url.replace(/\/(?:index|home|default)(?:\.\w+)?\/?$|\?.*/i, ''));
+  return !isFront && isFrontPage(finalUrl) && hostOf(finalUrl) === hostOf(url);
+}
+
+/** Where a page that does nothing but redirect leads, or null. */
+export function redirectOf({ url, refresh }, { outcome, redirectUrl }) {
+  const inHeader =
+    outcome === Outcome.TOO_SHORT && /url\s*=\s*['"]?([^'"]+)/i.exec(refresh ?? '')?.[1];
+  const target = redirectUrl ?? (inHeader ? resolveAddress(inHeader, url) : null);
+  return target && addressKey(target) !== addressKey(url) && mayFollowLink(target, url)
+    ? target
+    : null;
 }

@@ -9,13 +9,19 @@ export const idOfAddress = (url) => fingerprint(addressKey(url));
 
 export const isPage = ({ kind, url }) => Boolean(url) && PAGE_KINDS.includes(kind);
 
+const wordingOf = ({ title, excerpt }) => `${title} ${excerpt.slice(0, TELLING_LENGTH)}`;
+
 /** Whether two items at one address are one story. A note is only ever the same as its own copy. */
 export function isSameStory(one, other) {
-  const opening = ({ excerpt }) => excerpt.slice(0, TELLING_LENGTH);
-  const isCopy = one.title === other.title && opening(one) === opening(other);
-  return isCopy || (isPage(one) && isPage(other));
+  return wordingOf(one) === wordingOf(other) || (isPage(one) && isPage(other));
 }
 
 /** What an item is remembered by once it has been deleted. */
-export const deletionKeysOf = (item) =>
-  isPage(item) ? [item.id, idOfAddress(item.url)] : [item.id];
+export function deletionKeysOf(item) {
+  const { id, url } = item;
+  if (!url) return [id];
+  return [
+    id,
+    isPage(item) ? idOfAddress(url) : fingerprint(`${addressKey(url)} ${wordingOf(item)}`),
+  ];
+}

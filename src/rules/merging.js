@@ -4,8 +4,9 @@ import { obstacleOf } from './fullText.js';
 /** The status of one item that has two: the later change wins. */
 export function mergeStatus(here, other) {
   const later = other.changedAt > here.changedAt ? other : here;
-  const { isPassed, isHeard, isDropped, isDeleted, snoozedUntil, folderId, changedAt } = later;
+  const { isPassed, isHeard, isDropped, snoozedUntil, folderId, changedAt } = later;
   const dates = [here.savedAt, other.savedAt].filter((date) => date !== null);
+  const isDeleted = later.isDeleted && dates.every((date) => date <= changedAt);
   // Saving outlasts any change but Delete. Nor is an import's Heard or folder a change to anything.
   const isTie = other.changedAt === here.changedAt;
   const anyFolderId = here.folderId ?? other.folderId;

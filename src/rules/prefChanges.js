@@ -1,13 +1,19 @@
+import { fingerprint } from '../text/fingerprint.js';
 import { CHOICES, portablePrefs } from './prefs.js';
 
-// `prefs.changedAt` says when each setting last changed. Each pronunciation is a setting of its own.
-
-const SAYING = 'say ';
+// `prefs.changedAt` says when each setting last changed. Each entry of a list is a setting of its
+// own, and these give its name.
+const LISTS = { pronunciations: ({ written }) => written, neverSaid: fingerprint };
 
 function settingsOf(prefs) {
-  const { pronunciations = [], changedAt, ...others } = portablePrefs(prefs);
-  const sayings = pronunciations.map((pair) => [SAYING + pair.written, pair]);
-  return new Map([...Object.entries(others), ...sayings]);
+  const { changedAt, ...choices } = portablePrefs(prefs);
+  return new Map(
+    Object.entries(choices).flatMap(([name, value]) =>
+      name in LISTS
+        ? value.map((entry) => [`${name} ${LISTS[name](entry)}`, entry])
+        : [[name, value]],
+    ),
+  );
 }
 
 const namesIn = (...settings) => [...new Set(settings.flatMap((each) => [...each.keys()]))];
@@ -38,11 +44,10 @@ export function mergePrefs(here, other) {
     changedAt[name] = time;
     ours.set(name, theirs.get(name));
   }
-  const settings = [...ours].filter(([, value]) => value !== undefined);
-  const isSaying = ([name]) => name.startsWith(SAYING);
-  return {
-    ...Object.fromEntries(settings.filter((setting) => !isSaying(setting))),
-    pronunciations: settings.filter(isSaying).map(([, pair]) => pair),
-    changedAt,
-  };
+  const merged = { ...Object.fromEntries(Object.keys(LISTS).map((list) => [list, []])), changedAt };
+  for (const [setting, value] of ours) {
+    const [name] = setting.split(' ');
+    if (value !== undefined) merged[name] = name in LISTS ? [...merged[name], value] : value;
+  }
+  return merged;
 }

@@ -8,6 +8,7 @@ export const CHOICES = {
   rate: 1,
   voiceId: null,
   pronunciations: [],
+  neverSaid: [],
   appearance: 'system',
   textSize: 18,
   isReminderOn: false,
@@ -36,6 +37,8 @@ const CHECKS = new Map(
     voiceId: isTextOrNull,
     pronunciations: (list) =>
       Array.isArray(list) && list.every((pair) => isTerm(pair?.written) && isTerm(pair.said)),
+    neverSaid: (list) =>
+      Array.isArray(list) && list.every((sentence) => typeof sentence === 'string'),
     appearance: (value) => APPEARANCES.includes(value),
     textSize: isBetween(READING_SIZE.min, READING_SIZE.max),
     isReminderOn: isBoolean,

@@ -13,6 +13,7 @@ import { countWords } from './words.js';
  * - `sections` are `{ title, level, start }` if the document has contents of its own, else null.
  * - `author`, `publishedAt` and `image` (the lead picture's address) are null if unknown.
  * - `isIncomplete` is true when more of the text is known to exist.
+ * - `linkedFrom` is where a link blog's own words end and the article it points to starts, or null.
  * - `isPlain` is true for text that was stored without its structure.
  */
 export const EMPTY_CONTENT = {
@@ -24,6 +25,7 @@ export const EMPTY_CONTENT = {
   publishedAt: null,
   image: null,
   isIncomplete: false,
+  linkedFrom: null,
   isPlain: false,
 };
 
@@ -90,5 +92,28 @@ export function sectionsOf(content) {
     content.blocks
       .filter(({ type }) => type === 'heading')
       .map((block) => ({ title: textIn(content, block), level: block.level, start: block.start }))
+  );
+}
+
+/** The parts that `buildContent` would make this content from. */
+export function partsOf(content) {
+  let next = 0;
+  return content.blocks.map(({ start, end, ...block }) => {
+    const ranges = [];
+    for (; content.ranges[next]?.start < end; next += 1)
+      ranges.push(shifted(content.ranges[next], -start));
+    return { ...block, text: content.text.slice(start, end), ranges };
+  });
+}
+
+/** `content` and then a `later` page of it, less the opening and closing that each page repeats. */
+export function appendNewBlocks(content, later) {
+  const [parts, added] = [content, later].map(partsOf);
+  const keyOf = ({ text, src }) => `${src} ${text}`;
+  const known = new Set(parts.map(keyOf));
+  const isNew = (part) => !known.has(keyOf(part));
+  return buildContent(
+    [...parts, ...added.slice(added.findIndex(isNew), added.findLastIndex(isNew) + 1)],
+    content,
   );
 }

@@ -74,3 +74,8 @@ export function excerpt(text, length) {
 export function plainWords(text) {
   return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
+
+/** Equal for texts that have the same words. */
+export const wordsKey = (text) => plainWords(text).join(' ');
+
+export const escapeForRegExp = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');

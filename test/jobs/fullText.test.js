@@ -69,7 +69,7 @@ test.each([
   ['410', { status: 410 }, 'gone'],
   ['a line', { body: '<p>Hello.</p>' }, 'tooShort'],
   ['a consent page', { body: webPage({ title: 'Your privacy', text: CONSENT }) }, 'loadFailed'],
-  ['the front page', { movedTo: 'https://harbour.example/' }, 'loadFailed'],
+  ['the front page', { movedTo: 'https://harbour.example/' }, 'gone'],
   ['nothing', undefined, 'loadFailed'],
 ])('the summary stays when the page answers with %s', async (_, answer, outcome) => {
   app.web.serve(URL, answer);

@@ -66,7 +66,7 @@ test('the free post can be saved, left and resumed after a restart', async () =>
 
   const restarted = await startPlayer(app);
   await restarted.player.playItems([id]);
-  expect(restarted.queued()[0]).toBe('came back to the harbour.');
+  expect(restarted.queued()).toEqual(['Continuing: Tides.', 'came back to the harbour.']);
 });
 
 test('a subscription that has renewed since it was stored is not gated', async () => {

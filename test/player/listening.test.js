@@ -12,6 +12,7 @@ async function playing(text = prose(2000), prefs = {}) {
   Object.assign(rig.prefs, prefs);
   await saveArticles(rig.app, ['A'], { text });
   await rig.player.playItems(['A']);
+  rig.speech.finishNaming();
   const word = () => text.slice(rig.player.getState().word.start, rig.player.getState().word.end);
   return { ...rig, text, word };
 }
@@ -103,6 +104,7 @@ test.each([
   await player.seek(placeIn(text));
   await player.playNow('B');
   await player.playNow('A');
+  app.speech.finishNaming();
   expect([queued()[0], (await stored('A')).isHeard]).toEqual([expected, true]);
 });
 

@@ -78,7 +78,7 @@ test('a summary plays after the words "Summary only"', async () => {
   const { entries } = await followFeed(app, 'Ledger', titled('Markets'), { isSummaries: true });
   app.web.serve(entries[0].url, { status: 402 });
   await player.playLatest();
-  expect(queued()).toEqual(['Summary only.', 'The old ferry number 1 came back to the harbour.']);
+  expect(queued()).toEqual(['Markets, from Ledger.', 'Summary only.']);
 });
 
 test('fetches the next three items ahead, and no more', async () => {
@@ -94,8 +94,8 @@ test('the queue can be added to, jumped about and thinned, and survives a restar
   const { app, player } = await openTestPlayer();
   await saveArticles(app, ['A', 'B', 'C', 'D', 'E']);
   await player.playItems(['A', 'B', 'C', 'D']);
-  await player.playNext('E');
-  await player.playNext('D');
+  await player.playNext(['E']);
+  await player.playNext(['D']);
   expect(await lineUp(app, player)).toEqual(['A', 'D', 'E', 'B', 'C']);
   await player.playNow('B');
   await player.remove(['E']);

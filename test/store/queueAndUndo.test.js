@@ -27,13 +27,16 @@ beforeEach(async () => {
   app.speech.reach('came');
 });
 
-const speaking = () => app.speech.queue[0]?.text;
+function speaking() {
+  app.speech.finishNaming();
+  return app.speech.queue[0]?.text;
+}
 
 test.each([
   ['the large button', () => app.run(playToday())],
   ['the widget', () => app.links.arrive('earleaf://play').then(() => app.run(noticeDismissed()))],
 ])('after a pause, %s resumes the queue as it was', async (_, play) => {
-  await app.run(playNext('E'), playNext('D'), removeFromQueue('B'), pausePlayback());
+  await app.run(playNext(['E']), playNext(['D']), removeFromQueue('B'), pausePlayback());
   await play();
   expect([await app.queue(), speaking()]).toEqual([
     ['A', 'D', 'E', 'C'],
@@ -42,7 +45,7 @@ test.each([
 });
 
 test('a new day builds its own queue, and what was queued by hand follows its first item', async () => {
-  await app.run(playNext('E'), removeFromQueue('B'), pausePlayback());
+  await app.run(playNext(['E']), removeFromQueue('B'), pausePlayback());
   app.clock.advance(2 * DAY);
   app = await app.restart();
   expect(selectWillResume(app.state())).toBe(false);
@@ -60,7 +63,7 @@ test('listening past midnight brings new picks, and a pause still resumes', asyn
 });
 
 test('Play on a row plays it now, with what it interrupted next', async () => {
-  await app.run(playItem('E'), listening.jumpToItem('C'));
+  await app.run(playItem('E'), playItem('C'));
   expect(await app.queue()).toEqual(['C', 'E', 'A', 'B']);
 });
 
@@ -73,7 +76,7 @@ test('a tap on a word moves that item’s place, and starts no speech', async ()
 
 test('the player shows the title that arrives for its item', async () => {
   await saveArticles(app, ['link'], { text: '', isTitleProvisional: true });
-  await app.run(clearQueue(), playNext('link'));
+  await app.run(clearQueue(), playNext(['link']));
   app.web.servePage('https://saves.example/link', { title: 'Spring tides' });
   await app.run(fetchText('link'));
   expect(app.state().playback.item.title).toBe('Spring tides');

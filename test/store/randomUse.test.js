@@ -82,7 +82,7 @@ const ACTIONS = {
   playToday: run(listening.playToday),
   playLatest: run(listening.playLatest),
   playRow: run(listening.playItem),
-  playNext: run(listening.playNext),
+  playNext: run((id) => listening.playNext([id])),
   pause: run(listening.pausePlayback),
   next: run(listening.skipToNext, (_, loadedId) => ({ unqueued: [loadedId] })),
   async tap({ app }, id, luck) {

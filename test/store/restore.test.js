@@ -54,7 +54,12 @@ test('a backup restored into an empty app gives the same app, but not the plan',
     status.markHeard([heard.id]),
     status.deleteItems([deleted.id, 'sample-readers']),
     status.snoozeItems(['Snoozed']),
-    ...[seekTo('Filed', 49), seekTo('sample-bees', 80), playNext('Filed'), playNext('sample-bees')],
+    ...[
+      seekTo('Filed', 49),
+      seekTo('sample-bees', 80),
+      playNext(['Filed']),
+      playNext(['sample-bees']),
+    ],
     ...[changePrefs({ rate: 1.5 }), updatePicks(), noticeDismissed()],
   );
 

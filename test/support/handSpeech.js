@@ -1,3 +1,5 @@
+const NAMING = /^Continuing|, from [\w ]+\.$/;
+
 /** A speech engine that a test works by hand. `queue` holds what it has been asked to say. */
 export function createHandSpeech() {
   const speech = {
@@ -9,8 +11,14 @@ export function createHandSpeech() {
     speak: (text, options) => void speech.queue.push({ text, ...options }),
     stop: () => void speech.dropped.push(...speech.queue.splice(0)),
 
-    /** Begins the next utterance, and gets as far as `word` in it. */
+    /** Says the lines that name an item, if they are next. */
+    finishNaming() {
+      while (NAMING.test(speech.queue[0]?.text)) speech.finish();
+    },
+
+    /** Begins the next utterance after any of those, and gets as far as `word` in it. */
     reach(word = '') {
+      speech.finishNaming();
       const [{ text, onStart, onWord }] = speech.queue;
       onStart();
       if (word) onWord(text.indexOf(word));

@@ -1,8 +1,9 @@
 import { upgradeArticle } from '../../data/version1.js';
 import { addressKey } from '../../text/addresses.js';
 import { fingerprint } from '../../text/fingerprint.js';
+import { splitLogin } from '../../text/logins.js';
 import { excerpt, searchForm } from '../../text/words.js';
-import { insertRows } from '../statements.js';
+import { insertRows, updateRows } from '../statements.js';
 import { mergeCopies } from './mergeCopies.js';
 import { CHANGED_TABLES, NEW_TABLES } from './tables.js';
 
@@ -46,6 +47,12 @@ export async function toVersion2(db, { now, onProgress }) {
     isStarted,
   ]);
   await db.run('UPDATE sites SET changedAt = ? WHERE playFirst OR saveEvery', [now]);
+  for (const { id, feedUrl, homeUrl } of await db.all(
+    "SELECT * FROM sites WHERE feedUrl LIKE '%@%'",
+  )) {
+    const { url, login } = splitLogin(feedUrl);
+    await updateRows(db, 'sites', [id], { feedUrl: url, login, homeUrl: splitLogin(homeUrl).url });
+  }
   for (const { id, nameKey } of await db.all('SELECT * FROM folders')) {
     await db.run('UPDATE folders SET key = ? WHERE id = ?', [fingerprint(`folder ${nameKey}`), id]);
   }

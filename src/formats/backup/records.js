@@ -22,6 +22,7 @@ import {
 
 export const id = matching(/^[\w-]+$/);
 const fileName = matching(/^[\w-]+\.[a-z]+$/);
+const base64 = matching(/^[A-Za-z\d+/]*={0,2}$/);
 const day = matching(/^\d{4}-\d\d-\d\d$/);
 const no = withDefault(flag, false);
 const zero = withDefault(whole, 0);
@@ -50,6 +51,7 @@ const content = shape({
   publishedAt: optional(time),
   image: optional(text),
   isIncomplete: no,
+  linkedFrom: optional(whole),
   isPlain: no,
 });
 
@@ -60,6 +62,7 @@ export const RECORDS = {
   site: shape({
     id: optional(id),
     feedUrl: address,
+    login: optional(base64),
     homeUrl: address,
     title: text,
     topic: optional(text),
@@ -92,11 +95,12 @@ export const RECORDS = {
     position: zero,
     progress: withDefault(fraction, 0),
     placedAt: zero,
+    aliases: listOf(text),
     listings: listOf(shape({ siteId: id, listedAt: time })),
     content: optional(content),
   }),
   // A kept file comes in parts, in order.
-  file: shape({ fileName, base64: matching(/^[A-Za-z\d+/]*={0,2}$/), isLast: no }),
+  file: shape({ fileName, base64, isLast: no }),
   picks: shape({ date: day, itemIds: listOf(id) }),
   queue: shape({
     entries: listOf(shape({ id, isByHand: no })),

@@ -46,6 +46,7 @@ function readItem(item, feed, feedUrl) {
     image: resolveAddress(asText(item.image) || asText(item.banner_image), feedUrl),
     hasOnlySummary: !body,
     bodySample: sampleOf(body || asText(item.summary)),
+    linkedUrl: resolveAddress(asText(item.external_url), feedUrl),
     hasMedia: [item.attachments].flat().some((file) => isMediaType(asText(file?.mime_type))),
     readMarkup: () =>
       asText(item.content_html) ||

@@ -11,6 +11,7 @@ const TITLES = ['title', 'dc:title', 'atom:title'];
 const GUIDS = ['guid', 'id'];
 const FULL_BODIES = ['content:encoded', 'content', 'atom:content', 'a10:content'];
 const SUMMARIES = ['description', 'summary', 'dc:description', 'atom:summary', 'itunes:summary'];
+const EPISODE_FIELD = /^(?:itunes:(?:duration|episode|season)|yt:videoid)/;
 const DATES = [
   ...['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date'],
   ...['created', 'dcterms:created'],
@@ -78,6 +79,7 @@ function readEntry(entry, feedBase, feedAuthor) {
     publishedAt: readDate(entry),
     author: readAuthor(entry) ?? feedAuthor,
     image: readImage(entry, base),
+    isEpisode: entry.children.some(({ name }) => EPISODE_FIELD.test(name)),
     hasMedia: entry.children.some(isMedia),
     // RSS has one field for both, but Atom's summary is never the post.
     hasOnlySummary: !full && summary?.name === 'summary',

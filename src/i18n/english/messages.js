@@ -17,6 +17,7 @@ export default {
   'notice.purchased': 'Unlimited listening is on. Thank you.',
   'notice.restored': 'Your purchase is restored.',
   'notice.playsNext': 'Added to Up next',
+  'notice.playsLast': 'Added to the end of Up next',
   'notice.nothingToPlay': 'You’ve heard everything for now.',
 
   // Errors

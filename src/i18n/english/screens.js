@@ -193,6 +193,14 @@ export default {
   'add.alreadyFollowing': 'Already following.',
   'add.alreadySaved': 'Already in your Library.',
   'add.noFeed': 'This site has no feed to follow.',
+  'add.podcast':
+    'This feed has only audio or video just now. Earleaf reads written posts, so none of these will appear.',
+  'add.needsLogin':
+    'This address asks for a name and password. They are sent only to its own site.',
+  'add.loginName': 'Name',
+  'add.password': 'Password',
+  'add.signIn': 'Sign in',
+  'add.loginRefused': 'The site didn’t accept that name and password.',
   'add.offline': 'You’re offline. Save the link now and its text will be fetched later.',
   'add.unreachable': 'That site didn’t answer. Check the address, or save it to try again later.',
   'add.noHttps':

@@ -1,11 +1,11 @@
 import { ItemKind } from '../../config/itemKinds.js';
+import { Outcome } from '../../config/outcomes.js';
 import { lookUpDeletions } from '../../database/deletions.js';
 import { insertItems, lookUpAddresses, updateItems, updateNames } from '../../database/items.js';
 import { findListings, insertListings } from '../../database/listings.js';
-import { isSameStory } from '../../rules/identity.js';
+import { deletionKeysOf, isSameStory } from '../../rules/identity.js';
 import { hasBetterText } from '../../rules/merging.js';
 import { isSaved } from '../../rules/status.js';
-import { countSpokenWords } from '../../text/content.js';
 import { loadItem, replaceContent } from '../content.js';
 import { withFreeIds } from '../library/freeIds.js';
 
@@ -15,15 +15,14 @@ export async function addPosts(app, site, posts) {
   // Of rows that tie the later leads, so a feed's first entry goes in last.
   const { known, fresh } = await sortOut(app, site, [...posts].reverse());
   const now = app.clock.now();
-  const deletedAt = await lookUpDeletions(
-    db,
-    fresh.map(({ id }) => id),
-  );
+  const deletedAt = await lookUpDeletions(db, site.saveEvery ? fresh.flatMap(deletionKeysOf) : []);
+  const isToSave = (post) =>
+    site.saveEvery && deletionKeysOf(post).every((key) => deletedAt(key) < 0);
   const added = await withFreeIds(
     app,
     fresh.map((post) => ({
       ...post,
-      savedAt: site.saveEvery && deletedAt(post.id) < 0 ? now : null,
+      savedAt: isToSave(post) ? now : null,
     })),
   );
   await insertItems(db, added);
@@ -63,19 +62,29 @@ async function sortOut({ db }, site, posts) {
     const item = twins.find(({ id }) => !taken.has(id));
     const isPageTaken = twins.length > 0 || taken.has(post.id);
     if (item) known.push({ item, post });
-    else fresh.push(isPageTaken ? { ...post, id: post.noteId, kind: ItemKind.NOTE } : post);
+    else fresh.push(isPageTaken ? asNote(post) : post);
     taken.add(item?.id ?? post.id);
   }
   return { known, fresh };
 }
 
-async function takeBetterText(app, item, { outcome, content, title }) {
-  const offered = {
-    outcome,
-    isIncomplete: content.isIncomplete,
-    wordCount: countSpokenWords(content),
+// The page belongs to an earlier entry, so this one is its own words, if it has any.
+function asNote(post) {
+  const isWhole =
+    post.kind === ItemKind.POST && post.outcome === Outcome.PENDING && post.wordCount > 0;
+  const kind = post.wordCount > 0 ? ItemKind.NOTE : post.kind;
+  return {
+    ...post,
+    id: post.noteId,
+    kind,
+    outcome: isWhole ? Outcome.OK : post.outcome,
+    content: { ...post.content, isIncomplete: false },
   };
-  if (offered.wordCount > 0 && hasBetterText(offered, item)) {
+}
+
+async function takeBetterText(app, item, post) {
+  const { outcome, content, title } = post;
+  if (post.wordCount > 0 && hasBetterText(post, item)) {
     await replaceContent(app, await loadItem(app, item.id), content);
     await updateItems(app.db, [item.id], { outcome });
   }

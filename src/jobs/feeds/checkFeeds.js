@@ -1,6 +1,8 @@
 import { deleteExpiredListings } from '../../database/listings.js';
 import { findSite, listSites, updateSite } from '../../database/sites.js';
+import { afterRedirect } from '../../rules/siteAddress.js';
 import { isDue, retryTime, wasCheckedAhead } from '../../rules/siteHealth.js';
+import { dayOf } from '../../text/calendar.js';
 import { parseDate } from '../../text/parseDate.js';
 import { readFeed, requestFeed } from './fetchFeed.js';
 import { storeFeed } from './storeFeed.js';
@@ -70,6 +72,13 @@ async function recordCheck(app, { site, response }) {
     return updateSite(app.db, site.id, { ...check, failCount: site.failCount + 1, retryAt });
   }
   const confirmedAt = Math.max(site.confirmedAt, Math.min(now, parseDate(response.date)));
-  const success = { ...check, lastSuccessAt: now, failCount: 0, retryAt: null, confirmedAt };
+  const success = {
+    ...check,
+    lastSuccessAt: now,
+    failCount: 0,
+    retryAt: null,
+    confirmedAt,
+    ...afterRedirect(site, response.url, dayOf(now)),
+  };
   return feed ? storeFeed(app, site.id, feed, success) : updateSite(app.db, site.id, success);
 }

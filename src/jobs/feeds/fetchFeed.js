@@ -1,11 +1,12 @@
 import { FEED_TIME_LIMIT, MAX_FEED_BYTES } from '../../config/limits.js';
 import { parseFeed } from '../../formats/feed/parseFeed.js';
+import { authorization } from '../../text/logins.js';
 
 const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
 const SAFE_HEADER_VALUE = /^[ -~]{1,500}$/;
 
-export function requestFeed(http, { feedUrl, etag, lastModified }, signal) {
-  const headers = { Accept: ACCEPT };
+export function requestFeed(http, { feedUrl, login, etag, lastModified }, signal) {
+  const headers = { Accept: ACCEPT, ...authorization(login) };
   if (SAFE_HEADER_VALUE.test(etag ?? '')) headers['If-None-Match'] = etag;
   if (SAFE_HEADER_VALUE.test(lastModified ?? '')) headers['If-Modified-Since'] = lastModified;
   return http.get(feedUrl, {

@@ -2,12 +2,16 @@ import { POST_LIFETIME } from '../../config/limits.js';
 import { DAY } from '../../config/time.js';
 import { readSeenKeys, writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, updateSite } from '../../database/sites.js';
+import { surveyFeed } from '../../rules/feedSurvey.js';
 import { findUnseen } from '../../rules/unseenEntries.js';
-import { addressKey, hostOf } from '../../text/addresses.js';
+import { hostOf } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
 import { atomic } from '../atomic.js';
+import { learnRepeatedLines } from '../repeatedLines.js';
 import { addPosts } from './addPosts.js';
 import { toPost } from './toPost.js';
+
+const SAMPLE_POSTS = 4;
 
 /** Adds a feed's new entries as posts, together with the site's `checkFields` or not at all. */
 export const storeFeed = atomic(async (app, siteId, feed, checkFields) => {
@@ -23,12 +27,24 @@ export const storeFeed = atomic(async (app, siteId, feed, checkFields) => {
 
   const { unseen, remember } = findUnseen(feed.entries, await readSeenKeys(db, siteId));
   const wanted = unseen.filter(isWanted);
-  const context = wanted.length > 0 && { site, isLinkShared: findSharedLinks(feed.entries) };
+  const survey = wanted.length > 0 && surveyFeed(site, feed.entries);
   const posts = wanted.flatMap((found) => {
-    const post = toPost(app, found, context);
+    const post = toPost(app, found, site, survey);
     return post ? { ...post, listedAt: dateOf(found) } : [];
   });
-  if (posts.length > 0) await addPosts(app, site, posts);
+  if (posts.length > 0) {
+    // A few older entries show what a site says in every post, even if it seldom posts.
+    const older = unseen
+      .filter((found) => !isWanted(found))
+      .slice(0, Math.max(0, SAMPLE_POSTS - posts.length));
+    const samples = older.flatMap((found) => toPost(app, found, site, survey) ?? []);
+    const skipRepeated = await learnRepeatedLines(app, site.homeUrl, [...posts, ...samples]);
+    await addPosts(
+      app,
+      site,
+      posts.map((post) => ({ ...post, content: skipRepeated(post.content) })),
+    );
+  }
 
   const latest = (times, known) => times.reduce((a, b) => Math.max(a, b), known);
   const pastDates = unseen.map(({ entry }) => entry.publishedAt).filter((date) => date <= now);
@@ -58,13 +74,4 @@ function namesFrom(feed, site) {
 function oldestWanted(site, now) {
   const sinceLastCheck = (site.lastSuccessAt ?? site.followedAt) - DAY;
   return Math.min(now - POST_LIFETIME, site.saveEvery ? sinceLastCheck : now);
-}
-
-function findSharedLinks(entries) {
-  const met = new Set();
-  const shared = new Set();
-  for (const key of entries.flatMap(({ url }) => (url ? addressKey(url) : []))) {
-    (met.has(key) ? shared : met).add(key);
-  }
-  return (url) => shared.size > 0 && shared.has(addressKey(url));
 }

@@ -3,7 +3,7 @@ import { listMostSavedHosts } from '../../database/saves.js';
 import { listSites } from '../../database/sites.js';
 import { AppError } from '../../i18n/AppError.js';
 import { hostOf, resolveAddress } from '../../text/addresses.js';
-import { readDocument, requestDocument } from '../fetchDocument.js';
+import { requestPage } from '../fetchDocument.js';
 import { findFeedOfPage } from './discoverFeed.js';
 
 const SUGGESTED = 5;
@@ -50,7 +50,7 @@ async function listHomePages({ db }) {
 }
 
 async function findFeedOfHome(app, url) {
-  const page = await readDocument(app, url, await requestDocument(app.http, url));
+  const page = await requestPage(app, url);
   const feed = await findFeedOfPage(app, page);
   if (!feed && page.outcome === Outcome.LOAD_FAILED) throw new AppError('unreachable');
   return feed;

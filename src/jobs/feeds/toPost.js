@@ -3,10 +3,12 @@ import { MIN_FULL_POST_WORDS } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
 import { describeContent } from '../../database/contents.js';
 import { readMarkup } from '../../formats/article/readMarkup.js';
+import { withoutTrailer } from '../../formats/feed/aggregators.js';
 import { t } from '../../i18n/index.js';
+import { surveyFeed } from '../../rules/feedSurvey.js';
 import { idOfAddress } from '../../rules/identity.js';
 import { looksCutOff, promisesMore } from '../../rules/summaries.js';
-import { isMediaAddress, mayFollowLink } from '../../text/addresses.js';
+import { hostOf, mayFollowLink } from '../../text/addresses.js';
 import { EMPTY_CONTENT } from '../../text/content.js';
 import { fingerprint } from '../../text/fingerprint.js';
 import { isEnglish } from '../../text/language.js';
@@ -14,47 +16,91 @@ import { excerpt, tidyName } from '../../text/words.js';
 
 const BORROWED_TITLE_LENGTH = 70;
 
-/** An entry's body as content, with what the feed says about it. */
-export function readEntryContent(
-  { readMarkup: markupOf, url, author, publishedAt, image },
-  homeUrl,
-) {
-  const content = readMarkup(markupOf(), url ?? homeUrl);
-  return { ...content, author, publishedAt, image: image ?? content.image };
+/** An entry's body as `{ content, isAggregated, linkedUrl }`. */
+export function readEntry(entry, homeUrl) {
+  const { url, author, publishedAt, image } = entry;
+  const { markup, isAggregated, linkedUrl } = withoutTrailer(entry.readMarkup());
+  const content = readMarkup(markup, url ?? homeUrl);
+  return {
+    content: { ...content, author, publishedAt, image: image ?? content.image },
+    isAggregated,
+    linkedUrl: linkedUrl ?? entry.linkedUrl,
+  };
 }
 
-/** A feed entry as an item, or null when there is nothing in it to read. */
-export function toPost({ log }, { entry, key }, { site, isLinkShared }) {
-  const url = entry.url && mayFollowLink(entry.url, site.feedUrl) ? entry.url : null;
-  let content = EMPTY_CONTENT;
+function readEntryOrNothing({ log }, entry, site) {
   try {
-    content = readEntryContent(entry, site.homeUrl);
+    return readEntry(entry, site.homeUrl);
   } catch (error) {
     // A body past our limits costs its own text, never the feed.
     log.error(`reading a post of ${site.feedUrl}`, error);
+    return { content: EMPTY_CONTENT };
   }
-  const { wordCount, excerpt: opening } = describeContent(content);
-  const isShort = wordCount < MIN_FULL_POST_WORDS;
-  const isMedia = entry.hasMedia || (url && isMediaAddress(url));
-  if ((isMedia && isShort) || (!url && wordCount === 0)) return null;
+}
 
-  const isNote = !url || (isLinkShared(url) && wordCount > 0);
+/** A feed entry as an item, or null when there is nothing in it to read. `survey` is its feed's. */
+export function toPost(app, { entry, key }, site, survey) {
+  const { content, isAggregated, linkedUrl } = readEntryOrNothing(app, entry, site);
+  const link = linkedUrl ?? entry.url;
+  const url = link && mayFollowLink(link, site.feedUrl) ? link : null;
+  const summary = describeContent(content);
+  const { wordCount } = summary;
+  const isShort = wordCount < MIN_FULL_POST_WORDS;
+  if ((isShort && survey.isRecording(entry, url)) || (!url && wordCount === 0)) return null;
+
+  const noteId = fingerprint(`${site.id} ${key}`);
+  const title =
+    tidyName(entry.title) || excerpt(summary.excerpt, BORROWED_TITLE_LENGTH) || t('item.untitled');
+  const note = {
+    ...summary,
+    id: noteId,
+    noteId,
+    kind: ItemKind.NOTE,
+    url,
+    title,
+    siteName: site.title,
+    content,
+  };
+  const isOffSite = url && (isAggregated ? wordCount === 0 : survey.isOffSite(url));
+
+  // An aggregator's entry is the article that it points to. A link blog's comes before that article.
+  if (isOffSite && wordCount === 0) {
+    const article = { ...EMPTY_CONTENT, image: content.image };
+    return {
+      ...note,
+      ...describeContent(article),
+      id: idOfAddress(url),
+      kind: ItemKind.LINK,
+      siteName: hostOf(url),
+      outcome: Outcome.PENDING,
+      content: article,
+    };
+  }
+  if (isOffSite) return { ...note, outcome: Outcome.PENDING };
+  if (!url || isAggregated || (survey.isShared(url) && wordCount > 0))
+    return { ...note, outcome: judgeLanguage(content) };
+
   const isIncomplete = isShort
     ? looksCutOff(content, { ...entry, wordCount })
     : promisesMore(content.text);
-  const mayHaveMore = !isNote && (isShort || isIncomplete);
-  const noteId = fingerprint(`${site.id} ${key}`);
+  // A whole note with no title has no page of its own, only a place on a page of many.
+  const mayHaveMore = isIncomplete || (isShort && (entry.title !== '' || wordCount === 0));
   return {
-    id: isNote ? noteId : idOfAddress(url),
-    noteId,
-    kind: isNote ? ItemKind.NOTE : ItemKind.POST,
-    url,
-    title: tidyName(entry.title) || excerpt(opening, BORROWED_TITLE_LENGTH) || t('item.untitled'),
-    siteName: site.title,
-    excerpt: opening,
+    ...note,
+    id: idOfAddress(url),
+    kind: ItemKind.POST,
     outcome: mayHaveMore ? Outcome.PENDING : judgeLanguage(content),
-    content: { ...content, isIncomplete: mayHaveMore && isIncomplete },
+    isIncomplete,
+    content: { ...content, isIncomplete },
   };
 }
 
 const judgeLanguage = ({ text }) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);
+
+/** Whether a feed is a podcast's or a video channel's, with nothing to read. */
+export function hasOnlyEpisodes(app, site, entries) {
+  const survey = surveyFeed(site, entries);
+  const isEpisode = (entry) =>
+    survey.isRecording(entry, entry.url) && !toPost(app, { entry }, site, survey);
+  return entries.length > 0 && entries.every(isEpisode);
+}

@@ -1,16 +1,15 @@
-import { findItems } from '../../database/items.js';
+import { lookUpItems } from '../../database/items.js';
 import { fingerprint } from '../../text/fingerprint.js';
 
-/** New items, with another id for any whose own is held by an item that has since changed address. */
+/** New items, with another id for any whose own is held by an item at another address. */
 export async function withFreeIds(app, items) {
-  const holders = await findItems(
+  const holderOf = await lookUpItems(
     app.db,
     items.map(({ id }) => id),
   );
-  if (holders.length === 0) return items;
-  const taken = new Set(holders.map(({ id }) => id));
+  if (!items.some(({ id }) => holderOf(id))) return items;
   return withFreeIds(
     app,
-    items.map((item) => (taken.has(item.id) ? { ...item, id: fingerprint(item.id) } : item)),
+    items.map((item) => (holderOf(item.id) ? { ...item, id: fingerprint(item.id) } : item)),
   );
 }

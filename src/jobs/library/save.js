@@ -43,7 +43,7 @@ export const saveLink = atomic(async (app, url, page) => {
   const [link] = await withFreeIds(app, [{ ...toLinkItem(url), wantsText: true }]);
   const id = await saveNewItem(app, (await findPageItem(app, url)) ?? link);
   if (page) await storeDocument(app, id, page);
-  return id;
+  return (await findItem(app.db, id)).id;
 });
 
 export const addSamples = atomic(({ db, clock }) => {

@@ -1,5 +1,6 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { MEGABYTE } from '../../config/limits.js';
+import { listAliasesOf } from '../../database/aliases.js';
 import { readContents } from '../../database/contents.js';
 import { listPickDates, readPicks } from '../../database/dailyPicks.js';
 import { listDeletions } from '../../database/deletions.js';
@@ -50,6 +51,7 @@ async function addItems({ db, files }, add, ids, folders) {
     readContents(db, ids),
     findListings(db, ids),
   ]);
+  const aliases = await listAliasesOf(db, ids);
   const isLeaving = ({ isDeleted, listedAt }) => isDeleted && listedAt === null;
   const kept = items.filter((item) => !isLeaving(item));
   await add('deletion', items.filter(isLeaving).flatMap(deletionsOf));
@@ -58,6 +60,7 @@ async function addItems({ db, files }, add, ids, folders) {
     kept.map((item) => ({
       ...item,
       folder: folders.find(({ id }) => id === item.folderId)?.name,
+      aliases: aliases.filter(({ itemId }) => itemId === item.id).map(({ alias }) => alias),
       listings: listings.filter(({ itemId }) => itemId === item.id),
       content: contentOf(item.id).blocks.length > 0 ? contentOf(item.id) : null,
     })),

@@ -1,3 +1,4 @@
+import { writeAlias } from '../../database/aliases.js';
 import { describeContent } from '../../database/contents.js';
 import { findItems, insertItems, lookUpAddresses } from '../../database/items.js';
 import { insertListings } from '../../database/listings.js';
@@ -63,6 +64,8 @@ async function restoreBatch(app, items, restoring) {
   }
   await insertItems(app.db, fresh);
   await insertPlaces(app.db, fresh);
+  for (const { id, aliases } of fresh)
+    for (const alias of aliases) await writeAlias(app.db, alias, id);
 
   const listings = items.flatMap(({ id, listings: listed }) =>
     listed.map(({ siteId, listedAt }) => ({

@@ -1,10 +1,9 @@
 import { ensureFolders } from '../../database/folders.js';
 import { insertItems, lookUpAddresses, updateItems } from '../../database/items.js';
-import { insertSites } from '../../database/sites.js';
 import { isPage } from '../../rules/identity.js';
 import { isSaved } from '../../rules/status.js';
 import { atomic } from '../atomic.js';
-import { toSite } from '../feeds/follow.js';
+import { addSites, toSite } from '../feeds/follow.js';
 import { fitFolderName } from '../library/folders.js';
 import { withFreeIds } from '../library/freeIds.js';
 import { toLinkItem } from '../library/save.js';
@@ -15,8 +14,8 @@ const ROWS_PER_STEP = 500;
 export const storeImport = atomic(
   async (app, { feeds, articles, duplicates, failed }, onProgress) => {
     const now = app.clock.now();
-    let added = await insertSites(
-      app.db,
+    let added = await addSites(
+      app,
       feeds.map((feed) => toSite({ ...feed, feedUrl: feed.url }, now)),
     );
     // Of rows that tie the later leads, so the file's first row goes in last.

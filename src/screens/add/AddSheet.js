@@ -7,6 +7,7 @@ import TextField from '../../components/TextField.js';
 import { t } from '../../i18n/index.js';
 import { useLinkQuery } from '../../store/queries.js';
 import { findAddress } from '../../text/addresses.js';
+import { withLogin } from '../../text/logins.js';
 import LinkChoices from './LinkChoices.js';
 import OtherWays from './OtherWays.js';
 
@@ -57,7 +58,14 @@ export default function AddSheet({ shared, draft = '', onClose }) {
         onChangeText={edit}
         onSubmitEditing={() => submit(typed)}
       />
-      {link && <LinkChoices link={link} onLookUp={submit} onDone={onClose} />}
+      {link && (
+        <LinkChoices
+          link={link}
+          onLookUp={submit}
+          onLogin={(...login) => setSubmitted(withLogin(link.url, ...login))}
+          onDone={onClose}
+        />
+      )}
       {!link && typed !== '' && (
         <Button label={t('add.lookUp')} isBusy={lookup.isFetching} onPress={() => submit(typed)} />
       )}

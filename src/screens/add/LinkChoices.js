@@ -10,14 +10,15 @@ import { saveLink } from '../../store/commands/items.js';
 import { follow } from '../../store/commands/sites.js';
 import { useFeedOfPageQuery } from '../../store/queries.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
+import LoginForm from './LoginForm.js';
 
 /** Save, Follow or both, for a link that has been looked up. */
-export default function LinkChoices({ link, onLookUp, onDone }) {
+export default function LinkChoices({ link, onLookUp, onLogin, onDone }) {
   const dispatch = useDispatch();
-  const { url, page, isSaved } = link;
+  const { url, login, page, isSaved } = link;
   const search = useFeedOfPageQuery(
-    { url: page?.url, outcome: page?.outcome, feeds: page?.feeds },
-    { skip: !page?.url },
+    { url: page?.url, outcome: page?.outcome, feeds: page?.feeds, access: { url, login } },
+    { skip: !page?.url || page.needsLogin },
   );
   const feed = link.feed ?? search.currentData;
   const note = !search.isFetching && noteFor(link, feed, search.error);
@@ -55,6 +56,7 @@ export default function LinkChoices({ link, onLookUp, onDone }) {
 
   return (
     <>
+      {page?.needsLogin && <LoginForm wasRefused={Boolean(login)} onSubmit={onLogin} />}
       <RowGroup>{[saveRow, followRow]}</RowGroup>
       {search.isFetching && <Waiting message={t('add.findingFeed')} />}
       {note && <Banner message={note} actions={remedy && [remedy]} />}
@@ -63,7 +65,8 @@ export default function LinkChoices({ link, onLookUp, onDone }) {
 }
 
 function noteFor({ page, isOffline, plainUrl }, feed, feedError) {
-  if (!page) return null;
+  if (feed?.isPodcast) return t('add.podcast');
+  if (!page || page.needsLogin) return null;
   const { outcome } = page;
   if (isOffline) return t('add.offline');
   if (outcome === Outcome.NO_CONNECTION) return t(plainUrl ? 'add.noHttps' : 'add.unreachable');

@@ -15,7 +15,7 @@ export function useItemActions(item) {
     run: () => dispatch(thunk),
   });
   return {
-    playNext: action('playNext', 'return-down-forward-outline', playNext(item.id)),
+    playNext: action('playNext', 'return-down-forward-outline', playNext(ids)),
     save: action('save', 'bookmark-outline', status.saveItems(ids)),
     pass: action('pass', 'leaf-outline', status.passPosts(ids)),
     snooze: action('snooze', 'time-outline', status.snoozeItems(ids)),

@@ -5,7 +5,7 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import Sheet from '../../components/Sheet.js';
 import { t } from '../../i18n/index.js';
-import { jumpToItem, removeFromQueue, clearQueue } from '../../store/commands/listening.js';
+import { playItem, removeFromQueue, clearQueue } from '../../store/commands/listening.js';
 import { selectPlayingItem } from '../../store/playback.js';
 import { useItemsQuery } from '../../store/queries.js';
 
@@ -48,7 +48,7 @@ export default function UpNextSheet({ onClose }) {
                 onPress={() => dispatch(removeFromQueue(id))}
               />
             }
-            onPress={() => dispatch(jumpToItem(id))}
+            onPress={() => dispatch(playItem(id))}
           />
         ))}
       </RowGroup>

@@ -3,15 +3,14 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import { t } from '../../i18n/index.js';
-import { idOfAddress } from '../../rules/identity.js';
+import { siteAt } from '../../rules/siteAddress.js';
 import { askToUnfollow, follow } from '../../store/commands/sites.js';
 import { useSitesQuery } from '../../store/queries.js';
 import { hostOf } from '../../text/addresses.js';
 
 export default function FollowRow({ feed }) {
   const dispatch = useDispatch();
-  const id = idOfAddress(feed.feedUrl);
-  const site = useSitesQuery().data?.find((followed) => followed.id === id);
+  const site = siteAt(useSitesQuery().data ?? [], feed.feedUrl);
   const action = t(site ? 'site.following' : 'site.follow');
   return (
     <Card>

@@ -29,9 +29,14 @@ export const seekTo = command(async ({ app, player, dispatch, getState }, id, of
   dispatch(queries.util.invalidateTags(['places']));
 });
 
-export const playNext = command(async ({ player, dispatch }, id) => {
-  await player.playNext(id);
+export const playNext = command(async ({ player, dispatch }, ids) => {
+  await player.playNext(ids);
   dispatch(noticeShown(t('notice.playsNext')));
+});
+
+export const playLast = command(async ({ player, dispatch }, ids) => {
+  await player.playLast(ids);
+  dispatch(noticeShown(t('notice.playsLast')));
 });
 
 const removeWithUndo = itemChange(async ({ player, dispatch }, ids, noticeKey) => {
@@ -51,6 +56,8 @@ export const pausePlayback = command(({ player }) => player.pause());
 export const resumePlayback = command(({ player }) => player.resume());
 export const skipBy = command(({ player }, seconds) => player.skip(seconds));
 export const skipToNext = command(({ player }) => player.next());
-export const jumpToItem = command(({ player }, id) => player.playNow(id, { announce: true }));
+export const skipToPrevious = command(({ player }) => player.previous());
+export const stepBy = command(({ player }, unit, direction) => player.step(unit, direction));
+export const reorderQueue = command(({ player }, id, index) => player.reorder(id, index));
 export const setSleep = command(({ player }, choice) => player.setSleep(choice));
 export const previewSpeech = command(({ player }, line, voiceId) => player.say(line, voiceId));

@@ -6,7 +6,7 @@ import { portablePrefs } from '../../rules/prefs.js';
 import { prefsChanged, writePrefs } from '../prefs.js';
 import { command } from './command.js';
 
-const SPEECH_PREFS = ['rate', 'voiceId', 'pronunciations'];
+const SPEECH_PREFS = ['rate', 'voiceId', 'pronunciations', 'neverSaid'];
 
 async function storePrefs({ app, player, dispatch, getState }, changes) {
   const before = getState().prefs;

@@ -1,0 +1,29 @@
+import { LIST } from './statements.js';
+
+// An alias is something else that an item is known by: the key of an address that redirects to it,
+// or the id of an item that turned out to be the same story.
+
+export function writeAlias(db, alias, itemId) {
+  return db.run('INSERT OR REPLACE INTO aliases VALUES (?, ?)', [alias, itemId]);
+}
+
+export function findAliases(db, aliases) {
+  return db.all(`SELECT alias, itemId FROM aliases WHERE alias IN ${LIST}`, [
+    JSON.stringify(aliases),
+  ]);
+}
+
+export function listAliasesOf(db, itemIds) {
+  return db.all(`SELECT alias, itemId FROM aliases WHERE itemId IN ${LIST}`, [
+    JSON.stringify(itemIds),
+  ]);
+}
+
+/** Points all that refers to one item at another. */
+export async function moveReferences(db, fromId, toId) {
+  for (const table of ['aliases', 'listings']) {
+    await db.run(`UPDATE OR IGNORE ${table} SET itemId = ? WHERE itemId = ?`, [toId, fromId]);
+  }
+  await db.run('UPDATE entitlement SET freeItemId = ? WHERE freeItemId = ?', [toId, fromId]);
+  await writeAlias(db, fromId, toId);
+}
