@@ -12,7 +12,9 @@ import { createNetwork } from './src/device/network.js';
 import { createNotifier } from './src/device/notifier.js';
 import { createPhoneClock } from './src/device/phoneClock.js';
 import { createPhoneLog } from './src/device/phoneLog.js';
+import { createPictures } from './src/device/pictures.js';
 import { createPlayerControls } from './src/device/playerControls.js';
+import { createScreen } from './src/device/screen.js';
 import { createShareInbox } from './src/device/shareInbox.js';
 import { createSpeech } from './src/device/speech.js';
 import { createSqlite } from './src/device/sqlite.js';
@@ -34,8 +36,10 @@ const services = {
   log,
   network: createNetwork({ foreground, log }),
   notifier: createNotifier(),
+  pictures: createPictures(),
   playerControls: createPlayerControls({ clock, log }),
   prefsStorage: AsyncStorage,
+  screen: createScreen(),
   shareInbox: createShareInbox({ foreground, log }),
   speech: createSpeech({ clock }),
   sqlite: createSqlite(),

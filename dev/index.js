@@ -17,8 +17,10 @@ import { createBrowserLinks } from './standIns/links.js';
 import { browserLogFile } from './standIns/logFile.js';
 import { createSwitchableNetwork } from './standIns/network.js';
 import { createLocalNotifier } from './standIns/notifier.js';
+import { createBrowserPictures } from './standIns/pictures.js';
 import { createLocalControls } from './standIns/playerControls.js';
 import { relayFetch } from './standIns/relayFetch.js';
+import { createLocalScreen } from './standIns/screen.js';
 import { createLocalShareInbox } from './standIns/shareInbox.js';
 import { shiftedNow } from './standIns/shiftedTime.js';
 import { withTimedPauses } from './standIns/timedPauses.js';
@@ -37,8 +39,10 @@ const services = {
   log: createLog({ clock, file: browserLogFile }),
   network,
   notifier: createLocalNotifier(),
+  pictures: createBrowserPictures(),
   playerControls: createLocalControls(),
   prefsStorage: AsyncStorage,
+  screen: createLocalScreen(),
   shareInbox: createLocalShareInbox(),
   speech: preferBrowserVoices(
     withTimedPauses(createSpeech({ clock }), clock),

@@ -12,6 +12,8 @@ export function createSwitchableNetwork() {
     setWeak: (isWeak) => void (network.isWeak = isWeak),
     carry: (fetch) => (url, options) =>
       network.isWeak ? new Promise(() => {}) : fetch(url, options),
+    hasWifi: true,
+    isOnWifi: async () => network.hasWifi,
     isOnline: async () => online,
     onChange: changes.listen,
     setOnline(isOnline) {

@@ -42,3 +42,8 @@ export const END_OF_SECTION = 'endOfSection';
 export const PAUSES = { item: 200, paragraph: 450, heading: 900, article: 1500 };
 export const DOUBLE_TAP = 0.5 * SECOND;
 export const MAX_ARTICLE_PAGES = 20;
+export const BORROWED_TITLE_LENGTH = 70;
+
+export const MAX_PICTURE_BYTES = 8 * MEGABYTE;
+export const PICTURE_STORE_BYTES = 300 * MEGABYTE;
+export const DOWNLOADS_AT_ONCE = 6;

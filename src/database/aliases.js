@@ -21,7 +21,7 @@ export function listAliasesOf(db, itemIds) {
 
 /** Points all that refers to one item at another. */
 export async function moveReferences(db, fromId, toId) {
-  for (const table of ['aliases', 'listings']) {
+  for (const table of ['aliases', 'listings', 'passages', 'downloads']) {
     await db.run(`UPDATE OR IGNORE ${table} SET itemId = ? WHERE itemId = ?`, [toId, fromId]);
   }
   await db.run('UPDATE entitlement SET freeItemId = ? WHERE freeItemId = ?', [toId, fromId]);

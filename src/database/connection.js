@@ -1,12 +1,15 @@
 import pLimit from 'p-limit';
 import { trackChangedTables } from './changedTables.js';
+import { createPlayerAccess } from './playerAccess.js';
 
 /**
  * One SQLite connection behind one queue, so that no query can land inside another caller's
- * transaction. `transaction(work)` hands `work` the same methods, bound to that transaction.
- * `onChange` reports which tables a committed write changed.
+ * transaction.
+ * - `transaction(work, { isLong })` hands `work` the same methods, bound to that transaction.
+ * - `forPlayer` is this connection, except that it doesn't wait for a long transaction to end.
+ * - `onChange` reports which tables a committed write changed.
  */
-export async function createConnection(direct) {
+export async function createConnection(direct, services) {
   const inTurn = pLimit(1);
   const listeners = new Set();
   const takeChangedTables = await trackChangedTables(direct);
@@ -33,15 +36,18 @@ export async function createConnection(direct) {
       return result;
     });
 
-  return {
+  const connection = {
     all: (sql, params) => inTurn(() => direct.all(sql, params)),
     first: (sql, params) => inTurn(() => direct.first(sql, params)),
     run: (sql, params) => write(() => direct.run(sql, params)),
     exec: (sql) => write(() => direct.exec(sql)),
-    transaction: (work) => write(() => inTransaction(work)),
+    transaction: (work, { isLong } = {}) =>
+      write(isLong ? playerAccess.share(inTransaction, work) : () => inTransaction(work)),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
   };
+  const playerAccess = await createPlayerAccess(connection, direct, services);
+  return { ...connection, forPlayer: playerAccess.connection };
 }

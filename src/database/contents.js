@@ -57,3 +57,11 @@ export async function writeContent(db, { id, revision }, content) {
   await db.run('INSERT OR REPLACE INTO contents VALUES (?, ?, ?)', [id, text, structure]);
   await updateRows(db, 'items', [id], { ...describeContent(content), revision: revision + 1 });
 }
+
+/** A map from each of `ids` to its plain text. */
+export async function readTexts(db, ids) {
+  const rows = await db.all(`SELECT id, text FROM contents WHERE id IN ${LIST}`, [
+    JSON.stringify(ids),
+  ]);
+  return new Map(rows.map(({ id, text }) => [id, text]));
+}

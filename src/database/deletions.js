@@ -1,7 +1,7 @@
 import { LIST } from './statements.js';
 
-// When the listener deleted an item, folder or site, so that neither a second feed nor an older
-// backup brings it back. A key is a fingerprint, which tells nothing of what was deleted.
+// When the listener deleted something, so that neither a second feed nor an older backup
+// brings it back. A key is a fingerprint, which tells nothing of what was deleted.
 
 /** Takes `{ key, deletedAt }`. The later time is kept. */
 export function writeDeletions(db, deletions) {
@@ -21,4 +21,13 @@ export async function lookUpDeletions(db, keys) {
   const rows = await db.all(`SELECT * FROM deletions WHERE key IN ${LIST}`, [JSON.stringify(keys)]);
   const times = new Map(rows.map(({ key, deletedAt }) => [key, deletedAt]));
   return (key) => times.get(key) ?? -1;
+}
+
+/** Deletes the passages and muted words whose deletion is on record from after they were added. */
+export async function applyDeletions(db) {
+  for (const [table, addedAt] of Object.entries({ passages: 'keptAt', mutedWords: 'addedAt' })) {
+    await db.run(
+      `DELETE FROM ${table} WHERE ${addedAt} < (SELECT deletedAt FROM deletions WHERE key = id)`,
+    );
+  }
 }

@@ -1,6 +1,5 @@
 import { Outcome } from '../config/outcomes.js';
-import { addressKey } from '../text/addresses.js';
-import { EMPTY_CONTENT } from '../text/content.js';
+import { addressKey, hostOf } from '../text/addresses.js';
 import { searchForm } from '../text/words.js';
 import { findAliases } from './aliases.js';
 import { describeContent, insertContents } from './contents.js';
@@ -12,10 +11,10 @@ const FLAGS =
   'isPassed isHeard isDropped isDeleted isIncomplete isTitleProvisional wantsText'.split(' ');
 
 export const ITEM_COLUMNS = `
-  items.id, kind, url, fileName, items.title, siteName, author, image, excerpt, outcome, revision,
+  items.id, kind, url, fileName, items.title, siteName, author, tags, image, excerpt, outcome, revision,
   wordCount, savedAt, folderId, snoozedUntil, items.changedAt, ${FLAGS},
   coalesce(position, 0) AS position, coalesce(progress, 0) AS progress,
-  coalesce(placedAt, 0) AS placedAt,
+  coalesce(placedAt, 0) AS placedAt, coalesce(readingPosition, 0) AS readingPosition,
   (SELECT min(listedAt) FROM listings own WHERE own.itemId = items.id) AS listedAt`;
 
 export const ITEMS = 'items LEFT JOIN places ON places.id = items.id';
@@ -81,28 +80,46 @@ export async function lookUpAddresses(db, urls) {
   return (url) => (url && byKey.size > 0 && byKey.get(addressKey(url))) || [];
 }
 
-const searchTextOf = ({ title, siteName, url }) => searchForm(`${title} ${siteName} ${url ?? ''}`);
+const searchTextOf = ({ title, siteName, url, author, tags }) =>
+  searchForm(`${title} ${siteName} ${url ?? ''} ${author ?? ''} ${tags ?? ''}`);
+
+const STORED_AS_GIVEN = [
+  'id',
+  'kind',
+  'url',
+  'fileName',
+  'title',
+  'siteName',
+  'author',
+  'tags',
+  'outcome',
+  'savedAt',
+  'folderId',
+  'snoozedUntil',
+  'changedAt',
+  ...FLAGS,
+];
+const DEFAULTS = {
+  ...Object.fromEntries(FLAGS.map((flag) => [flag, 0])),
+  outcome: Outcome.PENDING,
+  changedAt: 0,
+  wordCount: 0,
+  title: '',
+  excerpt: '',
+};
 
 /** Takes items, each with its `content` if it has any. Of two that tie in a list, the later leads. */
 export async function insertItems(db, items) {
-  const rows = items.map((item) => ({
-    id: item.id,
-    kind: item.kind,
-    url: item.url,
-    urlKey: item.url && addressKey(item.url),
-    fileName: item.fileName,
-    title: item.title,
-    siteName: item.siteName,
-    searchText: searchTextOf(item),
-    outcome: item.outcome ?? Outcome.PENDING,
-    savedAt: item.savedAt,
-    folderId: item.folderId,
-    snoozedUntil: item.snoozedUntil,
-    changedAt: item.changedAt ?? 0,
-    ...Object.fromEntries(FLAGS.map((flag) => [flag, item[flag] ?? false])),
-    ...describeContent(item.content ?? EMPTY_CONTENT),
-  }));
-  const inserted = await insertRows(db, 'items', rows);
+  const rows = items.map((item) => {
+    const row = item.content ? describeContent(item.content) : {};
+    STORED_AS_GIVEN.forEach((column) => item[column] && (row[column] ??= item[column]));
+    return Object.assign(row, {
+      siteName: item.siteName,
+      urlKey: item.url && addressKey(item.url),
+      searchText: searchTextOf(row),
+    });
+  });
+  const inserted = await insertRows(db, 'items', rows, DEFAULTS);
   await insertContents(db, items);
   return inserted;
 }
@@ -152,4 +169,13 @@ export async function groupAllItems(db, words) {
      GROUP BY part ORDER BY part`,
   );
   return rows.map(({ ids }) => JSON.parse(ids));
+}
+
+/** The items that a site lists or once listed, and that go by its name. */
+export function listItemsOfSite(db, { id, title, homeUrl }) {
+  return selectItems(
+    db,
+    'WHERE siteName = ? AND (instr(urlKey, ?) OR items.id IN (SELECT itemId FROM listings WHERE siteId = ?))',
+    [title, hostOf(homeUrl), id],
+  );
 }

@@ -5,9 +5,10 @@ import { insertRows, LIST, selectPage } from './statements.js';
 // A listing says that a followed feed lists an item. A story that two feeds list has two.
 
 const IS_FIRST_LISTING = `NOT EXISTS (SELECT 1 FROM listings earlier
-  WHERE earlier.itemId = listings.itemId AND earlier.sequence < listings.sequence)`;
+  WHERE earlier.itemId = listings.itemId AND earlier.sequence < listings.sequence
+    AND NOT earlier.isMuted)`;
 
-/** Takes `{ itemId, siteId, listedAt }`. Of two with the same date, the later leads. */
+/** Takes `{ itemId, siteId, listedAt, isMuted }`. Of two with the same date, the later leads. */
 export function insertListings(db, listings) {
   return insertRows(db, 'listings', listings);
 }
@@ -24,7 +25,11 @@ export async function listPosts(db, { siteId, now, after }) {
   const { rows, next } = await selectPage(db, {
     columns: ITEM_COLUMNS,
     from: 'listings CROSS JOIN items ON items.id = itemId LEFT JOIN places ON places.id = itemId',
-    where: ['NOT isPassed', 'listings.listedAt > ?', siteId ? 'siteId = ?' : IS_FIRST_LISTING],
+    where: [
+      'NOT (isPassed OR isMuted)',
+      'listings.listedAt > ?',
+      siteId ? 'siteId = ?' : IS_FIRST_LISTING,
+    ],
     params: [now - POST_LIFETIME, ...(siteId ? [siteId] : [])],
     order: ['listings.listedAt', 'listings.sequence'],
     after,
@@ -32,15 +37,16 @@ export async function listPosts(db, { siteId, now, after }) {
   return { items: rows.map(toItem), next };
 }
 
-/** For each site, the posts that Play Latest would read: `[{ playFirst, newestAt, postIds }]`. */
-export async function listWaitingPosts(db, now) {
+/** For each site in Play Latest, or of `siteIds`, its unheard posts: `[{ playFirst, newestAt, postIds }]`. */
+export async function listWaitingPosts(db, now, siteIds) {
   const rows = await db.all(
     `SELECT playFirst, max(listedAt) AS newestAt,
        json_group_array(itemId ORDER BY listedAt DESC, listings.sequence DESC) AS postIds
      FROM sites CROSS JOIN listings ON siteId = sites.id CROSS JOIN items ON items.id = itemId
-     WHERE listedAt > ? AND NOT (isPassed OR isHeard OR isDropped) AND coalesce(snoozedUntil, 0) <= ?
+     WHERE listedAt > ? AND NOT (isPassed OR isHeard OR isDropped OR isMuted)
+       AND coalesce(snoozedUntil, 0) <= ? AND ${siteIds ? `sites.id IN ${LIST}` : 'NOT isLeftOut'}
      GROUP BY sites.id`,
-    [now - POST_LIFETIME, now],
+    [now - POST_LIFETIME, now, ...(siteIds ? [JSON.stringify(siteIds)] : [])],
   );
   return rows.map((row) => ({ ...row, postIds: JSON.parse(row.postIds) }));
 }
@@ -48,7 +54,7 @@ export async function listWaitingPosts(db, now) {
 export async function listPostIdsBetween(db, from, to) {
   const rows = await db.all(
     `SELECT itemId FROM listings JOIN items ON items.id = itemId
-     WHERE listedAt >= ? AND listedAt < ? AND NOT isPassed AND ${IS_FIRST_LISTING}`,
+     WHERE listedAt >= ? AND listedAt < ? AND NOT (isPassed OR isMuted) AND ${IS_FIRST_LISTING}`,
     [from, to],
   );
   return rows.map(({ itemId }) => itemId);
@@ -59,5 +65,20 @@ export function deleteExpiredListings(db, now) {
   return db.run(
     'DELETE FROM listings WHERE listedAt <= min(?, (SELECT max(confirmedAt) FROM sites)) - ?',
     [now, POST_LIFETIME],
+  );
+}
+
+export function listForMuting(db) {
+  return db.all(
+    `SELECT listings.sequence, itemId, siteId, listedAt, isMuted, isPassed, title, siteName, author, excerpt
+     FROM listings CROSS JOIN items ON items.id = itemId ORDER BY listedAt DESC`,
+  );
+}
+
+/** Mutes the listings with these `sequences`, and no others. */
+export function setMutedListings(db, sequences) {
+  return db.run(
+    `UPDATE listings SET isMuted = NOT isMuted WHERE isMuted != (sequence IN ${LIST})`,
+    [JSON.stringify(sequences)],
   );
 }

@@ -9,7 +9,8 @@ import { queryMethods } from './queryMethods.js';
  * Opens and upgrades the database. One that can't be opened is left exactly as it is.
  * `onProgress(fraction)` is awaited now and then during an upgrade.
  */
-export async function openDatabase({ sqlite, clock, log }, onProgress) {
+export async function openDatabase(services, onProgress) {
+  const { sqlite, clock, log } = services;
   let opened;
   try {
     opened = await sqlite.open();
@@ -27,7 +28,7 @@ export async function openDatabase({ sqlite, clock, log }, onProgress) {
     }
     await db.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
     await makeShrinkable(db).catch(log.caught('database'));
-    return await createConnection(db);
+    return await createConnection(db, services);
   } catch (cause) {
     await opened?.closeAsync();
     if (cause.code === 'databaseTooNew') throw cause;
@@ -42,7 +43,7 @@ async function makeShrinkable(db) {
   if (!isOn) await db.exec('PRAGMA auto_vacuum = FULL; VACUUM');
 }
 
-/** Empties the write-ahead log, where deleted text would otherwise stay readable. */
-export function eraseDeleted(db) {
+/** Deleted text stays readable in the log until then, and a large import leaves it large. */
+export function emptyWriteAheadLog(db) {
   return db.exec('PRAGMA wal_checkpoint(TRUNCATE)');
 }

@@ -1,44 +1,78 @@
 import { ItemKind } from '../config/itemKinds.js';
 import { Outcome, RETRYABLE_OUTCOMES } from '../config/outcomes.js';
 import { searchTerms } from '../text/words.js';
-import { ITEM_COLUMNS, ITEMS, toItem } from './items.js';
+import { ITEM_COLUMNS, ITEMS, selectItems, toItem } from './items.js';
 import { LIST, selectPage } from './statements.js';
 
 // Saves are the items in the Library.
+
+const BOOKS_SHOWN = 3;
 
 const quoted = (names) => names.map((name) => `'${name}'`);
 
 const IS_SAVED = 'savedAt IS NOT NULL';
 const IS_OWN = `kind != '${ItemKind.SAMPLE}'`;
 const TO_HEAR = `${IS_SAVED} AND isHeard = 0 AND NOT isDropped`;
+const TO_PICK = `${TO_HEAR} AND kind != '${ItemKind.BOOK}'`;
 const HAS_TEXT = `(wordCount > 0 AND outcome != '${Outcome.NON_ENGLISH}')`;
 const FILTERS = {
   all: 'TRUE',
   unheard: `${TO_HEAR} AND coalesce(snoozedUntil, 0) <= ?`,
+  inProgress:
+    'NOT (isHeard OR isDropped) AND items.id IN (SELECT id FROM places WHERE position > 0)',
   heard: 'isHeard = 1',
   snoozed: 'snoozedUntil > ? AND NOT (isHeard OR isDropped)',
 };
+
+const BY_DATE = ['savedAt', 'items.sequence'];
+// A sort lists each of its parts in turn. Saves with no text yet have no length, and so come last.
+const SORTS = {
+  newest: [{ order: BY_DATE }],
+  oldest: [{ order: BY_DATE, isAscending: true }],
+  shortest: [
+    { order: ['wordCount', 'items.sequence'], isAscending: true, only: 'wordCount > 0' },
+    { order: BY_DATE, only: 'wordCount = 0' },
+  ],
+};
+
+export function saveConditions(filter = 'all', now) {
+  return { where: [IS_SAVED, FILTERS[filter]], params: FILTERS[filter].includes('?') ? [now] : [] };
+}
 
 /**
  * A page of one folder, as `{ items, next }`. A search looks in every folder, and so does a filter
  * at the top of the Library.
  */
-export async function listSaves(db, { folderId = null, filter = 'all', search = '', now, after }) {
+export async function listSaves(db, options) {
+  const { folderId = null, filter = 'all', sort = 'newest', search = '', now, after } = options;
   const terms = searchTerms(search);
   const isEverywhere = terms.length > 0 || (folderId === null && filter !== 'all');
-  const scope = isEverywhere ? terms.map(() => 'instr(searchText, ?)') : ['folderId IS ?'];
+  const { where, params } = saveConditions(filter, now);
+  const { part = 0, cursor } = after ?? {};
+  const { only = 'TRUE', ...ordering } = SORTS[sort][part];
   const { rows, next } = await selectPage(db, {
+    ...ordering,
     columns: ITEM_COLUMNS,
     from: ITEMS,
-    where: [IS_SAVED, ...scope, FILTERS[filter]],
-    params: [
-      ...(isEverywhere ? terms : [folderId]),
-      ...(FILTERS[filter].includes('?') ? [now] : []),
+    where: [
+      ...where,
+      only,
+      ...(isEverywhere ? terms.map(() => 'instr(searchText, ?)') : ['folderId IS ?']),
     ],
-    order: ['savedAt', 'items.sequence'],
-    after,
+    params: [...params, ...(isEverywhere ? terms : [folderId])],
+    after: cursor,
   });
-  return { items: rows.map(toItem), next };
+  const items = rows.map(toItem);
+  if (next || part === SORTS[sort].length - 1)
+    return { items, next: next && { part, cursor: next } };
+  const rest = await listSaves(db, { ...options, after: { part: part + 1 } });
+  return { ...rest, items: [...items, ...rest.items] };
+}
+
+/** The books that have been started and not finished, the last listened to first. */
+export function listStartedBooks(db, now) {
+  const conditions = `kind = '${ItemKind.BOOK}' AND ${IS_SAVED} AND ${FILTERS.inProgress} AND coalesce(snoozedUntil, 0) <= ?`;
+  return selectItems(db, `WHERE ${conditions} ORDER BY placedAt DESC LIMIT ${BOOKS_SHOWN}`, [now]);
 }
 
 /** One saved address from each host, starting with the host that is saved from most. */
@@ -64,10 +98,10 @@ async function hasAny(db, condition) {
   return (await db.first(`SELECT 1 FROM items WHERE ${condition} AND ${IS_OWN} LIMIT 1`)) !== null;
 }
 
-export const hasOwnSaves = (db) => hasAny(db, IS_SAVED);
-export const hasUnheardSaves = (db) => hasAny(db, TO_HEAR);
+export const hasOwnSaves = (db) => hasAny(db, `${IS_SAVED} AND kind != '${ItemKind.BOOK}'`);
+export const hasUnheardSaves = (db) => hasAny(db, TO_PICK);
 export const hasSavesToHear = (db) =>
-  hasAny(db, `${TO_HEAR} AND (${HAS_TEXT} OR outcome IN (${quoted(RETRYABLE_OUTCOMES)}))`);
+  hasAny(db, `${TO_PICK} AND (${HAS_TEXT} OR outcome IN (${quoted(RETRYABLE_OUTCOMES)}))`);
 
 /**
  * The id of the oldest save that may be picked today: one that has its text, or one whose fetch is
@@ -78,7 +112,7 @@ export async function findPickable(db, { day, samples, outcomes, except }) {
   // A wait that began on a day still to come was set by a wrong clock.
   const row = await db.first(
     `SELECT id FROM items LEFT JOIN places USING (id)
-     WHERE ${TO_HEAR} AND coalesce(snoozedUntil, 0) < ?
+     WHERE ${TO_PICK} AND coalesce(snoozedUntil, 0) < ?
        AND (coalesce(position, 0) = 0 OR lastPickedOn IS NOT ?)
        AND (${HAS_TEXT} OR outcome IN ${LIST} AND (coalesce(retryAt, 0) <= ? OR lastPickedOn > ?))
        AND (${IS_OWN}) != ? AND id NOT IN ${LIST}
@@ -101,5 +135,7 @@ export async function readFailCount(db, id) {
 }
 
 export async function listIdsInFolder(db, folderId) {
-  return (await db.all('SELECT id FROM items WHERE folderId = ?', [folderId])).map(({ id }) => id);
+  return (await db.all(`SELECT id FROM items WHERE ${IS_SAVED} AND folderId = ?`, [folderId])).map(
+    ({ id }) => id,
+  );
 }

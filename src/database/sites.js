@@ -4,6 +4,7 @@ const toSite = (row) => ({
   ...row,
   playFirst: row.playFirst === 1,
   saveEvery: row.saveEvery === 1,
+  isLeftOut: row.isLeftOut === 1,
 });
 
 export async function listSites(db) {

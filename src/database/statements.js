@@ -1,21 +1,23 @@
-// Each statement is a trip to native code, so rows travel in batches under SQLite's variable limit.
 const ROWS_PER_STATEMENT = 500;
 const PAGE_SIZE = 40;
 
 /** `column IN ${LIST}` takes any number of values as one JSON parameter. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
-/** Inserts objects that share their keys. Rows whose key is taken are left as they are. */
-export async function insertRows(db, table, rows) {
+/** Inserts objects, many to a statement. Rows whose key is taken are left as they are. */
+export async function insertRows(db, table, rows, defaults = {}) {
   let inserted = 0;
   for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
     const batch = rows.slice(from, from + ROWS_PER_STATEMENT);
-    const columns = Object.keys(batch[0]);
+    const columns = Object.keys(Object.assign({}, ...batch));
     const placeholders = `(${columns.map(() => '?')})`;
+    const values = [];
+    batch.forEach((row) =>
+      columns.forEach((column) => values.push(row[column] ?? defaults[column] ?? null)),
+    );
     inserted += await db.run(
-      `INSERT INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders)}
-       ON CONFLICT DO NOTHING`,
-      batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
+      `INSERT INTO ${table} (${columns}) VALUES ${batch.map(() => placeholders)} ON CONFLICT DO NOTHING`,
+      values,
     );
   }
   return inserted;
@@ -31,14 +33,14 @@ export function updateRows(db, table, ids, fields) {
 }
 
 /**
- * One page of rows, newest first, as `{ rows, next }`. Pass `next` back as `after` for the page
- * that follows; seeking by it costs the same however deep the page is.
+ * One page of rows in the `order` of two columns, as `{ rows, next }`. Pass `next` back as `after`
+ * for the page that follows; seeking by it costs the same however deep the page is.
  */
-export async function selectPage(db, { columns, from, where, params, order: [date, tie], after }) {
-  const conditions = after ? [...where, `(${date}, ${tie}) < (?, ?)`] : where;
+export async function selectPage(db, { columns, from, where, params, order, isAscending, after }) {
+  const conditions = after ? [...where, `(${order}) ${isAscending ? '>' : '<'} (?, ?)`] : where;
   const rows = await db.all(
-    `SELECT ${columns}, json_array(${date}, ${tie}) AS cursor FROM ${from}
-     WHERE ${conditions.join(' AND ')} ORDER BY ${date} DESC, ${tie} DESC LIMIT ${PAGE_SIZE}`,
+    `SELECT ${columns}, json_array(${order}) AS cursor FROM ${from} WHERE ${conditions.join(' AND ')}
+     ORDER BY ${order.map((column) => (isAscending ? column : `${column} DESC`))} LIMIT ${PAGE_SIZE}`,
     [...params, ...(after ?? [])],
   );
   const last = rows[PAGE_SIZE - 1];

@@ -71,11 +71,13 @@ async function readDocument(app, url, response) {
   if (feed) return { outcome: Outcome.FEED, title: feed.title, feed };
   if (feed === null && /rss|atom|(?:text|application)\/xml/i.test(contentType))
     return { outcome: Outcome.LOAD_FAILED };
-  return format.read(bytes, {
+  const document = await format.read(bytes, {
     url: response.url,
     contentType,
     onProgress: withYielding(app.clock),
   });
+  // A book's pictures are read from its file.
+  return format.isBook ? { ...document, book: { bytes, extension: format.extension } } : document;
 }
 
 /** An article's `first` page with the pages that follow it. */

@@ -1,6 +1,7 @@
 import { ItemKind } from '../config/itemKinds.js';
 import { Outcome } from '../config/outcomes.js';
 import { findItem, updateItems, updateNames } from '../database/items.js';
+import { writeIcon } from '../database/pictures.js';
 import { changesAfterFetch, isComment } from '../rules/afterFetch.js';
 import { needsFetch, READ_OUTCOMES } from '../rules/fullText.js';
 import { hostOf } from '../text/addresses.js';
@@ -56,10 +57,18 @@ export const storeDocument = atomic(async (app, id, document, isAsked) => {
     ]);
     await replaceContent(app, item, skipRepeated(withKnownFacts(content, item)));
   }
+  if (content && document.icon) await writeIcon(app.db, document.url ?? item.url, document.icon);
+  if (content && document.book) await keepAsBook(app, item, document.book);
   if (item.kind === ItemKind.LINK) await updateNames(app.db, withNamesFrom(document, item));
   if (fields.outcome === Outcome.OK && !isComment(item, document))
     await settleAddress(app, item, document);
 });
+
+async function keepAsBook({ db, files }, { id }, { bytes, extension }) {
+  const fileName = `${id}.${extension}`;
+  await files.keep(fileName, bytes);
+  await updateItems(db, [id], { kind: ItemKind.BOOK, fileName });
+}
 
 // A feed's author and date are surer than what can be made out on a page.
 function withKnownFacts(content, item) {
@@ -80,7 +89,6 @@ function withNamesFrom({ outcome, url, title = '', siteName = '' }, item) {
     ...item,
     title: (item.isTitleProvisional && tidyName(title)) || item.title,
     isTitleProvisional: item.isTitleProvisional && !(title && READ_OUTCOMES.includes(outcome)),
-    siteName:
-      tidyName(siteName) || (isElsewhere ? hostOf(url) : item.siteName),
+    siteName: tidyName(siteName) || (isElsewhere ? hostOf(url) : item.siteName),
   };
 }

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { FEEDS_AT_ONCE } from '../config/limits.js';
+import { DOWNLOADS_AT_ONCE, FEEDS_AT_ONCE } from '../config/limits.js';
 import { openDatabase } from '../database/openDatabase.js';
 import { createRequestLimiter } from './feeds/requestLimiter.js';
 import { watchSignal } from './signal.js';
@@ -23,6 +23,7 @@ export function sharedPerServices(open) {
  * - `signal`, which knows when nothing answers (see signal.js);
  * - `once(key, task)`, which joins a running task with that key rather than start another;
  * - `limitFeedRequests(request, isUrgent)`, which holds feed requests to six at once;
+ * - `limitPictures(task)`, which does the same for pictures;
  * - `limitFeedWrites(task)`, which queues one feed at a time for the database, so that Play can get in.
  * The screens and the background task can share a process, and then share this too.
  * `onUpgrade(fraction)` is called while an older database is brought up to date.
@@ -47,5 +48,6 @@ export const openApp = sharedPerServices(async (services, onUpgrade) => {
     once,
     limitFeedRequests: createRequestLimiter(FEEDS_AT_ONCE),
     limitFeedWrites: pLimit(1),
+    limitPictures: pLimit(DOWNLOADS_AT_ONCE),
   };
 });

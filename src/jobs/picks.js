@@ -16,10 +16,9 @@ import { isSaved, isSetAside } from '../rules/status.js';
 import { dayOf } from '../text/calendar.js';
 import { atomic } from './atomic.js';
 import { fetchText } from './fullText.js';
+import { isConnected } from './signal.js';
 
 export const SAMPLE_IDS = sampleArticles.map(({ id }) => id);
-
-const isConnected = async ({ network, signal }) => !signal.isLost() && network.isOnline();
 
 /** Today's picks. One that was snoozed, dropped or deleted keeps its slot, but is not listed. */
 export async function listPicks(app) {

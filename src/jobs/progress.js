@@ -14,6 +14,7 @@ export const recordPlace = atomic(
       position,
       progress: progressAt(item.content, position),
       placedAt: now,
+      readingPosition: 0,
     };
     const isSameText = await writePlace(db, place);
     if (!isSameText || !(isFinished || (position > 0 && countsAsHeard(place, rate)))) return;
@@ -28,3 +29,10 @@ export const recordPlace = atomic(
     });
   },
 );
+
+/** Stores how far an item has been read by eye. Listening takes over from it. */
+export const recordReading = atomic(async ({ db }, { id, revision }, readingPosition) => {
+  const item = await findItem(db, id);
+  if (item && item.readingPosition !== readingPosition)
+    await writePlace(db, { ...item, revision, readingPosition });
+});

@@ -73,3 +73,5 @@ export function watchSignal({ http, network, db, clock, log, once }) {
 }
 
 const offline = (cause) => new AppError('offline', {}, { cause });
+
+export const isConnected = async ({ network, signal }) => !signal.isLost() && network.isOnline();

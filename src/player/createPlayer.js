@@ -19,7 +19,8 @@ import { createTodayStarter } from './today.js';
  * Android phone stops both. `getPrefs` returns the prefs, and `onError` is told of failures that no
  * caller is waiting on.
  */
-export function createPlayer(app, { getPrefs, onError }) {
+export function createPlayer(sharedApp, { getPrefs, onError }) {
+  const app = { ...sharedApp, db: sharedApp.db.forPlayer };
   const playback = createPlayback();
   const context = { app, playback, getPrefs, onError };
   const itemPlayer = createItemPlayer(context, { onEnd, giveWay });

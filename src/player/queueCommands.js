@@ -33,7 +33,7 @@ export function createQueueCommands({ app, playback }, queue) {
     moveBack: async () => passedIds.length > 0 && putFirst(passedIds.pop()),
     remove,
     playItems,
-    playLatest: async (scope) => playItems(await latestQueue(app, scope)),
+    playLatest: async (siteIds) => playItems(await latestQueue(app, siteIds)),
     /** Plays one item now. What it interrupts comes next, and the rest waits. */
     playNow: (id) => putFirst(id, { shouldPlay: true }),
     playNext: (ids) => changeUpNext((upNext) => [...toEntries(ids, true), ...upNext]),

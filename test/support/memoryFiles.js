@@ -20,3 +20,13 @@ export function createMemoryFiles() {
   };
   return files;
 }
+
+export function createMemoryPictures() {
+  const { kept, keep, discard } = createMemoryFiles();
+  return {
+    kept,
+    put: keep,
+    discard,
+    uriOf: async (key) => (kept.has(key) ? `memory:${key}` : null),
+  };
+}

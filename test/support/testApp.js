@@ -3,7 +3,8 @@ import { createLocalControls } from '../../dev/standIns/playerControls.js';
 import { createHttp } from '../../src/device/http.js';
 import { openApp } from '../../src/jobs/openApp.js';
 import { createManualClock } from './manualClock.js';
-import { createMemoryFiles } from './memoryFiles.js';
+import { createMemoryFiles, createMemoryPictures } from './memoryFiles.js';
+import { createStorage } from './memoryStorage.js';
 import { createNodeSqlite } from './nodeSqlite.js';
 import { createTestLog } from './testLog.js';
 import { createWeb } from './web.js';
@@ -23,6 +24,8 @@ export function createTestServices({
     http: createHttp({ fetch: network.carry(fetch), clock }),
     log: createTestLog(),
     network,
+    pictures: createMemoryPictures(),
+    prefsStorage: createStorage(),
     playerControls: createLocalControls(),
     sqlite: createNodeSqlite(),
     web,

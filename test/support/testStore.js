@@ -2,6 +2,7 @@ import { createLocalBilling } from '../../dev/standIns/billing.js';
 import { createSwitchableForeground } from '../../dev/standIns/foreground.js';
 import { createBrowserLinks } from '../../dev/standIns/links.js';
 import { createLocalNotifier } from '../../dev/standIns/notifier.js';
+import { createLocalScreen } from '../../dev/standIns/screen.js';
 import { createLocalShareInbox } from '../../dev/standIns/shareInbox.js';
 import { createLocalWidgets } from '../../dev/standIns/widgets.js';
 import { findItem, findItems } from '../../src/database/items.js';
@@ -11,19 +12,10 @@ import { backUp, confirmImport, takeFile } from '../../src/store/commands/transf
 import { openStore } from '../../src/store/openStore.js';
 import { createHandSpeech } from './handSpeech.js';
 import { createManualClock } from './manualClock.js';
+import { createStorage } from './memoryStorage.js';
 import { titlesOf } from './seed.js';
 import { createTestServices, settle } from './testApp.js';
 import { textFile } from './transfer.js';
-
-function createStorage(initial = {}) {
-  const values = new Map(
-    Object.entries(initial).map(([key, value]) => [key, JSON.stringify(value)]),
-  );
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-  };
-}
 
 /** Every service, as stand-ins. `stored` is what AsyncStorage starts with. */
 export function createStoreServices({
@@ -39,6 +31,7 @@ export function createStoreServices({
     links: createBrowserLinks(),
     notifier: createLocalNotifier(),
     prefsStorage,
+    screen: createLocalScreen(),
     shareInbox: createLocalShareInbox(),
     speech: createHandSpeech(),
     widgets: createLocalWidgets(),
@@ -91,10 +84,11 @@ export async function openTestStore(options) {
     /** Ends this process without warning, and opens another on what it stored. */
     async restart() {
       await settle();
-      const { clock, files, prefsStorage, sqlite, web } = services;
+      const { clock, files, pictures, prefsStorage, sqlite, web } = services;
       return openTestStore({
         clock: createManualClock(clock.now()),
         files,
+        pictures,
         prefsStorage,
         sqlite: sqlite.takeOver(),
         web,

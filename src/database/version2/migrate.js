@@ -32,7 +32,7 @@ export async function toVersion2(db, { now, onProgress }) {
     INSERT INTO listings (itemId, siteId, listedAt)
       SELECT id, siteId, publishedAt FROM posts ORDER BY publishedAt, rowid DESC;
     INSERT INTO places
-      SELECT id, position, 1.0 * position / max(position, textLength), ${now} FROM positions
+      SELECT id, position, 1.0 * position / max(position, textLength), ${now}, 0 FROM positions
       JOIN (SELECT id, textLength FROM articles UNION SELECT id, textLength FROM posts) USING (id)
       WHERE position > 0 GROUP BY id;`);
 

@@ -31,6 +31,7 @@ export const NEW_TABLES = `
     urlKey TEXT,
     fileName TEXT,
     author TEXT,
+    tags TEXT,
     image TEXT,
     excerpt TEXT NOT NULL DEFAULT ''
   );
@@ -40,6 +41,7 @@ export const NEW_TABLES = `
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
     siteId TEXT NOT NULL REFERENCES sites ON DELETE CASCADE,
     listedAt INTEGER NOT NULL,
+    isMuted INTEGER NOT NULL DEFAULT 0,
     UNIQUE (itemId, siteId)
   );
 
@@ -47,7 +49,8 @@ export const NEW_TABLES = `
     id TEXT PRIMARY KEY REFERENCES items (id) ON DELETE CASCADE,
     position INTEGER NOT NULL,
     progress REAL NOT NULL,
-    placedAt INTEGER NOT NULL
+    placedAt INTEGER NOT NULL,
+    readingPosition INTEGER NOT NULL
   ) WITHOUT ROWID;
 
   CREATE TABLE aliases (
@@ -55,6 +58,44 @@ export const NEW_TABLES = `
     itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE
   ) WITHOUT ROWID;
   CREATE INDEX aliasesByItem ON aliases (itemId);
+
+  CREATE TABLE passages (
+    id TEXT PRIMARY KEY,
+    itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
+    start INTEGER NOT NULL,
+    end INTEGER NOT NULL,
+    text TEXT NOT NULL,
+    keptAt INTEGER NOT NULL
+  );
+  CREATE INDEX passagesByItem ON passages (itemId);
+
+  CREATE TABLE downloads (
+    itemId TEXT PRIMARY KEY REFERENCES items (id) ON DELETE CASCADE,
+    state TEXT NOT NULL
+  );
+
+  CREATE TABLE wordFilters (
+    itemSequence INTEGER PRIMARY KEY REFERENCES items ON DELETE CASCADE,
+    itemRevision INTEGER NOT NULL,
+    bits BLOB NOT NULL
+  );
+
+  CREATE TABLE mutedWords (
+    id TEXT PRIMARY KEY,
+    phrase TEXT NOT NULL,
+    siteId TEXT REFERENCES sites ON DELETE CASCADE,
+    addedAt INTEGER NOT NULL
+  );
+
+  CREATE TABLE icons (host TEXT PRIMARY KEY, src TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE pictures (
+    key TEXT PRIMARY KEY,
+    owner TEXT NOT NULL,
+    size INTEGER NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    usedAt INTEGER NOT NULL
+  ) WITHOUT ROWID;
 
   CREATE TABLE siteLines (key TEXT PRIMARY KEY, posts TEXT NOT NULL);
 
@@ -74,6 +115,8 @@ export const CHANGED_TABLES = `
   END;
 
   ALTER TABLE sites ADD COLUMN confirmedAt INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE sites ADD COLUMN groupName TEXT;
+  ALTER TABLE sites ADD COLUMN isLeftOut INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE sites ADD COLUMN login TEXT;
   ALTER TABLE sites ADD COLUMN redirectUrl TEXT;
   ALTER TABLE sites ADD COLUMN redirectDays TEXT NOT NULL DEFAULT '';
@@ -90,10 +133,14 @@ export const CHANGED_TABLES = `
   CREATE INDEX itemsByAddress ON items (urlKey);
   CREATE INDEX itemsWithFiles ON items (fileName) WHERE fileName IS NOT NULL;
   CREATE INDEX itemsWantingText ON items (changedAt) WHERE wantsText;
-  CREATE INDEX savesByDate ON items (savedAt);
-  CREATE INDEX savesByFolder ON items (folderId, savedAt);
-  CREATE INDEX savesByHeard ON items (isHeard, savedAt);
+  CREATE INDEX itemsUnsaved ON items (sequence) WHERE savedAt IS NULL;
+  CREATE INDEX savesByDate ON items (savedAt) WHERE savedAt IS NOT NULL;
+  CREATE INDEX savesByFolder ON items (folderId, savedAt) WHERE savedAt IS NOT NULL;
+  CREATE INDEX savesByHeard ON items (isHeard, savedAt) WHERE savedAt IS NOT NULL;
   CREATE INDEX savesSnoozed ON items (savedAt) WHERE snoozedUntil IS NOT NULL;
+  CREATE INDEX lengthsByFolder ON items (folderId, wordCount) WHERE savedAt IS NOT NULL AND wordCount > 0;
+  CREATE INDEX lengthsByHeard ON items (isHeard, wordCount) WHERE savedAt IS NOT NULL AND wordCount > 0;
+  CREATE INDEX placesStarted ON places (placedAt) WHERE position > 0;
   CREATE INDEX listingsByDate ON listings (listedAt);
   CREATE INDEX listingsBySite ON listings (siteId, listedAt);
 `;

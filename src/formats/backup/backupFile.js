@@ -6,6 +6,7 @@ import { upgradeRecord } from './version1Records.js';
 
 // A backup is JSON Lines: a header, one record a line, and a last line that counts the records.
 const VERSION = 2;
+const BYTES_AT_ONCE = MEGABYTE / 4;
 const HEADER = /^\s*\{"earleafBackup":(\d+)(?:,"createdAt":(\d+))?/;
 
 const ownFields = (type, source) => ({ type, ...RECORDS[type](source) });
@@ -61,8 +62,8 @@ function parseHeader(line) {
 async function readLines(file, onLines) {
   const decoder = new TextDecoder();
   let unfinished = '';
-  for (let offset = 0; offset < file.size; offset += MEGABYTE) {
-    const end = Math.min(offset + MEGABYTE, file.size);
+  for (let offset = 0; offset < file.size; offset += BYTES_AT_ONCE) {
+    const end = Math.min(offset + BYTES_AT_ONCE, file.size);
     const hasMore = end < file.size;
     const lines = decoder
       .decode(await file.read(offset, end - offset), { stream: hasMore })

@@ -1,6 +1,6 @@
 import { resolveAddress } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
-import { readAttribute, readTitle } from './fields.js';
+import { findField, readAttribute, readTitle, readValue } from './fields.js';
 
 const AUTHORS = ['dc:creator', 'author', 'atom:author'];
 const ATOM_NAME = /<(?:\w+:)?name>(.{0,300}?)<\/(?:\w+:)?name>/s;
@@ -40,4 +40,12 @@ function isPicture({ name, attributes: { rel, type = '', medium, url = '' } }) {
   return (
     isAttached && (medium === 'image' || type.startsWith('image/')) && !url.includes('/avatar/')
   );
+}
+
+/** The address of a feed's own icon, or null. */
+export function readIcon(channel, base) {
+  const image = channel.children.find(({ name }) => name === 'image');
+  const field =
+    findField(channel, ['icon', 'webfeeds:icon']) ?? (image && findField(image, ['url']));
+  return resolveAddress(readValue(field), base);
 }

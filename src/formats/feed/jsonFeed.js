@@ -14,6 +14,7 @@ export function parseJsonFeed(json, feedUrl) {
   return {
     title: tidyTitle(asText(feed.title)),
     homeUrl: resolveAddress(asText(feed.home_page_url), feedUrl),
+    icon: resolveAddress(asText(feed.icon) || asText(feed.favicon), feedUrl),
     entries: feed.items
       .filter((item) => item && typeof item === 'object')
       .map((item) => readItem(item, feed, feedUrl)),

@@ -13,7 +13,7 @@ export function mayBeFeed(bytes) {
 }
 
 /**
- * RSS, Atom or JSON Feed as `{ title, homeUrl, entries }`. Each entry is `{ guid, url, title,
+ * RSS, Atom or JSON Feed as `{ title, homeUrl, icon, entries }`. Each entry is `{ guid, url, title,
  * publishedAt, author, image, linkedUrl, hasMedia, isEpisode,
  * hasOnlySummary, bodySample, readMarkup }`; its body is
  * decoded only when asked for. Throws an AppError for anything but a whole feed.

@@ -1,7 +1,7 @@
 import { AppError } from '../../i18n/AppError.js';
 import { hostOf, isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
-import { readAuthor, readImage } from './credits.js';
+import { readAuthor, readIcon, readImage } from './credits.js';
 import { findField, readAttribute, readBody, readTitle, readValue, sampleOf } from './fields.js';
 import { parseXml } from './xmlTree.js';
 
@@ -37,6 +37,7 @@ export function parseXmlFeed(xml, feedUrl) {
   return {
     title: readTitle(findField(channel, TITLES)),
     homeUrl,
+    icon: readIcon(channel, base),
     entries: findEntries(root, []).map((entry) =>
       readEntry(entry, isAway ? homeUrl : base, author),
     ),

@@ -7,7 +7,7 @@ import { createFieldEndFinder } from './fieldEnd.js';
 // The opening tag of any element that holds text in RSS or Atom, whatever its prefix.
 const TEXT_FIELD = new RegExp(
   String.raw`<((?:\w+:)?(?:title|subtitle|description|summary|content|encoded|link|guid|id|` +
-    String.raw`pubdate|date|published|updated|issued|created|modified|category|creator|author|comments))` +
+    String.raw`pubdate|date|published|updated|issued|created|modified|category|creator|author|comments|icon|url))` +
     String.raw`(?:\s[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*){0,30})?(?<!\/)>`,
   'gi',
 );

@@ -33,6 +33,10 @@ export default {
   'error.tooManyPages': 'It is longer than the {pages}-page limit.',
   'error.folderNameLength': 'Use 1 to {most} characters.',
   'error.folderNameTaken': 'You already have a folder with that name.',
+  'error.nameMissing': 'Type a name.',
+  'error.alreadyFollowing': 'Already following.',
+  'error.needsLogin':
+    'That address asks for a password. Type it as https://name:password@example.com/feed.',
   'error.offline': 'Needs a connection.',
   'error.storeUnreachable': 'The store can’t be reached. Check your connection and try again.',
   'error.notificationsOff': 'Allow notifications for Earleaf in your phone’s settings first.',

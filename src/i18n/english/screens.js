@@ -150,6 +150,7 @@ export default {
   'item.untitled': 'Untitled',
   'item.sampleSite': 'Earleaf sample',
   'item.pdfSite': 'Your PDFs',
+  'item.pastedSite': 'Pasted text',
   'item.minutes': '{minutes} min',
   'item.minutesLeft': '{minutes} min left',
   'item.heard': 'Heard',

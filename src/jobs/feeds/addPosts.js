@@ -3,8 +3,10 @@ import { Outcome } from '../../config/outcomes.js';
 import { lookUpDeletions } from '../../database/deletions.js';
 import { insertItems, lookUpAddresses, updateItems, updateNames } from '../../database/items.js';
 import { findListings, insertListings } from '../../database/listings.js';
+import { listMutedWords } from '../../database/mutedWords.js';
 import { deletionKeysOf, isSameStory } from '../../rules/identity.js';
 import { hasBetterText } from '../../rules/merging.js';
+import { createMuteTest } from '../../rules/muting.js';
 import { isSaved } from '../../rules/status.js';
 import { loadItem, replaceContent } from '../content.js';
 import { withFreeIds } from '../library/freeIds.js';
@@ -16,8 +18,11 @@ export async function addPosts(app, site, posts) {
   const { known, fresh } = await sortOut(app, site, [...posts].reverse());
   const now = app.clock.now();
   const deletedAt = await lookUpDeletions(db, site.saveEvery ? fresh.flatMap(deletionKeysOf) : []);
+  const isMuted = createMuteTest(await listMutedWords(db));
   const isToSave = (post) =>
-    site.saveEvery && deletionKeysOf(post).every((key) => deletedAt(key) < 0);
+    site.saveEvery &&
+    !isMuted(post, site.id) &&
+    deletionKeysOf(post).every((key) => deletedAt(key) < 0);
   const added = await withFreeIds(
     app,
     fresh.map((post) => ({
@@ -28,17 +33,26 @@ export async function addPosts(app, site, posts) {
   await insertItems(db, added);
 
   for (const { item, post } of known) {
-    if (site.saveEvery && !isSaved(item) && !item.isDeleted)
+    if (isToSave(post) && !isSaved(item) && !item.isDeleted)
       await updateItems(db, [item.id], { savedAt: now });
     await takeBetterText(app, item, post);
   }
   const listed = [
-    ...known.map(({ item, post }) => ({ id: item.id, listedAt: item.listedAt ?? post.listedAt })),
+    ...known.map(({ item, post }) => ({
+      ...post,
+      id: item.id,
+      listedAt: item.listedAt ?? post.listedAt,
+    })),
     ...added,
   ];
   await insertListings(
     db,
-    listed.map(({ id, listedAt }) => ({ itemId: id, siteId: site.id, listedAt })),
+    listed.map((post) => ({
+      itemId: post.id,
+      siteId: site.id,
+      listedAt: post.listedAt,
+      isMuted: isMuted(post, site.id),
+    })),
   );
 }
 

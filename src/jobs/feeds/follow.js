@@ -1,4 +1,5 @@
 import { writeDeletions } from '../../database/deletions.js';
+import { writeIcon } from '../../database/pictures.js';
 import { deleteSite, insertSites, listSites } from '../../database/sites.js';
 import { idOfAddress } from '../../rules/identity.js';
 import { siteAt } from '../../rules/siteAddress.js';
@@ -13,7 +14,7 @@ export async function findFollowed(app, feedUrls) {
   return feedUrls.map((feedUrl) => siteAt(sites, feedUrl)).find(Boolean);
 }
 
-export function toSite({ homeUrl, title, topic, ...feed }, followedAt) {
+export function toSite({ homeUrl, title, topic, group, ...feed }, followedAt) {
   const { url: feedUrl, login } = splitLogin(feed.feedUrl);
   return {
     id: idOfAddress(feedUrl),
@@ -22,6 +23,7 @@ export function toSite({ homeUrl, title, topic, ...feed }, followedAt) {
     homeUrl: splitLogin(homeUrl ?? feedUrl).url,
     title: tidyName(title ?? '') || hostOf(feedUrl),
     topic,
+    groupName: group ?? null,
     followedAt,
   };
 }
@@ -37,10 +39,11 @@ export async function addSites({ db }, sites) {
   );
 }
 
-/** Follows `{ feedUrl, title?, homeUrl?, topic? }` at once, with no request, and returns the site. */
+/** Follows `{ feedUrl, title?, homeUrl?, topic?, icon? }` at once, with no request, and returns the site. */
 export async function followSite(app, feed) {
   const site = toSite(feed, app.clock.now());
   await addSites(app, [site]);
+  if (feed.icon) await writeIcon(app.db, site.homeUrl, feed.icon);
   return site;
 }
 

@@ -1,5 +1,6 @@
 import { POST_LIFETIME } from '../../config/limits.js';
 import { DAY } from '../../config/time.js';
+import { writeIcon } from '../../database/pictures.js';
 import { readSeenKeys, writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, updateSite } from '../../database/sites.js';
 import { surveyFeed } from '../../rules/feedSurvey.js';
@@ -46,6 +47,7 @@ export const storeFeed = atomic(async (app, siteId, feed, checkFields) => {
     );
   }
 
+  if (feed.icon) await writeIcon(db, site.homeUrl, feed.icon, { isFallback: true });
   const latest = (times, known) => times.reduce((a, b) => Math.max(a, b), known);
   const pastDates = unseen.map(({ entry }) => entry.publishedAt).filter((date) => date <= now);
   const confirmedAt = latest(pastDates, checkFields.confirmedAt);

@@ -1,5 +1,5 @@
 import { ItemKind } from '../../config/itemKinds.js';
-import { MIN_FULL_POST_WORDS } from '../../config/limits.js';
+import { BORROWED_TITLE_LENGTH, MIN_FULL_POST_WORDS } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
 import { describeContent } from '../../database/contents.js';
 import { readMarkup } from '../../formats/article/readMarkup.js';
@@ -13,8 +13,6 @@ import { EMPTY_CONTENT } from '../../text/content.js';
 import { fingerprint } from '../../text/fingerprint.js';
 import { isEnglish } from '../../text/language.js';
 import { excerpt, tidyName } from '../../text/words.js';
-
-const BORROWED_TITLE_LENGTH = 70;
 
 /** An entry's body as `{ content, isAggregated, linkedUrl }`. */
 export function readEntry(entry, homeUrl) {

@@ -1,14 +1,17 @@
 import { writeDeletions } from '../../database/deletions.js';
 import { deleteItems, listUnusedItems } from '../../database/items.js';
-import { eraseDeleted } from '../../database/openDatabase.js';
+import { emptyWriteAheadLog } from '../../database/openDatabase.js';
+import { deleteUnusedIcons } from '../../database/pictures.js';
 import { deletionKeysOf } from '../../rules/identity.js';
 import { atomic } from '../atomic.js';
+import { trimPictures } from '../pictures.js';
 
 /** Removes from the device every item that is not saved, listed or queued. No Undo outlasts this. */
 export async function discardUnused(app) {
   const discarded = await deleteUnused(app);
   for (const { fileName } of discarded) if (fileName) await app.files.discard(fileName);
-  if (discarded.some(({ isDeleted }) => isDeleted)) await eraseDeleted(app.db);
+  if (discarded.length > 0) await deleteUnusedIcons(app.db).then(() => trimPictures(app));
+  if (discarded.some(({ isDeleted }) => isDeleted)) await emptyWriteAheadLog(app.db);
 }
 
 const deleteUnused = atomic(async ({ db }) => {

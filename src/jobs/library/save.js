@@ -1,7 +1,14 @@
 import { ItemKind } from '../../config/itemKinds.js';
 import { Outcome } from '../../config/outcomes.js';
 import { sampleArticles } from '../../data/samples.js';
-import { findItem, insertItems, lookUpAddresses } from '../../database/items.js';
+import {
+  findItem,
+  insertItems,
+  lookUpAddresses,
+  updateItems,
+  updateNames,
+} from '../../database/items.js';
+import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { idOfAddress, isPage } from '../../rules/identity.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
@@ -57,4 +64,11 @@ export const addSamples = atomic(({ db, clock }) => {
     content: plainContent(text),
   }));
   return insertItems(db, samples);
+});
+
+export const renameItem = atomic(async ({ db, clock }, id, typed) => {
+  const title = tidyName(typed.trim());
+  if (!title) throw new AppError('nameMissing');
+  await updateNames(db, { ...(await findItem(db, id)), title, isTitleProvisional: false });
+  await updateItems(db, [id], { changedAt: clock.now() });
 });

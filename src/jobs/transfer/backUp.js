@@ -7,6 +7,9 @@ import { listDeletions } from '../../database/deletions.js';
 import { listFolders } from '../../database/folders.js';
 import { findItems, groupAllItems } from '../../database/items.js';
 import { findListings } from '../../database/listings.js';
+import { listMutedWords } from '../../database/mutedWords.js';
+import { findPassages } from '../../database/passages.js';
+import { listIcons } from '../../database/pictures.js';
 import { readQueue } from '../../database/playQueue.js';
 import { readSeenKeys } from '../../database/seenEntries.js';
 import { listSites } from '../../database/sites.js';
@@ -15,6 +18,7 @@ import { writeOpml } from '../../formats/opml.js';
 import { AppError } from '../../i18n/AppError.js';
 import { dayOf } from '../../text/calendar.js';
 import { deletionsOf } from '../library/discardUnused.js';
+import { withYielding } from '../yielding.js';
 
 const WORDS_AT_ONCE = 50_000;
 const FILE_PART_BYTES = MEGABYTE / 4;
@@ -31,6 +35,8 @@ export function shareBackup(app, prefs) {
     for (const site of await listSites(db)) {
       await add('site', [{ ...site, seenEntries: await readSeenKeys(db, site.id) }]);
     }
+    await add('mutedWord', await listMutedWords(db));
+    await add('icon', await listIcons(db));
     for (const ids of await groupAllItems(db, WORDS_AT_ONCE))
       await addItems(app, add, ids, folders);
     for (const date of await listPickDates(db))
@@ -38,20 +44,21 @@ export function shareBackup(app, prefs) {
     await add('queue', [await readQueue(db)]);
   }
 
+  const letOthersIn = withYielding(clock);
   const name = `earleaf-backup-${dayOf(clock.now())}.jsonl`;
   return files.share(name, 'application/octet-stream', (write) =>
-    writeBackup(write, clock.now(), fill),
+    writeBackup((text) => write(text).then(letOthersIn), clock.now(), fill),
   );
 }
 
 async function addItems({ db, files }, add, ids, folders) {
   // Asked for together, so that no write lands between them.
-  const [items, contentOf, listings] = await Promise.all([
-    findItems(db, ids),
-    readContents(db, ids),
-    findListings(db, ids),
-  ]);
-  const aliases = await listAliasesOf(db, ids);
+  const [items, contentOf, listings, aliases, passages] = await Promise.all(
+    [findItems, readContents, findListings, listAliasesOf, findPassages].map((read) =>
+      read(db, ids),
+    ),
+  );
+  const own = (rows, { id }) => rows.filter(({ itemId }) => itemId === id);
   const isLeaving = ({ isDeleted, listedAt }) => isDeleted && listedAt === null;
   const kept = items.filter((item) => !isLeaving(item));
   await add('deletion', items.filter(isLeaving).flatMap(deletionsOf));
@@ -60,8 +67,9 @@ async function addItems({ db, files }, add, ids, folders) {
     kept.map((item) => ({
       ...item,
       folder: folders.find(({ id }) => id === item.folderId)?.name,
-      aliases: aliases.filter(({ itemId }) => itemId === item.id).map(({ alias }) => alias),
-      listings: listings.filter(({ itemId }) => itemId === item.id),
+      aliases: own(aliases, item).map(({ alias }) => alias),
+      listings: own(listings, item),
+      passages: own(passages, item),
       content: contentOf(item.id).blocks.length > 0 ? contentOf(item.id) : null,
     })),
   );

@@ -5,12 +5,13 @@ import { readQueue, writeQueue } from '../../database/playQueue.js';
 import { readBackup } from '../../formats/backup/backupFile.js';
 import { isSaved } from '../../rules/status.js';
 import { joinBytes } from '../../text/bytes.js';
-import { atomic } from '../atomic.js';
+import { longAtomic } from '../atomic.js';
+import { applyMuting } from '../feeds/muting.js';
 import { SAMPLE_IDS } from '../picks.js';
 import { restoreDeletions } from './restoreDeletions.js';
 import { restoreFolders } from './restoreFolders.js';
 import { restoreItems } from './restoreItems.js';
-import { restoreSites } from './restoreSites.js';
+import { restoreIcons, restoreMutedWords, restoreSites } from './restoreSites.js';
 
 const ofType = (records, wanted) => records.filter(({ type }) => type === wanted);
 
@@ -31,6 +32,8 @@ const RESTORERS = {
   deletion: restoreDeletions,
   folder: restoreFolders,
   site: restoreSites,
+  mutedWord: restoreMutedWords,
+  icon: restoreIcons,
   item: restoreItems,
   file: restoreFiles,
   picks: restorePicks,
@@ -42,7 +45,7 @@ const RESTORERS = {
  * createdAt }`, where `deleted` counts what was left out because it was deleted here since. With
  * `takesDeleted`, nothing is.
  */
-export const restoreBackup = atomic(
+export const restoreBackup = longAtomic(
   async (app, file, onProgress, { takesDeleted = false } = {}) => {
     const restoring = {
       takesDeleted,
@@ -60,6 +63,7 @@ export const restoreBackup = atomic(
       }
       await onProgress(fractionRead);
     });
+    await applyMuting(app);
     return { ...restoring.result, createdAt };
   },
 );

@@ -1,5 +1,5 @@
 import { ItemKind } from '../../config/itemKinds.js';
-import { lookUpDeletions, writeDeletions } from '../../database/deletions.js';
+import { applyDeletions, lookUpDeletions, writeDeletions } from '../../database/deletions.js';
 import { deleteFolder, listFolders } from '../../database/folders.js';
 import { findItems, updateItems } from '../../database/items.js';
 import { listIdsInFolder } from '../../database/saves.js';
@@ -11,6 +11,7 @@ export async function restoreDeletions({ db }, records) {
   const times = new Map(records.map(({ key, deletedAt }) => [key, deletedAt]));
   const isDeletedAfter = (key, ...changes) => times.get(key) > Math.max(...changes);
   await writeDeletions(db, records);
+  await applyDeletions(db);
 
   for (const { id, kind, savedAt, changedAt } of await findItems(db, [...times.keys()])) {
     // A new app saves the samples by itself.

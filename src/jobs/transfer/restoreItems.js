@@ -2,10 +2,12 @@ import { writeAlias } from '../../database/aliases.js';
 import { describeContent } from '../../database/contents.js';
 import { findItems, insertItems, lookUpAddresses } from '../../database/items.js';
 import { insertListings } from '../../database/listings.js';
+import { insertPassages } from '../../database/passages.js';
 import { insertPlaces } from '../../database/places.js';
 import { deletionKeysOf, isSameStory } from '../../rules/identity.js';
 import { DELETED_STATUS, isSaved } from '../../rules/status.js';
 import { EMPTY_CONTENT } from '../../text/content.js';
+import { loadItem, rangeIn } from '../content.js';
 import { mergeInto } from '../library/mergeItems.js';
 import { findLaterDeletions } from './restoreDeletions.js';
 import { restoreFolders } from './restoreFolders.js';
@@ -26,6 +28,7 @@ export async function restoreItems(app, records, restoring) {
     return {
       ...record,
       ...describeContent(content),
+      author: content.author ?? record.author,
       content,
       folderId: folderIds.get(record.folder) ?? null,
     };
@@ -66,6 +69,8 @@ async function restoreBatch(app, items, restoring) {
   await insertPlaces(app.db, fresh);
   for (const { id, aliases } of fresh)
     for (const alias of aliases) await writeAlias(app.db, alias, id);
+  for (const item of items)
+    if (item.passages.length > 0) await restorePassages(app, item, restoring);
 
   const listings = items.flatMap(({ id, listings: listed }) =>
     listed.map(({ siteId, listedAt }) => ({
@@ -78,6 +83,24 @@ async function restoreBatch(app, items, restoring) {
     app.db,
     listings.filter(({ siteId }) => siteId),
   );
+}
+
+async function restorePassages(app, { id, content, passages }, restoring) {
+  const here = await loadItem(app, restoring.itemIds.get(id) ?? id);
+  if (!here) return;
+  const isDeletedSince = await findLaterDeletions(
+    app,
+    passages.map((passage) => passage.id),
+    restoring,
+  );
+  const moved = passages
+    .filter((passage) => !isDeletedSince(passage.id, passage.keptAt))
+    .map((passage) => ({
+      ...passage,
+      ...rangeIn(here.content.text, content.text, passage),
+      itemId: here.id,
+    }));
+  await insertPassages(app.db, moved);
 }
 
 function countedAs(twin, isUnwanted) {

@@ -1,10 +1,23 @@
+import { insertMutedWords } from '../../database/mutedWords.js';
+import { writeIcon } from '../../database/pictures.js';
 import { writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, insertSites, updateSite } from '../../database/sites.js';
+import { renameSite } from '../feeds/editSite.js';
 import { findFollowed, toSite } from '../feeds/follow.js';
 import { findLaterDeletions } from './restoreDeletions.js';
 
 // What the listener has set for a site, as opposed to what its checks have found.
-const choicesOf = ({ playFirst, saveEvery, changedAt }) => ({ playFirst, saveEvery, changedAt });
+const CHOICES = [
+  'title',
+  'feedUrl',
+  'login',
+  'groupName',
+  'playFirst',
+  'saveEvery',
+  'isLeftOut',
+  'changedAt',
+];
+const choicesOf = (record) => Object.fromEntries(CHOICES.map((name) => [name, record[name]]));
 
 export async function restoreSites(app, records, restoring) {
   const { db } = app;
@@ -17,7 +30,10 @@ export async function restoreSites(app, records, restoring) {
     const id = idOf(record);
     const here = (await findSite(db, id)) ?? (await findFollowed(app, [feedUrl]));
     if (here) {
-      if (changedAt > here.changedAt) await updateSite(db, here.id, choicesOf(record));
+      if (changedAt > here.changedAt) {
+        if (record.title !== here.title) await renameSite(app, here.id, record.title);
+        await updateSite(db, here.id, choicesOf(record));
+      }
       result.duplicates += 1;
     } else if (isDeletedSince(id, Math.max(followedAt, changedAt))) {
       result.deleted += 1;
@@ -30,4 +46,24 @@ export async function restoreSites(app, records, restoring) {
     }
     siteIds.set(id, here?.id ?? id);
   }
+}
+
+export async function restoreMutedWords(app, records, restoring) {
+  const isDeletedSince = await findLaterDeletions(
+    app,
+    records.map(({ id }) => id),
+    restoring,
+  );
+  const words = records
+    .filter(({ id, addedAt }) => !isDeletedSince(id, addedAt))
+    .map((word) => ({ ...word, siteId: word.siteId && restoring.siteIds.get(word.siteId) }));
+  await insertMutedWords(
+    app.db,
+    words.filter(({ siteId }) => siteId !== undefined),
+  );
+}
+
+export async function restoreIcons({ db }, records) {
+  for (const { host, src } of records)
+    await writeIcon(db, `https://${host}`, src, { isFallback: true });
 }

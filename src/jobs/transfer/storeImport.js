@@ -1,17 +1,22 @@
+import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
+import { Outcome } from '../../config/outcomes.js';
 import { ensureFolders } from '../../database/folders.js';
 import { insertItems, lookUpAddresses, updateItems } from '../../database/items.js';
 import { isPage } from '../../rules/identity.js';
 import { isSaved } from '../../rules/status.js';
-import { atomic } from '../atomic.js';
+import { countSpokenWords } from '../../text/content.js';
+import { isEnglish } from '../../text/language.js';
+import { runStepsYielding } from '../../text/steps.js';
+import { longAtomic } from '../atomic.js';
 import { addSites, toSite } from '../feeds/follow.js';
 import { fitFolderName } from '../library/folders.js';
 import { withFreeIds } from '../library/freeIds.js';
 import { toLinkItem } from '../library/save.js';
 
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 250;
 
 /** Stores what readImport found, all of it or none. Returns `{ added, duplicates, failed }`. */
-export const storeImport = atomic(
+export const storeImport = longAtomic(
   async (app, { feeds, articles, duplicates, failed }, onProgress) => {
     const now = app.clock.now();
     let added = await addSites(
@@ -22,13 +27,15 @@ export const storeImport = atomic(
     const rows = [...articles].reverse();
     for (let from = 0; from < rows.length; from += ROWS_PER_STEP) {
       await onProgress(from / rows.length);
-      added += await storeRows(app, rows.slice(from, from + ROWS_PER_STEP), now);
+      added += await storeRows(app, rows.slice(from, from + ROWS_PER_STEP), now, () =>
+        onProgress(from / rows.length),
+      );
     }
     return { added, duplicates: duplicates + feeds.length + rows.length - added, failed };
   },
 );
 
-async function storeRows(app, rows, now) {
+async function storeRows(app, rows, now, letOthersIn) {
   const { db } = app;
   const itemsAt = await lookUpAddresses(
     db,
@@ -49,8 +56,32 @@ async function storeRows(app, rows, now) {
       isDeleted: false,
     };
     if (post) await updateItems(db, [post.id], status);
-    else links.push({ ...toLinkItem(row.url, row.title), ...status });
+    else {
+      const { author, tags, readContent } = row;
+      const text = readContent && (await readText(app, row, letOthersIn));
+      links.push(
+        Object.assign(
+          toLinkItem(row.url, row.title),
+          status,
+          { author, tags: tags?.join(', ') },
+          text,
+        ),
+      );
+    }
   }
   await insertItems(db, await withFreeIds(app, links));
   return unsaved.length;
+}
+
+// An export's own copy of the text outlasts the link.
+async function readText({ log }, row, letOthersIn) {
+  const content = await runStepsYielding(row.readContent(), letOthersIn).catch(
+    log.caught('importing a text'),
+  );
+  await letOthersIn();
+  const wordCount = content ? countSpokenWords(content) : 0;
+  if (wordCount === 0) return null;
+  // Other apps store their own error messages, and teasers, as text.
+  if (wordCount < MIN_ARTICLE_WORDS) return { content };
+  return { content, outcome: isEnglish(content.text) ? Outcome.OK : Outcome.NON_ENGLISH };
 }

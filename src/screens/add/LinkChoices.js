@@ -48,7 +48,11 @@ export default function LinkChoices({ link, onLookUp, onLogin, onDone }) {
       lines={3}
       control={
         !feed.isFollowed && (
-          <Button isSmall label={t('site.follow')} onPress={choose(follow(feed))} />
+          <Button
+            isSmall
+            label={t('site.follow')}
+            onPress={choose(follow({ ...feed, icon: page?.icon }))}
+          />
         )
       }
     />

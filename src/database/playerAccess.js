@@ -1,0 +1,76 @@
+import pLimit from 'p-limit';
+
+const STORAGE_KEY = 'writesToRedo';
+
+/**
+ * Lets the player use the database during an import or a restore, by joining that transaction. Its
+ * writes would go with a rollback or a kill, so they are also noted outside, and then made again.
+ */
+export async function createPlayerAccess(connection, direct, { prefsStorage, log }) {
+  const inTurn = pLimit(1);
+  // While a long transaction is queued or open, this resolves once it has begun.
+  let opening = null;
+  let writes = JSON.parse((await prefsStorage.getItem(STORAGE_KEY)) ?? '[]');
+
+  function note(list) {
+    writes = list;
+    return prefsStorage
+      .setItem(STORAGE_KEY, JSON.stringify(writes))
+      .catch(log.caught('noting a write'));
+  }
+
+  async function redo() {
+    for (const [sql, params] of writes)
+      await direct.run(sql, params).catch(log.caught('redoing a write'));
+  }
+
+  const forget = () => writes.length > 0 && note([]);
+
+  const joined = {
+    ...direct,
+    transaction: (work) => work(joined),
+    async run(sql, params) {
+      const changes = await direct.run(sql, params);
+      note([...writes, [sql, params ?? []]]);
+      return changes;
+    },
+  };
+
+  /** Makes the task that runs `work` through `inTransaction`, with the player let in. */
+  function share(inTransaction, work) {
+    let markOpen;
+    const opened = new Promise((resolve) => (markOpen = resolve));
+    opening = opened;
+    async function close() {
+      if (opening === opened) opening = null;
+      markOpen();
+      await inTurn(() => {});
+    }
+    return async () => {
+      try {
+        return await inTransaction((inside) => {
+          markOpen();
+          return work(inside).finally(close);
+        });
+      } catch (error) {
+        await close().then(redo);
+        throw error;
+      } finally {
+        await forget();
+      }
+    };
+  }
+
+  const route =
+    (method) =>
+    (...args) => {
+      const opened = opening;
+      return opened
+        ? inTurn(() => opened.then(() => joined[method](...args)))
+        : connection[method](...args);
+    };
+
+  await redo().then(forget);
+  const methods = ['all', 'first', 'run', 'transaction'].map((method) => [method, route(method)]);
+  return { share, connection: { ...connection, ...Object.fromEntries(methods) } };
+}
