@@ -6,7 +6,12 @@ import Button from './Button.js';
 import Icon from './Icon.js';
 
 /** A plain note within a screen. `actions` are the props of its Buttons. */
-export default function Banner({ icon = 'information-circle-outline', message, actions }) {
+export default function Banner({
+  icon = 'information-circle-outline',
+  message,
+  actions,
+  children,
+}) {
   const styles = useStyles();
   return (
     <View role="status" style={styles.banner}>
@@ -16,6 +21,7 @@ export default function Banner({ icon = 'information-circle-outline', message, a
           {message}
         </AppText>
       </View>
+      {children && <View style={styles.extra}>{children}</View>}
       {actions && (
         <View style={styles.actions}>
           {actions.filter(Boolean).map((action) => (
@@ -36,5 +42,6 @@ const useStyles = paletteStyles((palette) => ({
   },
   line: { flexDirection: 'row', gap: space.small, padding: space.medium },
   message: { flex: 1 },
+  extra: { paddingHorizontal: space.medium, paddingBottom: space.gutter },
   actions: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -space.medium, paddingLeft: 28 },
 }));

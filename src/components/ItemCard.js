@@ -6,6 +6,7 @@ import Button from './Button.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
+import { screenReaderActions } from './screenReaderActions.js';
 import Tappable from './Tappable.js';
 
 /**
@@ -17,6 +18,10 @@ export default function ItemCard({
   when,
   folderName,
   excerpt,
+  siteIcon,
+  thumbnail,
+  isSelected,
+  onSelect,
   length,
   status,
   isPlaying,
@@ -29,18 +34,17 @@ export default function ItemCard({
   const { title, siteName } = item;
   const actions = [...shortcuts, { label: t('item.more'), run: onMenu }];
   const labelFor = (action) => t('item.actionOn', { action, title });
+  const opening = { ...screenReaderActions(actions), onPress: onOpen, onLongPress: onMenu };
+  const selecting = { role: 'checkbox', 'aria-checked': isSelected, onPress: onSelect };
   return (
     <Card role="article" aria-label={title}>
-      <Tappable
-        style={styles.body}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions.find(({ label }) => label === nativeEvent.actionName)?.run()
-        }
-        onPress={onOpen}
-        onLongPress={onMenu}
-      >
+      <Tappable style={styles.body} {...(onSelect ? selecting : opening)}>
         <View style={styles.source}>
+          {onSelect ? (
+            <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={20} />
+          ) : (
+            siteIcon
+          )}
           <AppText variant="tag" tone="accent" numberOfLines={1} style={styles.fill}>
             {siteName}
           </AppText>
@@ -48,14 +52,19 @@ export default function ItemCard({
             {when}
           </AppText>
         </View>
-        <AppText variant="strong" tone={item.isHeard ? 'faint' : 'text'} numberOfLines={3}>
-          {title}
-        </AppText>
-        {Boolean(excerpt) && (
-          <AppText variant="detail" tone="secondary" numberOfLines={2}>
-            {excerpt}
-          </AppText>
-        )}
+        <View style={styles.story}>
+          <View style={styles.words}>
+            <AppText variant="strong" tone={item.isHeard ? 'faint' : 'text'} numberOfLines={3}>
+              {title}
+            </AppText>
+            {Boolean(excerpt) && (
+              <AppText variant="detail" tone="secondary" numberOfLines={2}>
+                {excerpt}
+              </AppText>
+            )}
+          </View>
+          {thumbnail}
+        </View>
       </Tappable>
       <View style={styles.footer}>
         <View style={styles.facts}>
@@ -107,7 +116,9 @@ export default function ItemCard({
 
 const styles = StyleSheet.create({
   body: { gap: space.tiny, paddingHorizontal: space.gutter, paddingTop: 14 },
-  source: { flexDirection: 'row', gap: space.small },
+  source: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: 22 },
+  story: { flexDirection: 'row', gap: space.medium },
+  words: { flex: 1, gap: space.tiny },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   footer: {

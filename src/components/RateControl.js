@@ -6,13 +6,18 @@ import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import LabelledSlider from './LabelledSlider.js';
 
-export default function RateControl({ rate, onChange, style }) {
+export default function RateControl({ rate, isCompact, onChange, style }) {
   const [dragged, setDragged] = useState(null);
   const shown = t('player.rate', { rate: Number((dragged ?? rate).toFixed(2)) });
   return (
     <View style={[styles.control, style]}>
-      <AppText variant="label" tone="secondary" aria-live="polite" style={styles.value}>
-        {t('player.speedIs', { rate: shown })}
+      <AppText
+        variant="label"
+        tone="secondary"
+        aria-live="polite"
+        style={[styles.value, isCompact && styles.compact]}
+      >
+        {isCompact ? shown : t('player.speedIs', { rate: shown })}
       </AppText>
       <IconButton
         icon="remove"
@@ -41,4 +46,5 @@ export default function RateControl({ rate, onChange, style }) {
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 86, fontVariant: ['tabular-nums'] },
+  compact: { minWidth: 48, textAlign: 'right' },
 });

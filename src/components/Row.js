@@ -14,7 +14,7 @@ export default function Row({ icon, title, detail, tone, lines, mark, control, .
   return (
     <View style={styles.row}>
       <Body style={[styles.body, control && styles.beforeControl]} {...press}>
-        {icon && <IconTile name={icon} tone={tone} />}
+        {typeof icon === 'string' ? <IconTile name={icon} tone={tone} /> : icon}
         <View style={styles.words}>
           <AppText tone={tone} numberOfLines={lines}>
             {title}

@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
@@ -14,8 +15,12 @@ const MAX_WIDTH = 560;
 const TALL = ['80%'];
 const SLIDE = { duration: 220 };
 
-/** As high as its content, or with `isTall` high enough to keep a field above the keyboard. */
-export default function Sheet({ title, isTall, onClose, children }) {
+/**
+ * As high as its content, or with `isTall` high enough to keep a field above the keyboard. Content
+ * with drags of its own gives a `scrollRef`, and then the sheet isn't dragged.
+ */
+export default function Sheet({ title, isTall, scrollRef, onClose, children }) {
+  const Scroller = scrollRef ? Animated.ScrollView : BottomSheetScrollView;
   const styles = useStyles();
   const width = usePageWidth();
   const { height } = useWindowDimensions();
@@ -29,6 +34,7 @@ export default function Sheet({ title, isTall, onClose, children }) {
         accessibilityLabel={null}
         animationConfigs={SLIDE}
         enablePanDownToClose
+        enableContentPanningGesture={!scrollRef}
         enableDynamicSizing={!isTall}
         snapPoints={isTall ? TALL : undefined}
         maxDynamicContentSize={height * 0.85}
@@ -37,7 +43,7 @@ export default function Sheet({ title, isTall, onClose, children }) {
         containerStyle={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Scroller ref={scrollRef} keyboardShouldPersistTaps="handled">
           <View style={styles.header}>
             <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
               {title}
@@ -45,7 +51,7 @@ export default function Sheet({ title, isTall, onClose, children }) {
             <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={onClose} />
           </View>
           <View style={[styles.content, { paddingBottom: bottom + space.large }]}>{children}</View>
-        </BottomSheetScrollView>
+        </Scroller>
       </BottomSheet>
     </Scrim>
   );

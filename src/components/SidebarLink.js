@@ -12,7 +12,7 @@ export default function SidebarLink({ icon, title, isCurrent, ...props }) {
       style={[styles.link, isCurrent && styles.current]}
       {...props}
     >
-      <Icon name={icon} size={20} />
+      {typeof icon === 'string' ? <Icon name={icon} size={20} /> : icon}
       <AppText
         variant={isCurrent ? 'strong' : 'body'}
         tone={isCurrent ? 'accent' : 'text'}

@@ -5,8 +5,11 @@ import { paletteStyles, usePalette } from '../context/appearance.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
+// A pasted text keeps its paragraphs, and Return still submits.
+const LINE_BREAKS = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true };
+
 /** With an `icon`, the label is for screen readers only. `control` sits inside, at the right. */
-export default function TextField({ label, icon, control, error, ...props }) {
+export default function TextField({ label, icon, control, error, keepsLineBreaks, ...props }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -23,7 +26,8 @@ export default function TextField({ label, icon, control, error, ...props }) {
           autoCorrect={false}
           placeholderTextColor={usePalette().dimmed}
           maxFontSizeMultiplier={2}
-          style={styles.input}
+          style={[styles.input, keepsLineBreaks && styles.oneLine]}
+          {...(keepsLineBreaks && LINE_BREAKS)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...props}
@@ -53,6 +57,12 @@ const useStyles = paletteStyles((palette) => ({
   },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
+  oneLine: {
+    height: TOUCH_TARGET,
+    paddingVertical: 0,
+    lineHeight: TOUCH_TARGET,
+    overflow: 'hidden',
+  },
   input: {
     flex: 1,
     minWidth: 0,

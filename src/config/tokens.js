@@ -17,6 +17,8 @@ export const palettes = {
     shadow: '0 2px 4px rgba(0, 0, 0, 0.1)',
     spoken: '#1C1C1E',
     dimmed: '#707070',
+    kept: '#F9EDC7',
+    found: '#D6E6F2',
   },
   dark: {
     ground: '#000000',
@@ -36,8 +38,38 @@ export const palettes = {
     shadow: '0 2px 4px rgba(0, 0, 0, 0.3)',
     spoken: '#FFFFFF',
     dimmed: '#9A9A9E',
+    kept: '#4A3F1F',
+    found: '#27445C',
   },
 };
+
+// The reader's sepia page.
+palettes.sepia = {
+  ...palettes.light,
+  card: '#F7EFDF',
+  divider: '#E6DAC2',
+  text: '#40352A',
+  secondary: '#685A48',
+  faint: '#685A48',
+  accent: '#74553E',
+  tint: '#EEE3CD',
+  outline: '#D8C8AA',
+  spoken: '#2A2119',
+  dimmed: '#766753',
+  kept: '#EFDC9F',
+};
+
+// White letters can be read on each.
+export const MONOGRAM_COLOURS = [
+  '#7A5C45',
+  '#4F6D5A',
+  '#4A6785',
+  '#8A4F55',
+  '#6A5A8A',
+  '#7D6420',
+  '#356F75',
+  '#92502E',
+];
 
 export const space = { tiny: 4, small: 8, medium: 12, gutter: 16, large: 24, margin: 32 };
 
@@ -58,10 +90,6 @@ export const typeScale = {
 
 export const READING_FONT = 'Literata';
 export const READING_SIZE = { min: 14, max: 30, step: 2 };
-
-export function readingText(fontSize) {
-  return { fontFamily: READING_FONT, fontSize, lineHeight: Math.round(fontSize * 1.6) };
-}
 
 // Text that spans a tablet is hard to read.
 export const contentColumn = {

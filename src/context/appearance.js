@@ -4,7 +4,7 @@ import { palettes } from '../config/tokens.js';
 
 const Scheme = createContext('light');
 
-/** `choice` is system, light or dark. */
+/** `choice` is system, light, dark or sepia. */
 export function AppearanceProvider({ choice = 'system', children }) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   return <Scheme value={choice === 'system' ? system : choice}>{children}</Scheme>;
@@ -15,11 +15,9 @@ export const usePalette = () => palettes[useScheme()];
 
 /** Makes a hook that gives `define(palette)` as a style sheet for the current scheme. */
 export function paletteStyles(define) {
-  const sheets = {
-    light: StyleSheet.create(define(palettes.light)),
-    dark: StyleSheet.create(define(palettes.dark)),
-  };
+  const sheets = {};
+  const sheetFor = (scheme) => (sheets[scheme] ??= StyleSheet.create(define(palettes[scheme])));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }

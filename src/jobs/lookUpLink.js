@@ -13,7 +13,7 @@ import { findPageItem } from './library/save.js';
  * plainUrl }`. `feed` is there when something can be followed, and `page` when the link may be an
  * article. `plainUrl` is an http address to offer, when one typed without its scheme didn't answer.
  */
-export async function lookUpLink(app, input) {
+export async function lookUpLink(app, input, { exceptSiteId } = {}) {
   const address = findAddress(input);
   if (!address) throw new AppError('invalidAddress');
   const { url, login } = splitLogin(address);
@@ -29,7 +29,7 @@ export async function lookUpLink(app, input) {
     page: null,
   };
   const site = await findFollowed(app, [url]);
-  if (site) return { ...found, feed: { ...site, isFollowed: true } };
+  if (site && site.id !== exceptSiteId) return { ...found, feed: { ...site, isFollowed: true } };
 
   const page = !isOffline && (await reach(app, url, login));
   if (!page) {

@@ -1,5 +1,5 @@
 import { MAX_QUEUE_LENGTH, NEW_POSTS_SHOWN } from '../config/limits.js';
-import { findItems } from '../database/items.js';
+import { findItem, findItems } from '../database/items.js';
 import { listWaitingPosts } from '../database/listings.js';
 import { findPickable, listSaves } from '../database/saves.js';
 import { dayAround } from '../rules/dailyPicks.js';
@@ -56,4 +56,13 @@ export async function savesQueue(app, view) {
   }
   const unheard = view.filter === 'all' ? await gather('unheard') : [];
   return unheard.length > 0 ? unheard : gather(view.filter);
+}
+
+/** What the end of the item `id` leads to: the one queued after it, or the next of the day's. */
+export async function findItemAfter(app, { id, queuedId }) {
+  const ids = queuedId
+    ? [queuedId]
+    : [...new Set([...(await picksQueue(app)), ...(await latestQueue(app))])];
+  const nextId = ids[ids.indexOf(id) + 1];
+  return nextId ? findItem(app.db, nextId) : null;
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { space } from '../config/tokens.js';
 import Folder from '../screens/library/Folder.js';
+import Passages from '../screens/library/Passages.js';
 import Onboarding from '../screens/onboarding/Onboarding.js';
 import Paywall from '../screens/paywall/Paywall.js';
 import Reader from '../screens/reader/Reader.js';
@@ -11,6 +12,7 @@ import Pronunciations from '../screens/settings/Pronunciations.js';
 import Settings from '../screens/settings/Settings.js';
 import Voices from '../screens/settings/Voices.js';
 import Directory from '../screens/sites/Directory.js';
+import MutedWords from '../screens/sites/MutedWords.js';
 import Site from '../screens/sites/Site.js';
 import Sites from '../screens/sites/Sites.js';
 import Suggestions from '../screens/sites/Suggestions.js';
@@ -62,8 +64,10 @@ export default function ScreenStack({ hasReaderPane }) {
       <Screen name="Paywall" component={Paywall} getId={onlyOne} />
       <Group screenLayout={withBottomBar}>
         <Screen name="Folder" component={Folder} />
+        <Screen name="Passages" component={Passages} />
         <Screen name="Sites" component={Sites} />
         <Screen name="Site" component={Site} />
+        <Screen name="MutedWords" component={MutedWords} />
         <Screen name="Directory" component={Directory} />
         <Screen name="Suggestions" component={Suggestions} getId={onlyOne} />
         <Screen

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { paletteStyles, usePalette, useScheme } from '../context/appearance.js';
 import { useLayout } from '../context/layout.js';
+import { readerChanged } from '../store/reader.js';
 import { screenChanged } from '../store/shell.js';
 import Notice from './Notice.js';
 import Overlay from './Overlay.js';
@@ -27,11 +28,14 @@ export default function Shell() {
   const layout = useLayout();
   const hasReaderPane = isOnboarded && layout === 'twoPages';
   const [{ state, route }, setPlace] = useState({});
+  const isReading = Boolean(state && findRoute(state, 'Reader'));
 
   function noteRoute() {
     const current = containerRef.getCurrentRoute();
     if (route && current.key !== route.key) dispatch(screenChanged());
-    setPlace({ state: containerRef.getRootState(), route: current });
+    const root = containerRef.getRootState();
+    if (isReading && !findRoute(root, 'Reader')) dispatch(readerChanged({ id: null }));
+    setPlace({ state: root, route: current });
   }
 
   return (
@@ -62,7 +66,7 @@ export default function Shell() {
           {hasReaderPane && <ReaderPane route={state?.pane} />}
         </View>
         {overlay && <Overlay {...overlay} />}
-        <Notice isOverReader={Boolean(state && findRoute(state, 'Reader'))} />
+        <Notice isOverReader={isReading} />
       </View>
     </NavigationContainer>
   );

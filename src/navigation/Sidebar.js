@@ -8,6 +8,8 @@ import SidebarLink from '../components/SidebarLink.js';
 import { READING_FONT, space } from '../config/tokens.js';
 import { paletteStyles } from '../context/appearance.js';
 import { t } from '../i18n/index.js';
+import SiteIcon from '../screens/pictures/SiteIcon.js';
+import SiteGroup, { withGroups } from '../screens/sites/SiteGroup.js';
 import { useSitesQuery } from '../store/queries.js';
 import { rootNavigation } from './rootNavigation.js';
 import { TABS } from './tabList.js';
@@ -26,14 +28,17 @@ export default function Sidebar({ route }) {
   const { top, bottom } = useSafeAreaInsets();
   const { data: sites } = useSitesQuery();
 
-  const renderSite = ({ item: { id, title, playFirst } }) => (
-    <SidebarLink
-      icon={playFirst ? 'star' : 'logo-rss'}
-      title={title}
-      isCurrent={route.name === 'Site' && route.params.id === id}
-      onPress={() => showDetail('Site', { id })}
-    />
-  );
+  const renderRow = ({ item: row }) =>
+    row.siteIds ? (
+      <SiteGroup group={row} style={styles.group} />
+    ) : (
+      <SidebarLink
+        icon={<SiteIcon url={row.homeUrl} name={row.title} size={20} />}
+        title={row.title}
+        isCurrent={route.name === 'Site' && route.params.id === row.id}
+        onPress={() => showDetail('Site', { id: row.id })}
+      />
+    );
 
   return (
     <View
@@ -64,10 +69,17 @@ export default function Sidebar({ route }) {
         })}
       </View>
       <SectionTitle style={styles.caption}>{t('sites.title')}</SectionTitle>
+      <SidebarLink
+        icon="logo-rss"
+        title={t('sites.all')}
+        isCurrent={route.name === 'Sites'}
+        onPress={() => showDetail('Sites')}
+      />
       <FlashList
-        data={sites}
+        data={withGroups(sites ?? [])}
+        getItemType={(row) => (row.siteIds ? 'group' : 'site')}
         keyExtractor={({ id }) => id}
-        renderItem={renderSite}
+        renderItem={renderRow}
         contentContainerStyle={{ paddingBottom: bottom + space.gutter }}
         ListFooterComponent={
           <SidebarLink
@@ -93,5 +105,6 @@ const useStyles = paletteStyles((palette) => ({
     marginBottom: space.small,
   },
   name: { fontFamily: READING_FONT, fontWeight: '400' },
+  group: { marginLeft: space.gutter, marginRight: space.small },
   caption: { marginTop: space.large, marginBottom: space.small, marginHorizontal: 20 },
 }));

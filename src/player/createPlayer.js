@@ -106,6 +106,7 @@ export function createPlayer(sharedApp, { getPrefs, onError }) {
     step: (unit, direction) =>
       itemPlayer.seek((content, position) => positionAfterStep(content, position, unit, direction)),
     setSleep: createSleepTimer(context, pause),
+    setArtwork: (artwork) => playback.update({ artwork }),
     applyPrefs: itemPlayer.applyPrefs,
     say: itemPlayer.say,
   };

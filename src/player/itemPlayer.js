@@ -47,6 +47,7 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
       sentence: null,
       word: null,
       section: null,
+      artwork: null,
       isStarted: false,
       isFetching: false,
       problem: null,

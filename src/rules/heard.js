@@ -1,3 +1,5 @@
+import { ItemKind } from '../config/itemKinds.js';
+import { positionAt } from '../text/progress.js';
 import { secondsLeft } from './pace.js';
 
 const HEARD_PROGRESS = 0.95;
@@ -19,4 +21,9 @@ export function countsAsHeard(item, rate) {
 export function minutesLeft(item, rate) {
   const seconds = secondsLeft(hasPlace(item) ? item : { ...item, progress: 0 }, rate);
   return Math.max(1, Math.round(seconds / 60));
+}
+
+/** Where the reader opens an item that hasn't been read by eye. A book opens at its body. */
+export function openingPosition(item, content) {
+  return resumePosition(item) || (item.kind === ItemKind.BOOK ? positionAt(content, 0) : 0);
 }

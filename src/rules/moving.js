@@ -1,4 +1,5 @@
 import { indexAt, sectionsOf } from '../text/content.js';
+import { sentenceAt, sentenceBefore } from '../text/sentences.js';
 
 // Going back within this many characters of a start goes to the start before it.
 export const JUST_STARTED = 45;
@@ -16,4 +17,15 @@ export function positionAfterStep(content, position, unit, direction) {
   if (direction > 0) return starts.find((start) => start > position) ?? position;
   const here = starts.findLastIndex((start) => start <= position);
   return starts[position - starts[here] < JUST_STARTED ? here - 1 : here] ?? 0;
+}
+
+// A listener who wants to keep a sentence reaches the button a word or two into the next.
+const REACTION_LENGTH = 12;
+
+export function sentenceJustHeard({ text, blocks }, position) {
+  const current = sentenceAt(text, position);
+  const earlier =
+    position - current.start < REACTION_LENGTH &&
+    blocks.findLast(({ isSpoken, start }) => isSpoken && start < current.start);
+  return earlier ? sentenceBefore(text, Math.min(earlier.end, current.start)) : current;
 }

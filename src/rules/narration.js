@@ -12,8 +12,8 @@ const SAYS_WHO = /\b(?:said|says|wrote|writes|told)\b/;
 /** Whether speech should go back to the start of the sentence, after a pause since `placedAt`. */
 export const shouldRewind = ({ placedAt }, now) => now - placedAt > REWIND_AFTER;
 
-// An untitled post is listed under its opening words, which are about to be read.
-const isTitleBorrowed = ({ title, excerpt }) =>
+/** An untitled post is listed under its opening words. */
+export const isTitleBorrowed = ({ title, excerpt }) =>
   title === excerpt || (title.endsWith('…') && excerpt.startsWith(title.slice(0, -1)));
 
 /** The lines that say what is about to be read. `isNext` means that it follows another item. */

@@ -1,7 +1,11 @@
 import { READING_SIZE } from '../config/tokens.js';
+import { LINE_SPACINGS, TYPEFACES } from '../config/typefaces.js';
 import { clampRate } from './pace.js';
 
 export const APPEARANCES = ['system', 'light', 'dark'];
+export const PAGE_COLOURS = ['plain', 'sepia'];
+export const PICTURE_SETTINGS = ['always', 'wifi', 'never'];
+export const LIBRARY_SORTS = ['newest', 'oldest', 'shortest'];
 export const MAX_PRONUNCIATION_LENGTH = 60;
 // The listener's own choices, which a backup carries to another phone.
 export const CHOICES = {
@@ -11,6 +15,11 @@ export const CHOICES = {
   neverSaid: [],
   appearance: 'system',
   textSize: 18,
+  typeface: 'literata',
+  lineSpacing: 'normal',
+  pageColour: 'plain',
+  pictures: 'always',
+  librarySort: 'newest',
   isReminderOn: false,
   reminderHour: 8,
   reminderMinute: 0,
@@ -25,6 +34,7 @@ export const defaultPrefs = {
   firstVersion: null,
 };
 
+const isOneOf = (values) => (value) => values.includes(value);
 const isBoolean = (value) => typeof value === 'boolean';
 const isTextOrNull = (value) => value === null || typeof value === 'string';
 const isBetween = (min, max) => (value) => Number.isInteger(value) && value >= min && value <= max;
@@ -39,7 +49,12 @@ const CHECKS = new Map(
       Array.isArray(list) && list.every((pair) => isTerm(pair?.written) && isTerm(pair.said)),
     neverSaid: (list) =>
       Array.isArray(list) && list.every((sentence) => typeof sentence === 'string'),
-    appearance: (value) => APPEARANCES.includes(value),
+    appearance: isOneOf(APPEARANCES),
+    typeface: isOneOf(Object.keys(TYPEFACES)),
+    lineSpacing: isOneOf(Object.keys(LINE_SPACINGS)),
+    pageColour: isOneOf(PAGE_COLOURS),
+    pictures: isOneOf(PICTURE_SETTINGS),
+    librarySort: isOneOf(LIBRARY_SORTS),
     textSize: isBetween(READING_SIZE.min, READING_SIZE.max),
     isReminderOn: isBoolean,
     reminderHour: isBetween(0, 23),

@@ -12,10 +12,12 @@ import { command } from './commands/command.js';
 import { changePrefs } from './commands/settings.js';
 import { suggestOnce } from './commands/transfer.js';
 import { tidyUpAfterUndo } from './commands/undo.js';
+import { keepArtworkCurrent, keepIconsCurrent, keepSearchCurrent } from './derived.js';
 import { createImporter } from './importer.js';
 import { playbackSlice } from './playback.js';
 import { prefsSlice, readPrefs } from './prefs.js';
 import { queries } from './queries.js';
+import { readerSlice } from './reader.js';
 import { noticeShown, shellSlice } from './shell.js';
 import { transferSlice } from './transfer.js';
 import {
@@ -41,7 +43,14 @@ export const openStore = sharedPerServices(async (services, { navigation, onUpgr
   });
   const context = { app, player, navigation, importer: createImporter(app) };
   const store = configureStore({
-    reducer: combineSlices(playbackSlice, prefsSlice, shellSlice, transferSlice, queries),
+    reducer: combineSlices(
+      playbackSlice,
+      prefsSlice,
+      readerSlice,
+      shellSlice,
+      transferSlice,
+      queries,
+    ),
     preloadedState: { prefs, playback: player.getState() },
     middleware: (getDefault) =>
       getDefault({
@@ -62,6 +71,9 @@ export const openStore = sharedPerServices(async (services, { navigation, onUpgr
   watchLinks(store, app);
   tidyUpAfterUndo(store);
   keepWidgetsCurrent(app);
+  keepIconsCurrent(store, app);
+  keepArtworkCurrent(store, player);
+  keepSearchCurrent(app);
   return store;
 });
 

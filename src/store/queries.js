@@ -1,17 +1,22 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { readContent } from '../database/contents.js';
+import { listFailedDownloads, measureDownloads } from '../database/downloads.js';
 import { readEntitlement } from '../database/entitlement.js';
 import { listFolders } from '../database/folders.js';
 import { findItem, findItems } from '../database/items.js';
 import { listPosts } from '../database/listings.js';
-import { listSaves } from '../database/saves.js';
+import { listMutedWords } from '../database/mutedWords.js';
+import { findPassages, listPassages } from '../database/passages.js';
+import { listSaves, listStartedBooks } from '../database/saves.js';
 import { findSite, listSites } from '../database/sites.js';
 import { explain } from '../i18n/AppError.js';
 import { findFeedOfPage } from '../jobs/feeds/discoverFeed.js';
+import { previewMuting } from '../jobs/feeds/muting.js';
 import { findSuggestions } from '../jobs/feeds/suggestions.js';
+import { searchTexts } from '../jobs/library/searchTexts.js';
 import { lookUpLink } from '../jobs/lookUpLink.js';
 import { explainNoPicks, listPicks } from '../jobs/picks.js';
-import { listNewPosts } from '../jobs/queues.js';
+import { findItemAfter, listNewPosts } from '../jobs/queues.js';
 import { listVoices } from '../player/voices.js';
 import { shellChanged } from './shell.js';
 
@@ -24,6 +29,9 @@ export const TAGS = [
   'folders',
   'dailyPicks',
   'entitlement',
+  'passages',
+  'downloads',
+  'mutedWords',
   'voices',
   'plans',
 ];
@@ -52,20 +60,29 @@ export const queries = createApi({
       build.infiniteQuery({
         providesTags,
         infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
-        queryFn: reading(({ db, clock }, { queryArg, pageParam }) =>
-          list(db, { ...queryArg, after: pageParam, now: clock.now() }),
+        queryFn: reading((app, { queryArg, pageParam }) =>
+          list(app, { ...queryArg, after: pageParam, now: app.clock.now() }),
         ),
       });
 
     return {
       picks: query([...ITEM_TAGS, 'dailyPicks'], listPicks),
       newPosts: query([...ITEM_TAGS, 'dailyPicks', 'sites'], listNewPosts),
-      posts: pages(ITEM_TAGS, listPosts),
-      saves: pages(ITEM_TAGS, listSaves),
+      posts: pages(ITEM_TAGS, ({ db }, view) => listPosts(db, view)),
+      saves: pages(ITEM_TAGS, ({ db }, view) => listSaves(db, view)),
       item: query(ITEM_TAGS, ({ db }, id) => findItem(db, id)),
       items: query(ITEM_TAGS, ({ db }, ids) => findItems(db, ids)),
       // Asked for by `{ id, revision }`, so that a long text is read again only when it changes.
       content: query([], ({ db }, { id }) => readContent(db, id)),
+      itemAfter: query([], findItemAfter),
+      textMatches: pages(['items'], searchTexts),
+      startedBooks: query(ITEM_TAGS, ({ db, clock }) => listStartedBooks(db, clock.now())),
+      passages: query(['passages', 'items'], ({ db }) => listPassages(db)),
+      passagesOf: query(['passages'], ({ db }, id) => findPassages(db, [id])),
+      downloads: query(['downloads'], ({ db }) => measureDownloads(db)),
+      failedDownloads: query(['downloads'], ({ db }) => listFailedDownloads(db)),
+      mutedWords: query(['mutedWords'], ({ db }) => listMutedWords(db)),
+      mutingPreview: query(['listings'], previewMuting),
       whyNoPicks: query(['items', 'dailyPicks'], explainNoPicks),
       folders: query(['folders'], ({ db }) => listFolders(db)),
       sites: query(['sites'], ({ db }) => listSites(db)),
@@ -90,6 +107,15 @@ export const {
   useItemQuery,
   useItemsQuery,
   useContentQuery,
+  useItemAfterQuery,
+  useTextMatchesInfiniteQuery,
+  useStartedBooksQuery,
+  usePassagesQuery,
+  usePassagesOfQuery,
+  useDownloadsQuery,
+  useFailedDownloadsQuery,
+  useMutedWordsQuery,
+  useMutingPreviewQuery,
   useWhyNoPicksQuery,
   useFoldersQuery,
   useSitesQuery,

@@ -14,8 +14,8 @@ export const shellSlice = createSlice({
     // `{ message, undo }`. commands/undo.js describes `undo`.
     notice: null,
     overlay: null,
-    // `{ id, offset }` while the reader is scrolled away from the voice.
-    scrolledTo: null,
+    // The address of each host's icon.
+    icons: {},
     // The feeds that Suggestions has found so far.
     suggested: [],
     libraryFilter: 'all',
@@ -43,7 +43,6 @@ export const shellSlice = createSlice({
       // A sheet would hide the new screen, but one that holds a share must not be lost.
       if (!shell.overlay?.props.shared) shell.overlay = null;
     },
-    readerScrolled: (shell, { payload }) => ({ ...shell, scrolledTo: payload }),
   },
 });
 
@@ -56,7 +55,6 @@ export const {
   overlayOpened,
   overlayClosed,
   screenChanged,
-  readerScrolled,
 } = shellSlice.actions;
 
 /** The time to the minute, for screens. */

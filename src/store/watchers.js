@@ -1,5 +1,6 @@
 import { MINUTE } from '../config/time.js';
 import { dayOf } from '../text/calendar.js';
+import { resumeDownloads } from './commands/downloads.js';
 import { updatePicks } from './commands/items.js';
 import { refresh } from './commands/sites.js';
 import { playbackChanged } from './playback.js';
@@ -109,4 +110,5 @@ export function watchOpening({ dispatch }, { clock, foreground }) {
 const catchUpNow = () => (dispatch) => {
   dispatch(updatePicks());
   dispatch(refresh());
+  dispatch(resumeDownloads());
 };

@@ -35,7 +35,10 @@ export function findLine(text, search) {
   const terms = searchTerms(search);
   const firsts = terms.map((term) => findPhrase(text, term, 1)[0]);
   if (!firsts.every(Boolean)) return null;
-  const { start, end } = (terms.length > 1 && findPhrase(text, search, 1)[0]) || firsts[0];
+  return lineAround(text, (terms.length > 1 && findPhrase(text, search, 1)[0]) || firsts[0]);
+}
+
+export function lineAround(text, { start, end }) {
   const from = Math.min(start, wordAt(text, Math.max(0, start - BEFORE_MATCH)).start);
   const onOneLine = (part) => part.replace(/\s+/g, ' ');
   return {

@@ -32,6 +32,13 @@ export function sentenceAt(text, offset) {
   return sentence;
 }
 
+/** The last sentence that starts before `offset`, or null. */
+export function sentenceBefore(text, offset) {
+  let index = offset - 1;
+  while (isSpaceAt(text, index)) index -= 1;
+  return index < 0 ? null : sentenceAt(text, index);
+}
+
 export function splitSentences(text) {
   const sentences = [];
   for (let range = sentenceFrom(text, 0); range; range = sentenceFrom(text, range.end)) {

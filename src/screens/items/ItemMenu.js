@@ -14,9 +14,11 @@ export default function ItemMenu({ item, onClose }) {
   const actions = useItemActions(item);
   const { isHeard, isDropped } = item;
   const isInLibrary = isSaved(item);
+  const mayQueue = playing?.id !== item.id && mayPlay(item, true);
 
   const offered = {
-    playNext: playing?.id !== item.id && mayPlay(item, true),
+    playNext: mayQueue,
+    playLast: mayQueue,
     save: !isInLibrary,
     pass: isInLatest(item, now),
     move: isInLibrary,
@@ -26,6 +28,8 @@ export default function ItemMenu({ item, onClose }) {
     markUnheard: isHeard,
     drop: isInLibrary && !isDropped,
     undrop: isDropped,
+    share: Boolean(item.url),
+    rename: isInLibrary,
     fetchAgain: Boolean(item.url),
     openOriginal: hasOriginal(item),
     delete: isInLibrary,

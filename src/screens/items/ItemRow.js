@@ -1,23 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import FoundLine from '../../components/FoundLine.js';
 import ItemCard from '../../components/ItemCard.js';
 import SwipeActions from '../../components/SwipeActions.js';
+import { isTitleBorrowed } from '../../rules/narration.js';
 import { pausePlayback, playItem } from '../../store/commands/listening.js';
 import { selectIsSpeaking } from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
 import { overlayOpened, selectHasNetwork, selectIsOnline, selectNow } from '../../store/shell.js';
-import { describeLength, describeStatus, mayPlay } from './describeItem.js';
+import SiteIcon from '../pictures/SiteIcon.js';
+import Thumbnail from '../pictures/Thumbnail.js';
+import { describeLength, describeStatus, mayPlay, siteAddressOf } from './describeItem.js';
 import { useItemActions } from './useItemActions.js';
 
 const SHORTCUTS = {
+  books: ['snooze', 'drop'],
   picks: ['snooze', 'drop'],
   posts: ['save', 'pass'],
   saves: ['move', 'snooze', 'delete'],
 };
 
-/** `list` says what the row is among: picks, posts or saves. */
-function ItemRow({ item, list, when, folderName }) {
+/** `list` says what the row is among: books, picks, posts or saves. */
+function ItemRow({ item, list, when, folderName, isSelected, onSelect }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const rate = useSelector(selectRate);
@@ -32,7 +37,17 @@ function ItemRow({ item, list, when, folderName }) {
       item={item}
       when={when}
       folderName={folderName}
-      excerpt={list === 'posts' && item.excerpt}
+      excerpt={
+        item.line ? (
+          <FoundLine line={item.line} />
+        ) : (
+          (list === 'posts' || list === 'saves') && !isTitleBorrowed(item) && item.excerpt
+        )
+      }
+      siteIcon={<SiteIcon url={siteAddressOf(item)} name={item.siteName} size={18} />}
+      thumbnail={item.image && <Thumbnail item={item} size={72} />}
+      isSelected={isSelected}
+      onSelect={onSelect && (() => onSelect(item))}
       length={describeLength(item, rate)}
       status={describeStatus(item, { now, isOnline, isPost: list === 'posts' })}
       isPlaying={isPlaying}

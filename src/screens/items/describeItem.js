@@ -1,3 +1,4 @@
+import { ItemKind } from '../../config/itemKinds.js';
 import { Outcome } from '../../config/outcomes.js';
 import { t } from '../../i18n/index.js';
 import { isSummary, needsFetch, obstacleOf } from '../../rules/fullText.js';
@@ -9,6 +10,9 @@ import { formatDate } from '../../text/calendar.js';
 export function mayPlay(item, hasNetwork) {
   return !obstacleOf(item) || (hasNetwork && needsFetch(item));
 }
+
+/** An address on the site that an item is named after. A link blog's own is not the one it links to. */
+export const siteAddressOf = ({ kind, url }) => (kind === ItemKind.NOTE ? null : url);
 
 export const hasOriginal = ({ url, fileName }) => Boolean(url ?? fileName);
 

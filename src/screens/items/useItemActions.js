@@ -1,7 +1,8 @@
 import { useDispatch } from 'react-redux';
 import { t } from '../../i18n/index.js';
 import { fetchTextAgain, openOriginal } from '../../store/commands/items.js';
-import { playNext } from '../../store/commands/listening.js';
+import { playLast, playNext } from '../../store/commands/listening.js';
+import { shareItem } from '../../store/commands/reading.js';
 import * as status from '../../store/commands/status.js';
 import { overlayOpened } from '../../store/shell.js';
 
@@ -16,6 +17,7 @@ export function useItemActions(item) {
   });
   return {
     playNext: action('playNext', 'return-down-forward-outline', playNext(ids)),
+    playLast: action('playLast', 'list-outline', playLast(ids)),
     save: action('save', 'bookmark-outline', status.saveItems(ids)),
     pass: action('pass', 'leaf-outline', status.passPosts(ids)),
     snooze: action('snooze', 'time-outline', status.snoozeItems(ids)),
@@ -24,7 +26,9 @@ export function useItemActions(item) {
     undrop: action('undrop', 'arrow-undo-outline', status.undropItems(ids)),
     markHeard: action('markHeard', 'checkmark-circle-outline', status.markHeard(ids)),
     markUnheard: action('markUnheard', 'ellipse-outline', status.markUnheard(ids)),
-    move: action('move', 'folder-outline', overlayOpened('move', { item })),
+    move: action('move', 'folder-outline', overlayOpened('move', { items: [item] })),
+    rename: action('rename', 'pencil-outline', overlayOpened('rename', { item })),
+    share: action('share', 'share-outline', shareItem(item)),
     fetchAgain: action('fetchAgain', 'refresh', fetchTextAgain(item.id)),
     openOriginal: action('openOriginal', 'open-outline', openOriginal(item)),
     delete: { ...action('delete', 'trash-outline', status.deleteItems(ids)), tone: 'danger' },

@@ -4,12 +4,18 @@ import { t } from '../../i18n/index.js';
 import { overlayOpened } from '../../store/shell.js';
 import LibraryList from './LibraryList.js';
 
-export default function Library() {
+export default function Library({ navigation }) {
   const dispatch = useDispatch();
   return (
     <Page
       title={t('library.title')}
       actions={[
+        {
+          icon: 'bookmarks-outline',
+          caption: t('passages.short'),
+          label: t('passages.title'),
+          onPress: () => navigation.navigate('Passages'),
+        },
         {
           icon: 'folder-open-outline',
           caption: t('folder.new'),

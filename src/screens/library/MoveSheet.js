@@ -8,7 +8,8 @@ import { moveItems } from '../../store/commands/status.js';
 import { useFoldersQuery } from '../../store/queries.js';
 import { overlayOpened } from '../../store/shell.js';
 
-export default function MoveSheet({ item, onClose }) {
+export default function MoveSheet({ items, onClose }) {
+  const ids = items.map(({ id }) => id);
   const dispatch = useDispatch();
   const { data: folders = [] } = useFoldersQuery();
   return (
@@ -19,8 +20,8 @@ export default function MoveSheet({ item, onClose }) {
             key={folder?.id ?? 'top'}
             icon={folder ? 'folder' : 'library'}
             title={folder?.name ?? t('folder.none')}
-            isChosen={(folder?.id ?? null) === item.folderId}
-            onPress={() => dispatch(moveItems([item.id], folder)).then(onClose)}
+            isChosen={items.every(({ folderId }) => folderId === (folder?.id ?? null))}
+            onPress={() => dispatch(moveItems(ids, folder)).then(onClose)}
           />
         ))}
       </RowGroup>
@@ -28,7 +29,7 @@ export default function MoveSheet({ item, onClose }) {
         kind="plain"
         icon="add"
         label={t('folder.new')}
-        onPress={() => dispatch(overlayOpened('folderName', { item }))}
+        onPress={() => dispatch(overlayOpened('folderName', { ids }))}
       />
     </Sheet>
   );

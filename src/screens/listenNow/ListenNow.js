@@ -5,7 +5,7 @@ import QueryState from '../../components/QueryState.js';
 import SectionTitle from '../../components/SectionTitle.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
-import { useNewPostsQuery, usePicksQuery } from '../../store/queries.js';
+import { useNewPostsQuery, usePicksQuery, useStartedBooksQuery } from '../../store/queries.js';
 import { overlayOpened, selectToday } from '../../store/shell.js';
 import { formatDay } from '../../text/calendar.js';
 import ItemRow from '../items/ItemRow.js';
@@ -18,6 +18,7 @@ export default function ListenNow({ navigation }) {
   const today = useSelector(selectToday);
   const picksQuery = usePicksQuery();
   const postsQuery = useNewPostsQuery();
+  const { data: books = [] } = useStartedBooksQuery();
   const picks = picksQuery.data ?? [];
   const posts = postsQuery.data ?? [];
 
@@ -39,6 +40,11 @@ export default function ListenNow({ navigation }) {
     >
       <Column style={{ gap: space.medium }}>
         <PlayToday picks={picksQuery.data} posts={postsQuery.data} />
+
+        {books.length > 0 && <SectionTitle>{t('listenNow.continue')}</SectionTitle>}
+        {books.map((book) => (
+          <ItemRow key={book.id} item={book} list="books" />
+        ))}
 
         <SectionTitle>{t('listenNow.picks')}</SectionTitle>
         <QueryState query={picksQuery}>

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText.js';
 import IconButton from '../../components/IconButton.js';
-import IconTile from '../../components/IconTile.js';
 import Tappable from '../../components/Tappable.js';
 import { space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
@@ -16,6 +15,9 @@ import {
   selectPlayingItem,
 } from '../../store/playback.js';
 import { overlayOpened } from '../../store/shell.js';
+import { siteAddressOf } from '../items/describeItem.js';
+import SiteIcon from '../pictures/SiteIcon.js';
+import Thumbnail from '../pictures/Thumbnail.js';
 
 const selectPercent = ({ playback }) => Math.round(playback.progress * 100);
 
@@ -41,7 +43,9 @@ export default function NowPlayingBar() {
           style={styles.item}
           onPress={() => navigation.navigate('Reader', { id: item.id })}
         >
-          <IconTile name="headset" />
+          <Thumbnail item={item} size={34}>
+            <SiteIcon url={siteAddressOf(item)} name={item.siteName} size={34} />
+          </Thumbnail>
           <View style={styles.words}>
             <AppText variant="label" numberOfLines={1}>
               {item.title}

@@ -1,6 +1,9 @@
+import { StatusBar } from 'expo-status-bar';
+import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState.js';
 import Page from '../../components/Page.js';
 import QueryState from '../../components/QueryState.js';
+import { AppearanceProvider, useScheme } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
 import { useItemQuery } from '../../store/queries.js';
 import OpenItem from './OpenItem.js';
@@ -9,9 +12,18 @@ import OpenItem from './OpenItem.js';
 export default function Reader({ route, navigation, onClose }) {
   const { id } = route.params;
   const query = useItemQuery(id);
+  const scheme = useScheme();
+  const isSepia = useSelector(({ prefs }) => prefs.pageColour === 'sepia');
   const exit = onClose ? { onClose } : { onBack: navigation.goBack };
 
-  if (query.currentData) return <OpenItem key={id} item={query.currentData} exit={exit} />;
+  if (query.currentData) {
+    return (
+      <AppearanceProvider choice={isSepia ? 'sepia' : scheme}>
+        {isSepia && !onClose && <StatusBar style="dark" />}
+        <OpenItem key={id} item={query.currentData} exit={exit} />
+      </AppearanceProvider>
+    );
+  }
   return (
     <Page {...exit}>
       <QueryState query={query}>

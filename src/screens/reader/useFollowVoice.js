@@ -1,71 +1,116 @@
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { resumePosition } from '../../rules/heard.js';
-import { readerScrolled } from '../../store/shell.js';
-import { scrollToText, fractionOfWindow } from './scrolling.js';
+import { SECOND } from '../../config/time.js';
+import { openingPosition } from '../../rules/heard.js';
+import { keepReadingPlace, keepScreenAwake } from '../../store/commands/reading.js';
+import { selectIsSpeaking } from '../../store/playback.js';
+import { readerChanged, selectReader } from '../../store/reader.js';
+import { fractionOfWindow, offsetAtTop, scrollToText } from './scrolling.js';
 
-// Fractions of the window's height: a sentence is left alone above LOWEST, or brought up to RESTING.
+// Fractions of the window's height: a word is left alone above LOWEST, or brought up to RESTING.
+const HIGHEST = 0.04;
 const RESTING = 0.2;
-const LOWEST = 0.8;
+const LOWEST = 0.75;
+const STORE_AFTER = 0.3 * SECOND;
 
-/** Scrolls a list of paragraphs after the voice, until the listener scrolls away from it. */
-export function useFollowVoice(item, paragraphs) {
+/** Props for a list of `blocks` that scrolls after the voice, until the listener scrolls away from it. */
+export function useFollowVoice(item, content, blocks) {
+  const { id, revision } = item;
   const dispatch = useDispatch();
   const store = useStore();
   const mayGlide = !useReducedMotion();
-  const sentence = useSelector(({ playback }) =>
-    playback.item?.id === item.id ? playback.sentence : null,
-  );
-  // Turning or folding the phone builds the list anew, so the store keeps where it was scrolled to.
-  const isAway = useSelector(({ shell }) => shell.scrolledTo?.id === item.id);
-  const [openAt] = useState(() =>
-    isAway ? store.getState().shell.scrolledTo.offset : sentence ? 0 : resumePosition(item),
-  );
+  const isSpeaking = useSelector((state) => selectIsSpeaking(state, id));
+  const isAway = useSelector((state) => selectReader(state, id).scrolledTo !== null);
+  const jump = useSelector((state) => selectReader(state, id).jump);
+  const [opening] = useState(() => findOpening(store.getState(), item, content));
   const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef(null);
   const isByHand = useRef(false);
+  const storing = useRef(null);
 
   useEffect(() => {
-    if (isLoaded && openAt > 0)
-      return scrollToText(list.current, paragraphs, { offset: openAt, fraction: 0 });
-  }, [isLoaded, openAt, paragraphs]);
+    if (isLoaded && opening.offset > 0) return scrollToText(list.current, blocks, opening);
+  }, [isLoaded, opening, blocks]);
 
   useEffect(() => {
-    if (!isLoaded || !sentence || isAway) return;
-    const fractionOf = (offset) => fractionOfWindow(list.current, paragraphs, offset);
-    if (fractionOf(sentence.start) > 0 && fractionOf(sentence.end) < LOWEST) return;
+    if (!isLoaded || !jump || jump === opening.jump) return;
     isByHand.current = false;
-    return scrollToText(list.current, paragraphs, {
-      offset: sentence.start,
-      fraction: RESTING,
-      mayGlide,
+    return scrollToText(list.current, blocks, {
+      offset: jump.start,
+      fraction: jump.start > 0 ? RESTING : 1,
     });
-  }, [isLoaded, sentence, isAway, paragraphs, mayGlide]);
+  }, [isLoaded, opening, jump, blocks]);
+
+  useEffect(() => {
+    if (!isLoaded || isAway) return;
+    let followed = isSpeaking ? null : spokenWord(store.getState(), id);
+    let cancelScroll;
+    function follow() {
+      const word = spokenWord(store.getState(), id);
+      if (!word || word === followed) return;
+      followed = word;
+      const fraction = fractionOfWindow(list.current, blocks, word.start);
+      if (fraction > HIGHEST && fraction < LOWEST) return;
+      isByHand.current = false;
+      cancelScroll?.();
+      cancelScroll = scrollToText(list.current, blocks, {
+        offset: word.start,
+        fraction: RESTING,
+        mayGlide,
+      });
+    }
+    follow();
+    const unsubscribe = store.subscribe(follow);
+    return () => {
+      unsubscribe();
+      cancelScroll?.();
+    };
+  }, [store, id, isLoaded, isAway, isSpeaking, blocks, mayGlide]);
+
+  const isFollowing = isSpeaking && !isAway;
+  useEffect(() => {
+    if (!isFollowing) return;
+    dispatch(keepScreenAwake(true));
+    return () => void dispatch(keepScreenAwake(false));
+  }, [dispatch, isFollowing]);
 
   function onScroll() {
     if (!isByHand.current) return;
-    const fractionOf = (offset) => fractionOfWindow(list.current, paragraphs, offset);
-    const isInView = sentence && fractionOf(sentence.end) > 0 && fractionOf(sentence.start) < 1;
-    const isWellInView =
-      isInView && fractionOf(sentence.start) > 0 && fractionOf(sentence.end) < LOWEST;
-    const top = paragraphs[list.current.getFirstVisibleIndex()]?.start ?? 0;
-    dispatch(
-      readerScrolled((isAway ? isWellInView : isInView) ? null : { id: item.id, offset: top }),
-    );
+    const word = isSpeaking && spokenWord(store.getState(), id);
+    const fraction = word && fractionOfWindow(list.current, blocks, word.start);
+    const isWithVoice = fraction > HIGHEST && fraction < LOWEST;
+    const top = offsetAtTop(list.current, blocks);
+    dispatch(readerChanged({ id, scrolledTo: isWithVoice ? null : top }));
+    clearTimeout(storing.current);
+    if (!isSpeaking)
+      storing.current = setTimeout(
+        () => dispatch(keepReadingPlace({ id, revision }, top)),
+        STORE_AFTER,
+      );
   }
 
   const takeInHand = () => (isByHand.current = true);
   return {
-    listProps: {
-      ref: list,
-      onScroll,
-      onScrollBeginDrag: takeInHand,
-      onTouchMove: takeInHand,
-      onWheel: takeInHand,
-      onLoad: () => setIsLoaded(true),
-    },
-    isAway: isAway && Boolean(sentence),
-    comeBack: () => dispatch(readerScrolled(null)),
+    ref: list,
+    onScroll,
+    onScrollBeginDrag: takeInHand,
+    onTouchMove: takeInHand,
+    onWheel: takeInHand,
+    onKeyDown: takeInHand,
+    onLoad: () => setIsLoaded(true),
   };
+}
+
+const spokenWord = ({ playback }, id) => (playback.item?.id === id ? playback.word : null);
+
+function findOpening(state, item, content) {
+  const { scrolledTo, jump } = selectReader(state, item.id);
+  const top =
+    scrolledTo ??
+    (!selectIsSpeaking(state, item.id) && item.readingPosition > 0 ? item.readingPosition : null);
+  if (top !== null) return { offset: top, fraction: 0, jump };
+  const { progress } = state.playback;
+  const word = progress > 0 && spokenWord(state, item.id);
+  return { offset: word ? word.start : openingPosition(item, content), fraction: RESTING, jump };
 }

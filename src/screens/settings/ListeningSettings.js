@@ -6,27 +6,18 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
-import { voiceInUse } from '../../rules/voices.js';
 import { changePrefs } from '../../store/commands/settings.js';
 import { selectPrefs } from '../../store/prefs.js';
-import { useVoicesQuery } from '../../store/queries.js';
+import VoiceRow from './VoiceRow.js';
 
 export default function ListeningSettings() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const prefs = useSelector(selectPrefs);
-  const { data: voices } = useVoicesQuery();
-  const voiceName = voices && (voiceInUse(voices, prefs.voiceId)?.name ?? t('voices.none'));
 
   return (
     <RowGroup title={t('settings.listening')}>
-      <Row
-        icon="volume-high-outline"
-        title={t('voices.title')}
-        detail={voiceName}
-        mark="chevron-forward"
-        onPress={() => navigation.navigate('Voices')}
-      />
+      <VoiceRow />
       <RateControl
         rate={prefs.rate}
         style={styles.rate}

@@ -23,7 +23,8 @@ const BLANK = { written: '', said: '' };
 
 export default function Pronunciations({ navigation }) {
   const dispatch = useDispatch();
-  const { pronunciations } = useSelector(selectPrefs);
+  const prefs = useSelector(selectPrefs);
+  const { pronunciations, neverSaid } = prefs;
   const [draft, setDraft] = useState(BLANK);
   const typed = { written: collapseSpaces(draft.written), said: collapseSpaces(draft.said) };
   const store = (list) => dispatch(changePrefs({ pronunciations: list }));
@@ -33,9 +34,9 @@ export default function Pronunciations({ navigation }) {
     if (await store([typed, ...others])) setDraft(BLANK);
   }
 
-  async function remove(pair) {
-    if (await store(pronunciations.filter((other) => other !== pair)))
-      dispatch(offerUndo(t('notice.deleted'), { prefs: { pronunciations } }));
+  async function remove(list, entry) {
+    if (await dispatch(changePrefs({ [list]: prefs[list].filter((other) => other !== entry) })))
+      dispatch(offerUndo(t('notice.deleted'), { prefs: { [list]: prefs[list] } }));
   }
 
   return (
@@ -73,7 +74,7 @@ export default function Pronunciations({ navigation }) {
                     icon="trash-outline"
                     tone="danger"
                     label={t('pronunciations.remove', pair)}
-                    onPress={() => remove(pair)}
+                    onPress={() => remove('pronunciations', pair)}
                   />
                 }
                 onPress={() => dispatch(previewSpeech(pair.written))}
@@ -81,6 +82,26 @@ export default function Pronunciations({ navigation }) {
             ))}
           </RowGroup>
         )}
+        <RowGroup title={t('pronunciations.neverSaid')}>
+          {neverSaid.length === 0 && (
+            <Row title={t('pronunciations.neverSaidHint')} tone="secondary" />
+          )}
+          {neverSaid.map((sentence) => (
+            <Row
+              key={sentence}
+              title={sentence}
+              lines={3}
+              control={
+                <IconButton
+                  icon="trash-outline"
+                  tone="danger"
+                  label={t('pronunciations.remove', { written: sentence })}
+                  onPress={() => remove('neverSaid', sentence)}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
       </Column>
     </Page>
   );

@@ -6,6 +6,7 @@ import Page from '../../components/Page.js';
 import QueryState from '../../components/QueryState.js';
 import { POST_LIFETIME } from '../../config/limits.js';
 import { t } from '../../i18n/index.js';
+import { playLatest } from '../../store/commands/listening.js';
 import { usePostsInfiniteQuery, useSiteQuery } from '../../store/queries.js';
 import { overlayOpened, selectNow, selectToday } from '../../store/shell.js';
 import { formatDay } from '../../text/calendar.js';
@@ -30,6 +31,13 @@ export default function Site({ navigation, route }) {
       title={site?.title}
       onBack={navigation.goBack}
       actions={[
+        {
+          icon: 'play-circle',
+          caption: t('player.play'),
+          label: t('site.play'),
+          disabled: items.length === 0,
+          onPress: () => dispatch(playLatest([route.params.id])),
+        },
         site && {
           icon: 'close-circle-outline',
           caption: t('site.unfollow'),

@@ -3,7 +3,7 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { fetchWantedTexts } from '../../jobs/catchUp.js';
 import * as fullText from '../../jobs/fullText.js';
-import { openKeptFile } from '../../jobs/library/addFile.js';
+import { addText, openKeptFile } from '../../jobs/library/addFile.js';
 import * as folders from '../../jobs/library/folders.js';
 import * as saves from '../../jobs/library/save.js';
 import * as picks from '../../jobs/picks.js';
@@ -41,6 +41,13 @@ export const saveLink = command(async ({ app, dispatch }, url, page) => {
   await saves.saveLink(app, url, page);
   dispatch(announceSave());
 });
+
+export const saveText = command(async ({ app, navigation, dispatch }, text) => {
+  navigation.navigate('Reader', { id: await addText(app, text) });
+  dispatch(announceSave());
+});
+
+export const renameItem = request(({ app }, id, title) => saves.renameItem(app, id, title));
 
 export const openOriginal = command(({ app }, { url, fileName }) =>
   url ? app.links.open(url) : openKeptFile(app, fileName),

@@ -1,32 +1,26 @@
 import { t } from '../../i18n/index.js';
-import { loadItem } from '../../jobs/content.js';
-import { recordPlace } from '../../jobs/progress.js';
+import { savesQueue } from '../../jobs/queues.js';
 import { entriesOf } from '../../player/playback.js';
-import { queries } from '../queries.js';
-import { noticeShown, readerScrolled } from '../shell.js';
+import { readerChanged } from '../reader.js';
+import { noticeShown } from '../shell.js';
 import { command } from './command.js';
 import { itemChange, offerUndo } from './undo.js';
 
-export const playToday = command(async ({ player, dispatch }) => {
-  if (!(await player.playToday())) dispatch(noticeShown(t('notice.nothingToPlay')));
-});
+/** Makes a command of `start`, which resolves to whether there was anything to play. */
+const starting = (start) =>
+  command(async (context, ...args) => {
+    if (!(await start(context, ...args))) context.dispatch(noticeShown(t('notice.nothingToPlay')));
+  });
 
-export const playLatest = command(async ({ player, dispatch }) => {
-  if (!(await player.playLatest())) dispatch(noticeShown(t('notice.nothingToPlay')));
-});
+export const playToday = starting(({ player }) => player.playToday());
+export const playLatest = starting(({ player }, siteIds) => player.playLatest(siteIds));
+export const playSaves = starting(async ({ app, player }, view) =>
+  player.playItems(await savesQueue(app, view)),
+);
 
 export const playItem = command(({ player, dispatch }, id) => {
-  dispatch(readerScrolled(null));
+  dispatch(readerChanged({ id, scrolledTo: null }));
   return player.playNow(id);
-});
-
-/** Moves an item's place to an offset. Speech follows only if that item is playing. */
-export const seekTo = command(async ({ app, player, dispatch, getState }, id, offset) => {
-  dispatch(readerScrolled(null));
-  if (player.getState().item?.id === id) return player.seek(offset);
-  const item = await loadItem(app, id);
-  if (item) await recordPlace(app, item, offset, { rate: getState().prefs.rate });
-  dispatch(queries.util.invalidateTags(['places']));
 });
 
 export const playNext = command(async ({ player, dispatch }, ids) => {

@@ -1,15 +1,17 @@
 import { DOUBLE_TAP } from '../../config/limits.js';
 import { findItems } from '../../database/items.js';
-import { updateSite } from '../../database/sites.js';
 import { t } from '../../i18n/index.js';
 import { prepareForOffline } from '../../jobs/catchUp.js';
 import { checkAllFeeds, checkUncheckedSites } from '../../jobs/feeds/checkFeeds.js';
+import * as editing from '../../jobs/feeds/editSite.js';
 import { followSite, unfollowSite } from '../../jobs/feeds/follow.js';
+import * as muting from '../../jobs/feeds/muting.js';
+import { fitFolderName } from '../../jobs/library/folders.js';
 import { entriesOf } from '../../player/playback.js';
 import { isSaved } from '../../rules/status.js';
 import { noticeShown, overlayOpened } from '../shell.js';
-import { command, during } from './command.js';
-import { tidyUp } from './undo.js';
+import { command, during, request } from './command.js';
+import { offerUndo, tidyUp } from './undo.js';
 
 const fetchAhead = command(({ app }) => prepareForOffline(app));
 
@@ -58,6 +60,27 @@ export const unfollow = command(async ({ app, player, dispatch }, site) => {
   await dispatch(unqueueUnlisted(queued.filter(({ listedAt }) => listedAt !== null)));
 });
 
-export const changeSite = command(({ app }, id, fields) =>
-  updateSite(app.db, id, { ...fields, changedAt: app.clock.now() }),
+export const changeSite = command(({ app }, id, fields) => editing.changeSite(app, id, fields));
+export const renameSite = request(({ app }, id, name) => editing.renameSite(app, id, name));
+export const groupSite = request(({ app }, id, name) =>
+  editing.changeSite(app, id, { groupName: fitFolderName(name) || null }),
 );
+
+export const changeAddress = request(async ({ app, dispatch }, id, address) => {
+  await editing.changeAddress(app, id, address);
+  dispatch(checkNewSites());
+});
+
+export const muteWord = command(async ({ app, player }, word) => {
+  const hidden = (await muting.previewMuting(app, word)).map(({ itemId }) => itemId);
+  await muting.muteWord(app, word);
+  const queued = player
+    .getState()
+    .upNext.filter(({ id, isByHand }) => !isByHand && hidden.includes(id));
+  if (queued.length > 0) await player.remove(queued.map(({ id }) => id));
+});
+
+export const unmuteWord = command(async ({ app, dispatch }, mutedWord) => {
+  await muting.unmuteWord(app, mutedWord.id);
+  dispatch(offerUndo(t('notice.unmuted', mutedWord), { mutedWord }));
+});

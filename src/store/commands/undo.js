@@ -1,4 +1,6 @@
 import { DOUBLE_TAP } from '../../config/limits.js';
+import { insertPassages } from '../../database/passages.js';
+import { muteWord } from '../../jobs/feeds/muting.js';
 import { discardUnused } from '../../jobs/library/discardUnused.js';
 import { restoreStatuses } from '../../jobs/library/status.js';
 import { noticeDismissed, noticeShown } from '../shell.js';
@@ -7,8 +9,8 @@ import { changePrefs } from './settings.js';
 
 /**
  * Shows `message` with Undo. `step` says what to put back: any of `statuses` (from a job in
- * library/status.js), `queue` (from `player.noteQueue`) and `prefs`. The notice holds it, as its
- * `undo: { steps, at }`.
+ * library/status.js), `queue` (from `player.noteQueue`), `prefs`, `passage` and `mutedWord`. The
+ * notice holds it, as its `undo: { steps, at }`.
  */
 export const offerUndo =
   (message, step) =>
@@ -29,10 +31,12 @@ export const itemChange = (run) =>
 export const undoLast = itemChange(async ({ app, player, dispatch, getState }) => {
   const steps = getState().shell.notice?.undo?.steps ?? [];
   dispatch(noticeDismissed());
-  for (const { statuses, queue, prefs } of steps) {
+  for (const { statuses, queue, prefs, passage, mutedWord } of steps) {
     if (statuses) await restoreStatuses(app, statuses);
     if (queue) await player.putBack(queue);
     if (prefs) await dispatch(changePrefs(prefs));
+    if (passage) await insertPassages(app.db, [{ ...passage, keptAt: app.clock.now() }]);
+    if (mutedWord) await muteWord(app, mutedWord);
   }
 });
 

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.js';
+import { SECOND } from '../../config/time.js';
+import { radius, space } from '../../config/tokens.js';
+import { t } from '../../i18n/index.js';
+import { jumpBack } from '../../store/commands/reading.js';
+import { selectIsSpeaking } from '../../store/playback.js';
+import { readerChanged, selectReader } from '../../store/reader.js';
+
+const OFFERED_FOR = 45 * SECOND;
+
+/** The button that undoes a jump, or else returns to the voice. */
+export default function WayBack({ id }) {
+  const dispatch = useDispatch();
+  const wayBack = useSelector((state) => selectReader(state, id).wayBack);
+  const isAway = useSelector(
+    (state) => selectIsSpeaking(state, id) && selectReader(state, id).scrolledTo !== null,
+  );
+
+  useEffect(() => {
+    const timer =
+      wayBack && setTimeout(() => dispatch(readerChanged({ id, wayBack: null })), OFFERED_FOR);
+    return () => clearTimeout(timer);
+  }, [dispatch, id, wayBack]);
+
+  if (!wayBack && !isAway) return null;
+  return (
+    <Button
+      isSmall
+      icon={wayBack ? 'arrow-undo' : 'locate'}
+      label={t(wayBack ? 'reader.jumpBack' : 'reader.backToVoice')}
+      style={styles.button}
+      onPress={() => dispatch(wayBack ? jumpBack(id) : readerChanged({ id, scrolledTo: null }))}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: space.gutter, borderRadius: radius.round },
+});
