@@ -6,6 +6,7 @@ export const demoSites = [
   {
     host: 'harbour-notes.example',
     title: 'Harbour Notes',
+    author: 'Morwenna Pike',
     format: 'rss',
     posts: [
       {
@@ -21,6 +22,7 @@ export const demoSites = [
   {
     host: 'slow-kitchen.example',
     title: 'The Slow Kitchen',
+    author: 'Idris Calloway',
     format: 'atom',
     posts: [
       {
@@ -42,6 +44,7 @@ export const demoSites = [
   {
     host: 'plot-nineteen.example',
     title: 'Plot Nineteen',
+    author: 'Joan Abara',
     format: 'rss',
     posts: [
       {

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '../../src/config/time.js';
 import { fetchText } from '../../src/store/commands/items.js';
 import * as listening from '../../src/store/commands/listening.js';
+import { seekTo } from '../../src/store/commands/reading.js';
 import * as status from '../../src/store/commands/status.js';
 import { undoLast } from '../../src/store/commands/undo.js';
 import { selectWillResume } from '../../src/store/playback.js';
@@ -8,16 +9,8 @@ import { noticeDismissed, overlayOpened } from '../../src/store/shell.js';
 import { followFeed, latest, saveArticles, titled } from '../support/seed.js';
 import { openTestStore } from '../support/testStore.js';
 
-const {
-  clearQueue,
-  pausePlayback,
-  playItem,
-  playLatest,
-  playNext,
-  playToday,
-  removeFromQueue,
-  seekTo,
-} = listening;
+const { clearQueue, pausePlayback, playItem, playLatest, playNext, playToday, removeFromQueue } =
+  listening;
 
 let app;
 beforeEach(async () => {

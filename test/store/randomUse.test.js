@@ -5,6 +5,7 @@ import { readQueue } from '../../src/database/playQueue.js';
 import { loadItem } from '../../src/jobs/content.js';
 import { fetchText, fetchTextAgain, saveLink } from '../../src/store/commands/items.js';
 import * as listening from '../../src/store/commands/listening.js';
+import { seekTo } from '../../src/store/commands/reading.js';
 import { changePrefs } from '../../src/store/commands/settings.js';
 import { refresh } from '../../src/store/commands/sites.js';
 import * as status from '../../src/store/commands/status.js';
@@ -87,7 +88,7 @@ const ACTIONS = {
   next: run(listening.skipToNext, (_, loadedId) => ({ unqueued: [loadedId] })),
   async tap({ app }, id, luck) {
     if ((await app.stored(id)).wordCount > 0)
-      await app.run(listening.seekTo(id, TEXT.indexOf(' ', luck / 2) + 1));
+      await app.run(seekTo(id, TEXT.indexOf(' ', luck / 2) + 1));
     return { place: id, heard: id };
   },
   unqueue: run(listening.removeFromQueue, (id) => ({ unqueued: [id], offersUndo: true })),
