@@ -1,16 +1,20 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
-import { MAX_PDF_BYTES } from '../../config/limits.js';
+import { MAX_PDF_BYTES, MAX_PDF_PAGE_BYTES, MEGABYTE } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
+import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { buildContent, EMPTY_CONTENT } from '../../text/content.js';
+import { EMPTY_CONTENT } from '../../text/content.js';
 import { isEnglish } from '../../text/language.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { createPageDrawer } from './content/drawPage.js';
-import { unlessBroken } from './file/damage.js';
+import { readBookmarks } from './file/bookmarks.js';
+import { BrokenIndex, stepsUnlessBroken } from './file/damage.js';
 import { listPages } from './file/pageTree.js';
 import { PdfFile } from './file/PdfFile.js';
 import { DocumentLayout } from './layout/DocumentLayout.js';
 import { isGarbled } from './legibility.js';
-import { findTitle } from './title.js';
+import { findStructure } from './structure/findStructure.js';
+import { believedTitle } from './structure/title.js';
 
 const HEADER_BYTES = 1024;
 const ENDING_BYTES = 4096;
@@ -33,49 +37,78 @@ const unread = (outcome, title = '') => ({ outcome, title, content: EMPTY_CONTEN
 /** A PDF as a document: see documents.js. */
 export async function readPdf(bytes, { onProgress } = {}) {
   refuseIfLarger(bytes.length, MAX_PDF_BYTES);
-  const file = unlessBroken(() => new PdfFile(bytes));
-  const pages = file && !file.isLocked ? unlessBroken(() => listPages(file)) : null;
-  if (file?.isLocked) return unread(Outcome.PDF_LOCKED);
-  if (!pages?.length) return unread(Outcome.PDF_DAMAGED);
+  // A step that cannot tell how far along it is yields nothing.
+  let done = 0;
+  const report = (fraction = 0) => onProgress?.((done = Math.max(done, fraction)));
+  return runStepsYielding(readWithEitherIndex(bytes), report);
+}
 
-  const { paragraphs, lost, scanned, hasGaps } = await readPages(file, pages, onProgress);
-  const isIncomplete = hasGaps || scanned > MOST_PICTURE_PAGES || !hasEnding(bytes);
-  const content = buildContent(paragraphs.map(toPart), { isIncomplete });
+function* readWithEitherIndex(bytes) {
+  try {
+    return yield* readFile(new PdfFile(bytes), { trustsIndex: true });
+  } catch (error) {
+    if (!(error instanceof BrokenIndex)) throw error;
+    return yield* readFile(new PdfFile(bytes), { trustsIndex: false });
+  }
+}
+
+function* openPages(file, { trustsIndex }) {
+  if (trustsIndex) file.readIndex();
+  else yield* file.rebuildIndex();
+  return file.isLocked ? null : yield* listPages(file);
+}
+
+function* readFile(file, options) {
+  const pages = yield* stepsUnlessBroken(openPages(file, options));
+  if (file.isLocked) return unread(Outcome.PDF_LOCKED);
+  if (!pages?.length) return unread(Outcome.PDF_DAMAGED);
+  const stated = {
+    title: believedTitle(file.readProperty('Title')),
+    author: file.readProperty('Author'),
+    bookmarks: (yield* stepsUnlessBroken(readBookmarks(file, pages))) ?? [],
+  };
+
+  const { layout, lost, scanned, hasGaps, hasTooLargePage } = yield* readPages(file, pages);
+  const { title, content } = yield* findStructure(yield* layout.finish(), layout.joiner, stated);
+  yield;
   const { text } = content;
-  const isDamaged =
-    (lost > MOST_LOST && hasEnding(bytes)) || (lost > 0 && text === '') || isGarbled(text);
-  const title = findTitle(file, isDamaged ? [] : paragraphs);
-  if (isDamaged) return unread(Outcome.PDF_DAMAGED, title);
+  if (text === '' && hasTooLargePage)
+    throw new AppError('tooLarge', { megabytes: MAX_PDF_PAGE_BYTES / MEGABYTE });
+  const isWhole = hasEnding(file.bytes);
+  if ((lost > MOST_LOST && isWhole) || (lost > 0 && text === '') || isGarbled(text))
+    return unread(Outcome.PDF_DAMAGED, stated.title);
   if (scanned > MOST_SCANNED_PAGES || text === '') return unread(Outcome.PDF_SCANNED, title);
-  return { outcome: isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH, title, content };
+  const isIncomplete = hasGaps || hasTooLargePage || scanned > MOST_PICTURE_PAGES || !isWhole;
+  const outcome = isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH;
+  return { outcome, title, content: { ...content, isIncomplete } };
 }
 
 const hasEnding = (bytes) => /%%EOF|startxref/.test(latin1toString(bytes.subarray(-ENDING_BYTES)));
 
-const toPart = ({ text, isHeading }) =>
-  isHeading ? { type: 'heading', level: 2, text } : { type: 'paragraph', text };
-
 // `lost` and `scanned` are fractions of the whole file.
-async function readPages(file, pages, onProgress) {
+function* readPages(file, pages) {
   const drawPage = createPageDrawer(file);
   const layout = new DocumentLayout();
   let brokenPages = 0;
   let scannedPages = 0;
+  let hasTooLargePage = false;
   for (const [index, page] of pages.entries()) {
-    const drawn = page && drawPage(page);
-    const characters = drawn ? layout.addPage(drawn.fragments, page.box) : 0;
-    if (!drawn || (drawn.isBroken && characters === 0)) brokenPages += 1;
+    const drawn = page && (yield* drawPage(page));
+    const characters = drawn ? yield* layout.addPage(drawn.fragments, page.box) : 0;
+    if (drawn?.isTooLarge) hasTooLargePage = true;
+    else if (!drawn || (drawn.isBroken && characters === 0)) brokenPages += 1;
     else if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2)
       scannedPages += 1;
-    await onProgress?.((index + 1) / pages.length);
+    yield (index + 1) / pages.length;
   }
   const { legibleCharacters, illegibleCharacters } = layout;
   const illegible = illegibleCharacters / (legibleCharacters + illegibleCharacters || 1);
   return {
-    paragraphs: layout.finish(),
+    layout,
     lost: Math.max(brokenPages / pages.length, illegible),
     scanned: scannedPages / pages.length,
     hasGaps: brokenPages > 0,
+    hasTooLargePage,
   };
 }
 

@@ -2,6 +2,7 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { zlibSync } from 'fflate';
 import { applyFilters } from '../../../src/formats/pdf/file/filters.js';
 import { Scanner } from '../../../src/formats/pdf/file/Scanner.js';
+import { runSteps } from '../../../src/text/steps.js';
 import { readPdf } from '../../support/documents.js';
 import { drawLines, pdfFile, stream } from '../../support/pdfFile.js';
 import { fixture, FIXTURE } from './reading.js';
@@ -34,8 +35,8 @@ test.each([
     'abcdefgh',
   ],
 ])('the filter %j', (filter, packed, expected) => {
-  const bytes = applyFilters(latin1fromString(packed), parse(`<< /Filter ${filter} >>`), () => {});
-  expect(latin1toString(bytes)).toBe(expected);
+  const steps = applyFilters(latin1fromString(packed), parse(`<< /Filter ${filter} >>`), () => {});
+  expect(latin1toString(runSteps(steps))).toBe(expected);
 });
 
 test.each(['packed', 'rc4-40', 'rc4-128', 'aes-128', 'aes-256-r5', 'aes-256'])(

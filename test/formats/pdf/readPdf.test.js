@@ -30,7 +30,7 @@ test.each([
 describe('progress', () => {
   const bytes = pdfFile({ pages: ['One.', 'Two.'] });
 
-  test('is reported after each page, and waited for', async () => {
+  test('rises with each page, and is waited for', async () => {
     const events = [];
     async function onProgress(fraction) {
       events.push(fraction);
@@ -38,7 +38,9 @@ describe('progress', () => {
       events.push('drawn');
     }
     await readPdf(bytes, { onProgress });
-    expect(events).toEqual([0.5, 'drawn', 1, 'drawn']);
+    const fractions = events.filter((event) => event !== 'drawn');
+    expect(events).toEqual([...fractions].sort().flatMap((fraction) => [fraction, 'drawn']));
+    expect([...new Set(fractions)]).toEqual([0, 0.5, 1]);
   });
 
   test('stops the reading if it throws', async () => {

@@ -8,11 +8,12 @@ import { tidyGlyphText, UNKNOWN } from '../fonts/readFont.js';
 import { OPERATORS } from './operators.js';
 
 const MOST_OPERANDS = 6;
+const STEP_BYTES = 16 * 1024;
 const BYTES_TO_TELL_BINARY = 10;
 
 const isBinary = (byte) => byte > 126 || byte < 9 || (byte > 13 && byte < 32);
 
-/** One run through the content of a page or a form. */
+/** One run through the content of a page or a form, in steps. */
 export class Content {
   constructor(page, bytes, resources) {
     this.page = page;
@@ -25,14 +26,20 @@ export class Content {
     this.replacingMark = null;
   }
 
-  run() {
+  *run() {
     const { scanner, setter } = this;
     const operands = [];
     let count = 0;
+    let stepEnd = STEP_BYTES;
     for (let token = scanner.next(); token !== END; token = scanner.next()) {
       if (token === KEYWORD) {
-        OPERATORS.get(scanner.keyword)?.(operands.slice(0, count), setter, this);
+        // A form is content of its own, so it is the one operator that takes steps.
+        if (scanner.keyword === 'Do') yield* this.drawObject(operands[0]);
+        else OPERATORS.get(scanner.keyword)?.(operands.slice(0, count), setter, this);
         count = 0;
+        if (scanner.at < stepEnd) continue;
+        stepEnd = scanner.at + STEP_BYTES;
+        yield;
       } else if (count < MOST_OPERANDS) {
         operands[count] = token;
         count += 1;
@@ -73,10 +80,10 @@ export class Content {
     this.openMarks -= 1;
   }
 
-  drawObject(name) {
+  *drawObject(name) {
     const object = this.resources.dictionary('XObject').dictionary(name);
     if (object.string('Subtype') === 'Image') this.page.drawImage();
-    else this.page.drawForm(object, this.resources);
+    else yield* this.page.drawForm(object, this.resources);
   }
 
   // The data has no stated length. It ends at an EI that stands alone and is followed by text.

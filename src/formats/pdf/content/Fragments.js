@@ -1,9 +1,11 @@
 // Distances are in ems.
 export const WORD_GAP = 0.12;
-const COLUMN_GAP = 0.9;
+export const COLUMN_GAP = 0.9;
 const SAME_LINE = 0.6;
 const RAISED = 0.2;
 const OVERPRINT = 0.08;
+/** A drop cap is at least this many times the size of its text. */
+export const DROP_CAP_SIZE = 1.8;
 
 /** Stands in a fragment's text for a space that was not written but shows as a gap. */
 export const GAP = '\t';
@@ -18,7 +20,8 @@ const MOST_FRAGMENTS = 30_000;
 
 /**
  * Gathers a page's strings, in the order drawn, into unbroken stretches of a line:
- * `{ text, gaps, left, right, y, size, turns, font, isBold }`. `gaps` holds the width of each GAP.
+ * `{ text, gaps, left, right, y, size, turns, font, runs }`. `gaps` holds the width of each GAP, and
+ * `runs` a `{ font, size, length }` for each stretch in one style.
  */
 export class Fragments {
   constructor() {
@@ -31,6 +34,8 @@ export class Fragments {
     this.heldY = 0;
     this.isRaised = false;
     this.votes = 0;
+    this.run = null;
+    this.isOverfull = false;
     this.setStyle(null, 0, 0);
   }
 
@@ -43,24 +48,31 @@ export class Fragments {
 
   /** `right` is where the ink ends, before any closing spaces. */
   add(text, left, right, y) {
-    if ((this.characters += text.length) > MOST_CHARACTERS) throw new Error('A page overflows');
+    if ((this.characters += text.length) > MOST_CHARACTERS) this.overflow();
     const { open, size } = this;
     if (open === null) return this.start(text, left, right, y);
-    if (open.text === '' && this.followsDropCap(left, y)) Object.assign(open, { size, y });
-    else if (y !== this.heldY && !this.isOnLine(y)) return this.start(text, left, right, y);
+    if (y !== this.heldY && !this.isOnLine(y)) return this.start(text, left, right, y);
 
     const em = size > open.size ? size : open.size;
     const gap = (left - open.right) / em;
     if (gap < -WORD_GAP && text === this.held && Math.abs(left - this.heldLeft) < OVERPRINT * em)
       return undefined;
     if (!(gap < COLUMN_GAP && gap > -COLUMN_GAP)) return this.start(text, left, right, y);
+    // A line's number is small, and may be closer to it than another column would be.
+    if (size !== open.size && gap * em > COLUMN_GAP * Math.min(size, open.size))
+      return this.start(text, left, right, y);
 
     const next = this.release(text, gap);
     if (text !== ' ') {
       if (size !== open.size || this.isRaised) this.changeSize(text, y);
-      else this.votes += text.length;
+      else {
+        // A sum or a root that opens a fragment hangs from above the line.
+        if (this.votes < text.length) open.y = y;
+        this.votes += text.length;
+      }
       if (right > open.right) open.right = right;
-      if (!this.font.isBold) open.isBold = false;
+      if (this.font === this.run.font && size === this.run.size) this.run.length += text.length;
+      else open.runs.push((this.run = { font: this.font, size, length: text.length }));
     }
     return this.hold(next, left, y);
   }
@@ -71,12 +83,18 @@ export class Fragments {
     return this.all;
   }
 
+  overflow() {
+    this.isOverfull = true;
+    throw new Error('A page overflows');
+  }
+
   start(text, left, right, y) {
     if (text.trim() === '') return;
-    if (this.all.length > MOST_FRAGMENTS) throw new Error('A page overflows');
+    if (this.all.length > MOST_FRAGMENTS) this.overflow();
     this.close();
     const { font, size, turns } = this;
-    this.open = { text: '', gaps: [], left, right, y, size, turns, font, isBold: font.isBold };
+    this.run = { font, size, length: text.length };
+    this.open = { text: '', gaps: [], left, right, y, size, turns, font, runs: [this.run] };
     this.votes = text.length;
     this.hold(text, left, y);
   }
@@ -118,17 +136,10 @@ export class Fragments {
   }
 
   isOnLine(y) {
-    const reach = SAME_LINE * Math.max(this.size, this.open.size);
-    return Math.abs(y - this.heldY) < reach || Math.abs(y - this.open.y) < reach;
-  }
-
-  followsDropCap(left, y) {
     const { open, size } = this;
-    if (open.size < size * 1.8 || !/^\W?[A-Z]$/.test(this.held)) return false;
-    const isBeside = open.y - y > size / 2 && open.y - y < open.size;
-    if (!isBeside || Math.abs(left - open.right) > size) return false;
-    open.right = left;
-    return true;
+    const isAfterDropCap = open.text === '' && open.size >= size * DROP_CAP_SIZE;
+    const reach = SAME_LINE * (isAfterDropCap ? size : Math.max(size, open.size));
+    return Math.abs(y - this.heldY) < reach || Math.abs(y - open.y) < reach;
   }
 
   close() {

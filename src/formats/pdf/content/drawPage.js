@@ -1,8 +1,8 @@
-import { MAX_NESTING, MEGABYTE } from '../../../config/limits.js';
+import { MAX_NESTING, MAX_PDF_PAGE_BYTES, MEGABYTE } from '../../../config/limits.js';
 import { AppError } from '../../../i18n/AppError.js';
 import { joinBytes } from '../../../text/bytes.js';
 import { findWord } from '../file/bytes.js';
-import { unlessBroken } from '../file/damage.js';
+import { stepsUnlessBroken } from '../file/damage.js';
 import { asDictionary, EMPTY } from '../file/Dictionary.js';
 import { readFont } from '../fonts/readFont.js';
 import { Content } from './Content.js';
@@ -24,17 +24,38 @@ class Page {
     this.openForms = new Set();
     this.redrawnBytes = 0;
     this.imageArea = 0;
+    this.bytesLeft = MAX_PDF_PAGE_BYTES;
     this.isBroken = false;
   }
 
-  attempt(draw) {
-    if (unlessBroken(draw) === null) this.isBroken = true;
+  get isTooLarge() {
+    return this.bytesLeft < 0 || this.setter.fragments.isOverfull;
+  }
+
+  *attempt(steps) {
+    if ((yield* stepsUnlessBroken(steps)) === null) this.isBroken = true;
+  }
+
+  // As much of a stream as the page's limit leaves room for.
+  *read(stream) {
+    const room = this.bytesLeft;
+    if (room < 0) return new Uint8Array(0);
+    const bytes = yield* this.file.readDrawing(stream, room);
+    this.bytesLeft -= bytes.length;
+    return bytes.subarray(0, room);
+  }
+
+  *drawContents(node, resources) {
+    if (node.entries.get('Contents') && !node.get('Contents')) throw new Error('Content is lost');
+    const parts = [];
+    for (const stream of node.list('Contents')) parts.push(LINE_BREAK, yield* this.read(stream));
+    yield* this.run(joinBytes(parts.slice(1)), resources);
   }
 
   // Drawings can be far longer than text, and a search rules them out faster than reading does.
-  run(bytes, resources) {
+  *run(bytes, resources) {
     if (['BT', 'Do', 'BI'].some((operator) => findWord(bytes, operator) >= 0))
-      new Content(this, bytes, resources).run();
+      yield* new Content(this, bytes, resources).run();
   }
 
   font(dictionary) {
@@ -57,7 +78,7 @@ class Page {
     this.imageArea += this.unitArea;
   }
 
-  drawForm(form, outerResources) {
+  *drawForm(form, outerResources) {
     if (this.textlessForms.has(form)) {
       this.imageArea += this.textlessForms.get(form) * this.unitArea;
       return;
@@ -72,16 +93,21 @@ class Page {
     const resources = form.has('Resources') ? form.dictionary('Resources') : outerResources;
     setter.state = { ...state, transform };
     this.openForms.add(form);
-    this.attempt(() => this.run(this.readForm(form), resources));
+    yield* this.attempt(this.runForm(form, resources));
     this.openForms.delete(form);
     setter.state = state;
-    if (setter.stringsShown === stringsShown && form !== EMPTY)
+    if (setter.stringsShown === stringsShown && form !== EMPTY && !this.isTooLarge)
       this.textlessForms.set(form, (this.imageArea - imageArea) / this.unitArea || 0);
   }
 
-  readForm(form) {
+  *runForm(form, resources) {
+    yield* this.run(yield* this.readForm(form), resources);
+    yield;
+  }
+
+  *readForm(form) {
     const known = this.formContents.get(form);
-    if (!known) return this.formContents.set(form, this.file.readStream(form)).get(form);
+    if (!known) return this.formContents.set(form, yield* this.read(form)).get(form);
     const cost = Math.max(known.length, LEAST_FORM_COST);
     this.file.bytesRead.count(cost);
     if ((this.redrawnBytes += cost) > MOST_REDRAWN_BYTES) throw new AppError('tooDeep');
@@ -90,21 +116,17 @@ class Page {
 }
 
 /**
- * Gives a function that runs a page's content for `{ fragments, imageArea, isBroken }`. It
- * remembers the fonts and forms that pages share.
+ * Gives a function that runs a page's content, in steps, for `{ fragments, imageArea, isBroken,
+ * isTooLarge }`. It remembers the fonts and forms that pages share.
  */
 export function createPageDrawer(file) {
   const shared = { file, fonts: new Map(), textlessForms: new Map() };
-  return ({ node, resources }) => {
+  return function* drawPage({ node, resources }) {
     file.bytesUnpacked.startPage();
     file.bytesRead.startPage();
     const page = new Page(shared);
-    page.attempt(() => {
-      if (node.entries.get('Contents') && !node.get('Contents')) throw new Error('Content is lost');
-      const parts = node.list('Contents').flatMap((part) => [LINE_BREAK, file.readStream(part)]);
-      page.run(joinBytes(parts.slice(1)), resources);
-    });
-    const { imageArea, isBroken } = page;
-    return { fragments: page.setter.fragments.finish(), imageArea, isBroken };
+    yield* page.attempt(page.drawContents(node, resources));
+    const { imageArea, isBroken, isTooLarge } = page;
+    return { fragments: page.setter.fragments.finish(), imageArea, isBroken, isTooLarge };
   };
 }

@@ -45,7 +45,6 @@ export const OPERATORS = new Map(
     BMC: (operands, setter, content) => content.openMark(null),
     BDC: (operands, setter, content) => content.openMark(operands[1]),
     EMC: (operands, setter, content) => content.closeMark(),
-    Do: (operands, setter, content) => content.drawObject(operands[0]),
     ID: (operands, setter, content) => content.skipInlineImage(),
   }),
 );

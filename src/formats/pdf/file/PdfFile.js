@@ -1,16 +1,22 @@
+import { runSteps } from '../../../text/steps.js';
+import { isStepEnd } from '../stepSize.js';
 import { findWord, hasWordAt } from './bytes.js';
 import { readCrossReferences } from './crossReferences.js';
-import { ByteMeter, unlessBroken } from './damage.js';
+import { BrokenIndex, ByteMeter, unlessBroken } from './damage.js';
 import { asDictionary, Dictionary, EMPTY, Reference } from './Dictionary.js';
 import { openEncryption, UNENCRYPTED } from './encryption.js';
 import { applyFilters } from './filters.js';
-import { scanForObjects } from './scanForObjects.js';
+import { checkObjectCount, scanForObjects } from './scanForObjects.js';
 import { Scanner } from './Scanner.js';
+import { decodeTextString } from './textString.js';
 
 const MOST_HOPS = 16;
 const LIST_ENTRY_BYTES = 8;
 
-/** A file's objects and streams, each read when first asked for. A broken object reads as null. */
+/**
+ * A file's objects and streams, each read when first asked for, after `readIndex` or
+ * `rebuildIndex`. A broken object reads as null.
+ */
 export class PdfFile {
   constructor(bytes) {
     this.bytes = bytes;
@@ -20,9 +26,6 @@ export class PdfFile {
     this.bytesRead = new ByteMeter();
     this.salvaged = null;
     this.adoptIndex({ trailer: EMPTY, locate: () => null });
-    const index = unlessBroken(() => readCrossReferences(this));
-    if (index) this.adoptIndex(index);
-    else this.repair();
   }
 
   get isLocked() {
@@ -38,21 +41,30 @@ export class PdfFile {
     if (trailer.get('Encrypt')) this.encryption = openEncryption(trailer);
   }
 
-  /** Indexes the file afresh by searching it, once. Gives the place of every object by number. */
-  repair() {
-    if (this.salvaged) return this.salvaged;
+  /** Takes up the file's own index. */
+  readIndex() {
+    const index = unlessBroken(() => readCrossReferences(this));
+    if (!index) throw new BrokenIndex();
+    this.adoptIndex(index);
+  }
+
+  /** Indexes the file by searching it, in steps. `salvaged` then has each object's place. */
+  *rebuildIndex() {
     const places = (this.salvaged = new Map());
-    const { trailer, objects } = scanForObjects(this);
-    for (const { number, offset } of objects) places.set(number, { offset });
+    const { trailer, objects } = yield* scanForObjects(this);
+    for (let index = 0; index < objects.length; index += 1) {
+      places.set(objects[index].number, objects[index]);
+      if (isStepEnd(index)) yield;
+    }
     this.adoptIndex({ trailer, locate: (number) => places.get(number) });
     // Packed objects can be listed only now that the file's key is known.
-    for (const { number: container, offset, type } of objects) {
-      if (type !== 'ObjStm') continue;
+    for (const { number: container, offset } of objects.filter(({ type }) => type === 'ObjStm')) {
       for (const number of this.container(container)?.offsets.keys() ?? []) {
         if (!(places.get(number)?.offset > offset)) places.set(number, { container });
       }
+      checkObjectCount(places.size);
+      yield;
     }
-    return places;
   }
 
   resolve(value) {
@@ -68,11 +80,8 @@ export class PdfFile {
     if (this.objects.has(number)) return this.objects.get(number);
     // Marked first, so that an object which needs itself finds nothing.
     this.objects.set(number, null);
-    let object = this.load(number);
-    if (!object && !this.salvaged && this.locate(number)) {
-      this.repair();
-      object = this.load(number);
-    }
+    const object = this.load(number);
+    if (!object && !this.salvaged && this.locate(number)) throw new BrokenIndex();
     this.objects.set(number, object);
     return object;
   }
@@ -134,26 +143,45 @@ export class PdfFile {
 
   /** A stream's bytes, decrypted and unpacked. Throws if they are broken. */
   readStream(dictionary) {
+    return runSteps(this.unpackStream(dictionary, (meter, size) => meter.count(size)));
+  }
+
+  /** The same in steps, for what a page draws. It stops soon after passing `mostBytes`. */
+  readDrawing(dictionary, mostBytes) {
+    return this.unpackStream(dictionary, (meter, size) => meter.countInFile(size), mostBytes);
+  }
+
+  *unpackStream(dictionary, count, mostBytes) {
     const { stream } = asDictionary(dictionary);
     if (!stream) throw new Error('A stream is missing');
     let end = stream.start + Math.max(0, dictionary.number('Length'));
     if (![0, 1, 2].some((gap) => hasWordAt(this.bytes, 'endstream', end + gap)))
       end = findWord(this.bytes, 'endstream', stream.start);
     const stored = this.bytes.subarray(stream.start, end < 0 ? undefined : end);
-    this.bytesRead.count(stored.length);
+    count(this.bytesRead, stored.length);
     if (end < 0) throw new Error('A stream is cut short');
-    const packed = this.encryption.decryptStream(stored, stream);
-    return applyFilters(packed, dictionary, (size) => this.bytesUnpacked.count(size));
+    const packed = yield* this.encryption.decryptStream(stored, stream);
+    const countUnpacked = (size) => count(this.bytesUnpacked, size);
+    return yield* applyFilters(packed, dictionary, countUnpacked, mostBytes);
   }
 
-  /** A string from the document's properties. These are the only stored strings we decrypt. */
-  readProperty(key) {
-    const properties = this.trailer.dictionary('Info');
-    const holder = [properties.entries.get(key), this.trailer.entries.get('Info')].find(
-      (value) => value instanceof Reference,
+  /** An entry that is meant as text, from the dictionary that `reference` names, or ''. */
+  readText(reference, key) {
+    const dictionary = asDictionary(this.resolve(reference));
+    // A string's key is made from the number of the object that holds it.
+    const holder = [dictionary.entries.get(key), reference].find(
+      (each) => each instanceof Reference,
     );
     const object = holder && this.object(holder.number);
-    const value = properties.string(key);
-    return object?.number ? this.encryption.decryptString(value, object) : value;
+    const stored = dictionary.string(key);
+    const text = unlessBroken(() =>
+      decodeTextString(object?.number ? this.encryption.decryptString(stored, object) : stored),
+    );
+    return (text ?? '').replace(/[\s\0]+/g, ' ').trim();
+  }
+
+  /** One of the document's properties, such as its Title. */
+  readProperty(key) {
+    return this.readText(this.trailer.entries.get('Info'), key);
   }
 }

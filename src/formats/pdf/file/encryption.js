@@ -4,6 +4,7 @@ import { equalBytes, hexToBytes } from '@noble/ciphers/utils.js';
 import { md5 } from '@noble/hashes/legacy.js';
 import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
 import { joinBytes } from '../../../text/bytes.js';
+import { runSteps } from '../../../text/steps.js';
 
 // The standard security handler of ISO 32000-2, section 7.6.4, for the empty password alone.
 
@@ -12,11 +13,17 @@ const PADDED_PASSWORD = hexToBytes(
 );
 const AES_BLOCK = 16;
 const UNPADDED = { disablePadding: true };
+const STEP_BYTES = 16 * 1024;
 
-const unchanged = (data) => data;
-export const UNENCRYPTED = { decryptStream: unchanged, decryptString: unchanged };
+function* unchanged(data) {
+  return data;
+}
+export const UNENCRYPTED = { decryptStream: unchanged, decryptString: (text) => text };
 
-/** `{ decryptStream, decryptString }`, or null if the file needs a password or a certificate. */
+/**
+ * `{ decryptStream, decryptString }`, or null if the file needs a password or a certificate.
+ * A stream is decrypted in steps.
+ */
 export function openEncryption(trailer) {
   const settings = trailer.dictionary('Encrypt');
   if (settings.string('Filter') !== 'Standard') return null;
@@ -26,7 +33,8 @@ export function openEncryption(trailer) {
   const decrypt = chooseCipher(settings, 'StrF', key);
   return {
     decryptStream: chooseCipher(settings, 'StmF', key),
-    decryptString: (text, object) => latin1toString(decrypt(latin1fromString(text), object)),
+    decryptString: (text, object) =>
+      latin1toString(runSteps(decrypt(latin1fromString(text), object))),
   };
 }
 
@@ -56,7 +64,7 @@ function findMd5Key(settings, fileId) {
   let proof = revision >= 3 ? md5(joinBytes([PADDED_PASSWORD, fileId])) : PADDED_PASSWORD;
   for (let round = 0; round < (revision >= 3 ? 20 : 1); round += 1) {
     const roundKey = key.map((byte) => byte ^ round);
-    proof = rc4(roundKey, proof);
+    proof = runSteps(rc4(roundKey, proof));
   }
   return settings.string('U').startsWith(latin1toString(proof)) ? key : null;
 }
@@ -82,16 +90,21 @@ function hardenedHash(salt) {
 }
 
 // Padding is taken off here, because writers get it wrong and the library would refuse the stream.
-function decryptAes(key, data) {
+function* decryptAes(key, data) {
   const blocks = data.subarray(AES_BLOCK, data.length - (data.length % AES_BLOCK));
   if (blocks.length === 0) return blocks;
-  const plain = cbc(key, data.subarray(0, AES_BLOCK), UNPADDED).decrypt(blocks);
+  const plain = new Uint8Array(blocks.length);
+  for (let at = 0; at < blocks.length; at += STEP_BYTES) {
+    const blockBefore = data.subarray(at, at + AES_BLOCK);
+    plain.set(cbc(key, blockBefore, UNPADDED).decrypt(blocks.subarray(at, at + STEP_BYTES)), at);
+    yield;
+  }
   const padding = plain[plain.length - 1];
   return padding <= AES_BLOCK ? plain.subarray(0, plain.length - padding) : plain;
 }
 
 // Cipher libraries have dropped RC4 as unsafe, but older files still use it.
-function rc4(key, data) {
+function* rc4(key, data) {
   const state = new Uint8Array(256).map((_, index) => index);
   const swap = (i, j) => {
     const held = state[i];
@@ -101,6 +114,7 @@ function rc4(key, data) {
   for (let i = 0, j = 0; i < 256; i += 1) swap(i, (j = (j + state[i] + key[i % key.length]) & 255));
   const output = new Uint8Array(data.length);
   for (let at = 0, j = 0; at < data.length; at += 1) {
+    if (at % STEP_BYTES === 0) yield;
     const i = (at + 1) & 255;
     swap(i, (j = (j + state[i]) & 255));
     output[at] = data[at] ^ state[(state[i] + state[j]) & 255];

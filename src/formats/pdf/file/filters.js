@@ -1,11 +1,12 @@
 import { Inflate } from 'fflate';
+import { isStepEnd } from '../stepSize.js';
 import { Output } from './bytes.js';
 import { CHARACTERS, DIGITS, KINDS, SPACE } from './characters.js';
 import { asDictionary } from './Dictionary.js';
 import { undoPrediction } from './prediction.js';
 
-// Deflate expands a thousandfold at most, so a slice this small can't overshoot the limit by much.
-const SLICE_BYTES = 16 * 1024;
+// Deflate expands a thousandfold at most, so a slice this small is never long work.
+const SLICE_BYTES = 2 * 1024;
 const LONGEST_DEFLATE_BLOCK = 64 * 1024;
 const ZLIB_HEADER_BYTES = 2;
 const LONGEST_EMPTY_STREAM = 32;
@@ -24,21 +25,27 @@ const FILTERS = new Map([
   ['RL', decodeRuns],
 ]);
 
-/** Undoes a stream's filters. `count` is told of every byte that they put out. */
-export function applyFilters(packed, stream, count) {
+/**
+ * Undoes a stream's filters, in steps. `count` is told of every byte that they put out. They stop
+ * soon after passing `mostBytes`.
+ */
+export function* applyFilters(packed, stream, count, mostBytes = Infinity) {
   const settingsList = stream.list('DecodeParms');
-  return stream.list('Filter').reduce((input, name, index) => {
-    if (name === 'Crypt') return input;
+  let bytes = packed;
+  for (const [index, name] of stream.list('Filter').entries()) {
+    if (name === 'Crypt') continue;
     if (!FILTERS.has(name)) throw new Error('A filter is not one for text');
     const settings = asDictionary(settingsList[index]);
     const output = new Output(count);
-    FILTERS.get(name)(input, output, settings);
-    return undoPrediction(output.bytes.subarray(0, output.length), settings);
-  }, packed);
+    const steps = FILTERS.get(name)(bytes, output, settings);
+    while (output.length <= mostBytes && !steps.next().done) yield;
+    bytes = undoPrediction(output.bytes.subarray(0, output.length), settings);
+  }
+  return bytes;
 }
 
 // The zlib wrapper is passed over, since files with a wrong or missing checksum are common.
-function inflate(input, output) {
+function* inflate(input, output) {
   let unanswered = 0;
   const inflater = new Inflate((part) => {
     unanswered = part.length > 0 ? 0 : unanswered + SLICE_BYTES;
@@ -48,18 +55,20 @@ function inflate(input, output) {
     inflater.push(input.subarray(at, at + SLICE_BYTES));
     // Input that stops giving output is junk after the end, which the inflater would only hoard.
     if (unanswered > LONGEST_DEFLATE_BLOCK) break;
+    yield;
   }
   if (output.length === 0 && input.length > LONGEST_EMPTY_STREAM) throw new Error('Not deflated');
 }
 
 // Each entry of the table is a stretch of earlier output: one phrase and the next one's first byte.
-function decodeLzw(input, output, settings) {
+function* decodeLzw(input, output, settings) {
   const earlyChange = settings.number('EarlyChange', 1) ? 1 : 0;
   let starts = [];
   let bits = 0;
   let bitCount = 0;
-  for (const byte of input) {
-    bits = (bits << 8) | byte;
+  for (let at = 0; at < input.length; at += 1) {
+    if (at % SLICE_BYTES === 0) yield;
+    bits = (bits << 8) | input[at];
     bitCount += 8;
     const highestCode = LZW.firstFree + starts.length - 1 + earlyChange;
     const width = 32 - Math.clz32(Math.min(highestCode, LZW.codes - 1));
@@ -78,7 +87,7 @@ function decodeLzw(input, output, settings) {
   }
 }
 
-function decodeAscii85(input, output) {
+function* decodeAscii85(input, output) {
   let value = 0;
   let digits = 0;
   const flush = (size) => {
@@ -86,6 +95,7 @@ function decodeAscii85(input, output) {
     value = digits = 0;
   };
   for (let at = 0; at < input.length && CHARACTERS[input[at]] !== '~'; at += 1) {
+    if (at % SLICE_BYTES === 0) yield;
     if (CHARACTERS[input[at]] === 'z') flush(4);
     else if (KINDS[input[at]] !== SPACE) {
       value = value * 85 + input[at] - 33;
@@ -97,10 +107,11 @@ function decodeAscii85(input, output) {
   flush(digits - 1);
 }
 
-function decodeHex(input, output) {
+function* decodeHex(input, output) {
   const bytes = new Uint8Array(Math.ceil(input.length / 2));
   let digits = 0;
   for (let at = 0; at < input.length && CHARACTERS[input[at]] !== '>'; at += 1) {
+    if (at % SLICE_BYTES === 0) yield;
     if (Number.isNaN(DIGITS[input[at]])) continue;
     bytes[digits >> 1] |= DIGITS[input[at]] << (digits % 2 ? 0 : 4);
     digits += 1;
@@ -108,8 +119,9 @@ function decodeHex(input, output) {
   output.write(bytes.subarray(0, Math.ceil(digits / 2)));
 }
 
-function decodeRuns(input, output) {
-  for (let at = 0; at < input.length && input[at] !== 128;) {
+function* decodeRuns(input, output) {
+  for (let at = 0, runs = 1; at < input.length && input[at] !== 128; runs += 1) {
+    if (isStepEnd(runs)) yield;
     const size = input[at];
     if (size < 128) output.write(input.subarray(at + 1, at + size + 2));
     else output.write(new Uint8Array(257 - size).fill(input[at + 1]));

@@ -1,16 +1,17 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { findWord, hasWordAt, readBigEndian } from '../file/bytes.js';
+import { textOfGlyphName } from './glyphNames.js';
 
 // An embedded font is opened only when nothing else says what its glyphs are.
 
 const LONGEST_TYPE_1_HEADER = 64 * 1024;
 
-/** The glyph names that a Type 1 font gives its codes. Empty if it uses the standard ones. */
+/** The text that a Type 1 font gives its codes. Empty if it uses the standard encoding. */
 export function readType1Encoding(program) {
   const opening = program.subarray(0, LONGEST_TYPE_1_HEADER);
   const header = latin1toString(opening.subarray(0, findWord(opening, 'eexec')));
   const entries = [...header.matchAll(/dup (\d+) ?\/([\w.]+) put/g)];
-  return new Map(entries.map(([, code, name]) => [Number(code), name]));
+  return new Map(entries.map(([, code, name]) => [Number(code), textOfGlyphName(name)]));
 }
 
 /** The character of each glyph id in a TrueType font, from its Unicode table read backwards. */

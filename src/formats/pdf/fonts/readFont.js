@@ -1,18 +1,17 @@
 import { readCharacterMap } from './characterMap.js';
 import { describeCompositeFont } from './compositeFont.js';
 import { describeSimpleFont } from './simpleFont.js';
+import { describeTypeface } from './typeface.js';
 
 /** Stands for a glyph whose character the file does not give. */
 export const UNKNOWN = '\ufffd';
 
-const BOLD_NAME = /bold|black|heavy|demi|-medi(?!um)|(?:cm|sf|ec)(?:ss)?bx/i;
-const BOLD_WEIGHT = 600;
 const MEANINGLESS = /[\0-\x08\x0e-\x1f\x7f-\x9f\ud800-\uf8ff\ufffd-\uffff]/u;
 const NEEDS_NO_TIDYING = /^[ -~]$/;
 const LONGEST_GLYPH_TEXT = 32;
 
 /**
- * A font as `{ codeSizes, glyphs, addGlyph, em, isBold, isGuessed }`. `codeSizes` gives a code's
+ * A font as `{ codeSizes, glyphs, addGlyph, em, face, isGuessed }`. `codeSizes` gives a code's
  * length by its first byte. `addGlyph(code)` works out a glyph's `{ text, width }` and keeps it in
  * `glyphs`. `isGuessed` turns true once a glyph's text has had to be guessed.
  */
@@ -21,9 +20,8 @@ export function readFont(file, dictionary) {
   const describe = isComposite ? describeCompositeFont : describeSimpleFont;
   const { descriptor, codeSizes, em, textOf, guessTextOf, widthOf } = describe(file, dictionary);
   const toUnicode = readCharacterMap(file, dictionary.dictionary('ToUnicode'));
-  const isBold =
-    BOLD_NAME.test(dictionary.string('BaseFont')) || descriptor.number('FontWeight') >= BOLD_WEIGHT;
-  const font = { codeSizes, glyphs: new Map(), addGlyph, em, isBold, isGuessed: false };
+  const face = describeTypeface(dictionary, descriptor);
+  const font = { codeSizes, glyphs: new Map(), addGlyph, em, face, isGuessed: false };
 
   function findText(code) {
     const mapped = toUnicode.lookUp(code);

@@ -1,4 +1,5 @@
 import { unlessBroken } from '../file/damage.js';
+import { readCompactEncoding } from './compactFont.js';
 import { namedEncoding } from './encodings.js';
 import { readType1Encoding } from './fontPrograms.js';
 import { textOfGlyphName } from './glyphNames.js';
@@ -56,11 +57,18 @@ function findBaseEncoding(file, font, descriptor) {
   const stated = font.string('Encoding') || font.dictionary('Encoding').string('BaseEncoding');
   if (namedEncoding(stated)) return namedEncoding(stated);
   if (/(?:^|\+)Symbol/.test(name)) return namedEncoding('Symbol');
-  const program = descriptor.get('FontFile');
-  const own = program && unlessBroken(() => readType1Encoding(file.readStream(program)));
-  if (own?.size) return new Map([...own].map(([code, glyph]) => [code, textOfGlyphName(glyph)]));
+  const own = unlessBroken(() => readOwnEncoding(file, descriptor));
+  if (own?.size) return own;
   const isTrueType = font.string('Subtype') === 'TrueType';
   return isTrueType ? new Map() : namedEncoding('StandardEncoding');
+}
+
+function readOwnEncoding(file, descriptor) {
+  const [type1, compact] = [descriptor.get('FontFile'), descriptor.get('FontFile3')];
+  if (type1) return readType1Encoding(file.readStream(type1));
+  return compact?.string('Subtype') === 'Type1C'
+    ? readCompactEncoding(file.readStream(compact))
+    : null;
 }
 
 // Made-up names such as a65, C65 and G41 usually hold the character's number.

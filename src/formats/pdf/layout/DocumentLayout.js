@@ -1,70 +1,69 @@
 import { uprightBox } from '../content/geometry.js';
 import { isGarbledPassage, isLegible } from '../legibility.js';
+import { isStepEnd } from '../stepSize.js';
 import { findBlocks } from './blocks.js';
 import { addTo, commonest } from './counts.js';
+import { joinDropCaps } from './dropCaps.js';
 import { fragmentText } from './fragmentText.js';
 import { surveyMargins, withoutHeadersAndFooters } from './headersAndFooters.js';
+import { createLineJoiner } from './hyphenation.js';
+import { withoutLineNumbers } from './lineNumbers.js';
 import { findLines } from './lines.js';
-import { createParagraphBuilder } from './paragraphs.js';
+import { findParagraphs } from './paragraphs.js';
 import { inReadingOrder } from './readingOrder.js';
 
 // Left and right pages have different headers, so a page is compared with two on each side.
 const NEARBY_PAGES = 2;
 // Less sideways text than this is a stamp in the margin or the label of an axis.
 const FEWEST_SIDEWAYS_LINES = 3;
-const HEADING_SIZE = 1.15;
-const LONGEST_HEADING = 160;
 
 /** Takes pages one at a time and lays each out as soon as its neighbours are known. */
 export class DocumentLayout {
   constructor() {
-    this.builder = createParagraphBuilder();
+    this.paragraphs = [];
+    this.joiner = createLineJoiner();
     this.recentPages = [];
     this.pageCount = 0;
     this.charactersBySize = new Map();
-    this.boldCharacters = 0;
     this.legibleCharacters = 0;
     this.illegibleCharacters = 0;
   }
 
-  /** Gives how many characters of the page could be made out. */
-  addPage(fragments, corners) {
+  /** Works in steps, and gives how many characters of the page could be made out. */
+  *addPage(fragments, corners) {
     const before = this.legibleCharacters;
-    const [main, ...others] = this.sortByDirection(fragments, corners);
-    const blocks = this.withoutGarbled(findBlocks(findLines(main.fragments)));
+    const [main, ...others] = yield* this.sortByDirection(joinDropCaps(fragments), corners);
+    const mainLines = findLines(withoutLineNumbers(main.fragments, main.box));
+    yield;
+    const blocks = this.withoutGarbled(findBlocks(mainLines));
+    yield;
     const sideways = others
       .map((direction) => findLines(direction.fragments))
       .filter((lines) => lines.length >= FEWEST_SIDEWAYS_LINES)
-      .flatMap(findBlocks);
+      .flatMap(findBlocks)
+      .map((block) => ({ ...block, isSideways: true }));
     this.pageCount += 1;
     const margins = surveyMargins(blocks, main.box);
     this.recentPages.push({ number: this.pageCount, blocks, sideways, margins });
     if (this.recentPages.length > 2 * NEARBY_PAGES + 1) this.recentPages.shift();
-    if (this.pageCount > NEARBY_PAGES) this.layOut(this.recentPages.at(-1 - NEARBY_PAGES));
+    if (this.pageCount > NEARBY_PAGES) yield* this.layOut(this.recentPages.at(-1 - NEARBY_PAGES));
     return this.legibleCharacters - before;
   }
 
-  /** The whole text, as `[{ text, isHeading, size, page }]`. */
-  finish() {
-    for (const page of this.recentPages.slice(-NEARBY_PAGES)) this.layOut(page);
-    const bodySize = commonest(this.charactersBySize);
-    const isBoldRare = this.boldCharacters < this.legibleCharacters / 2;
-    const standsOut = ({ size, isBold, isRow }) =>
-      size > bodySize * HEADING_SIZE || (isBold && isBoldRare && !isRow && size > bodySize - 1);
-    return this.builder.paragraphs
-      .filter(({ text }) => text !== '')
-      .map((paragraph) => {
-        const { text, size, page } = paragraph;
-        return { text, size, page, isHeading: standsOut(paragraph) && readsAsHeading(text) };
-      });
+  /** Works in steps, and gives every paragraph in reading order, as paragraphs.js describes them. */
+  *finish() {
+    for (const page of this.recentPages.slice(-NEARBY_PAGES)) yield* this.layOut(page);
+    return this.paragraphs;
   }
 
   // The page's legible fragments by the way they run, the direction with most text first.
-  sortByDirection(fragments, corners) {
+  *sortByDirection(fragments, corners) {
     const directions = [0, 1, 2, 3].map((turns) => {
       return { box: uprightBox(corners, turns), fragments: [], characters: 0 };
     });
-    for (const fragment of fragments) {
+    for (let index = 0; index < fragments.length; index += 1) {
+      if (isStepEnd(index)) yield;
+      const fragment = fragments[index];
       const direction = directions[fragment.turns];
       if (!isOnPage(fragment, direction.box)) continue;
       if (!isLegible(fragment)) {
@@ -75,7 +74,6 @@ export class DocumentLayout {
       if (length > 0) direction.fragments.push(fragment);
       direction.characters += length;
       this.legibleCharacters += length;
-      if (fragment.isBold) this.boldCharacters += length;
       addTo(this.charactersBySize, Math.round(fragment.size * 2) / 2, length);
     }
     return directions.sort((a, b) => b.characters - a.characters);
@@ -90,18 +88,18 @@ export class DocumentLayout {
     return blocks.filter((block) => !garbled.has(block));
   }
 
-  layOut(page) {
+  *layOut(page) {
     const body = withoutHeadersAndFooters(page, this.recentPages, commonest(this.charactersBySize));
-    for (const block of [...inReadingOrder(body), ...page.sideways])
-      this.builder.addBlock(block, page.number);
+    for (const [index, block] of [...inReadingOrder(body), ...page.sideways].entries()) {
+      for (const each of findParagraphs(block, page.number, this.joiner))
+        this.paragraphs.push(each);
+      if (isStepEnd(index)) yield;
+    }
+    yield;
   }
 }
 
 function isOnPage({ left, right, y, size }, box) {
   const isWithin = right >= box.left && left <= box.right && y >= box.top && y <= box.bottom;
   return isWithin && size > 0 && size < box.bottom - box.top;
-}
-
-function readsAsHeading(text) {
-  return text.length <= LONGEST_HEADING && !/[.,;]$/.test(text) && /\p{L}{2}/u.test(text);
 }

@@ -42,5 +42,7 @@ export function findBlocks(lines) {
 function stepDown(above, line) {
   if (!above || line.y <= above.y || line.left > above.right) return Infinity;
   if (line.right < above.left - DEEPEST_INDENT * line.size) return Infinity;
+  // A page number may be set as close as the next line would be, but not flush with the text.
+  if (Math.abs(line.left - above.left) > 1 && /^\d+$/.test(line.text)) return Infinity;
   return Math.round((20 * (line.y - above.y)) / Math.min(above.size, line.size)) / 20;
 }

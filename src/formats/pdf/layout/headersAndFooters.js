@@ -1,6 +1,8 @@
 // Finds running headers, footers and page numbers.
 
 const MARGIN = 0.18;
+// A small page may be printed in the middle of a large sheet.
+const WIDEST_MARGIN = 0.3;
 const MOST_LINES = 5;
 const LARGEST_TYPE = 1.3;
 const PAGE_NUMBER =
@@ -19,8 +21,17 @@ export function surveyMargins(blocks, box) {
     block.right < box.left + across * 1.4 ||
     block.left > box.right - across * 1.4;
   const distanceToEdge = (block) => Math.min(block.top - box.top, box.bottom - block.bottom);
+  const highest = blocks.reduce((y, { lines }) => Math.min(y, lines[0].y), Infinity);
+  const lowest = blocks.reduce((y, { bottom }) => Math.max(y, bottom), -Infinity);
+  const isOutermostLine = (block) =>
+    block.lines.length === 1 &&
+    (block.top < highest || block.bottom === lowest) &&
+    distanceToEdge(block) < (box.bottom - box.top) * WIDEST_MARGIN &&
+    lowest - highest > (box.bottom - box.top) * WIDEST_MARGIN;
   const candidates = blocks
-    .filter((block) => block.lines.length <= MOST_LINES && isInMargin(block))
+    .filter(
+      (block) => block.lines.length <= MOST_LINES && (isInMargin(block) || isOutermostLine(block)),
+    )
     .sort((a, b) => distanceToEdge(a) - distanceToEdge(b))
     .slice(0, MOST_CANDIDATES)
     .map((block) => ({ block, marks: block.lines.map(toMark) }));

@@ -1,12 +1,15 @@
-import { WORD_GAP } from '../content/Fragments.js';
+import { COLUMN_GAP, WORD_GAP } from '../content/Fragments.js';
 import { addTo } from './counts.js';
-import { startsInLowerCase } from './wording.js';
+import { isInCapitals, startsInLowerCase } from './wording.js';
 
 // Distances are in ems.
 const TOUCHING = 0.5;
 const CELL_GAP = 2;
 const NARROWEST_COLUMN = 8;
 const WIDEST_LABEL = 3;
+const TALLEST_STACK = 0.9;
+const WIDEST_STACK = 5;
+const SMALL_CAPITALS = 1.45;
 
 const FEWEST_COLUMN_LINES = 3;
 const MOST_COLUMNS = 12;
@@ -14,7 +17,8 @@ const INDENT_POINTS = 30;
 
 /**
  * Joins a page's fragments into lines, in the order drawn. The cells of a table's row make one
- * line, marked `isRow`. Columns of prose stay apart even if they were drawn straight across.
+ * line, marked `isRow`, with the offsets between them in `cellEnds`. Columns of prose stay apart
+ * even if they were drawn straight across.
  */
 export function findLines(allFragments) {
   const fragments = mendLines(allFragments);
@@ -23,15 +27,29 @@ export function findLines(allFragments) {
   let line = null;
   for (const fragment of fragments) {
     const column = columnStarts.findLastIndex((start) => fragment.left > start - 1);
-    if (line?.column === column && isFurtherAlong(line, fragment)) {
-      const isCellGap = fragment.left - line.right > CELL_GAP * line.size;
-      line.isRow ||= isCellGap && widthOf(line) > WIDEST_LABEL;
+    if (line?.column === column && (isFurtherAlong(line, fragment) || isStacked(line, fragment))) {
+      const gap = (fragment.left - line.right) / line.size;
+      line.isRow ||= gap > CELL_GAP && widthOf(line) > WIDEST_LABEL;
+      if (gap > COLUMN_GAP) line.cellEnds.push(line.text.length);
       append(line, fragment);
     } else {
-      const { text, left, right, y, size, isBold } = fragment;
-      lines.push((line = { text, left, right, y, size, isBold, column, isRow: false }));
+      const { text, left, right, y, size, runs } = fragment;
+      line = {
+        text,
+        left,
+        right,
+        y,
+        size,
+        runs,
+        column,
+        cellEnds: [],
+        isRow: false,
+        isBold: false,
+      };
+      lines.push(line);
     }
   }
+  lines.forEach(settleStyle);
   return columnStarts.length > 0 ? lines.sort((a, b) => a.column - b.column) : lines;
 }
 
@@ -42,11 +60,31 @@ function isFurtherAlong(line, next) {
   return Math.abs(next.y - line.y) < size * 0.45 && next.left > line.right - size;
 }
 
+// The parts of a fraction, and the limits of a sum, stand one over another within their line.
+function isStacked(line, next) {
+  if (Math.abs(next.y - line.y) > TALLEST_STACK * line.size || next.left <= line.left) return false;
+  const gap = (next.left - line.right) / line.size;
+  const isPartOfFormula = ({ font, size }) => font.face.isMath || size < line.size * 0.9;
+  return (
+    gap > -WIDEST_STACK && gap < CELL_GAP && [line.runs.at(-1), next.runs[0]].some(isPartOfFormula)
+  );
+}
+
+function settleStyle(line) {
+  const { runs, size } = line;
+  line.isBold =
+    runs[0].font.face.isBold && runs.every(({ font }) => font.face.isBold || font.face.isMath);
+  if (runs.length === 1 || !isInCapitals(line.text)) return;
+  // Small capitals are often capitals at a smaller size. The line's size is that of its initials.
+  for (const run of runs)
+    if (run.size < size * SMALL_CAPITALS) line.size = Math.max(line.size, run.size);
+}
+
 function append(line, next) {
   if (next.text.length > line.text.length) Object.assign(line, { size: next.size, y: next.y });
   line.text += next.left - line.right > WORD_GAP * line.size ? ` ${next.text}` : next.text;
   line.right = Math.max(line.right, next.right);
-  line.isBold &&= next.isBold;
+  for (const run of next.runs) line.runs.push(run);
 }
 
 // Puts back words that were drawn out of turn, and drops text drawn twice to look bold or shaded.

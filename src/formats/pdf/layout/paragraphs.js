@@ -1,47 +1,96 @@
-import { createLineJoiner } from './hyphenation.js';
-import { BULLET, endsSentence, LIST_LABEL, runsOn, startsInLowerCase } from './wording.js';
+import { styleOf } from './style.js';
+import {
+  BULLET,
+  endsSentence,
+  hasCommonWord,
+  isInCapitals,
+  LIST_LABEL,
+  readsAsFormula,
+  readsAsProse,
+  runsOn,
+} from './wording.js';
 
 // Distances are in ems.
 const INDENT = 0.7;
 const RAGGED_EDGE = 2;
 const NARROWEST_PROSE = 10;
-const PUSHED_DOWN = 1.7;
-// How many footnotes and captions may come between the halves of a paragraph.
-const MOST_INTERRUPTIONS = 8;
+const DISPLAY_INDENT = 1.5;
 
 /**
- * Builds `paragraphs`, as `[{ text, size, isBold, isRow, page }]`, from blocks given in reading
- * order. A paragraph carries on across columns and pages.
+ * A block's paragraphs, which stop where the block does. Each has:
+ * - its `text` and `page`, and its place as `left`, `right`, `top` and `bottom`;
+ * - its `first` and `last` lines, their `lineCount`, and the `room` left after the last;
+ * - its `size`, and its `face` and `mathShare` as in style.js;
+ * - `isProse`, `isBulleted`, `isSideways`, `startsBlock` and `endsBlock`;
+ * - a `role` and a heading's `level`, which ../structure/ fills in.
  */
-export function createParagraphBuilder() {
+export function findParagraphs(block, page, joiner) {
+  for (const line of block.lines) joiner.learn(line.text);
+  forgetFalseRows(block);
   const paragraphs = [];
-  const joiner = createLineJoiner();
-
-  function addBlock(block, page) {
-    for (const line of block.lines) joiner.learn(line.text);
-    const breaks = findBreaks(block);
-    let open = findUnfinished(paragraphs, block, page);
-    block.lines.forEach((line, index) => {
-      if (breaks[index]) open = null;
-      if (open) {
-        if (open.ending) open.opening += joiner.leadInto(open.ending, line.text);
-        open.ending = line.text;
-        open.isBold &&= line.isBold;
-      } else {
-        const { size, isBold, isRow } = line;
-        open = { opening: '', ending: line.text.replace(BULLET, ''), size, isBold, isRow, page };
-        paragraphs.push(open);
-      }
-      open.text = open.opening + open.ending;
-      open.end = { line, index, block, page };
-    });
-  }
-
-  return { paragraphs, addBlock };
+  let from = 0;
+  [...findBreaks(block), true].forEach((isBreak, to) => {
+    if (!isBreak) return;
+    paragraphs.push(toParagraph(block, from, to, page, joiner));
+    from = to;
+  });
+  return paragraphs.filter(({ text }) => text !== '');
 }
 
-const sizeRatio = (a, b) => Math.max(a.size / b.size, b.size / a.size);
-const isWide = ({ left, right, size }) => right - left > NARROWEST_PROSE * size;
+// A formula drawn as a picture leaves a gap in its line, as wide as one between cells.
+function forgetFalseRows({ lines, left }) {
+  const isMidSentence = (above, line) =>
+    above &&
+    line &&
+    line.left - left < line.size &&
+    runsOn(above, line) &&
+    readsAsProse(`${above.text} ${line.text}`);
+  lines.forEach((line, index) => {
+    if (
+      line.isRow &&
+      (isMidSentence(lines[index - 1], line) || isMidSentence(line, lines[index + 1]))
+    )
+      line.isRow = !hasCommonWord(line.text);
+  });
+}
+
+function toParagraph(block, from, to, page, joiner) {
+  const lines = block.lines.slice(from, to);
+  const first = lines[0];
+  const last = lines.at(-1);
+  const text = lines
+    .map((line, index) =>
+      line === last ? line.text : joiner.leadInto(line.text, lines[index + 1].text),
+    )
+    .join('')
+    .replace(BULLET, '');
+  const { face, mathShare } = styleOf(lines);
+  return {
+    text,
+    page,
+    left: Math.min(first.left, last.left),
+    right: Math.max(first.right, last.right),
+    top: first.y - first.size * 0.7,
+    bottom: last.y,
+    first,
+    last,
+    lineCount: lines.length,
+    room: roomAfter(block, to - 1),
+    size: lines[(lines.length - 1) >> 1].size,
+    face,
+    mathShare,
+    isProse: readsAsProse(text),
+    isBulleted: BULLET.test(first.text),
+    isSideways: block.isSideways === true,
+    startsBlock: from === 0,
+    endsBlock: to === block.lines.length,
+    role: null,
+    level: 0,
+  };
+}
+
+export const sizeRatio = (a, b) => Math.max(a.size / b.size, b.size / a.size);
+export const isWide = ({ left, right, size }) => right - left > NARROWEST_PROSE * size;
 
 // For each line of a block, whether it starts a paragraph after the line above.
 function findBreaks(block) {
@@ -58,48 +107,35 @@ function startsParagraph(line, block, aboveIndex) {
   const above = block.lines[aboveIndex];
   if (BULLET.test(line.text) || sizeRatio(line, above) > 1.35) return true;
   if (line.isRow && above.isRow) return true;
+  if (isDisplayed(line, block) !== isDisplayed(above, block)) return true;
   if (runsOn(above, line) || above.text.endsWith('-')) return false;
   if (sizeRatio(line, above) > 1.1 || above.isRow) return true;
-  if (hadRoomFor(line, block, aboveIndex)) return true;
+  if (hadRoomFor(line, roomAfter(block, aboveIndex))) return true;
   const isAfterSentence = endsSentence(above.text);
   if (line.isBold !== above.isBold && (above.isBold || isAfterSentence)) return true;
+  if (aboveIndex === 0 && isInCapitals(above.text) && /^[\dIVX]+\.? /.test(above.text))
+    return !isInCapitals(line.text);
   if (LIST_LABEL.test(line.text))
     return isAfterSentence || line.left < above.left - 1 || LIST_LABEL.test(above.text);
   return isAfterSentence && line.left - above.left > INDENT * line.size;
 }
 
-// A line that stops although the next word would have fitted was ended on purpose. Prose is
-// measured against the lines around it, because it narrows beside a picture.
-function hadRoomFor(next, block, index) {
-  const line = block.lines[index];
-  const letters = next.text.indexOf(' ') + 1 || next.text.length;
-  const wordWidth = ((next.right - next.left) * letters) / next.text.length;
-  const around = block.lines.slice(Math.max(0, index - 1), index + 2);
-  const isInProse = isWide(line) && !endsSentence(line.text);
-  const edge = isInProse ? Math.max(...around.map(({ right }) => right)) : block.right;
-  return edge - line.right > wordWidth + RAGGED_EDGE * next.size;
+function isDisplayed(line, block) {
+  const isSetIn = line.left - block.left > DISPLAY_INDENT * line.size;
+  return isSetIn && readsAsFormula(line.text, styleOf([line]).mathShare);
 }
 
-// The paragraph that this block's first line carries on, if any.
-function findUnfinished(paragraphs, block, page) {
-  const [line] = block.lines;
-  if (line.isRow || BULLET.test(line.text) || LIST_LABEL.test(line.text)) return null;
-  const isAlike = ({ end }) => page - end.page <= 1 && sizeRatio(line, end.line) < 1.06;
-  const isWrapped = ({ opening }) => opening !== '';
-  const isCutShort = ({ end }) =>
-    end.line === end.block.lines.at(-1) &&
-    line.isBold === end.line.isBold &&
-    !end.line.isRow &&
-    !endsSentence(end.line.text) &&
-    isWide(end.line) &&
-    !hadRoomFor(line, end.block, end.index);
+// Prose is measured against the lines around it, because it narrows beside a picture.
+function roomAfter({ lines, right }, index) {
+  const line = lines[index];
+  if (!isWide(line) || endsSentence(line.text)) return right - line.right;
+  const edge = Math.max((lines[index - 1] ?? line).right, (lines[index + 1] ?? line).right);
+  return Math.max(0, edge - line.right);
+}
 
-  const recent = paragraphs.slice(-MOST_INTERRUPTIONS).filter(isAlike);
-  const last = recent.at(-1);
-  if (!last) return null;
-  if (startsInLowerCase(line.text))
-    return isCutShort(last) ? last : recent.filter(isWrapped).findLast(isCutShort);
-  // A new page or column, or a line that a superscript has pushed down a little.
-  const mayRunOn = page !== last.end.page || line.y - last.end.line.y < PUSHED_DOWN * line.size;
-  return mayRunOn && isWrapped(last) && isCutShort(last) ? last : null;
+/** A line that left `room` for the first word of the `next` was ended on purpose. */
+export function hadRoomFor(next, room) {
+  const letters = next.text.indexOf(' ') + 1 || next.text.length;
+  const wordWidth = ((next.right - next.left) * letters) / next.text.length;
+  return room > wordWidth + RAGGED_EDGE * next.size;
 }
