@@ -11,6 +11,7 @@ import { readBookmarks } from './file/bookmarks.js';
 import { BrokenIndex, stepsUnlessBroken } from './file/damage.js';
 import { listPages } from './file/pageTree.js';
 import { PdfFile } from './file/PdfFile.js';
+import { loadGlyphNames } from './fonts/glyphNames.js';
 import { DocumentLayout } from './layout/DocumentLayout.js';
 import { isGarbled } from './legibility.js';
 import { findStructure } from './structure/findStructure.js';
@@ -87,6 +88,8 @@ const hasEnding = (bytes) => /%%EOF|startxref/.test(latin1toString(bytes.subarra
 
 // `lost` and `scanned` are fractions of the whole file.
 function* readPages(file, pages) {
+  loadGlyphNames();
+  yield;
   const drawPage = createPageDrawer(file);
   const layout = new DocumentLayout();
   let brokenPages = 0;

@@ -30,6 +30,24 @@ test('a Type 1 font with no encoding uses the one in its program', async () => {
   );
 });
 
+test.each([
+  ['one by one', [0, 0, 109, 0, 110, 1, 135], [0, 3, 2, 3, 9]],
+  ['in ranges', [1, 0, 109, 1, 1, 135, 0], [1, 2, 2, 1, 9, 0]],
+  ['with a supplement', [2, 0, 109, 0, 1], [0x80, 2, 2, 3, 1, 9, 1, 135]],
+])('a compact font uses its own encoding, listed %s', async (_, charset, encoding) => {
+  const list = (item) => [0, 1, 1, 1, item.length + 1, ...item];
+  const settings = [139 + 40, 15, 139 + 40 + charset.length, 16];
+  const header = [1, 0, 4, 1, ...list([65]), ...list(settings), ...list(Buffer.from('f_t'))];
+  const bytes = Uint8Array.of(
+    ...header,
+    ...Array(40 - header.length).fill(0),
+    ...charset,
+    ...encoding,
+  );
+  const font = simple('/FontDescriptor << /FontFile3 4 0 R >>');
+  expect(await show('<020309>', font, stream(bytes, '/Subtype /Type1C'))).toBe('fiflft');
+});
+
 test('a bitmap font from TeX, at a scale of its own, keeps its ligatures and words', async () => {
   const font = `<< /Subtype /Type3 /FontMatrix [1 0 0 -1 0 0] /Widths [${'40 '.repeat(128)}]
     /Encoding << /Differences [12 /a12 65 /a65 101 /a101 110 /a110] >> >>`;

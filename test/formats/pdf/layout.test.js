@@ -1,5 +1,5 @@
 import { drawLines } from '../../support/pdfFile.js';
-import { paragraphsOf, textOf } from './reading.js';
+import { paragraphsOf, readDrawn, textOf } from './reading.js';
 
 const LEFT = [
   'The wall was built by people who',
@@ -91,6 +91,45 @@ test.each([
   [['A pre-war sail-', 'or and a thous-', 'and boats.'], 'A pre-war sailor and a thousand boats.'],
 ])('the lines %j read %j', async (lines, text) => {
   expect(await textOf(drawLines(lines))).toBe(text);
+});
+
+describe('a drop cap drawn before everything else', () => {
+  const heading = drawLines(['The Wall'], { y: 660, size: 20 });
+
+  test.each([
+    ['T', 'he wall was built by people who', 'The wall'],
+    ['A', ' wall was once built by people who', 'A wall'],
+    ['A', 'll of it was built by people who', 'All of'],
+  ])('joins %s to %j', async (letter, line, opening) => {
+    const cap = drawLines([letter], { y: 572, size: 48 });
+    const text = await textOf(cap + heading + drawLines([line, ...LEFT.slice(1, 3)], { x: 106 }));
+    expect(text).toMatch(new RegExp(`^The Wall\\n+${opening} .* stone in$`));
+  });
+});
+
+describe('numbers beside the text', () => {
+  const lines = [...LEFT, ...RIGHT];
+  const numbers = lines.map((_, index) => String(index + 7));
+
+  test.each([
+    ['on the left', { x: 45 }],
+    ['on the right', { x: 300 }],
+    ['in a ruler of their own', { x: 20, size: 7, leading: 12 }],
+  ])('are dropped if they count its lines %s', async (_, place) => {
+    expect((await readDrawn(drawLines(numbers, place) + drawLines(lines))).content.text).toBe(
+      WHOLE,
+    );
+  });
+
+  test('stay in a list', async () => {
+    const item = (name, index) => {
+      const y = 600 - index * 14;
+      return drawLines([String(index + 1)], { y }) + drawLines([name], { x: 92, y });
+    };
+    expect(await textOf(['Rope', 'Tar', 'Nails'].map(item).join(''))).toMatch(
+      /1 Rope\s+2 Tar\s+3 Nails/,
+    );
+  });
 });
 
 describe('headers and footers', () => {

@@ -37,7 +37,7 @@ describe('refuses', () => {
   });
 
   test.each([
-    ['a page that unpacks', 1, MAX_PDF_PAGE_BYTES + 1],
+    ['a lone page that unpacks', 1, MAX_PDF_PAGE_BYTES + 1],
     ['pages that together unpack', 11, MAX_UNPACKED_BYTES / 10],
   ])('%s past the limit', async (_, pages, size) => {
     const bomb = stream(deflateSync(new Uint8Array(size)), '/Filter /FlateDecode');
@@ -52,6 +52,41 @@ describe('refuses', () => {
   ])('%s', async (_, content, options) => {
     expect(await refusal(readDrawn(content, options))).toBe('AppError tooDeep');
   });
+});
+
+describe('a drawing past the limit for a page', () => {
+  const drawing = ' '.repeat(MAX_PDF_PAGE_BYTES + 1);
+  const packed = (content, entries = '') =>
+    stream(deflateSync(content), `/Filter /FlateDecode ${entries}`);
+
+  test.each([
+    ['in the page costs that page', [drawing, LINE], () => ({ pack: packed })],
+    [
+      'in a form costs only the form',
+      [`/Chart Do ${LINE}`],
+      () => ({
+        resources: '/XObject << /Chart 4 0 R >>',
+        extras: [packed(drawing, '/Subtype /Form')],
+      }),
+    ],
+  ])('%s', async (_, pages, makeOptions) => {
+    expect(await readDrawn(pages, makeOptions())).toMatchObject({
+      state: 'ok',
+      text: 'Still here.',
+      isIncomplete: true,
+    });
+  });
+});
+
+test('a long drawing is read in many steps', async () => {
+  const onProgress = jest.fn();
+  await readPdf(drawnPdf({ contents: [LINE + '0 0 m 9 9 l S '.repeat(80_000)] }), { onProgress });
+  expect(onProgress.mock.calls.length).toBeGreaterThan(60);
+});
+
+test('a file with too many objects to salvage is damaged', async () => {
+  const source = pdfSource(pdfObjects({ contents: [LINE] })) + '9 0 obj\n'.repeat(200_001);
+  expect((await readPdf(latin1fromString(source))).state).toBe('pdfDamaged');
 });
 
 describe('reads past', () => {

@@ -24,21 +24,21 @@ export class Content {
     this.savedStates = [];
     this.openMarks = 0;
     this.replacingMark = null;
+    this.stepEnd = STEP_BYTES;
   }
 
   *run() {
     const { scanner, setter } = this;
     const operands = [];
     let count = 0;
-    let stepEnd = STEP_BYTES;
     for (let token = scanner.next(); token !== END; token = scanner.next()) {
       if (token === KEYWORD) {
         // A form is content of its own, so it is the one operator that takes steps.
         if (scanner.keyword === 'Do') yield* this.drawObject(operands[0]);
         else OPERATORS.get(scanner.keyword)?.(operands.slice(0, count), setter, this);
         count = 0;
-        if (scanner.at < stepEnd) continue;
-        stepEnd = scanner.at + STEP_BYTES;
+        if (scanner.at < this.stepEnd) continue;
+        this.stepEnd = scanner.at + STEP_BYTES;
         yield;
       } else if (count < MOST_OPERANDS) {
         operands[count] = token;
@@ -57,7 +57,10 @@ export class Content {
   }
 
   chooseFont(name, size) {
-    this.page.setFont(this.fonts.get(name), size);
+    const font = asDictionary(this.fonts.get(name));
+    // Reading a font is work enough for one step.
+    if (!this.page.fonts.has(font)) this.stepEnd = 0;
+    this.page.setFont(font, size);
   }
 
   applySettings(name) {

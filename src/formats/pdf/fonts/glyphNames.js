@@ -20,12 +20,17 @@ export function textOfGlyphName(name) {
   return parts.includes(undefined) ? undefined : parts.join('');
 }
 
-function textOfPart(name) {
+/** The first call is slow, so a reader makes it in a step of its own. */
+export function loadGlyphNames() {
   textByName ??= new Map([
     ...listEncoding('WinAnsi').map((glyph) => [glyph.name, glyph.text]),
     ...glyphList().map((glyph) => [glyph.glyphName, fromHex(glyph.unicodeValue)]),
     ...Object.entries(OLDER_NAMES),
   ]);
+}
+
+function textOfPart(name) {
+  loadGlyphNames();
   if (textByName.has(name)) return textByName.get(name);
   if (/^uni(?:[\dA-Fa-f]{4})+$/.test(name)) return name.slice(3).replace(/.{4}/g, fromHex);
   if (/^u[\dA-F]{4,5}$/.test(name)) return fromHex(name.slice(1));

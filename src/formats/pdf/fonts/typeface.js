@@ -7,9 +7,12 @@ const FIXED_WIDTH_NAME =
 // A file may hold many parts of one font, each with its own mark on the name.
 const PART_MARKS = /^[A-Z]{6}\+|~\w+$|-Identity-H$/g;
 
-/** How a font looks: `{ name, isBold, isMath, isFixedWidth }`. The name may be empty. */
+/** How a font looks: `{ name, isBold, isMath, isFixedWidth }`. */
 export function describeTypeface(font, descriptor) {
-  const name = font.string('BaseFont').replace(PART_MARKS, '');
+  const stated = font.string('BaseFont') || descriptor.string('FontName');
+  // TeX's bitmap fonts have no names, and are told apart by the bounds of their glyphs.
+  const name =
+    stated.replace(PART_MARKS, '') || font.list('FontBBox').filter(Number.isFinite).join();
   const isNamedBold = BOLD_NAME.test(name) || BOLD_SUFFIX.test(name);
   return {
     name,

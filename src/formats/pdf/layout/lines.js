@@ -1,5 +1,4 @@
 import { COLUMN_GAP, WORD_GAP } from '../content/Fragments.js';
-import { addTo } from './counts.js';
 import { isInCapitals, startsInLowerCase } from './wording.js';
 
 // Distances are in ems.
@@ -22,11 +21,12 @@ const INDENT_POINTS = 30;
  */
 export function findLines(allFragments) {
   const fragments = mendLines(allFragments);
-  const columnStarts = findInterleavedColumns(fragments);
+  const columns = findInterleavedColumns(fragments);
   const lines = [];
   let line = null;
   for (const fragment of fragments) {
-    const column = columnStarts.findLastIndex((start) => fragment.left > start - 1);
+    const column =
+      columns.length > 0 ? columns.findLastIndex((each) => isInOrAfter(each, fragment)) : -1;
     if (line?.column === column && (isFurtherAlong(line, fragment) || isStacked(line, fragment))) {
       const gap = (fragment.left - line.right) / line.size;
       line.isRow ||= gap > CELL_GAP && widthOf(line) > WIDEST_LABEL;
@@ -50,7 +50,7 @@ export function findLines(allFragments) {
     }
   }
   lines.forEach(settleStyle);
-  return columnStarts.length > 0 ? lines.sort((a, b) => a.column - b.column) : lines;
+  return columns.length > 0 ? lines.sort((a, b) => a.column - b.column) : lines;
 }
 
 const widthOf = ({ left, right, size }) => (right - left) / size;
@@ -115,10 +115,37 @@ function findInterleavedColumns(fragments) {
     if (!before || !isFurtherAlong(before, fragment)) return;
     const areWide = Math.min(widthOf(before), widthOf(fragment)) > NARROWEST_COLUMN;
     const isProse = [before, fragment].every(({ text }) => text.split(' ').length > 3);
-    if (areWide && isProse && startsInLowerCase(fragment.text))
-      addTo(starts, Math.round(fragment.left));
+    if (!areWide || !isProse || !startsInLowerCase(fragment.text)) return;
+    const left = Math.round(fragment.left);
+    if (!starts.has(left)) starts.set(left, []);
+    starts.get(left).push(fragment.y);
   });
-  const common = [...starts.keys()].filter((left) => starts.get(left) >= FEWEST_COLUMN_LINES);
+  const common = [...starts.keys()].filter(
+    (left) => starts.get(left).length >= FEWEST_COLUMN_LINES,
+  );
   const edges = common.slice(0, MOST_COLUMNS).sort((a, b) => a - b);
-  return edges.filter((left, index) => index === 0 || left - edges[index - 1] > INDENT_POINTS);
+  return edges
+    .filter((left, index) => index === 0 || left - edges[index - 1] > INDENT_POINTS)
+    .map((left) =>
+      measureColumn(
+        left,
+        starts.get(left).sort((a, b) => a - b),
+        fragments,
+      ),
+    );
 }
+
+// A column reaches up and down from its lines as far as text that runs across its edge.
+function measureColumn(left, baselines, fragments) {
+  const column = { left, top: -Infinity, bottom: Infinity };
+  for (const { y } of fragments.filter(
+    (each) => each.left < left - INDENT_POINTS && each.right > left,
+  )) {
+    if (y < baselines[0]) column.top = Math.max(column.top, y);
+    if (y > baselines.at(-1)) column.bottom = Math.min(column.bottom, y);
+  }
+  return column;
+}
+
+const isInOrAfter = (column, { left, y }) =>
+  left > column.left - 1 && y > column.top && y < column.bottom;

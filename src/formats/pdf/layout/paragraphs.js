@@ -95,7 +95,10 @@ export const isWide = ({ left, right, size }) => right - left > NARROWEST_PROSE 
 // For each line of a block, whether it starts a paragraph after the line above.
 function findBreaks(block) {
   const { lines } = block;
-  const breaks = lines.map((line, index) => index > 0 && startsParagraph(line, block, index - 1));
+  const hangs = hasHangingIndents(lines);
+  const breaks = lines.map(
+    (line, index) => index > 0 && startsParagraph(line, block, index - 1, hangs),
+  );
   // In a list or an address the longest line looks full, but no sentence runs on anywhere.
   const isList =
     breaks.filter(Boolean).length >= Math.max(2, lines.length / 3) &&
@@ -103,7 +106,16 @@ function findBreaks(block) {
   return isList ? lines.map((_, index) => index > 0) : breaks;
 }
 
-function startsParagraph(line, block, aboveIndex) {
+// In a list of references it is an entry's later lines that are indented, often in mid-sentence.
+function hasHangingIndents(lines) {
+  const aboveIndents = lines.filter(
+    (line, index) => lines[index + 1]?.left - line.left > INDENT * line.size,
+  );
+  const unfinished = aboveIndents.filter(({ text }) => !endsSentence(text));
+  return unfinished.length > Math.max(2, aboveIndents.length / 2);
+}
+
+function startsParagraph(line, block, aboveIndex, hangs) {
   const above = block.lines[aboveIndex];
   if (BULLET.test(line.text) || sizeRatio(line, above) > 1.35) return true;
   if (line.isRow && above.isRow) return true;
@@ -117,7 +129,8 @@ function startsParagraph(line, block, aboveIndex) {
     return !isInCapitals(line.text);
   if (LIST_LABEL.test(line.text))
     return isAfterSentence || line.left < above.left - 1 || LIST_LABEL.test(above.text);
-  return isAfterSentence && line.left - above.left > INDENT * line.size;
+  const indent = hangs ? above.left - line.left : line.left - above.left;
+  return isAfterSentence && indent > INDENT * line.size;
 }
 
 function isDisplayed(line, block) {

@@ -12,16 +12,18 @@ const LONGEST_SCRAP = 30;
 /** Marks what stands outside the running text, a page at a time. */
 export function* markAsides(paragraphs, body) {
   let lastProse = null;
+  let lastNote = null;
   for (let from = 0, to = 1; from < paragraphs.length; from = to) {
     while (to - from < MOST_AT_ONCE && paragraphs[to]?.page === paragraphs[from].page) to += 1;
     const page = paragraphs.slice(from, to);
     markCaptions(page, lastProse);
-    markNotes(page, body);
+    markNotes(page, body, lastNote);
     markFormulas(page);
     markCode(page, body);
     markTables(page, body);
     markFigureLabels(page, body);
     lastProse = page.findLast(({ role, isProse }) => !role && isProse) ?? lastProse;
+    lastNote = page.findLast(({ role }) => role === Role.NOTE);
     yield;
   }
 }

@@ -1,5 +1,5 @@
 import { sizeRatio } from '../layout/paragraphs.js';
-import { endsSentence } from '../layout/wording.js';
+import { endsSentence, LIST_LABEL } from '../layout/wording.js';
 import { looksLikeHeading } from './headings.js';
 import { namesSection, numberingOf, readsAsHeading } from './headingWords.js';
 import { Role } from './roles.js';
@@ -91,6 +91,8 @@ function isBodyText(paragraph, body) {
   if (isRow(paragraph) || (paragraph.isSideways && lineCount < 3)) return false;
   if (isProse && text.length > LONGEST_LABEL) return true;
   if (!isBodySize(paragraph, body)) return isProse && paragraph.page === 1;
+  const mayBeRow = lineCount === 1 && paragraph.first.cellEnds.length > 0 && !endsSentence(text);
+  if (mayBeRow) return isBulleted || LIST_LABEL.test(text);
   const isBodyFace = face.name === body.face.name;
   const fillsLine = right - left > body.width * 0.85;
   if (!isProse) return isBulleted || (fillsLine && lineCount > 1 && isBodyFace);

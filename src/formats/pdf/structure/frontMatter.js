@@ -1,4 +1,6 @@
+import { sizeRatio } from '../layout/paragraphs.js';
 import { endsSentence } from '../layout/wording.js';
+import { looksLikeHeading } from './headings.js';
 import {
   namesMainSection,
   namesOuterSection,
@@ -13,6 +15,8 @@ import { withTabs } from './tables.js';
 const DETAILS =
   /^(?:(?:additional )?key ?words(?: and phrases)?|index terms|ccs concepts|categories and subject descriptors|general terms|acm reference format|article (?:info|history)|(?:jel|pacs|msc|ams|(?:\d{4} )?mathematics subject)\b[\w ]{0,30}|citation|(?:academic )?editor|funding|competing interests|data availability(?: statement)?|corresponding authors?|correspondence|e-?mail(?: address(?:es)?)?|copyright|date)(?:$| ?[.:—–-])/i;
 const HISTORY = /^(?:manuscript )?(?:received|accepted|published|available online)\b.{0,30}\d{4}/i;
+const KEYWORDS = /^K(?:ey ?words|EY ?WORDS) [A-Z]/;
+const SUMMARY = /^(?:(?:executive )?summary|foreword|preface|overview)$/i;
 const SHORTEST_ABSTRACT = 200;
 
 /**
@@ -25,13 +29,12 @@ export function markFrontMatter(opening, body) {
   if (start < 0) return opening;
   const credits = markCredits(opening.slice(afterTitle, start), body);
   const above = opening.slice(0, afterTitle);
-  for (const paragraph of above)
-    if (!isLongProse(paragraph) || isSmall(paragraph, body)) paragraph.role ??= Role.NOTE;
+  for (const paragraph of above) if (!isLongProse(paragraph)) paragraph.role ??= Role.NOTE;
   markDetails(opening.slice(start), body);
   return [...above, ...credits, ...opening.slice(start)];
 }
 
-const isDetail = ({ text }) => DETAILS.test(text) || HISTORY.test(text);
+const isDetail = ({ text }) => [DETAILS, KEYWORDS, HISTORY].some((label) => label.test(text));
 
 function isLongProse(paragraph) {
   const { text, isProse } = paragraph;
@@ -61,9 +64,21 @@ function findStartOfText(opening, from, body) {
   const start = find(
     (each) => isLongProse(each) || (isSentences(each) && !isDetail(each)) || opensBody(each),
   );
-  return /^(?:(?:executive )?summary|foreword|preface|overview)$/i.test(opening[start - 1]?.text)
+  return start > from && isFirstHeading(opening[start - 1], opening.slice(start), body)
     ? start - 1
     : start;
+}
+
+// A report's first heading stands where a name might, but later headings look the same.
+function isFirstHeading(paragraph, later, body) {
+  if (SUMMARY.test(paragraph.text)) return true;
+  const isPeer = (each) =>
+    each.face === paragraph.face && sizeRatio(each, paragraph) < 1.01 && readsAsHeading(each);
+  return (
+    isPeer(paragraph) &&
+    looksLikeHeading(paragraph, later, body) &&
+    later.some((each) => !each.role && isPeer(each))
+  );
 }
 
 // Authors are set alike, which tells a second author from the town of the first.
@@ -75,10 +90,7 @@ function markCredits(credits, body) {
     const { face } = first.runs[0].font;
     const isAlike =
       !model || (face.name === model.face.name && Math.abs(first.size - model.size) < 0.3);
-    const isInAddress =
-      !paragraph.startsBlock &&
-      credits[index - 1]?.role === Role.NOTE &&
-      !/\band$/.test(credits[index - 1].text);
+    const isInAddress = index > 0 && continuesAddress(credits[index - 1], paragraph);
     const isNames = (words) =>
       isAlike && !isInAddress && readNames(withTabs({ text: words, first })).length > 0;
     const names = [text, first.text].find(isNames);
@@ -103,24 +115,42 @@ function markCredits(credits, body) {
   });
 }
 
+function continuesAddress(above, paragraph) {
+  const isAlike = above.face === paragraph.face && sizeRatio(above, paragraph) < 1.02;
+  return (
+    isAlike &&
+    !paragraph.startsBlock &&
+    !/\band$/.test(above.text) &&
+    readNames(above.text).length === 0
+  );
+}
+
 // Keywords and the like, and the small print that shares the first page with the body.
 function markDetails(paragraphs, body) {
   const { page } = paragraphs[0];
   const abstract = paragraphs.find(({ isProse }) => isProse);
   let isInBody = false;
   paragraphs.forEach((paragraph, index) => {
+    const { text, isProse } = paragraph;
+    const isSmallType = isSmall(paragraph, body);
     if (paragraph.page > page + (isInBody ? 0 : 1)) return;
-    const before = paragraphs[index - 1];
-    if (opensBody(paragraph))
-      isInBody ||= !isSmall(paragraph, body) || numberingOf(paragraph.text) !== null;
-    if (opensBody(paragraph) || namesOuterSection(paragraph.text) || paragraph === abstract) return;
-    const isUnderLabel = before && isDetail(before) && before.text.replace(DETAILS, '') === '';
-    const isAddress =
-      !paragraph.isProse && namesInstitution(paragraph.text) && /[,@]/.test(paragraph.text);
-    const isSmallPrint =
-      isSmall(paragraph, body) &&
-      !isRow(paragraph) &&
-      (isAddress || (isInBody && !numberingOf(paragraph.text)));
+    if (opensBody(paragraph)) isInBody ||= !isSmallType || numberingOf(text) !== null;
+    if (opensBody(paragraph) || namesOuterSection(text) || paragraph === abstract) return;
+    if (!isSmallType && isProse && text.length > SHORTEST_ABSTRACT) return;
+
+    const isUnderLabel = paragraphs[index - 1]?.text.replace(DETAILS, '') === '';
+    const isAddress = !isProse && namesInstitution(text) && /[,@]/.test(text);
+    const isOutsideBody =
+      isInBody && !numberingOf(text) && !isWithinColumn(paragraph, paragraphs, body);
+    const isSmallPrint = isSmallType && !isRow(paragraph) && (isAddress || isOutsideBody);
     if (isDetail(paragraph) || isUnderLabel || isSmallPrint) paragraph.role ??= Role.NOTE;
   });
+}
+
+// As a quotation is, which has more of the body below it.
+function isWithinColumn({ page, left, right, bottom }, paragraphs, body) {
+  const below = paragraphs.filter((each) => each.page === page && each.top > bottom);
+  return below.some(
+    (each) => each.isProse && !isSmall(each, body) && each.left < right && each.right > left,
+  );
 }

@@ -5,7 +5,7 @@ import { isAside, Role } from './roles.js';
 import { isLarge, isRow, isSmall } from './survey.js';
 
 // "2.1. Sea walls. The first was…", where the heading shares a line with its text.
-const RUN_IN = /^\d{1,2}(?:\.\d{1,2})*\.? [^.:]{3,90}[.:](?= \p{Lu})/u;
+const RUN_IN = /^\d{1,2}(?:\.\d{1,2})*\.? (?:[^.]{3,90}\.|[^.:]{3,90}:)(?= \p{Lu})/u;
 const THEOREM =
   /^(?:theorem|lemma|corollary|proposition|definition|proof|remark|claim)\b ?(?:[\d.(]|$)/i;
 // How many headings may stand between a heading and its text.
@@ -55,7 +55,7 @@ export function looksLikeHeading(paragraph, following, body) {
     const isSetApart = isUnlike
       ? startsBlock
       : isAlone && (numbering?.depth > 1 || following[0]?.lineCount > 2);
-    return isSetApart && leadsToProse && !isSentence;
+    return isSetApart && !isSentence && (leadsToProse || (isUnlike && numbering?.depth > 1));
   }
   if (text.endsWith(':')) return false;
   if (isStrong) return leadsToProse;

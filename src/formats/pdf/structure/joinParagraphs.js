@@ -44,11 +44,9 @@ export function* joinParagraphs(paragraphs, body, joiner) {
   return joined;
 }
 
-// A reference's later lines are indented, which elsewhere would start a paragraph.
-function findEntry(above, { role, text, first, startsBlock }) {
-  if (role !== Role.REFERENCE || above?.role !== role || LIST_LABEL.test(text)) return null;
-  const isRest = startsBlock ? startsInLowerCase(text) : first.left - above.left > first.size / 2;
-  return isRest ? above : null;
+// The reference that this one is the rest of, if any.
+function findEntry(above, { role, text }) {
+  return role === Role.REFERENCE && above?.role === role && startsInLowerCase(text) ? above : null;
 }
 
 // The paragraph that this one carries on, if any. `before` comes just before it in reading order.

@@ -7,10 +7,12 @@ const DEEPEST_BY_LOOK = 3;
 /** Gives each heading its `level`, from 1, by its bookmark, its number or how much it stands out. */
 export function* setLevels(headings, body) {
   const byLook = new Map();
+  const hasRomanNumbers = headings.some(({ text }) => text.startsWith('II.'));
   yield* eachInSteps(headings, (heading) => {
     const { text, size, face } = heading;
     const depth = numberingOf(text)?.depth;
     if (depth > 1) heading.level = depth;
+    else if (depth === 0 && hasRomanNumbers) heading.level = 2;
     else if (body.isPaper && namesOuterSection(text)) heading.level = 1;
     else {
       const look = [face.name, Math.round(size * 2), isInCapitals(text)].join();
@@ -50,8 +52,13 @@ function findTopLook(looks, body) {
 function* followNumbers(headings) {
   let last = null;
   let between = [];
+  let depth = 0;
   yield* eachInSteps(headings, (heading) => {
-    const number = numberingOf(heading.text)?.depth === 1 ? parseInt(heading.text, 10) : NaN;
+    const numbering = numberingOf(heading.text);
+    if (numbering) depth = numbering.depth;
+    else if (heading.level > 1) heading.level = Math.max(heading.level, depth + 1);
+    else depth = 0;
+    const number = numbering?.depth === 1 ? parseInt(heading.text, 10) : NaN;
     if (number === last?.number + 1 && heading.size > last.size - 0.5) {
       heading.level = 1;
       for (const lesser of between) lesser.level = 2;

@@ -23,6 +23,6 @@ export function readNames(text) {
     .map((part) => part.trim())
     .filter(({ length }) => length > 1);
   const isNameLike = (part) => part.split(' ').every((word) => NAME_WORD.test(word));
-  const fullNames = parts.filter((part) => /^\S+(?: \S+){1,3}$/.test(part));
+  const fullNames = parts.filter((part) => /^\S+(?: \S+){1,9}$/.test(part));
   return parts.every(isNameLike) && fullNames.length > parts.length / 2 ? parts : [];
 }

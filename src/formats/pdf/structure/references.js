@@ -4,8 +4,8 @@ import { isHeading, Role } from './roles.js';
 
 const SOURCE = /\b(?:1[5-9]|20)\d\d[a-z]?\b|\bpp\.|https?:|\bdoi\b|\bibid\b/i;
 const LABEL = /^(?:\[[^\]]{1,20}\]|\(?\d{1,3}[.)]?) ?\p{Lu}/u;
-const FIRST_LABEL = /^(?:\[1\]|\(?1[.)]?) ?\p{Lu}/u;
-const AUTHOR = /^\S* ?(?:(?:[A-Z]\.[ -]?)+\p{Lu}|[\p{L}’-]+,? [A-Z]{1,2}[.,])/u;
+const AUTHOR =
+  /^\S{0,20} ?(?:(?:[A-Z]\.[ -]?){1,3}\p{Lu}\p{L}|[\p{L}’-]{2,30},? [A-Z]{1,2}(?:[.,]| \())/u;
 // Sentences are full of these, and the titles of works are not.
 const VERB_OR_PRONOUN =
   / (?:is|are|was|were|be|been|has|have|had|can|we|he|she|it|they|this|that|which)(?= )/gi;
@@ -14,6 +14,7 @@ const LONGEST_NAME = 40;
 // How many characters of prose show that a list has ended.
 const PROSE_AFTER_LIST = 400;
 const SAMPLED = 6;
+const FEWEST_UNNAMED = 4;
 
 /** Marks each list of references, with its heading if it has one. */
 export function* markReferences(paragraphs) {
@@ -35,15 +36,12 @@ export function* markReferences(paragraphs) {
 
 const isOfFigure = ({ role }) => role === Role.CAPTION || role === Role.TABLE_ROW;
 
-// Some journals set the list under a rule, with no heading.
+// Some journals set the list under a rule, with no heading, and a figure may cut a list in two.
 function opensUnnamedList(paragraphs, index) {
-  if (paragraphs[index].role?.isSpoken || !FIRST_LABEL.test(paragraphs[index].text)) return false;
   const isEntry = (each) =>
-    LABEL.test(each.text) && AUTHOR.test(each.text) && readsAsReference(each);
-  return (
-    !readsAsSentences(paragraphs[index]) &&
-    paragraphs.slice(index, index + SAMPLED).filter(isEntry).length >= 3
-  );
+    !each.role && AUTHOR.test(each.text) && !readsAsSentences(each) && readsAsReference(each);
+  if (!isEntry(paragraphs[index])) return false;
+  return paragraphs.slice(index, index + SAMPLED).filter(isEntry).length >= FEWEST_UNNAMED;
 }
 
 function* findEnd(paragraphs, from) {

@@ -4,7 +4,7 @@ import { isGarbled } from '../legibility.js';
 import { namesDivision, namesSection, numberingOf } from './headingWords.js';
 import { readNames } from './names.js';
 import { Role } from './roles.js';
-import { isLarge, isSmall } from './survey.js';
+import { ABSTRACT, isLarge, isSmall } from './survey.js';
 import { withTabs } from './tables.js';
 
 const LONGEST_TITLE = 250;
@@ -76,8 +76,10 @@ function outranks({ lines, text }, stated, opening, body) {
 // Runs of lines that stand out, as `{ lines, text, weight }`.
 function findCandidates(opening, body) {
   const candidates = [];
+  const abstract = opening.find(({ text }) => ABSTRACT.test(text));
   for (let from = 0, to = 1; from < opening.length; from = to, to += 1) {
-    const { face, size, text: firstText } = opening[from];
+    const { face, size, page, top, text: firstText } = opening[from];
+    if (page === abstract?.page && top > abstract.top) continue;
     const isMarked =
       (face.isBold && !body.face.isBold) || (body.isPaper && isInCapitals(firstText));
     if (!isLarge(opening[from], body) && (!isMarked || isSmall(opening[from], body))) continue;
