@@ -1,6 +1,7 @@
 import { DROP_CAP_SIZE, WORD_GAP } from '../content/Fragments.js';
 
 const INITIAL = /^[“‘"'«]?\p{Lu}[’']? ?$/u;
+const CAPITALISED = /^[A-Z][a-z]/;
 const WORD_OF_ONE_LETTER = /[AIO]$/;
 // In ems of the text beside the letter.
 const FURTHEST_TEXT = 1.5;
@@ -18,11 +19,12 @@ export function joinDropCaps(fragments) {
     const [first, second] = fragments
       .filter((each) => isBeside(initial, each))
       .sort((a, b) => a.y - b.y);
-    if (!first) continue;
+    if (!first || first.y > initial.y - first.size / 2) continue;
     const letter = initial.text.trim();
-    const isSetOff = first.text[0] === ' ' || first.left - second?.left > WORD_GAP * first.size;
-    first.text =
-      letter + (isSetOff && WORD_OF_ONE_LETTER.test(letter) ? ' ' : '') + first.text.trimStart();
+    const rest = first.text.trimStart();
+    const isSetOff = rest !== first.text || first.left - second?.left > WORD_GAP * first.size;
+    const isWholeWord = CAPITALISED.test(rest) || (isSetOff && WORD_OF_ONE_LETTER.test(letter));
+    first.text = isWholeWord ? `${letter} ${rest}` : letter + rest;
     joined.add(initial);
   }
   return joined.size > 0 ? fragments.filter((fragment) => !joined.has(fragment)) : fragments;

@@ -10,12 +10,14 @@ const EQUATION_NUMBER = /^\([A-Z]?[\d.]+[a-z]?\)$/;
 const LONGEST_SCRAP = 30;
 
 /** Marks what stands outside the running text, a page at a time. */
-export function* markAsides(paragraphs, body) {
+export function* markAsides(paragraphs, body, title) {
   let lastProse = null;
   let lastNote = null;
   for (let from = 0, to = 1; from < paragraphs.length; from = to) {
     while (to - from < MOST_AT_ONCE && paragraphs[to]?.page === paragraphs[from].page) to += 1;
     const page = paragraphs.slice(from, to);
+    // In a short paper the running header does not recur often enough to have been dropped.
+    if (body.isPaper && from > 0 && page[0].text === title) page[0].role ??= Role.NOTE;
     markCaptions(page, lastProse);
     markNotes(page, body, lastNote);
     markFormulas(page);

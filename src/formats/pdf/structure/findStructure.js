@@ -27,7 +27,7 @@ export function* findStructure(laidOut, joiner, stated) {
     .filter(({ page }) => page < laidOut[0].page + OPENING_PAGES);
   const rest = laidOut.slice(firstPages.length);
   const { title, paragraphs: titled } = markTitle(firstPages, body, stated.title);
-  yield* markAsides(titled.concat(rest), body);
+  yield* markAsides(titled.concat(rest), body, title);
   const opening = body.isPaper ? markFrontMatter(titled, body) : titled;
   const facts = {
     author: findAuthor(opening, stated.author),

@@ -10,6 +10,8 @@ const THEOREM =
   /^(?:theorem|lemma|corollary|proposition|definition|proof|remark|claim)\b ?(?:[\d.(]|$)/i;
 // How many headings may stand between a heading and its text.
 const MOST_STACKED = 3;
+// As a fraction of the body's size. Small capitals can be nearly this small.
+const SMALLEST_TYPE = 0.78;
 
 /** The paragraphs, with each heading marked and a paragraph to itself. */
 export function* markHeadings(paragraphs, body, joiner) {
@@ -34,41 +36,46 @@ export function* markHeadings(paragraphs, body, joiner) {
 
 /** Whether a paragraph that reads as a heading is set like one, given those `following` it. */
 export function looksLikeHeading(paragraph, following, body) {
-  const { text, size, face, startsBlock, endsBlock } = paragraph;
-  const numbering = numberingOf(text);
+  const { text, size } = paragraph;
   if (isRow(paragraph) && !isLarge(paragraph, body)) return false;
-  const isBold = face.isBold && !body.face.isBold && size > body.size - 1.1;
-  const isStrong =
-    isLarge(paragraph, body) || (isBold && (paragraph.last.isBold || numbering !== null));
-  const isUnlike =
-    isStrong || face.name !== body.face.name || isInCapitals(text) || size > body.size * 1.05;
-  const isAlone = startsBlock && endsBlock;
-  if (namesSection(text) && !startsInLowerCase(text) && !paragraph.isProse)
-    return isUnlike || isAlone;
-  if (!body.isPaper && isStrong) return true;
-  if (startsInLowerCase(text) || THEOREM.test(text) || size < body.size * 0.78) return false;
+  const look = lookOf(paragraph, body);
+  if (look.isStrong && !body.isPaper) return true;
+  if (startsInLowerCase(text) || THEOREM.test(text)) return false;
+  if (namesSection(text) && !paragraph.isProse) return look.isUnlikeBody || look.isAlone;
+  if (size < body.size * SMALLEST_TYPE) return false;
+  const isNumbered = numberingOf(text) !== null || namesDivision(text);
+  return (isNumbered ? isNumberedHeading : isPlainHeading)(paragraph, look, following, body);
+}
 
-  const leadsToProse = following.some(({ isProse }) => isProse);
-  if (numbering || namesDivision(text)) {
-    if (isStrong) return leadsToProse || startsBlock;
-    const isSentence = text.endsWith('.') && (paragraph.isProse || !isUnlike);
-    const isSetApart = isUnlike
-      ? startsBlock
-      : isAlone && (numbering?.depth > 1 || following[0]?.lineCount > 2);
-    return isSetApart && !isSentence && (leadsToProse || (isUnlike && numbering?.depth > 1));
-  }
+function lookOf(paragraph, body) {
+  const { text, size, face, last, startsBlock, endsBlock } = paragraph;
+  const isBold = face.isBold && !body.face.isBold && (last.isBold || numberingOf(text) !== null);
+  const isStrong = isLarge(paragraph, body) || (isBold && size > body.size - 1.1);
+  const isUnlikeBody =
+    isStrong || face.name !== body.face.name || size > body.size * 1.05 || isInCapitals(text);
+  return { isStrong, isUnlikeBody, isAlone: startsBlock && endsBlock };
+}
+
+// The items of a list are numbered too, but they sit together and are often sentences.
+function isNumberedHeading({ text, isProse, startsBlock }, look, following) {
+  const leadsToProse = following.some((each) => each.isProse);
+  if (look.isStrong) return leadsToProse || startsBlock;
+  if (text.endsWith('.') && (isProse || !look.isUnlikeBody)) return false;
+  const isSubsection = numberingOf(text)?.depth > 1;
+  if (look.isUnlikeBody)
+    return (startsBlock || isInCapitals(text)) && (leadsToProse || isSubsection);
+  return look.isAlone && leadsToProse && (isSubsection || following[0].lineCount > 2);
+}
+
+// With neither a number nor weight, a heading must stand straight over a paragraph.
+function isPlainHeading(paragraph, look, following, body) {
+  const { text, lineCount, startsBlock } = paragraph;
   if (text.endsWith(':')) return false;
-  if (isStrong) return leadsToProse;
-  const isOverProse =
-    following[0]?.isProse && following[0].lineCount > 1 && !startsInLowerCase(following[0].text);
-  const isBrief = paragraph.lineCount === 1 && /^\p{Lu}.*[\p{L}?]$/u.test(text);
-  return (
-    isUnlike &&
-    startsBlock &&
-    isBrief &&
-    isOverProse &&
-    (!isSmall(paragraph, body) || isInCapitals(text))
-  );
+  if (look.isStrong) return following.some((each) => each.isProse);
+  if (!look.isUnlikeBody || (isSmall(paragraph, body) && !isInCapitals(text))) return false;
+  const [next] = following;
+  const isOverProse = next?.lineCount > 1 && next.isProse && !startsInLowerCase(next.text);
+  return isOverProse && startsBlock && lineCount === 1 && /^\p{Lu}.*[\p{L}?]$/u.test(text);
 }
 
 // The lines of a long heading are often centred or widely spaced, which parts them.

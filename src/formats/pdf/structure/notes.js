@@ -16,7 +16,7 @@ const LARGEST_NOTE = 12.5;
 export function markNotes(page, body, earlier) {
   let lastNote = earlier;
   const text = page.filter((each) => isMainText(each, body));
-  page.forEach((paragraph, index) => {
+  page.forEach((paragraph) => {
     if (paragraph.role) return;
     if (isFootnote(paragraph, lastNote, text, body)) lastNote = paragraph;
     if (paragraph === lastNote || isNotice(paragraph, body)) paragraph.role = Role.NOTE;
