@@ -37,6 +37,7 @@ export function createDriver(page, web) {
     },
 
     press: (name, within) => button(name, within).click(),
+    hold: (target) => target.click({ delay: 800 }),
     expectText: (text) =>
       expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
     showTab: (name) => page.getByRole('tab', { name }).click(),

@@ -8,11 +8,12 @@ export const WINDOWS = {
   tablet: { width: 1180, height: 820 },
 };
 
+const ILLUSTRATED = 'In Defence of Mud';
 const POST = 'Ten Minutes on a Rope Ladder';
 
 /** Goes through every screen with the demo content, awaiting `visit(name)` at each. */
 export async function tour(app, visit) {
-  for (const leg of [firstLaunch, listening, following, collecting, settings])
+  for (const leg of [firstLaunch, listening, reading, following, collecting, settings])
     await leg(app, visit);
 }
 
@@ -47,13 +48,38 @@ async function listening(app, visit) {
   await app.press('Play today');
   await app.read(SAMPLES[0]);
   await app.reader.getByText('count', { exact: true }).click();
-  await visit('reader');
+  await visit('reader-playing');
   await app.press('Sleep timer');
   await visit('sleep');
   await app.press('Close');
   await app.press('Up next', app.reader);
   await visit('up-next');
   await app.press('Close');
+  await leaveReader(app);
+}
+
+async function reading(app, visit) {
+  await app.showTab('Latest');
+  await app.press(`Play: ${ILLUSTRATED}`);
+  await app.read(ILLUSTRATED);
+  await app.reader.getByText('promised', { exact: true }).click();
+  await visit('reader');
+  await app.press('Pause', app.reader);
+  await app.press('Text');
+  await visit('appearance');
+  await pressEach(app, 'Close', 'Contents');
+  await visit('contents');
+  await app.sheet.getByRole('textbox').fill('curlew');
+  await visit('find');
+  await app.press(/each at its own table/);
+  await visit('reader-found');
+  await app.press(/^Picture: Three wading birds/);
+  await visit('picture');
+  await app.press('Close');
+  await app.hold(app.reader.getByText('table.', { exact: true }));
+  await visit('passage');
+  await app.press('Keep', app.sheet);
+  await app.press('Play', app.reader);
   await leaveReader(app);
 }
 
@@ -77,7 +103,13 @@ async function following(app, visit) {
     .click();
   await app.expectText('Last successful check');
   await visit('site');
-  await app.press('Unfollow');
+  await app.press('Muted words');
+  await app.page.getByRole('textbox', { name: 'Word or phrase' }).fill('ladder');
+  await app.expectText('This would hide');
+  await visit('muted-words');
+  await pressEach(app, 'Back', /^Name/);
+  await visit('rename-site');
+  await pressEach(app, 'Cancel', 'Unfollow');
   await visit('unfollow');
   await pressEach(app, 'Cancel', 'Back', /directory$/i);
   await visit('directory');
@@ -104,7 +136,15 @@ async function collecting(app, visit) {
   await app.press('Create');
   await app.expectText('Long walks');
   await visit('library');
-  await app.press('Long walks');
+  await app.press('Select');
+  await app.page.getByRole('checkbox').first().click();
+  await visit('selection');
+  await pressEach(app, 'Cancel', /^Sort/);
+  await visit('sort');
+  await pressEach(app, 'Close', 'Kept passages');
+  await app.expectText('each at its own table');
+  await visit('passages');
+  await pressEach(app, 'Back', 'Long walks');
   await app.expectText('This folder is empty');
   await visit('folder');
   await app.press('Back');
