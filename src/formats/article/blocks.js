@@ -1,20 +1,20 @@
-import { decodeHTML } from 'entities/decode';
-import { collapseSpaces } from '../../text/words.js';
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { PLAIN } from './styles.js';
 
-/** Stands for a <br> among a block's pieces. */
-export const LINE_BREAK = '\0';
+export const createPiece = (written, style) => ({ written, style, start: 0, end: 0 });
 
-const UNUSUAL_CHARACTER = /[^ -~¡-¬®-ÿ‐-‧]/;
-// Stands where a note's marker was, so that brackets left around it go too.
-const MARKER_GAP = '\u200B';
-const INVISIBLE = /\s?[[(]\u200B[\])]|[\u00AD\u200B\u2060\uFEFF]/g;
-const NOTE_MARKER = /^(?:\(?\d{1,3}\)?|\[(?:\w{1,3}|\w+ (?:\d+|needed)|\w+\?)\]|[*†‡§¶#^↑]+|↩.?)$/;
-const MOST_MARKER_PIECES = 7;
-const LONGEST_MARKER = 40;
+export const LINE_BREAK = createPiece('\n', PLAIN);
+export const SPACE = createPiece(' ', PLAIN);
+
+const ALL_USUAL = /^[ -~¡-¬®-ÿ‐-‧]*$/;
+const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
+const UNTIDY_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g;
+// Lines that run this long were wrapped to fit a screen, and are not verse.
+const WRAPPED_LINE = /[^\n]{58}\n/;
 
 /**
- * A paragraph or heading, as pieces of undecoded text. The lengths say how much of it is linked,
- * in italics, or clutter, which includes links to the site's own pages.
+ * A paragraph, heading or cell, as pieces of undecoded text that each have one style. The lengths
+ * say how much of it is linked, in italics, or clutter, which includes links to the site's own pages.
  */
 export function createBlock(index) {
   return {
@@ -27,55 +27,73 @@ export function createBlock(index) {
     clutterLength: 0,
     italicLength: 0,
     isHeading: false,
-    followsImage: false,
+    // The picture just above it, and the notes that were written inside its sentences.
+    picture: null,
+    notes: null,
+    anchorCount: 0,
+    // How it is shown: as 'text', 'caption', 'note' or 'unspoken' text.
+    use: 'text',
   };
+}
+
+export function measureBlock(block) {
+  const { pieces } = block;
+  for (let index = 0; index < pieces.length; index += 1) {
+    const { written, style } = pieces[index];
+    if (style === PLAIN) continue;
+    const { length } = written.trim();
+    if (style.href !== null) block.linkLength += length;
+    if (style.isSiteLink || style.isClutter) block.clutterLength += length;
+    if (style.emphasis) block.italicLength += length;
+  }
 }
 
 export const isMostly = (block, length) => length >= 0.75 * block.length;
 
 export const lengthOf = (parts) => parts.reduce((sum, { length }) => sum + length, 0);
 
-/** Decoding and tidying are slow, so they wait until a block's words are wanted. */
-export function textOf(block) {
-  block.text ??= block.pieces.join('').split(LINE_BREAK).map(tidyText).filter(Boolean).join('\n');
-  return block.text;
-}
+export const writtenIn = (pieces) => pieces.map(({ written }) => written).join('');
+
+export const decode = (written) => (written.includes('&') ? decodeHTML(written) : written);
+
+export const decodeValue = (written = '') =>
+  written.includes('&') ? decodeHTMLAttribute(written) : written;
 
 /** Text as written in markup, decoded and on one line. */
-export function tidyText(written) {
-  const text = (written.includes('&') ? decodeHTML(written) : written).trim();
-  const isTidy = !text.includes('  ') && !UNUSUAL_CHARACTER.test(text);
-  return isTidy ? text : collapseSpaces(text.replace(INVISIBLE, ''));
+export const tidyText = (written) => singleSpaced(written, ' ').trim();
+
+function singleSpaced(written, replacement) {
+  const text = decode(written);
+  if (!text.includes('  ') && ALL_USUAL.test(text)) return text;
+  return text.replace(INVISIBLE, '').replace(UNTIDY_SPACE, replacement);
 }
 
-/** How far a block has got, for dropNoteMarker. */
-export function placeIn({ index, pieces, length, linkLength, clutterLength, italicLength }) {
-  return {
-    index,
-    count: pieces.length,
-    sizes: { length, linkLength, clutterLength, italicLength },
-  };
+const keepLineEnd = (space) => (space.includes('\n') ? '\n' : ' ');
+
+/** Decoding and tidying are slow, so they wait until a block's words are wanted. */
+export function textOf(block) {
+  if (block.text !== null) return block.text;
+  if (!block.box.setting.pre) return (block.text = joinPieces(block.pieces, ' '));
+  const lines = joinPieces(block.pieces, keepLineEnd);
+  return (block.text = WRAPPED_LINE.test(lines) ? lines.replaceAll('\n', ' ') : lines);
 }
 
-/** Takes back the text since `place` if it points to a note. The 2 of m² has no link or brackets. */
-export function dropNoteMarker(block, { index, count, sizes }) {
-  if (block.index !== index || block.pieces.length - count > MOST_MARKER_PIECES) return;
-  if (block.length - sizes.length > LONGEST_MARKER) return;
-  const text = tidyText(block.pieces.slice(count).join(''));
-  if (NOTE_MARKER.test(text) && (block.linkLength > sizes.linkLength || text.startsWith('['))) {
-    block.pieces.splice(count, Infinity, MARKER_GAP);
-    Object.assign(block, sizes);
+/** The tidy text of `pieces`. Each is given its `start` and `end` in that text. */
+export function joinPieces(pieces, spacing = ' ') {
+  let text = '';
+  let gap = '';
+  for (let index = 0; index < pieces.length; index += 1) {
+    const piece = pieces[index];
+    const isGap = piece === LINE_BREAK || piece === SPACE;
+    const spaced = isGap ? piece.written : singleSpaced(piece.written, spacing);
+    const words = spaced.trim();
+    if (gap !== '\n' && spaced[0] <= ' ') gap = spaced[0];
+    if (words === '') continue;
+    text = text === '' ? words : text + gap + words;
+    piece.start = text.length - words.length;
+    piece.end = text.length;
+    const last = spaced[spaced.length - 1];
+    gap = last <= ' ' ? last : '';
   }
-}
-
-/** A block as a part of the content. */
-export function toPart(block) {
-  const text = textOf(block);
-  if (block.isHeading) return { type: 'heading', level: Number(block.box.name[1]), text };
-  let level = 0;
-  for (let { box } = block; box; box = box.parent) {
-    if (box.name === 'blockquote') return { type: 'quote', text };
-    if (box.name === 'li') level += 1;
-  }
-  return level > 0 ? { type: 'item', level, text } : { type: 'paragraph', text };
+  return text;
 }

@@ -7,7 +7,7 @@ export const anyOf = (...patterns) =>
 export const LONGEST_BOILERPLATE = 300;
 
 /** The whole text of an advert's label, a button or a widget's heading. */
-export const LABEL = anyOf(
+const LABEL = anyOf(
   /^[-–—([ ]*(?:ads?|advert(?:isement|ising)?s?|sponsored(?: \w+)?|loading\.*|(?:\d+ |no )?(?:comments?|shares))[-–—)\]:… ]*$/,
   /^(?:share|tweet|print|e-?mail|pin it|subscribe(?: now)?|(?:share|like) (?:this|on|via)(?: \w+){0,3}):?$/,
   /^(?:related(?: (?!work)\w+)?|read (?:more|next)|you (?:may|might) also (?:like|enjoy)|leave a (?:comment|reply))\W*$/,
@@ -19,10 +19,13 @@ export const LABEL = anyOf(
 export const POINTER =
   /^\W*(?:(?:related|read|see|also|more|watch|recommended|must.read|don.t miss|up next|next|previous(?:ly)?|tags?|tagged|filed under)\b[\w ]{0,20}(?:[:|»>]| [-–—] )|click here|sign up|subscribe)/i;
 
-export const CREDIT = anyOf(
-  /^\W*(?:(?:(?:cover|featured?|header|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| source)?(?::| by | via | courtesy)|credits?:).{0,100}$/,
-  /(?:\/ ?(?:reuters|afp|ap)|(?:[/(|©] ?|via )(?:getty(?: images)?|shutterstock|unsplash))\)?$/,
-);
+const CREDIT =
+  /^\W*(?:(?:(?:cover|featured?|header|lead|top) )?(?:photo(?:graph)?|image|picture|illustration)s?(?: credits?| source)?(?::| by | via | courtesy)|credits?:).{0,100}$/i;
+const AGENCY =
+  /(?:\/ ?(?:reuters|afp|ap)|(?:[/(|©] ?|via )(?:getty(?: images)?|shutterstock|unsplash))\)?$/i;
+
+export const isLabel = (text) => LABEL.test(text);
+export const isCredit = (text) => CREDIT.test(text) || AGENCY.test(text.slice(-20));
 
 export const BYLINE = anyOf(
   /^(?:(?:written|posted|words) )?by\b.{0,80}[^.!?:”"]$/,

@@ -1,4 +1,4 @@
-import { holds } from './outline.js';
+import { holds } from './boxes.js';
 import { isLeftOut } from './roles.js';
 import { isTeaser } from './shapes.js';
 

@@ -1,161 +1,172 @@
-import { MAX_PAGE_BYTES } from '../../config/limits.js';
-import { refuseIfLarger } from '../../text/bytes.js';
 import { wordSet } from '../../text/words.js';
-import { LINE_BREAK, createBlock, dropNoteMarker, placeIn } from './blocks.js';
-import { createRoleFinder } from './roles.js';
-import { roleByShape } from './shapes.js';
-import { HEADINGS } from './tags.js';
+import { decodeValue } from './blocks.js';
+import { SENTENCE_END } from './boilerplate.js';
+import { readMathMarkup, readTex } from './formulas.js';
+import { endFragmentLink, endNote, endSubscript, endSuperscript } from './inline.js';
+import {
+  addPicture,
+  addText,
+  breakLine,
+  closeBox,
+  createOutlineBuilder,
+  openBox,
+} from './outlineBuilder.js';
+import { isFormulaPicture, pictureInside } from './pictures.js';
+import { createRoleFinder, roleInDocument } from './roles.js';
+import { PLAIN, styleInside } from './styles.js';
 import { walkMarkup } from './walkMarkup.js';
 
-const DECLARING = wordSet('base link meta title');
-const BLANK_LINE = /\n[ \t\r]*\n/;
-// A block takes memory however little it says, so each counts this much towards the size limit.
-const LEAST_BYTES_PER_BLOCK = 40;
-const PLAIN = { isLink: false, isSiteLink: false, isClutter: false, isItalic: false };
+const DECLARING = wordSet('base link meta');
+const TOP = {
+  parent: null,
+  style: PLAIN,
+  isBox: false,
+  isControl: false,
+  ending: null,
+  clue: null,
+};
 
 /**
- * Markup as `{ blocks, root, declarations }`. `blocks` is the visible text in order. `root` is a
- * tree of boxes, the block elements with text, each holding the blocks from `first` up to `end`.
- * `declarations` are the tags in which a page describes itself, as `{ name, attributes, text }`.
+ * Steps that give markup as an outline: the `blocks`, `boxes`, `root` and `pictures` that
+ * outlineBuilder.js gathers, with
+ * - `declarations`, the tags in which a page describes itself, as `{ name, attributes, text }`;
+ * - `anchors`, the ids of its elements, if `keepsAnchors`;
+ * - `clues`, the elements that `isClue(tag, role)` picks, with where their markup starts and ends.
  */
-export function readOutline(html, staysOnSite) {
-  const findRole = createRoleFinder();
-  const blocks = [];
-  const declarations = [];
-  const root = createBox('', {}, '', null, 0);
-  let box = root;
-  let block = createBlock(0);
-  let element = PLAIN;
-  let declaration = null;
-  let unspokenDepth = 0;
-  let isAfterImage = false;
+export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue }) {
+  const findRole = isWhole ? roleInDocument : createRoleFinder();
+  const builder = createOutlineBuilder(isWhole);
+  let element = TOP;
+  let hiddenDepth = 0;
+  let source = null;
+  let followsFormula = false;
+  let dropsBracket = false;
 
-  function open(name, attributes, isBlock) {
-    if (unspokenDepth > 0) {
-      unspokenDepth += 1;
+  function open(tag, offset) {
+    const { name, attributes, kind } = tag;
+    if (keepsAnchors) addAnchor(tag);
+    if (kind.isVoid && DECLARING.has(name))
+      builder.declarations.push({ name, attributes, text: '' });
+    const role = hiddenDepth > 0 ? 'hidden' : roleHere(tag);
+    if (role === 'hidden') {
+      hiddenDepth += 1;
       return;
     }
-    if (DECLARING.has(name) || attributes.type === 'application/ld+json') {
-      declarations.push((declaration = { name, attributes, text: '' }));
+    // Highlighters set each line of code in a block element of its own.
+    const isBox = kind.isBlock && !builder.box.setting.pre;
+    const { style } = element;
+    const isControl = element.isControl || name === 'button';
+    element = { parent: element, style, isBox, isControl, ending: null, clue: null };
+    if (isBox) {
+      openBox(builder, tag, role || (style.isClutter ? 'clutter' : ''));
+      if (style.isClutter) element.style = { ...style, isClutter: false };
+    } else if (kind.isBlock) {
+      if (builder.block.pieces.at(-1)?.written.endsWith('\n') === false) breakLine(builder);
+    } else if (kind.isVoid) addVoid(tag, role);
+    else openInline(tag, role);
+    if (isClue?.(tag, role)) {
+      const { box, block } = builder;
+      element.clue = { name, attributes, box, index: block.index, start: offset, end: offset };
+      builder.clues.push(element.clue);
     }
-    if (isBlock) endBlock();
-    const role = name === 'code' && box.name === 'pre' ? 'unspoken' : findRole(name, attributes);
-    if (role === 'unspoken') {
-      unspokenDepth = 1;
-      isAfterImage &&= name !== 'figcaption';
-      return;
-    }
-    if (name === 'br') breakLine();
-    if (name === 'img') box.hasImage = isAfterImage = true;
-    if (isBlock) {
-      const inherited = element.isClutter ? 'clutter' : '';
-      box = createBox(name, attributes, role || inherited, box, blocks.length);
-    }
+  }
+
+  function addAnchor({ name, attributes }) {
+    const id = attributes.id ?? (name === 'a' ? attributes.name : undefined);
+    if (id) builder.anchors.push(decodeValue(id));
+  }
+
+  function roleHere(tag) {
+    if (tag.name === 'button' && isMidSentence(builder)) return '';
+    if (element.isControl && tag.kind.isBlock) return 'hidden';
+    // This is the drawn copy of the formula that was just read.
+    if (followsFormula && tag.attributes['aria-hidden'] === 'true') return 'hidden';
+    return findRole(tag);
+  }
+
+  function openInline({ name, attributes }, role) {
+    const { box, block } = builder;
+    let style = styleInside(name, element.style);
+    let end = null;
     const href = name === 'a' ? attributes.href : undefined;
-    // A heading that links to itself is only a heading.
-    const isLink = href !== undefined && !(href.startsWith('#') && HEADINGS.has(box.name));
-    element = {
-      parent: element,
-      isBlock,
-      isLink: element.isLink || isLink,
-      isSiteLink: isLink ? staysOnSite(href) : element.isSiteLink,
-      isClutter: !isBlock && (element.isClutter || role === 'clutter' || role === 'apart'),
-      isItalic: element.isItalic || name === 'em' || name === 'i',
-      markerPlace: name === 'sup' || href?.includes('#') ? placeIn(block) : null,
-    };
+    if (href !== undefined) {
+      if (href.includes('#')) end = endFragmentLink;
+      // A heading that links to itself is only a heading.
+      const isLink = !(box.setting.heading > 0 && href.startsWith('#'));
+      if (isLink) style = { ...style, href, isSiteLink: staysOnSite?.(href) ?? false };
+    } else if (name === 'sup') end = endSuperscript;
+    else if (name === 'sub') end = endSubscript;
+    else if (name === 'code' && box.setting.pre) box.setting.pre.isCode = true;
+    if (box.setting.pre?.isCode) return;
+    if (role === 'note') end ??= endNote;
+    else if (role !== '' && role !== 'body') style = { ...style, isClutter: true };
+    element.style = style;
+    if (end) element.ending = { end, block, count: block.pieces.length };
   }
 
-  function close() {
-    declaration = null;
-    if (unspokenDepth > 0) {
-      unspokenDepth -= 1;
+  function addVoid({ name, attributes }, role) {
+    if (name === 'br') breakLine(builder);
+    else if (name === 'source') source ??= attributes.srcset ?? attributes['data-srcset'];
+    else if (name === 'img') {
+      if (isFormulaPicture(attributes)) addFormula(readTex(decodeValue(attributes.alt)));
+      else if (role !== 'apart') {
+        addPicture(builder, source ? { ...attributes, source } : attributes, element.style);
+      }
+      source = null;
+    }
+  }
+
+  function addFormula(formula) {
+    addText(builder, formula.replaceAll('&', '&amp;'), element.style);
+    followsFormula = true;
+  }
+
+  function close(offset) {
+    if (hiddenDepth > 0) {
+      hiddenDepth -= 1;
       return;
     }
-    if (element.isBlock) endBox();
-    else if (element.markerPlace) dropNoteMarker(block, element.markerPlace);
-    element = element.parent;
+    const { isBox, ending, clue, parent } = element;
+    if (isBox) closeBox(builder);
+    else if (ending?.block === builder.block) {
+      dropsBracket = ending.end(ending.block, ending.count, html[offset + '</a>'.length]);
+    }
+    if (clue) clue.end = offset;
+    element = parent;
   }
 
-  function text(start, end) {
-    if (declaration) declaration.text += html.slice(start, end);
-    if (unspokenDepth > 0) return;
-    if (box.name === 'pre') addPreformatted(html.slice(start, end));
-    else addPiece(html.slice(start, end));
+  function text(written) {
+    if (hiddenDepth > 0) return;
+    addText(builder, dropsBracket ? written.slice(1) : written, element.style);
+    dropsBracket = false;
+    followsFormula &&= written.trim() === '';
   }
 
-  function addPreformatted(written) {
-    for (const [index, paragraph] of written.split(BLANK_LINE).entries()) {
-      if (index > 0) endBlock();
-      addPiece(paragraph);
+  function raw(tag, written) {
+    const { name, attributes } = tag;
+    if (keepsAnchors) addAnchor(tag);
+    if (name === 'script' || name === 'title' || name === 'noscript') {
+      builder.declarations.push({ name, attributes, text: written });
+    }
+    if (hiddenDepth > 0) return;
+    if (name === 'math') addFormula(readMathMarkup(written));
+    else if (attributes.type?.startsWith('math/tex')) addFormula(readTex(written));
+    else if (name === 'noscript' || (name === 'svg' && isWhole)) {
+      const picture = pictureInside(written);
+      // It stands in for the lazy picture just before it.
+      const isCopy = name === 'noscript' && builder.lastPicture?.box === builder.box;
+      if (picture && isCopy) builder.pictures.pop();
+      if (picture) addPicture(builder, picture, element.style);
     }
   }
 
-  function addPiece(piece) {
-    const words = piece.trim();
-    if (words === '' || words === '&nbsp;') {
-      if (block.length > 0 && block.pieces.at(-1) !== LINE_BREAK) block.pieces.push(' ');
-      return;
-    }
-    if (block.length === 0) block.followsImage = isAfterImage;
-    isAfterImage = false;
-    block.pieces.push(piece);
-    block.length += words.length;
-    if (element.isLink) block.linkLength += words.length;
-    if (element.isSiteLink || element.isClutter) block.clutterLength += words.length;
-    if (element.isItalic) block.italicLength += words.length;
-  }
-
-  function breakLine() {
-    if (block.pieces.at(-1) === LINE_BREAK) endBlock();
-    else if (block.length > 0) block.pieces.push(LINE_BREAK);
-  }
-
-  function endBlock() {
-    if (block.length === 0) return;
-    block.box = box;
-    block.isHeading = HEADINGS.has(box.name);
-    box.length += block.length;
-    blocks.push(block);
-    refuseIfLarger(blocks.length * LEAST_BYTES_PER_BLOCK, MAX_PAGE_BYTES);
-    block = createBlock(blocks.length);
-  }
-
-  function endBox() {
-    endBlock();
-    const { parent } = box;
-    box.end = blocks.length;
-    parent.hasImage ||= box.hasImage;
-    parent.holdsMain ||= box.holdsMain;
-    if (box.length > 0) {
-      box.role = roleByShape(box, blocks);
-      parent.children.push(box);
-      parent.length += box.length;
-    }
-    box = parent;
-  }
-
-  walkMarkup(html, { open, close, text });
-  endBlock();
-  root.end = blocks.length;
-  return { blocks, root, declarations };
+  yield* walkMarkup(html, { open, close, text, raw });
+  closeBox(builder);
+  return builder;
 }
 
-/** Whether `block`, which may be missing, lies inside `box`. */
-export function holds(box, block) {
-  return box.first <= block?.index && block.index < box.end;
-}
-
-function createBox(name, attributes, role, parent, first) {
-  return {
-    name,
-    attributes,
-    role,
-    parent,
-    children: [],
-    first,
-    end: first,
-    length: 0,
-    hasImage: false,
-    holdsMain: name === 'main' || role === 'body',
-  };
+function isMidSentence({ box, block }) {
+  if (block.length === 0 || (box.name !== 'p' && box.name !== 'li')) return false;
+  const last = block.pieces.findLast(({ written }) => written.trim());
+  return last.style.href === null && !SENTENCE_END.test(last.written.trimEnd().slice(-4));
 }

@@ -35,7 +35,7 @@ export function isPaywalled({ blocks, declarations }, spoken, wordCount) {
   const last = spoken.at(-1);
   const end = last?.index ?? 0;
   const ending = blocks.slice(Math.max(0, end - NOTICE_REACH), end + NOTICE_REACH);
-  if (isShort || wordCount < fullCount / 2 || CUT_OFF.test(last.text.slice(-4))) {
+  if (isShort || wordCount < fullCount / 2 || CUT_OFF.test(textOf(last).slice(-4))) {
     if (FLAG.test(data) || declarations.some(isLockedTier)) return true;
     if (ending.some((block) => says(block, HINT) || isWithin(block, isGate))) return true;
   }

@@ -1,26 +1,41 @@
 import { buildContent } from '../../text/content.js';
-import { textOf, toPart } from './blocks.js';
+import { runSteps } from '../../text/steps.js';
+import { textOf } from './blocks.js';
 import { readOutline } from './outline.js';
-import { spokenBlocks } from './spokenBlocks.js';
+import { toParts } from './parts.js';
+import { shownBlocks } from './shownBlocks.js';
 
 const MORE_MARKER =
-  /^\W{0,3}(?:read more|continue reading|keep reading|read the (?:rest|full|whole|entire))\b|^[[(](?:more)?(?:…|\.\.\.)[\])]$/i;
+  /^(?:\W{0,3}(?:read more|continue reading|keep reading|read the (?:rest|full|whole|entire))\b.{0,120}|[[(](?:more)?(?:…|\.\.\.)[\])])$/i;
+const MARKER_REACH = 10;
 
-/** A feed entry's HTML as content. */
-export function readMarkup(html) {
-  // A feed has no menus, so its links are the writer's own.
-  const { blocks, root } = readOutline(html, () => false);
-  const spoken = spokenBlocks(blocks, unwrap(root));
-  // A closing "Read more" is how a summary is told from a whole post, so it stays.
-  const rest = blocks.slice((spoken.at(-1)?.index ?? -1) + 1);
-  const marker = rest.find((block) => MORE_MARKER.test(textOf(block)));
-  return buildContent((marker ? [...spoken, marker] : spoken).map(toPart));
+/**
+ * The HTML of a feed entry or a chapter as content. The options are:
+ * - `isWhole`: all of it is the writer's, so nothing is dropped as clutter.
+ * - `resolvePicture(src)` gives what to store as a picture's address, or null to drop the picture.
+ * - `onAnchor(id, blockIndex)` is told the block at or after each id. After the last block, the
+ *   index is the number of blocks.
+ */
+export const readMarkup = (html, baseUrl, options) =>
+  runSteps(readMarkupSteps(html, baseUrl, options));
+
+export function* readMarkupSteps(html, baseUrl, options = {}) {
+  const { isWhole = false, onAnchor } = options;
+  const outline = yield* readOutline(html, { isWhole, keepsAnchors: Boolean(onAnchor) });
+  const shown = yield* shownBlocks(outline, outline.root);
+  if (!isWhole) keepMoreMarker(shown, outline.blocks);
+  const parts = yield* toParts(shown, outline.anchors, baseUrl, options);
+  return buildContent(parts, { image: parts.find(({ type }) => type === 'image')?.src ?? null });
 }
 
-// A box around the whole entry is the entry, even if its class is "newsletter".
-function unwrap(root) {
-  let box = root;
-  while (box.children[0]?.length === box.length && box.children[0].role !== 'data')
-    [box] = box.children;
-  return box;
+// A closing "Read more" is how a summary is told from a whole post, so it stays, unspoken.
+function keepMoreMarker(shown, blocks) {
+  const last = shown.findLast(({ pieces }) => pieces);
+  const from = last?.index ?? 0;
+  const marker = blocks
+    .slice(from, from + MARKER_REACH)
+    .find((block) => MORE_MARKER.test(textOf(block)));
+  if (!marker) return;
+  marker.use = 'unspoken';
+  if (marker !== last) shown.push(marker);
 }

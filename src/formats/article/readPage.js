@@ -3,14 +3,16 @@ import { Outcome } from '../../config/outcomes.js';
 import { hostOf } from '../../text/addresses.js';
 import { buildContent } from '../../text/content.js';
 import { isEnglish } from '../../text/language.js';
+import { runSteps } from '../../text/steps.js';
 import { countWords } from '../../text/words.js';
-import { toPart } from './blocks.js';
+import { textOf } from './blocks.js';
 import { findFeedLinks } from './feedLinks.js';
 import { findBody } from './findBody.js';
 import { findNames, repeatsTitle } from './names.js';
 import { readOutline } from './outline.js';
+import { toParts } from './parts.js';
 import { isPaywalled } from './paywall.js';
-import { spokenBlocks } from './spokenBlocks.js';
+import { shownBlocks } from './shownBlocks.js';
 import { trimEnds } from './trimEnds.js';
 
 // Chinese and Japanese have no spaces to count words by.
@@ -20,15 +22,22 @@ const MOST_LETTERS_PER_WORD = 15;
  * A web page as `{ outcome, title, siteName, content, feeds, isCutShort }`. The outcome is OK, PAYWALL,
  * TOO_SHORT or NON_ENGLISH, and `content` is given whichever it is.
  */
-export function readPage(html, url) {
+export const readPage = (html, url) => runSteps(readPageSteps(html, url));
+
+export function* readPageSteps(html, url) {
   const host = /^https?:\/\//i.test(url) ? hostOf(url) : '';
-  const outline = readOutline(html, (href) => !href.includes('//') || href.includes(host));
+  const outline = yield* readOutline(html, {
+    staysOnSite: (href) => !href.includes('//') || href.includes(host),
+  });
   const { title, siteName, headline } = findNames(outline, host);
   const body = findBody(outline, headline);
-  const found = spokenBlocks(outline.blocks, body).filter((block) => !repeatsTitle(block, title));
+  const shown = yield* shownBlocks(outline, body);
+  const found = shown.filter(
+    (block) => block.pieces && textOf(block) && !repeatsTitle(block, title),
+  );
   const spoken = trimEnds(found, headline);
   const isCutShort = stopsEarly(html);
-  const content = buildContent(spoken.map(toPart), { isIncomplete: isCutShort });
+  const content = buildContent(yield* toParts(spoken, [], url), { isIncomplete: isCutShort });
   const feeds = findFeedLinks(outline.declarations, url);
   return {
     outcome: judge(content.text, outline, spoken),

@@ -1,42 +1,50 @@
 import { wordSet } from '../../text/words.js';
-import { HEADINGS, UNSPOKEN } from './tags.js';
+import { NO_ATTRIBUTES } from './readTag.js';
+import { CONTROLS, HEADINGS } from './tags.js';
 
 // An element's role says what the page uses it for:
-//   unspoken  hidden, or not text at all
+//   hidden    not shown, or not text at all
 //   apart     never holds the article: comments, menus, dialogs, footers
 //   clutter   left out of an article, though a wrapper with such a name may hold all of it
-//   data      code or a table of figures (see shapes.js)
+//   caption   a picture's caption or credit, or a box around a picture and those
+//   note      a footnote, or a list of them
 //   body      named as the article's text
-const STRONGEST_FIRST = ['unspoken', 'body', 'apart', 'clutter'];
+const STRONGEST_FIRST = ['hidden', 'body', 'apart', 'clutter', 'note', 'caption'];
 
 const withRole = (role, names) => [...wordSet(names)].map((name) => [name, role]);
 
 const TAG_ROLES = new Map([
-  ...[...UNSPOKEN].map((name) => [name, 'unspoken']),
+  ...[...CONTROLS].map((name) => [name, 'hidden']),
   ...withRole('apart', 'dialog footer nav'),
-  ...withRole('clutter', 'aside figure form header label menu'),
+  ...withRole('clutter', 'aside form header label menu'),
+  ...withRole('caption', 'caption figcaption'),
 ]);
 const ARIA_ROLES = new Map([
-  ...withRole('unspoken', 'tooltip doc-noteref doc-backlink'),
+  ...withRole('hidden', 'tooltip doc-noteref doc-backlink doc-pagebreak'),
   ...withRole('apart', 'alertdialog contentinfo dialog navigation'),
-  ...withRole('clutter', 'alert banner complementary menu search toolbar doc-endnotes doc-toc'),
+  ...withRole('clutter', 'alert banner complementary menu search toolbar doc-toc'),
+  ...withRole('note', 'doc-footnote doc-endnote doc-endnotes'),
 ]);
 
 // These are matched against a class or id in lower case, with hyphens between its words.
 const HIDDEN_NAME =
-  /^(?:sr-only|visually-?hidden|screen-?reader(?:-text|-only)?|element-invisible|sidenote|marginnote)$|editsection$|(?:tooltip|popover|rollover).{0,20}(?:text|content|block|card)$/;
+  /^(?:sr-only|visually-?hidden|screen-?reader(?:-text|-only)?|element-invisible|line-?(?:nos?|number))$|editsection$|(?:tooltip|popover|rollover).{0,20}(?:text|content|block|card)$/;
 const APART_NAME = /comment(?!ar|at|ed)|cookie|consent|gdpr|footer/;
 const CLUTTER_NAME = new RegExp(
   [
     'advert|sponsor|promo|newsletter|sign-?up|subscribe(?!r)|subscription|share(?!d(?:-|$))|sharing',
     'social|related|recommend|recirc|popular|trending|sidebar|breadcrumb|pagination|masthead',
-    'caption|credit|gallery|slideshow|carousel|pull-?quote|byline|timestamp|copyright|disclaimer',
-    'disclosure|footnotes|hatnote|infobox|no-?print',
+    'slideshow|carousel|pull-?quote|byline|timestamp|copyright|disclaimer',
+    'disclosure|(?:audio|video)-?player|hatnote|infobox|no-?print',
     '(?:^|-)(?:ads?|banner|cta|donate|login|likes|modal|popup|nav(?:bar|igation)?|menu|toolbar|toc' +
-      '|aside|rail|authors?|bio|meta(?:data)?|date|tags|footnote|references|button|btn)(?:-|$)',
+      '|aside|rail|authors?|bio|meta(?:data)?|date|tags|button|btn)(?:-|$)',
     '^(?:hidden|hide|d-none)$',
   ].join('|'),
 );
+const NOTE_NAME = /(?:foot|end|side|margin)-?note|(?:^|-)references(?:-|$)/;
+const CAPTION_NAME = /caption|credit(?!-card)|gallery/;
+// Inside a sentence, these hold what pops up over one of its words.
+const POP_UP_NAME = /definition(?:\s|$)/;
 const BODY_NAME = /(?:article|entry|post|story|blog)-?(?:body|content|text)$|^prose$/;
 // These describe a post or its styling, not a part of the page: "tag-social", "md:pt-[--nav]".
 const DESCRIPTIVE_NAME = /^(?:tag|category)-|(?:^|-)(?:has|with|without|no(?!-print))-|[:[(]/;
@@ -58,19 +66,33 @@ export function createRoleFinder() {
     return role;
   }
 
-  return (name, attributes) => {
+  return ({ name, attributes, kind }) => {
+    if (attributes === NO_ATTRIBUTES) return TAG_ROLES.get(name) ?? '';
     // Pages hide themselves until their scripts have run, and describe their layout up here.
     if (name === 'body' || name === 'html') return '';
-    if (isHidden(attributes)) return 'unspoken';
+    if (isHidden(attributes)) return 'hidden';
     const { id, class: classes, href } = attributes;
-    const stated = TAG_ROLES.get(name) ?? ARIA_ROLES.get(attributes.role);
+    const stated = ARIA_ROLES.get(attributes.role) ?? TAG_ROLES.get(name);
     if (stated) return stated;
     if (attributes.itemprop === 'articleBody') return 'body';
     if (href?.includes('?') && SHARE_LINK.test(href)) return 'clutter';
+    if (!kind.isBlock && classes?.includes('definition') && POP_UP_NAME.test(classes))
+      return 'note';
     const role =
       (classes && roleOfNames(classes)) || (id && !isAnchor(name, id) && roleOfNames(id));
     return role || (attributes['aria-hidden'] === 'true' ? 'clutter' : '');
   };
+}
+
+/** An element's role in a book or a document, where names say nothing and there is no clutter. */
+export function roleInDocument({ name, attributes }) {
+  if (attributes['epub:type'] || attributes.role) {
+    const meaning = `${attributes['epub:type']} ${attributes.role}`;
+    if (/\b(?:noteref|backlink|pagebreak)\b/.test(meaning)) return 'hidden';
+    if (/\b(?:foot|end|rear)notes?\b/.test(meaning)) return 'note';
+  }
+  const role = isHidden(attributes) ? 'hidden' : TAG_ROLES.get(name);
+  return role === 'hidden' || role === 'caption' ? role : '';
 }
 
 export const isLeftOut = ({ role }) => role !== '' && role !== 'body';
@@ -87,10 +109,12 @@ function roleOfName(written) {
   const name = /[A-Z_]|--/.test(written)
     ? written.replace(/([a-z])(?=[A-Z])|[-_]{2,}|_/g, '$1-').toLowerCase()
     : written;
-  if (HIDDEN_NAME.test(name)) return 'unspoken';
+  if (HIDDEN_NAME.test(name)) return 'hidden';
   if (DESCRIPTIVE_NAME.test(name)) return '';
   if (APART_NAME.test(name)) return 'apart';
   if (CLUTTER_NAME.test(name)) return 'clutter';
+  if (NOTE_NAME.test(name)) return 'note';
+  if (CAPTION_NAME.test(name)) return 'caption';
   return BODY_NAME.test(name) ? 'body' : '';
 }
 

@@ -12,17 +12,19 @@ export const VOIDS = wordSet(`
   area base basefont br col embed frame hr img input link meta param source spacer track wbr
 `);
 
-/** What these hold is never part of an article's prose. */
-export const UNSPOKEN = wordSet(`
-  annotation annotation-xml audio button canvas datalist figcaption iframe noembed noscript object
-  rp rt script select style svg template textarea title video xmp
-`);
+/** What these hold is handed over as written, and not read as part of the page. */
+export const RAW = wordSet('iframe math noembed noscript script style svg textarea title xmp');
+
+/** What these hold is not part of an article's prose. */
+export const CONTROLS = wordSet('audio button canvas datalist object rp rt select template video');
 
 /** For each tag whose end may be left out, the tags that end it by starting. */
 export const ENDED_BY = new Map([
   ['p', BLOCKS],
   ['li', wordSet('li')],
   ['tr', wordSet('tr tbody tfoot')],
+  ['thead', wordSet('tbody tfoot')],
+  ['caption', wordSet('tr thead tbody')],
   ...['dd', 'dt'].map((name) => [name, wordSet('dd dt')]),
   ...['td', 'th'].map((name) => [name, wordSet('td th tr tbody tfoot')]),
   ...[...HEADINGS].map((name) => [name, HEADINGS]),

@@ -1,127 +1,124 @@
-import { Tokenizer } from 'htmlparser2';
 import { MAX_NESTING, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { BLOCKS, ENDED_BY, UNSPOKEN, VOIDS } from './tags.js';
+import { WALKED } from './eachInSteps.js';
+import { createTagReader, findRawEnd } from './readTag.js';
 
 // Old pages leave a <font> open on every line, so only blocks are held to MAX_NESTING itself.
 const MOST_OPEN_TAGS = 10 * MAX_NESTING;
-const OPTIONS = { decodeEntities: false, recognizeSelfClosing: true };
-// Atom's <xhtml:p> is a paragraph, but Word's <o:p> is not.
-const NAMESPACE_PREFIX = /^(?!o:)\w+:/;
-const NO_ATTRIBUTES = {};
+const CHARACTERS_PER_STEP = 16_000;
 
-const ignore = () => {};
+/** Longer text is handed over in runs, cut after a line or a sentence where there is one. */
+export const LONGEST_RUN = 4000;
 
 /**
- * Calls `open(name, attributes, isBlock)`, `close()` and `text(start, end)` in document order, with
- * every open matched by a close. Entities are left as written. htmlparser2's own Parser takes half
- * as long again, and searches all the open tags for each stray end tag.
+ * Steps that call `open(tag, offset)`, `close(offset)` and `text(written)` in document order, with
+ * every open matched by a close. The offsets enclose the element's content. For a script, a drawing
+ * and the like they call only `raw(tag, written)`. Entities are left as written.
  */
-export function walkMarkup(html, { open, close, text }) {
+export function* walkMarkup(html, { open, close, text, raw }) {
   refuseIfLarger(html.length, MAX_PAGE_BYTES);
-  const tags = new Map();
-  const root = { tag: describeTag(''), parent: null, scope: null, depth: 0, blockDepth: 0 };
+  const tagAt = createTagReader(html);
+  const innermost = new Map();
+  const neverClosed = [];
+  const root = { name: '', endedBy: undefined, parent: null, scope: null, depth: 0, blockDepth: 0 };
   root.scope = root;
   let current = root;
-  let starting;
-  let attributes;
-  let attributeName;
-  let attributeValue = '';
+  let at = 0;
 
-  function tagAt(start, end) {
-    const name = html.slice(start, end).toLowerCase();
-    let tag = tags.get(name);
-    if (!tag) tags.set(name, (tag = describeTag(name)));
-    return tag;
-  }
-
-  function enter() {
-    const { name, isBlock } = starting;
-    while (isBlock && current.scope.tag.endedBy?.has(name)) leave(current.scope);
-    if (name === 'a' && starting.innermost?.scope === current.scope) leave(starting.innermost);
+  function enter(tag) {
+    const { name, kind } = tag;
+    while (kind.isBlock && current.scope.endedBy?.has(name)) leave(current.scope);
+    if (name === 'a' && innermost.get(name)?.scope === current.scope) leave(innermost.get(name));
     current = {
-      tag: starting,
+      name,
+      endedBy: kind.endedBy,
       parent: current,
       scope: current.scope,
       depth: current.depth + 1,
-      blockDepth: current.blockDepth + (isBlock ? 1 : 0),
-      outerNamesake: starting.innermost,
+      blockDepth: current.blockDepth + (kind.isBlock ? 1 : 0),
+      outerNamesake: innermost.get(name),
     };
     if (current.blockDepth > MAX_NESTING || current.depth > MOST_OPEN_TAGS) {
       throw new AppError('tooDeep');
     }
-    if (starting.isScope) current.scope = current;
-    starting.innermost = current;
-    open(name, attributes, isBlock);
+    if (kind.isScope) current.scope = current;
+    innermost.set(name, current);
+    open(tag, at + tag.length);
+    if (kind.isVoid || tag.isSelfClosing || tag.isEnd) leave(current);
   }
 
   function leave(element) {
     while (current.depth >= element.depth) {
-      current.tag.innermost = current.outerNamesake;
+      innermost.set(current.name, current.outerNamesake);
       current = current.parent;
-      close();
+      close(at);
     }
   }
 
-  const tokenizer = new Tokenizer(OPTIONS, {
-    onopentagname(start, end) {
-      starting = tagAt(start, end);
-      attributes = NO_ATTRIBUTES;
-    },
-    onattribname(start, end) {
-      attributeName = html.slice(start, end).toLowerCase();
-    },
-    onattribdata(start, end) {
-      attributeValue = html.slice(start, end);
-    },
-    onattribend() {
-      if (attributes === NO_ATTRIBUTES) attributes = {};
-      attributes[attributeName] ??= attributeValue;
-      attributeValue = '';
-    },
-    onopentagend() {
-      enter();
-      if (starting.isVoid) leave(current);
-    },
-    onselfclosingtag() {
-      enter();
-      leave(current);
-    },
-    onclosetag(start, end) {
-      const tag = tagAt(start, end);
-      const element = tag.innermost;
-      if (element) {
-        // A misplaced </b> or </span> must not end the paragraph that it falls in.
-        if (tag.isScope || tag.name === 'a' || element.scope === current.scope) leave(element);
-      } else if (tag.name === 'p' || tag.name === 'br') {
-        starting = tag;
-        attributes = NO_ATTRIBUTES;
-        this.onselfclosingtag();
-      }
-    },
-    ontext: text,
-    oncdata: ignore,
-    oncomment: ignore,
-    ondeclaration: ignore,
-    onprocessinginstruction: ignore,
-    onend: ignore,
-  });
-  tokenizer.write(html);
-  tokenizer.end();
+  function end(tag) {
+    const element = innermost.get(tag.name);
+    if (element) {
+      // A misplaced </b> or </span> must not end the paragraph that it falls in.
+      if (tag.kind.isScope || tag.name === 'a' || element.scope === current.scope) leave(element);
+    } else if (tag.name === 'p' || tag.name === 'br') enter(tag);
+  }
+
+  // Gives the length of the element's content.
+  function readRaw(tag) {
+    if (tag.isSelfClosing || neverClosed.includes(tag.name)) return 0;
+    const start = at + tag.length;
+    const stop = findRawEnd(html, start, tag);
+    if (stop < 0) {
+      neverClosed.push(tag.name);
+      return tag.name === 'script' || tag.name === 'style' ? html.length - start : 0;
+    }
+    raw(tag, html.slice(start, stop));
+    return stop - start;
+  }
+
+  let nextTag = -1;
+  let nextPause = CHARACTERS_PER_STEP;
+  while (at < html.length) {
+    const isBracket = html[at] === '<';
+    const tag = isBracket ? tagAt(at) : null;
+    if (tag) {
+      if (tag.isEnd) end(tag);
+      else if (tag.kind.isRaw) at += readRaw(tag);
+      else enter(tag);
+      at += tag.length;
+    } else if (isBracket && '!?/'.includes(html[at + 1])) {
+      at = endOfComment(html, at);
+    } else {
+      if (nextTag <= at) nextTag = indexOrEnd(html, '<', at + 1);
+      const stop = nextTag - at > LONGEST_RUN ? endOfRun(html, at) : nextTag;
+      text(html.slice(at, stop));
+      at = stop;
+    }
+    if (at > nextPause && at < html.length) {
+      yield (WALKED * at) / html.length;
+      nextPause = at + CHARACTERS_PER_STEP;
+    }
+  }
   while (current !== root) leave(current);
 }
 
-function describeTag(written) {
-  const name = written.replace(NAMESPACE_PREFIX, '');
-  const isBlock = BLOCKS.has(name);
-  return {
-    name,
-    isBlock,
-    isVoid: VOIDS.has(name),
-    endedBy: ENDED_BY.get(name),
-    // The <div> in <p><button><div> ends nothing outside the button.
-    isScope: isBlock || UNSPOKEN.has(name),
-    innermost: null,
-  };
+function indexOrEnd(html, sought, from) {
+  const index = html.indexOf(sought, from);
+  return index < 0 ? html.length : index;
+}
+
+function endOfComment(html, at) {
+  const ending = html.startsWith('<!--', at) ? '-->' : '>';
+  return indexOrEnd(html, ending, at + 2) + ending.length;
+}
+
+function endOfRun(html, start) {
+  const run = html.slice(start, start + LONGEST_RUN);
+  for (const ending of ['.\n', '. ', '? ', '! ', '。', '\n', ' ', ';']) {
+    const index = run.lastIndexOf(ending);
+    if (index > LONGEST_RUN / 2) return start + index + 1;
+  }
+  const splitsPair = /[\uD800-\uDBFF]/.test(run.at(-1));
+  return start + LONGEST_RUN - (splitsPair ? 1 : 0);
 }

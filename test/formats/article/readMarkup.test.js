@@ -1,3 +1,4 @@
+import { readMarkup } from '../../../src/formats/article/readMarkup.js';
 import { promisesMore } from '../../../src/rules/summaries.js';
 import { prose } from '../../support/content.js';
 import { markupToText } from './pages.js';
@@ -26,7 +27,7 @@ test.each([
   ['a stray end tag ends no block', '<b><p>One</b> two</i></div> three', 'One two three'],
   ["a button's blocks stay in it", '<p>One <button><div>Copy</div></button>two</p>', 'One two'],
   ['a wrapper named like clutter stays', '<div class="newsletter"><p>One</p></div>', 'One'],
-  ['exponents and inline code stay', '9 m<sup>2</sup> of <code>deck</code>', '9 m2 of deck'],
+  ['exponents and inline code stay', '9 m<sup>2</sup> of <code>deck</code>', '9 m² of deck'],
   ['nothing is nothing', '', ''],
 ])('%s', (_, html, text) => {
   expect(markupToText(html)).toBe(text);
@@ -57,5 +58,5 @@ test.each([
   ['<footer><a class="btn" href="/a#more">Continue reading →</a></footer>', true],
   ['<p>[&#8230;]</p><p>The post Ferry appeared first on Harbour.</p>', true],
 ])('a long body that ends with “%s” is a summary: %s', (ending, expected) => {
-  expect(promisesMore(markupToText(`<p>${prose(400)}</p>${ending}`))).toBe(expected);
+  expect(promisesMore(readMarkup(`<p>${prose(400)}</p>${ending}`).text)).toBe(expected);
 });

@@ -115,7 +115,7 @@ describe('finding the article', () => {
       'laid out in a table',
       `<table><tr><td><a href="/">Home</a><td>Essays<tr><td><a href="/a">Index</a><td><font>${TEXTS.join('<br><br>')}</table>`,
     ],
-    ['set as preformatted text', `<pre>${STORY.replaceAll('. ', '.\n')}</pre>`],
+    ['set as preformatted text', `<pre>${STORY.replace(/(.{60,72}) /g, '$1\n')}</pre>`],
   ])('%s', (_, body) => {
     expect(read(body)).toMatchObject({ state: 'ok', text: STORY });
   });

@@ -1,0 +1,128 @@
+import { MAX_PAGE_BYTES } from '../../config/limits.js';
+import { refuseIfLarger } from '../../text/bytes.js';
+import { LINE_BREAK, SPACE, createBlock, createPiece, measureBlock } from './blocks.js';
+import { SENTENCE_END } from './boilerplate.js';
+import { createBox } from './boxes.js';
+import { isFractionSlash, setNumeratorApart } from './inline.js';
+import { NO_ATTRIBUTES } from './readTag.js';
+import { isLeftOut } from './roles.js';
+import { judgeByShape } from './shapes.js';
+import { LONGEST_RUN } from './walkMarkup.js';
+
+const BEFORE_BLANK_LINE = /(?=\n[ \t\r]*\n)/;
+// Blocks, pieces and pictures take memory however little they say, so they count towards the limit.
+const LEAST_BYTES_PER_BLOCK = 64;
+const LEAST_BYTES_PER_PIECE = 16;
+
+/**
+ * Gathers text into `blocks`, and block elements into a tree under `root`. `boxes` lists those that
+ * have text, each after its children. `box` and `block` are the ones being filled.
+ */
+export function createOutlineBuilder(isWhole) {
+  const root = createBox({ name: '', attributes: NO_ATTRIBUTES }, '', null, 0);
+  return {
+    isWhole,
+    root,
+    blocks: [],
+    boxes: [],
+    pictures: [],
+    anchors: [],
+    declarations: [],
+    clues: [],
+    box: root,
+    block: createBlock(0),
+    lastPicture: null,
+    size: 0,
+  };
+}
+
+export function addText(builder, written, style) {
+  if (!builder.box.setting.pre) return addPiece(builder, written, style);
+  written.split(BEFORE_BLANK_LINE).forEach((paragraph, index) => {
+    if (index > 0 || paragraph.startsWith('\n\n')) endBlock(builder);
+    if (paragraph.trim() === '') builder.block.pieces.push(createPiece(paragraph, style));
+    else addPiece(builder, paragraph, style);
+  });
+}
+
+function addPiece(builder, written, style) {
+  const words = written.trim();
+  if (words === '' || words === '&nbsp;') {
+    const { pieces } = builder.block;
+    if (pieces.length > 0 && pieces[pieces.length - 1].written.trim()) pieces.push(SPACE);
+    return;
+  }
+  if (builder.block.length + words.length > LONGEST_RUN && mayCut(builder.block)) endBlock(builder);
+  const { block } = builder;
+  if (block.length === 0) block.picture = builder.lastPicture;
+  builder.lastPicture = null;
+  if (words.length < 9 && isFractionSlash(words)) setNumeratorApart(block, block.pieces.length - 1);
+  // An array that is pushed to reserves room for many more, and most blocks have one piece.
+  if (block.pieces.length === 0) block.pieces = [createPiece(written, style)];
+  else block.pieces.push(createPiece(written, style));
+  block.length += words.length;
+}
+
+// A giant paragraph is slow to lay out and to skip through, so it is cut between sentences.
+function mayCut({ length, pieces }) {
+  if (length < LONGEST_RUN / 2) return false;
+  return length > 2 * LONGEST_RUN || SENTENCE_END.test(pieces.at(-1).written.trimEnd().slice(-4));
+}
+
+export function breakLine(builder) {
+  const { block, box } = builder;
+  if (box.setting.pre) block.pieces.push(LINE_BREAK);
+  else if (block.pieces.at(-1) === LINE_BREAK) endBlock(builder);
+  else if (block.length > 0) block.pieces.push(LINE_BREAK);
+}
+
+/** `index` is that of the block which the picture comes before. */
+export function addPicture(builder, attributes, style) {
+  const { box, block, pictures, anchors } = builder;
+  const isInText = block.length > 0;
+  const index = block.index + (isInText ? 1 : 0);
+  builder.lastPicture = { attributes, style, box, index, isInText, anchorCount: anchors.length };
+  pictures.push(builder.lastPicture);
+  box.hasImage = true;
+  refuseIfLarger((builder.size += LEAST_BYTES_PER_BLOCK), MAX_PAGE_BYTES);
+}
+
+function endBlock(builder) {
+  const { block, box, blocks } = builder;
+  if (block.length === 0) return;
+  measureBlock(block);
+  block.box = box;
+  block.isHeading = box.setting.heading > 0;
+  block.anchorCount = builder.anchors.length;
+  box.length += block.length;
+  box.prose += block.length - block.linkLength;
+  blocks.push(block);
+  builder.size += LEAST_BYTES_PER_BLOCK + block.pieces.length * LEAST_BYTES_PER_PIECE;
+  refuseIfLarger(builder.size, MAX_PAGE_BYTES);
+  builder.block = createBlock(blocks.length);
+}
+
+export function openBox(builder, tag, role) {
+  endBlock(builder);
+  builder.box = createBox(tag, role, builder.box, builder.blocks.length);
+}
+
+export function closeBox(builder) {
+  endBlock(builder);
+  const { box, blocks } = builder;
+  const { parent } = box;
+  if (box.setting.pre) builder.block.pieces = [];
+  box.end = blocks.length;
+  if (box.length > 0) builder.boxes.push(box);
+  if (!parent) return;
+  parent.hasImage ||= box.hasImage;
+  parent.holdsMain ||= box.holdsMain;
+  if (box.length > 0) {
+    if (box.name !== 'p') judgeByShape(box, blocks, builder.isWhole);
+    parent.hasCodeOrTable ||= box.hasCodeOrTable;
+    parent.children.push(box);
+    parent.length += box.length;
+    if (!isLeftOut(box)) parent.prose += box.prose;
+  }
+  builder.box = parent;
+}
