@@ -1,11 +1,18 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
+const LATE_CHARSET_BYTES = 64 * 1024;
+
 /** Bytes as text, going by the byte-order mark, the HTTP charset or the document's own. */
 export function decodeText(bytes, contentType = '') {
   const transportLayerEncodingLabel = /charset=["']?([\w:.-]+)/i.exec(contentType)?.[1];
-  const encoding = getEncoding(bytes, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' });
-  return legacyHookDecode(bytes, encoding);
+  const options = { transportLayerEncodingLabel, defaultEncoding: 'utf-8' };
+  const encoding = getEncoding(bytes, options);
+  const text = legacyHookDecode(bytes, encoding);
+  if (!text.includes('\uFFFD')) return text;
+  // A page may name its charset after the first kilobyte. Looking further is slow, so it comes second.
+  const named = getEncoding(bytes, { ...options, maxBytes: LATE_CHARSET_BYTES });
+  return named === encoding ? text : legacyHookDecode(bytes, named);
 }
 
 // The control characters that no text has, by the MIME Sniffing standard.

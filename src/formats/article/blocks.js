@@ -48,6 +48,9 @@ export function measureBlock(block) {
   }
 }
 
+/** Tells blocks from the pictures that they are listed with. */
+export const isBlock = ({ pieces }) => pieces !== undefined;
+
 export const isMostly = (block, length) => length >= 0.75 * block.length;
 
 export const lengthOf = (parts) => parts.reduce((sum, { length }) => sum + length, 0);

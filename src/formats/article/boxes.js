@@ -30,6 +30,7 @@ export function createBox({ name, attributes }, role, parent, first) {
     length: 0,
     prose: 0,
     score: 0,
+    trust: 1,
     hasImage: false,
     hasCodeOrTable: false,
     holdsMain: name === 'main' || role === 'body',
@@ -65,7 +66,10 @@ function changeOfSetting({ name, attributes, setting }) {
     case 'pre':
       return { pre: setting.pre ?? { isCode: false } };
     case 'table':
-      return { table: { isData: false, row: 0, column: 0, takenUntil: [] }, cell: null };
+      return {
+        table: { isData: false, isWordy: false, firstRow: null, row: 0, column: 0, takenUntil: [] },
+        cell: null,
+      };
     case 'tr':
       if (setting.table) Object.assign(setting.table, { row: setting.table.row + 1, column: 0 });
       return null;

@@ -18,3 +18,10 @@ export function* eachInSteps(items, visit) {
     }
   }
 }
+
+/** `steps` as a side job, whose own progress would set the whole job's back. */
+export function* withoutProgress(steps) {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) yield WALKED;
+  return step.value;
+}

@@ -11,8 +11,9 @@ const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻ⁿ';
 const grouped = (text = '') => (/^[\p{L}\p{N}.]*$/u.test(text.trim()) ? text : `(${text.trim()})`);
 
 /** An exponent in raised characters, or after a caret if there are none for it. */
-export function raise(exponent = '') {
-  const characters = [...exponent.replaceAll(' ', '')];
+export function raise(written = '') {
+  const exponent = written.replaceAll(' ', '');
+  const characters = [...exponent];
   if (/^[′″*†°]+$/.test(exponent)) return exponent;
   if (!characters.every((each) => LEVEL.includes(each))) return `^${grouped(exponent)}`;
   return characters.map((each) => RAISED[LEVEL.indexOf(each)]).join('');

@@ -8,7 +8,7 @@ const MOST_MARKER_PIECES = 12;
 const LONGEST_MARKER = 60;
 // A number that is not a year, a one-letter variable, a unit or a closing bracket.
 const TAKES_POWER =
-  /(?:(?<!\b(?:19|20)\d)\d|(?<![\p{L}’'])(?:\p{L}|[kcdmnµμ]m|mc|ft|in|yd|mi|kg|mol|sec|sin|cos|tan|[Cc]hi|feet|inch|miles?|met(?:er|re)s?)|[+−=*^-] ?\w{1,3}\))$/u;
+  /(?:(?<!\b(?:19|20)\d)\d|(?<![\p{L}’'])(?:\p{L}{1,2}|mol|sec|sin|cos|tan|[Cc]hi|feet|inch|miles?|met(?:er|re)s?)|[(+−=*^-] ?\w{1,3}\))$/u;
 const NOT_A_POWER = /^(?:st|nd|rd|th|e|er|re|ème|tm|sm|[ao]|[^\p{L}\d]*|.{13,})$/iu;
 const FRACTION_SLASH = /^(?:⁄|&frasl;|&#8260;|&#x2044;)$/;
 const NUMBER = /^\d{1,4}$/;
@@ -38,7 +38,7 @@ export function endFragmentLink(block, count, following) {
   if (!NOTE_MARKER.test(text)) return false;
   const before = block.pieces[count - 1];
   // "See figure 3" needs its number, and so does a chapter that is headed "3".
-  if (/^\d/.test(text) && (!before || /\w(?:\s|&nbsp;)$/.test(before.written.slice(-7))))
+  if (/^\d/.test(text) && (!before || /(?:^|[\w\s])(?:\s|&nbsp;)$/.test(before.written.slice(-7))))
     return false;
   takeFrom(block, count);
   const brackets = before?.written.at(-1) + following;

@@ -4,6 +4,7 @@ import { SENTENCE_END } from './boilerplate.js';
 import { readMathMarkup, readTex } from './formulas.js';
 import { endFragmentLink, endNote, endSubscript, endSuperscript } from './inline.js';
 import {
+  addFallbackPicture,
   addPicture,
   addText,
   breakLine,
@@ -17,6 +18,7 @@ import { PLAIN, styleInside } from './styles.js';
 import { walkMarkup } from './walkMarkup.js';
 
 const DECLARING = wordSet('base link meta');
+const MOST_CLUES = 3000;
 const TOP = {
   parent: null,
   style: PLAIN,
@@ -31,7 +33,7 @@ const TOP = {
  * outlineBuilder.js gathers, with
  * - `declarations`, the tags in which a page describes itself, as `{ name, attributes, text }`;
  * - `anchors`, the ids of its elements, if `keepsAnchors`;
- * - `clues`, the elements that `isClue(tag, role)` picks, with where their markup starts and ends.
+ * - `clues`, the elements that `isClue(tag)` picks, with where their markup starts and ends.
  */
 export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue }) {
   const findRole = isWhole ? roleInDocument : createRoleFinder();
@@ -54,21 +56,29 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
     }
     // Highlighters set each line of code in a block element of its own.
     const isBox = kind.isBlock && !builder.box.setting.pre;
+    if (isBox && element.style.isClutter) turnIntoBox();
     const { style } = element;
     const isControl = element.isControl || name === 'button';
     element = { parent: element, style, isBox, isControl, ending: null, clue: null };
-    if (isBox) {
-      openBox(builder, tag, role || (style.isClutter ? 'clutter' : ''));
-      if (style.isClutter) element.style = { ...style, isClutter: false };
-    } else if (kind.isBlock) {
+    if (isBox) openBox(builder, tag, role);
+    else if (kind.isBlock) {
       if (builder.block.pieces.at(-1)?.written.endsWith('\n') === false) breakLine(builder);
     } else if (kind.isVoid) addVoid(tag, role);
     else openInline(tag, role);
-    if (isClue?.(tag, role)) {
+    if (isClue?.(tag) && builder.clues.length < MOST_CLUES) {
       const { box, block } = builder;
       element.clue = { name, attributes, box, index: block.index, start: offset, end: offset };
       builder.clues.push(element.clue);
     }
+  }
+
+  // An inline element that is named as clutter and holds blocks is judged whole, as a box is.
+  function turnIntoBox() {
+    for (let each = element; each.style.isClutter; each = each.parent) {
+      each.style = { ...each.style, isClutter: false };
+      each.isBox = !each.parent.style.isClutter;
+    }
+    openBox(builder, { name: 'span', attributes: {} }, 'clutter');
   }
 
   function addAnchor({ name, attributes }) {
@@ -153,10 +163,8 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
     else if (attributes.type?.startsWith('math/tex')) addFormula(readTex(written));
     else if (name === 'noscript' || (name === 'svg' && isWhole)) {
       const picture = pictureInside(written);
-      // It stands in for the lazy picture just before it.
-      const isCopy = name === 'noscript' && builder.lastPicture?.box === builder.box;
-      if (picture && isCopy) builder.pictures.pop();
-      if (picture) addPicture(builder, picture, element.style);
+      if (picture)
+        (name === 'svg' ? addPicture : addFallbackPicture)(builder, picture, element.style);
     }
   }
 

@@ -4,15 +4,18 @@ import { LINE_BREAK, SPACE, createBlock, createPiece, measureBlock } from './blo
 import { SENTENCE_END } from './boilerplate.js';
 import { createBox } from './boxes.js';
 import { isFractionSlash, setNumeratorApart } from './inline.js';
+import { isIcon } from './pictures.js';
 import { NO_ATTRIBUTES } from './readTag.js';
 import { isLeftOut } from './roles.js';
 import { judgeByShape } from './shapes.js';
+import { PLAIN } from './styles.js';
 import { LONGEST_RUN } from './walkMarkup.js';
 
 const BEFORE_BLANK_LINE = /(?=\n[ \t\r]*\n)/;
 // Blocks, pieces and pictures take memory however little they say, so they count towards the limit.
 const LEAST_BYTES_PER_BLOCK = 64;
 const LEAST_BYTES_PER_PIECE = 16;
+const LONGEST_UNWALKED = 30_000;
 
 /**
  * Gathers text into `blocks`, and block elements into a tree under `root`. `boxes` lists those that
@@ -36,13 +39,31 @@ export function createOutlineBuilder(isWhole) {
   };
 }
 
+/** The outline of markup that has no tags but <p>, as many feed entries do, or else null. */
+export function outlineOfParagraphs(html, isWhole) {
+  if (html.length > LONGEST_UNWALKED) return null;
+  const builder = createOutlineBuilder(isWhole);
+  for (const run of `p>${html}`.split('<')) {
+    const tagEnd = run[0] === '/' ? 3 : 2;
+    if (!run.endsWith('p>', tagEnd) || run.length > LONGEST_RUN) return null;
+    addPiece(builder, run.slice(tagEnd), PLAIN);
+    endBlock(builder);
+  }
+  closeBox(builder);
+  return builder;
+}
+
 export function addText(builder, written, style) {
   if (!builder.box.setting.pre) return addPiece(builder, written, style);
   written.split(BEFORE_BLANK_LINE).forEach((paragraph, index) => {
     if (index > 0 || paragraph.startsWith('\n\n')) endBlock(builder);
-    if (paragraph.trim() === '') builder.block.pieces.push(createPiece(paragraph, style));
+    if (paragraph.trim() === '') addSpacing(builder.block, createPiece(paragraph, style));
     else addPiece(builder, paragraph, style);
   });
+}
+
+function addSpacing({ pieces }, piece) {
+  if (pieces.length < 4 * LONGEST_RUN) pieces.push(piece);
 }
 
 function addPiece(builder, written, style) {
@@ -54,7 +75,9 @@ function addPiece(builder, written, style) {
   }
   if (builder.block.length + words.length > LONGEST_RUN && mayCut(builder.block)) endBlock(builder);
   const { block } = builder;
-  if (block.length === 0) block.picture = builder.lastPicture;
+  if (block.length === 0 && builder.lastPicture && !isIcon(builder.lastPicture.attributes)) {
+    block.picture = builder.lastPicture;
+  }
   builder.lastPicture = null;
   if (words.length < 9 && isFractionSlash(words)) setNumeratorApart(block, block.pieces.length - 1);
   // An array that is pushed to reserves room for many more, and most blocks have one piece.
@@ -71,7 +94,7 @@ function mayCut({ length, pieces }) {
 
 export function breakLine(builder) {
   const { block, box } = builder;
-  if (box.setting.pre) block.pieces.push(LINE_BREAK);
+  if (box.setting.pre) addSpacing(block, LINE_BREAK);
   else if (block.pieces.at(-1) === LINE_BREAK) endBlock(builder);
   else if (block.length > 0) block.pieces.push(LINE_BREAK);
 }
@@ -79,12 +102,20 @@ export function breakLine(builder) {
 /** `index` is that of the block which the picture comes before. */
 export function addPicture(builder, attributes, style) {
   const { box, block, pictures, anchors } = builder;
-  const isInText = block.length > 0;
-  const index = block.index + (isInText ? 1 : 0);
-  builder.lastPicture = { attributes, style, box, index, isInText, anchorCount: anchors.length };
+  const index = block.index + (block.length > 0 ? 1 : 0);
+  builder.lastPicture = { attributes, style, box, index, anchorCount: anchors.length };
   pictures.push(builder.lastPicture);
   box.hasImage = true;
   refuseIfLarger((builder.size += LEAST_BYTES_PER_BLOCK), MAX_PAGE_BYTES);
+}
+
+/** Adds a picture from <noscript>, in place of the lazy copy just before it. */
+export function addFallbackPicture(builder, attributes, style) {
+  const last = builder.lastPicture;
+  const isCopy = last && (last.box === builder.box || last.attributes.alt === attributes.alt);
+  if (isCopy && !last.isFallback) builder.pictures.pop();
+  addPicture(builder, attributes, style);
+  builder.lastPicture.isFallback = true;
 }
 
 function endBlock(builder) {

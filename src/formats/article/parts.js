@@ -1,8 +1,8 @@
 import { resolveAddress } from '../../text/addresses.js';
-import { decode, decodeValue, joinPieces, textOf, writtenIn } from './blocks.js';
+import { decode, decodeValue, isBlock, joinPieces, textOf, writtenIn } from './blocks.js';
+import { isCodeBlock } from './codeAndTables.js';
 import { eachInSteps } from './eachInSteps.js';
 import { toPicturePart } from './pictures.js';
-import { isCodeBlock } from './shapes.js';
 import { rangesOf } from './styles.js';
 
 // Longer code and tables go on in a new part, so that no one block is slow to lay out.
@@ -12,7 +12,7 @@ const EMPTY_CELL = '\u2060';
 const ORIGIN = /^https?:\/\/[\w.:-]+(?=[/?#]|$)/;
 
 /** Makes a function that gives an address found at `baseUrl` in full, or null if it is not http(s). */
-export function createResolver(baseUrl) {
+function createResolver(baseUrl) {
   return (link) => {
     // Joining the commonest kind of link by hand keeps it on resolveAddress's fast path.
     const isFromRoot = link[0] === '/' && link[1] !== '/' && !link.includes('/.');
@@ -47,7 +47,7 @@ export function* toParts(shown, anchors, baseUrl, { isWhole, resolvePicture, onA
     const text = decode(writtenIn(block.pieces)).replace(/[\0-\x08\x0b-\x1f]/g, '');
     const last = parts.at(-1);
     if (source === pre && last.text.length < LONGEST_PART) last.text += text;
-    else add({ type: 'code', text }, pre);
+    else if (text.trim()) add({ type: 'code', text }, pre);
   }
 
   function addCell(cell, text, ranges) {
@@ -92,11 +92,11 @@ export function* toParts(shown, anchors, baseUrl, { isWhole, resolvePicture, onA
 
   yield* eachInSteps(shown, (each) => {
     const count = parts.length;
-    if (each.pieces) addBlock(each);
+    if (isBlock(each)) addBlock(each);
     else addPicture(each);
     if (!onAnchor) return;
     if (parts.length > count) reportAnchors(each.anchorCount, count);
-    else if (each.pieces && each.text !== '') reportAnchors(each.anchorCount, count - 1);
+    else if (isBlock(each) && source) reportAnchors(each.anchorCount, count - 1);
   });
   trimCode(parts);
   if (onAnchor) reportAnchors(anchors.length, parts.length);

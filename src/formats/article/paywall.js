@@ -1,6 +1,7 @@
 import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
 import { textOf } from './blocks.js';
 import { LONGEST_BOILERPLATE, anyOf } from './boilerplate.js';
+import { isWithin } from './boxes.js';
 
 const HELD_BACK = anyOf(
   // "Subscribe now to read the full story"
@@ -23,11 +24,15 @@ const CUT_OFF = /(?:…|\.\.\.)\]?$/;
 // In blocks, either side of the text's end. Further off, a notice is about the site as a whole.
 const NOTICE_REACH = 5;
 const LONGEST_SALES_LINE = 200;
+const MOST_BLOCKS_SEARCHED = 1500;
 const NEARLY_ALL = 0.8;
 
 /** Whether a notice or a flag stands in for the rest of the text. `spoken` is the text we have. */
 export function isPaywalled({ blocks, declarations }, spoken, wordCount) {
-  const data = declarations.map(({ text }) => text).join('');
+  const data = declarations
+    .filter(({ attributes }) => attributes.type === 'application/ld+json')
+    .map(({ text }) => text)
+    .join('');
   const fullCount = Number(/"wordCount"\s*:\s*"?(\d+)/i.exec(data)?.[1]);
   const isShort = wordCount < MIN_ARTICLE_WORDS;
   if (!isShort && fullCount > 0 && wordCount >= NEARLY_ALL * fullCount) return false;
@@ -39,7 +44,7 @@ export function isPaywalled({ blocks, declarations }, spoken, wordCount) {
     if (FLAG.test(data) || declarations.some(isLockedTier)) return true;
     if (ending.some((block) => says(block, HINT) || isWithin(block, isGate))) return true;
   }
-  if (isShort) return blocks.some((block) => says(block, NOTICE));
+  if (isShort) return blocks.slice(0, MOST_BLOCKS_SEARCHED).some((block) => says(block, NOTICE));
 
   const notice = ending.findLast((block) => says(block, NOTICE) && !isWithin(block, isApart));
   if (!notice) return false;
@@ -57,9 +62,4 @@ const isGate = ({ attributes }) =>
 
 function isLockedTier({ attributes: { property, name, content } }) {
   return (property ?? name) === 'article:content_tier' && content === 'locked';
-}
-
-function isWithin(block, test) {
-  for (let { box } = block; box; box = box.parent) if (test(box)) return true;
-  return false;
 }

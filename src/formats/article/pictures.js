@@ -34,8 +34,7 @@ export function toPicturePart({ attributes, style }, { isWhole, resolvePicture }
   const height = pixels(attributes.height);
   const written = sourceOf(attributes, isWhole);
   if (!written) return null;
-  if (!isWhole && (style.isClutter || isDecoration(attributes, written, width, height)))
-    return null;
+  if (!isWhole && (style.isClutter || isIcon(attributes) || isDecoration(written))) return null;
   const src = resolvePicture(decodeValue(written).trim());
   if (!src) return null;
   const alt = tidyText(attributes.alt?.slice(0, LONGEST_ALT) ?? '');
@@ -70,10 +69,15 @@ function bestOf(sourceSet) {
   return best?.address;
 }
 
-function isDecoration({ class: names = '', style = '' }, address, width, height) {
+/** Whether a picture's size or class marks it as an icon, an avatar, a rule or a tracker. */
+export function isIcon(attributes) {
+  const { class: names = '', style = '' } = attributes;
+  const width = pixels(attributes.width);
+  const height = pixels(attributes.height);
   if (width < THINNEST_PICTURE || height < THINNEST_PICTURE) return true;
   if ((width ?? height) <= LARGEST_ICON && (height ?? width) <= LARGEST_ICON) return true;
-  if (/(?:^|[\s;])(?:width|height) ?: ?\d\d?px|display ?: ?none/.test(style)) return true;
-  if (address.length > LONGEST_ADDRESS) return true;
-  return DECORATION_NAME.test(names) || DECORATION_ADDRESS.test(address);
+  return /(?:^|[\s;])(?:width|height) ?: ?\d\d?px/.test(style) || DECORATION_NAME.test(names);
 }
+
+const isDecoration = (address) =>
+  address.length > LONGEST_ADDRESS || DECORATION_ADDRESS.test(address);

@@ -1,9 +1,11 @@
-import { buildContent } from '../../text/content.js';
 import { runSteps } from '../../text/steps.js';
-import { textOf } from './blocks.js';
+import { withoutBackMatter, withoutMailFooter } from './backMatter.js';
+import { isBlock, textOf } from './blocks.js';
 import { readOutline } from './outline.js';
+import { outlineOfParagraphs } from './outlineBuilder.js';
 import { toParts } from './parts.js';
 import { shownBlocks } from './shownBlocks.js';
+import { toContent } from './toContent.js';
 
 const MORE_MARKER =
   /^(?:\W{0,3}(?:read more|continue reading|keep reading|read the (?:rest|full|whole|entire))\b.{0,120}|[[(](?:more)?(?:…|\.\.\.)[\])])$/i;
@@ -21,16 +23,22 @@ export const readMarkup = (html, baseUrl, options) =>
 
 export function* readMarkupSteps(html, baseUrl, options = {}) {
   const { isWhole = false, onAnchor } = options;
-  const outline = yield* readOutline(html, { isWhole, keepsAnchors: Boolean(onAnchor) });
-  const shown = yield* shownBlocks(outline, outline.root);
-  if (!isWhole) keepMoreMarker(shown, outline.blocks);
+  const outline =
+    outlineOfParagraphs(html, isWhole) ??
+    (yield* readOutline(html, { isWhole, keepsAnchors: Boolean(onAnchor) }));
+  const { root, blocks } = outline;
+  let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length });
+  if (!isWhole) {
+    shown = withoutBackMatter(withoutMailFooter(shown));
+    keepMoreMarker(shown, blocks);
+  }
   const parts = yield* toParts(shown, outline.anchors, baseUrl, options);
-  return buildContent(parts, { image: parts.find(({ type }) => type === 'image')?.src ?? null });
+  return yield* toContent(parts);
 }
 
 // A closing "Read more" is how a summary is told from a whole post, so it stays, unspoken.
 function keepMoreMarker(shown, blocks) {
-  const last = shown.findLast(({ pieces }) => pieces);
+  const last = shown.findLast(isBlock);
   const from = last?.index ?? 0;
   const marker = blocks
     .slice(from, from + MARKER_REACH)

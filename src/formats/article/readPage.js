@@ -1,65 +1,80 @@
 import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
 import { hostOf } from '../../text/addresses.js';
-import { buildContent } from '../../text/content.js';
-import { isEnglish } from '../../text/language.js';
 import { runSteps } from '../../text/steps.js';
-import { countWords } from '../../text/words.js';
-import { textOf } from './blocks.js';
+import { findByline } from './byline.js';
+import { createClueTest } from './clues.js';
+import { findIcon, findLeadPicture, readDeclarations } from './declarations.js';
+import { WALKED, withoutProgress } from './eachInSteps.js';
+import { dataMarkup, noscriptMarkup } from './embedded.js';
 import { findFeedLinks } from './feedLinks.js';
-import { findBody } from './findBody.js';
-import { findNames, repeatsTitle } from './names.js';
+import { findArticle } from './findArticle.js';
+import { findNames, isSameTitle } from './names.js';
+import { findNextPage, findRedirect } from './otherPages.js';
 import { readOutline } from './outline.js';
 import { toParts } from './parts.js';
-import { isPaywalled } from './paywall.js';
-import { shownBlocks } from './shownBlocks.js';
-import { trimEnds } from './trimEnds.js';
-
-// Chinese and Japanese have no spaces to count words by.
-const MOST_LETTERS_PER_WORD = 15;
+import { toContent } from './toContent.js';
 
 /**
- * A web page as `{ outcome, title, siteName, content, feeds, isCutShort }`. The outcome is OK, PAYWALL,
- * TOO_SHORT or NON_ENGLISH, and `content` is given whichever it is.
+ * A web page as `{ outcome, title, siteName, content, feeds, isCutShort, icon, redirectUrl,
+ * nextPageUrl }`. The outcome is OK, PAYWALL, TOO_SHORT or NON_ENGLISH, and `content` is given
+ * whichever it is. The last three are addresses, or null.
  */
 export const readPage = (html, url) => runSteps(readPageSteps(html, url));
 
 export function* readPageSteps(html, url) {
   const host = /^https?:\/\//i.test(url) ? hostOf(url) : '';
-  const outline = yield* readOutline(html, {
-    staysOnSite: (href) => !href.includes('//') || href.includes(host),
-  });
-  const { title, siteName, headline } = findNames(outline, host);
-  const body = findBody(outline, headline);
-  const shown = yield* shownBlocks(outline, body);
-  const found = shown.filter(
-    (block) => block.pieces && textOf(block) && !repeatsTitle(block, title),
-  );
-  const spoken = trimEnds(found, headline);
+  const staysOnSite = (href) => !href.includes('//') || href.includes(host);
+  const outline = yield* readOutline(html, { staysOnSite, isClue: createClueTest() });
+  const declared = readDeclarations(outline.declarations, url);
+  const names = findNames(outline, declared, host);
+  yield WALKED;
+
+  let article = yield* findArticle(outline, names);
+  let redirectUrl = null;
+  // A paywall is not too short, so text that a site holds back is never taken from its data.
+  if (article.outcome === Outcome.TOO_SHORT) {
+    const read = (markup) => withoutProgress(readOutline(markup, { staysOnSite }));
+    const noscript = yield* read(noscriptMarkup(outline.declarations));
+    const data = yield* read(
+      dataMarkup(outline.declarations, (title) => isSameTitle(title, names.title)),
+    );
+    for (const copy of [data, noscript]) {
+      const found = yield* findArticle(copy, { title: names.title });
+      if (found.wordCount >= MIN_ARTICLE_WORDS && found.wordCount >= article.wordCount)
+        article = found;
+    }
+    if (article.outcome === Outcome.TOO_SHORT) {
+      redirectUrl = findRedirect(declared, url, readDeclarations(noscript.declarations, url).meta);
+    }
+  }
+
+  const page = { html, url, top: names.headline?.index ?? article.top, bottom: article.bottom };
+  const links = outline.clues.filter(({ name, attributes }) => name === 'a' && attributes.href);
+  const byline = findByline(outline, declared, page);
+  yield WALKED;
+  const feeds = findFeedLinks(declared, links, html);
+  const nextPageUrl = findNextPage(declared, links, page);
   const isCutShort = stopsEarly(html);
-  const content = buildContent(yield* toParts(spoken, [], url), { isIncomplete: isCutShort });
-  const feeds = findFeedLinks(outline.declarations, url);
+  yield WALKED;
+  const parts = yield* toParts(article.shown, [], declared.baseUrl);
+  const image = findLeadPicture(declared);
   return {
-    outcome: judge(content.text, outline, spoken),
-    title,
-    siteName,
-    content,
+    outcome: article.outcome,
+    title: names.title,
+    siteName: names.siteName,
+    content: yield* toContent(parts, { ...byline, image, isIncomplete: isCutShort }),
     feeds,
     isCutShort,
+    icon: findIcon(declared),
+    redirectUrl,
+    nextPageUrl,
   };
 }
 
 // A page may leave out its last closing tags on purpose, but then it leaves out its others too.
 function stopsEarly(html) {
-  const has = (tag) => html.lastIndexOf(tag) >= 0 || html.includes(tag.toUpperCase());
-  return !['</html', '</body', '</main', '</article'].some(has) && has('<body') && has('</p>');
-}
-
-function judge(text, outline, spoken) {
-  const wordCount = countWords(text);
-  const isShort = wordCount < MIN_ARTICLE_WORDS;
-  if (isPaywalled(outline, spoken, wordCount)) return Outcome.PAYWALL;
-  const isUnspaced = text.length > MOST_LETTERS_PER_WORD * wordCount;
-  if ((!isShort || isUnspaced) && !isEnglish(text)) return Outcome.NON_ENGLISH;
-  return isShort ? Outcome.TOO_SHORT : Outcome.OK;
+  if (html.slice(-100).includes('</html')) return false;
+  const has = (tag) => html.includes(tag) || html.includes(tag.toUpperCase());
+  return has('<body') && has('</p>') && !['</html', '</body', '</main', '</article'].some(has);
 }

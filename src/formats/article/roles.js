@@ -32,12 +32,12 @@ const HIDDEN_NAME =
 const APART_NAME = /comment(?!ar|at|ed)|cookie|consent|gdpr|footer/;
 const CLUTTER_NAME = new RegExp(
   [
-    'advert|sponsor|promo|newsletter|sign-?up|subscribe(?!r)|subscription|share(?!d(?:-|$))|sharing',
-    'social|related|recommend|recirc|popular|trending|sidebar|breadcrumb|pagination|masthead',
+    'advert|sponsor|promo(?!ted)|newsletter|sign-?up|subscribe(?!r)|subscription|share(?!d(?:-|$))|sharing',
+    'social(?!.*embed)|related|recommend|recirc|popular|trending|sidebar|breadcrumb|pagination|masthead',
     'slideshow|carousel|pull-?quote|byline|timestamp|copyright|disclaimer',
-    'disclosure|(?:audio|video)-?player|hatnote|infobox|no-?print',
+    'disclosure|(?:audio|video)-?player|hatnote|table-of-contents|call-to-action|infobox|no-?print',
     '(?:^|-)(?:ads?|banner|cta|donate|login|likes|modal|popup|nav(?:bar|igation)?|menu|toolbar|toc' +
-      '|aside|rail|authors?|bio|meta(?:data)?|date|tags|button|btn)(?:-|$)',
+      '|aside|rail|authors?|bio|meta(?:data)?(?!-field)|date|tags|button|btn)(?:-|$)',
     '^(?:hidden|hide|d-none)$',
   ].join('|'),
 );
@@ -47,7 +47,8 @@ const CAPTION_NAME = /caption|credit(?!-card)|gallery/;
 const POP_UP_NAME = /definition(?:\s|$)/;
 const BODY_NAME = /(?:article|entry|post|story|blog)-?(?:body|content|text)$|^prose$/;
 // These describe a post or its styling, not a part of the page: "tag-social", "md:pt-[--nav]".
-const DESCRIPTIVE_NAME = /^(?:tag|category)-|(?:^|-)(?:has|with|without|no(?!-print))-|[:[(]/;
+const DESCRIPTIVE_NAME =
+  /^(?:tag|category)-|(?:^|-)(?:has|with|without|no(?!-print))-|-(?:en|dis)abled|[:[(]/;
 
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const SHARE_LINK = /\/(?:sharer?|shareArticle|submit)(?:\.php)?\/?\?|\/intent\/|\/pin\/create/;
@@ -102,7 +103,7 @@ const strongest = (roles) => STRONGEST_FIRST.find((role) => roles.includes(role)
 // The id of one of these is made from a heading's words, such as "social-life".
 function isAnchor(name, id) {
   if (name === 'section') return id.includes('-') && !id.includes('comments');
-  return HEADINGS.has(name) || name === 'span' || name === 'a';
+  return id.split('-').length > 4 || HEADINGS.has(name) || name === 'span' || name === 'a';
 }
 
 function roleOfName(written) {

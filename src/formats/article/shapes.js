@@ -1,35 +1,86 @@
-import { lengthOf, textOf } from './blocks.js';
+import { textOf } from './blocks.js';
+import { holdsCode, judgeTable } from './codeAndTables.js';
 
-const CODE_NAME = /code|lang|highlight|syntax|source|prettyprint|brush|hljs|terminal|console/i;
-const CODE_SYMBOL = /[{}=<>_$#\\|]|\);|\/\/|\w\(| --?[a-z]/g;
-const LETTERS_PER_SYMBOL = 40;
-const COMMON_WORD = /\b(?:the|an?|and|of|to|is|are|was|that|with|my|your?|we|it|I)\b|[,.;!?]$/gm;
-const LETTERS_PER_COMMON_WORD = 45;
-const SAMPLED_BLOCKS = 20;
-const SAMPLED_LETTERS = 1000;
-const SAMPLED_ROWS = 200;
-const LONGEST_DATA_CELL = 120;
 const LONGEST_CAPTION = 200;
+const LEAST_CHART_LABELS = 10;
+const MOST_CHART_LABELS = 500;
+const LONGEST_CHART_LABEL = 16;
+const LEAST_MISNAMED_PROSE = 500;
+const LEAST_MEAN_PARAGRAPH = 100;
+const LEAST_ASIDE_PROSE = 300;
+const LONGEST_FIGURE = 400;
+const SHORTEST_COPY = 200;
+const SURELY_CLUTTER =
+  /author|bio|related|discl|sidebar|promo|sponsor|advert|modal|popup|newsletter|subscri|carousel|slide|copyright|quote|cta|sign-?up|donat/i;
+const CARD_LINE = /^.{0,30}\b(?:read|20\d\d|ago)\b.{0,20}$/i;
 const LONGEST_TEASER = 400;
 const MOST_TEASER_BLOCKS = 12;
 
 /** Corrects a finished box's role and setting, where what it holds says more than its names did. */
 export function judgeByShape(box, blocks, isWhole) {
   const { name, setting } = box;
-  if (name === 'pre') {
-    setting.pre.isCode ||= !holdsProse(box, blocks);
-    box.hasCodeOrTable = true;
-    box.role = '';
-  } else if (name === 'table') {
-    setting.table.isData = isDataTable(box, blocks);
-    box.hasCodeOrTable = true;
-  } else if (isWhole) return;
-  else if (name === 'figure' && box.role === '' && !box.hasCodeOrTable && !isQuotation(box)) {
-    box.role = 'caption';
-  } else if (name === 'header' && isSectionHeading(box)) box.role = '';
-  else if (name === 'div' && box.role === '' && isCaptionedImage(box, blocks[box.first])) {
-    box.role = 'caption';
+  if (name === 'pre') setting.pre.isCode ||= holdsCode(box, blocks);
+  if (name === 'table') Object.assign(setting.table, judgeTable(box, blocks));
+  box.hasCodeOrTable ||= name === 'pre' || name === 'table';
+  if (!isWhole) box.role = roleByShape(box, blocks);
+}
+
+function roleByShape(box, blocks) {
+  const { name, role } = box;
+  if (name === 'pre' || (name === 'header' && isSectionHeading(box))) return '';
+  if (role === 'clutter' || role === 'caption') {
+    if (/ingredients/i.test(box.attributes.class)) return '';
+    if (name === 'aside') return isMisnamed(box, LEAST_ASIDE_PROSE) ? 'note' : role;
+    if (name === 'figcaption' || (role === 'caption' && box.hasImage)) return role;
+    return isMisnamed(box, LEAST_MISNAMED_PROSE) ? '' : role;
   }
+  if (isSecondCopy(box, blocks) || isChart(box, blocks)) return 'apart';
+  if (role !== '') return role;
+  if (name === 'figure') return isPictureFigure(box) ? 'caption' : '';
+  if (!box.hasImage) return '';
+  if (name === 'div' && isCaptionedImage(box, blocks[box.first])) return 'caption';
+  return isCard(box, blocks) ? 'clutter' : '';
+}
+
+// The entries of a list article look like teasers too, but have whole sentences and no "Read more".
+function isCard(box, blocks) {
+  if (!isTeaser(box, blocks)) return false;
+  const own = blocks.slice(box.first);
+  if (!own.some((block) => block.isHeading && block.clutterLength > 0)) return false;
+  const lines = own.filter(({ isHeading }) => !isHeading).map(textOf);
+  return !lines.some((line) => /\w[.!]$/.test(line)) || lines.some((line) => CARD_LINE.test(line));
+}
+
+const isPictureFigure = (box) =>
+  !box.hasCodeOrTable && !isQuotation(box) && box.prose < LONGEST_FIGURE;
+
+// Some pages send their text once for each size of screen, and leave a style sheet to choose.
+function isSecondCopy(box, blocks) {
+  if (box.length < SHORTEST_COPY || box.setting.table) return false;
+  const twin = box.parent.children.at(-1);
+  if (twin?.length !== box.length || twin.attributes.class === box.attributes.class) return false;
+  const isSame = (one, other) => textOf(blocks[one]) === textOf(blocks[other]);
+  return (
+    twin.role !== 'clutter' && isSame(twin.first, box.first) && isSame(twin.end - 1, box.end - 1)
+  );
+}
+
+// A drawing with many short labels laid over it.
+function isChart({ hasImage, hasCodeOrTable, first, end, length, prose }, blocks) {
+  const count = end - first;
+  if (!hasImage || hasCodeOrTable || count < LEAST_CHART_LABELS || count > MOST_CHART_LABELS)
+    return false;
+  if (length > count * LONGEST_CHART_LABEL || prose < length) return false;
+  return blocks
+    .slice(first)
+    .every(({ box }) => box.setting.item === null && box.setting.heading === 0);
+}
+
+// Names such as "nav" and "toc" are also given to the sections that a menu leads to.
+function isMisnamed({ attributes, first, end, length, prose }, leastProse) {
+  if (prose < leastProse || prose < 0.85 * length || length < (end - first) * LEAST_MEAN_PARAGRAPH)
+    return false;
+  return !SURELY_CLUTTER.test(`${attributes.class} ${attributes.id}`);
 }
 
 /** A linked heading with a line or two about the page that it leads to. */
@@ -40,64 +91,19 @@ export function isTeaser({ first, end, length }, blocks) {
     .some((block) => block.isHeading && block.linkLength === block.length);
 }
 
-/** Whether a block of a <pre> is code. A <pre> of prose may have examples between its paragraphs. */
-export function isCodeBlock(block) {
-  const { pre } = block.box.setting;
-  if (!pre) return false;
-  // What is written as an entity may be only a space.
-  if (pre.isCode)
-    return (
-      block.pieces.some(({ written }) => /^\s*[^\s&\0-\x1f]/.test(written)) || textOf(block) !== ''
-    );
-  return hasManySymbols(textOf(block).slice(0, SAMPLED_LETTERS));
-}
-
-export const isInDataTable = ({ box }) => box.setting.cell?.table.isData === true;
-
-const countOf = (pattern, text) => text.match(pattern)?.length ?? 0;
-const hasManySymbols = (text) => countOf(CODE_SYMBOL, text) * LETTERS_PER_SYMBOL > text.length;
-
-// Mailing lists, old essays and poems are set in <pre> too.
-function holdsProse({ first, attributes, parent }, blocks) {
-  if (CODE_NAME.test(`${attributes.class} ${parent.attributes.class}`)) return false;
-  const texts = blocks
-    .slice(first, first + SAMPLED_BLOCKS)
-    .map((block) => textOf(block).slice(0, SAMPLED_LETTERS));
-  const prose = texts.filter((text) => {
-    const count = hasManySymbols(text) ? 0 : countOf(COMMON_WORD, text);
-    return count > 1 && count * LETTERS_PER_COMMON_WORD > text.length;
-  });
-  return lengthOf(prose) > lengthOf(texts) / 3;
-}
-
-// A table that only lays text out has one column, a column of bullets, or cells of paragraphs.
-function isDataTable(table, blocks) {
-  if (table.attributes.role === 'presentation' || table.hasCodeOrTable) return false;
-  const sample = ({ children }) => children.slice(0, SAMPLED_ROWS);
-  const rows = sample(table).flatMap((child) => (child.name === 'tr' ? child : sample(child)));
-  const cells = rows.slice(0, SAMPLED_ROWS).flatMap(sample);
-  if (rows.length < 2 || cells.length < 1.5 * rows.length) return false;
-  if (cells.filter(({ name }) => name === 'th').length > 1) return true;
-  const isBullet = ({ first }) => /^(?:[^\p{L}\d]{1,2}|\d\d?[.)])$/u.test(textOf(blocks[first]));
-  if (
-    rows.every((row) => row.children.length === 1 || (row.children.length === 2 && isBullet(row)))
-  ) {
-    return false;
-  }
-  return lengthOf(cells.filter(({ length }) => length > LONGEST_DATA_CELL)) < lengthOf(cells) / 2;
-}
-
 function isQuotation({ children }) {
   let [child] = children;
   while (child?.name === 'div') [child] = child.children;
   return child?.name === 'blockquote';
 }
 
-function isSectionHeading({ children: [child], length }) {
-  return child?.length === length && (child.name === 'h2' || child.name === 'h3');
+function isSectionHeading({ children, parent, length }) {
+  const heading = children.find(({ name }) => name === 'h2' || name === 'h3');
+  if (!heading || children.some(({ name }) => name === 'h1')) return false;
+  return heading.length === length || parent.name === 'section';
 }
 
 function isCaptionedImage(box, block) {
-  if (!box.hasImage || box.end - box.first > 1 || box.length > LONGEST_CAPTION) return false;
+  if (box.end - box.first > 1 || box.length > LONGEST_CAPTION) return false;
   return block.picture !== null && !block.isHeading && !block.box.setting.item;
 }

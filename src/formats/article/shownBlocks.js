@@ -7,26 +7,34 @@ import {
   isCredit,
   isLabel,
 } from './boilerplate.js';
+import { isInDataTable } from './codeAndTables.js';
 import { eachInSteps } from './eachInSteps.js';
-import { isInDataTable } from './shapes.js';
 
-const HAS_WORDS = /[\p{L}\p{N}]/u;
+// A list of nothing but links is a menu.
+const LEAST_PROSE_IN_OWN_LIST = 0.1;
+const SHORTEST_REPEAT = 120;
+const HAS_WORDS = /\w|[\p{L}\p{N}]/u;
 const LINKED_FRACTION_OF_POINTER = 0.3;
 const LEAST_WRAPPED_PROSE = 400;
 
 /** Steps that give the blocks and pictures of `body` that are shown, in order, each with its `use`. */
-export function* shownBlocks({ blocks, pictures, isWhole }, body) {
+export function* shownBlocks(
+  { blocks, pictures, isWhole },
+  { box: body, first, end },
+  dropsRepeats,
+) {
+  const parents = new Map();
   const uses = new Map();
   const shown = [];
   let pictureCount = 0;
   let previous = null;
 
-  function useOf(box) {
+  function findUse(box) {
     if (box === body) return 'text';
     const { parent, role } = box;
     if (!parent) return null;
     let outer = parent === body ? 'text' : uses.get(parent);
-    if (outer === undefined) uses.set(parent, (outer = useOf(parent)));
+    if (outer === undefined) uses.set(parent, (outer = findUse(parent)));
     if (!outer || role === '' || role === 'body' || (!isWhole && isWrapper(box, body)))
       return outer;
     return role === 'caption' || role === 'note' ? role : null;
@@ -38,36 +46,52 @@ export function* shownBlocks({ blocks, pictures, isWhole }, body) {
       pictureCount < pictures.length && pictures[pictureCount].index <= index;
       pictureCount += 1
     ) {
-      if (useOf(pictures[pictureCount].box)) shown.push(pictures[pictureCount]);
+      const picture = pictures[pictureCount];
+      if (picture.index >= first && findUse(picture.box)) shown.push(picture);
     }
   }
 
-  yield* eachInSteps(blocks.slice(body.first, body.end), (block) => {
+  yield* eachInSteps(blocks.slice(first, end), (block) => {
     addPicturesBefore(block.index);
-    const use = useOf(block.box);
-    block.use = use && (isWhole ? useInDocument(block, use) : useOnPage(block, use));
-    if (!block.use) return;
+    const use = findUse(block.box);
+    block.use = use && (isWhole ? judgeInDocument(block, use) : judgeOnPage(block, use));
+    if (!block.use || (dropsRepeats && isRepeat(block, parents))) return;
     if (block.use === 'caption' && previous?.use === 'caption') block.picture ??= previous.picture;
+    if (!isWhole && headsNothing(previous, block) && shown.at(-1) === previous) shown.pop();
     shown.push((previous = block));
   });
-  addPicturesBefore(body.end);
+  addPicturesBefore(end);
   return shown;
 }
 
 // A box that holds most of the text is the text, whatever its class says.
 function isWrapper(box, body) {
-  if (box.length === body.length && box.length > 0) return box.role !== 'caption' || !box.hasImage;
+  if (box.length === body.length && box.length > 0) return box.name !== 'figcaption';
+  return box.prose >= LEAST_WRAPPED_PROSE && box.prose > body.prose && box.role === 'clutter';
+}
+
+// A long paragraph that was already shown in another box is part of a second layout of the page.
+function isRepeat({ text, box, use }, parents) {
+  const { isQuote, cell, item } = box.setting;
+  if ((box.name !== 'p' && box.name !== 'div') || isQuote || cell || item) return false;
+  if (!(text?.length > SHORTEST_REPEAT) || use !== 'text' || text.includes('\n')) return false;
+  if (!parents.has(text)) parents.set(text, box.parent);
+  return parents.get(text) !== box.parent;
+}
+
+// Everything under this heading was left out.
+function headsNothing(heading, next) {
+  if (!next.isHeading || !heading?.isHeading || next.index === heading.index + 1) return false;
   return (
-    box.prose >= LEAST_WRAPPED_PROSE &&
-    body.prose < (box.role === 'apart' ? LEAST_WRAPPED_PROSE : box.prose)
+    next.box.setting.heading <= heading.box.setting.heading && !CLOSING_SECTION.test(heading.text)
   );
 }
 
-function useInDocument(block, use) {
+function judgeInDocument(block, use) {
   return use === 'text' && !HAS_WORDS.test(textOf(block)) ? 'unspoken' : use;
 }
 
-function useOnPage(block, use) {
+function judgeOnPage(block, use) {
   const { box } = block;
   if (box.setting.pre?.isCode || isInDataTable(block)) return use;
   const text = textOf(block);
@@ -75,7 +99,7 @@ function useOnPage(block, use) {
   if (use === 'caption' && box.name.endsWith('caption') && box.parent.role === '') return 'note';
   if (text.length > LONGEST_BOILERPLATE) return use;
   if (!HAS_WORDS.test(text)) return null;
-  // trimEnds needs these to see where the article stops.
+  // backMatter.js needs these to see where the article stops.
   if (block.isHeading && CLOSING_SECTION.test(text)) return use;
   if (isLabel(text)) return null;
   if (use !== 'text') return use;
@@ -86,8 +110,10 @@ function useOnPage(block, use) {
 }
 
 // Headings and whole sentences are the writer's own, even when they link within the site.
-function isOwnLink({ isHeading, text, pieces }) {
+function isOwnLink({ isHeading, text, pieces, box }) {
   if (pieces.some(({ style }) => style.isClutter)) return false;
+  if (box.name === 'li' && box.parent.prose > LEAST_PROSE_IN_OWN_LIST * box.parent.length)
+    return true;
   return isHeading || (text.length > 40 && SENTENCE_END.test(text) && !/[?!:…]$/.test(text));
 }
 

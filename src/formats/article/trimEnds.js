@@ -1,69 +1,70 @@
-import { isMostly, lengthOf } from './blocks.js';
-import {
-  CLOSING_SECTION,
-  APPENDIX,
-  BYLINE,
-  LONGEST_BOILERPLATE,
-  SENTENCE_END,
-  SIGN_OFF,
-} from './boilerplate.js';
+import { isBlock, isMostly, lengthOf, textOf } from './blocks.js';
+import { BYLINE, LONGEST_BOILERPLATE, SENTENCE_END, SIGN_OFF } from './boilerplate.js';
+import { isInDataTable } from './codeAndTables.js';
 
 const LONGEST_FRAGMENT = 100;
 // More unpunctuated lines than this are the text itself: a poem, say.
 const MOST_TRIMMED = 0.3;
-const LEAST_BEFORE_CLOSING_SECTION = 800;
+// How many blocks at each end are looked at.
+const REACH = 300;
 
-/** `spoken` without the bylines and labels above an article, or the appeals and comments below. */
-export function trimEnds(spoken, headline) {
-  const article = afterHeadline(beforeClosingSection(spoken), headline);
-  let first = article.findIndex(isProse);
-  let last = article.findLastIndex((block) => isProse(block) && !introduces(block));
-  if (article[first - 1]?.isHeading) first -= 1;
-  while (continues(article[last], article[last + 1])) last += 1;
-  const trimmed = article.slice(first, last + 1);
-  const own = article.filter((block) => !isBoilerplate(block));
-  return lengthOf(trimmed) >= (1 - MOST_TRIMMED) * lengthOf(own) ? trimmed : own;
-}
+/** `shown` without the bylines and labels above an article, or the appeals below it. */
+export function trimEnds(shown, headline) {
+  const article = afterHeadline(shown, headline);
+  const ends =
+    article.length > 2 * REACH ? [...article.slice(0, REACH), ...article.slice(-REACH)] : article;
+  const blocks = ends.filter((each) => isBlock(each) && each.use !== 'caption');
+  let first = blocks.findIndex(isProse);
+  let last = blocks.findLastIndex((block) => isProse(block) && !introduces(block));
+  if (blocks[first - 1]?.isHeading) first -= 1;
+  while (continues(blocks[last], blocks[last + 1])) last += 1;
 
-function afterHeadline(spoken, headline) {
-  if (!headline) return spoken;
-  const above = spoken.filter(({ index }) => index < headline.index);
-  const start = lengthOf(above) > LONGEST_BOILERPLATE ? 0 : above.length;
-  return spoken.slice(start).filter((block) => block !== headline);
-}
-
-function beforeClosingSection(spoken) {
-  let end = spoken.length;
-  let lengthAbove = lengthOf(spoken);
-  // "Comments" is only a chapter of a programming guide if others of its level follow it.
-  const chapterLevels = new Set();
-  for (let index = end - 1; lengthAbove >= LEAST_BEFORE_CLOSING_SECTION; index -= 1) {
-    const { isHeading, text, length, box } = spoken[index];
-    lengthAbove -= length;
-    if (!isHeading || chapterLevels.has(box.name)) continue;
-    if (CLOSING_SECTION.test(text)) end = index;
-    else if (!APPENDIX.test(text)) chapterLevels.add(box.name);
+  const kept = blocks.slice(first, last + 1);
+  const outside = first < 0 ? blocks : [...blocks.slice(0, first), ...blocks.slice(last + 1)];
+  const boilerplate = new Set(outside.filter(isBoilerplate));
+  const trimmed = lengthOf(outside) - lengthOf([...boilerplate]);
+  if (first < 0 || trimmed > MOST_TRIMMED * (trimmed + lengthOf(kept))) {
+    return article.filter((each) => !boilerplate.has(each));
   }
-  return spoken.slice(0, end);
+  // Pictures next to the text that stays are the article's too.
+  const start = article.indexOf(blocks[first - 1]) + 1;
+  return article.slice(
+    start,
+    last + 1 < blocks.length ? article.lastIndexOf(blocks[last + 1]) : undefined,
+  );
+}
+
+function afterHeadline(shown, headline) {
+  if (!headline) return shown;
+  const above = shown.slice(0, REACH).filter(({ index }) => index <= headline.index);
+  // A list above the headline is a menu or a ticker, but paragraphs mean that it is no headline.
+  const paragraphs = above.filter((each) => each.use === 'text' && !each.box.setting.item);
+  return lengthOf(paragraphs) > LONGEST_BOILERPLATE ? shown : shown.slice(above.length);
 }
 
 function isProse(block) {
-  const { text, box } = block;
-  if (block.isHeading || isMostly(block, block.linkLength) || isBoilerplate(block)) return false;
-  const isItemOrQuote = [box, box.parent].some((each) => /^(?:li|blockquote)$/.test(each?.name));
-  return text.length > LONGEST_FRAGMENT || SENTENCE_END.test(text) || isItemOrQuote;
+  const { item, isQuote, pre } = block.box.setting;
+  if (block.isHeading) return false;
+  if (block.use !== 'text' || pre || isInDataTable(block)) return true;
+  if (isMostly(block, block.linkLength) || isBoilerplate(block)) return false;
+  const text = textOf(block);
+  return text.length > LONGEST_FRAGMENT || SENTENCE_END.test(text) || item !== null || isQuote;
 }
 
-// A closing line needs no full stop if it is set just like the paragraph above it.
+// A closing line needs no full stop if it is set just like the paragraph or item above it.
 function continues(above, block) {
-  if (!above || block?.index !== above.index + 1 || block.linkLength > 0) return false;
+  if (!above || block?.index !== above.index + 1) return false;
   const { name, parent, attributes } = block.box;
-  const isAlike = parent === above.box.parent && attributes.class === above.box.attributes.class;
-  return name === 'p' && isAlike && !isBoilerplate(block) && !introduces(block);
+  if (parent !== above.box.parent || isBoilerplate(block) || introduces(block)) return false;
+  return (
+    name === 'li' ||
+    (name === 'p' && block.linkLength === 0 && attributes.class === above.box.attributes.class)
+  );
 }
 
-const introduces = ({ text }) => text.endsWith(':') && text.length <= LONGEST_FRAGMENT;
+const introduces = (block) => block.length <= LONGEST_FRAGMENT && textOf(block).endsWith(':');
 
-function isBoilerplate({ text }) {
+function isBoilerplate(block) {
+  const text = textOf(block);
   return text.length <= LONGEST_BOILERPLATE && (BYLINE.test(text) || SIGN_OFF.test(text));
 }

@@ -28,3 +28,12 @@ export const readArticle = (inside, head) => read(`<article>${HEADLINE}${inside}
 export const textAround = (markup) => readArticle(paragraphs(0, 2) + markup + paragraphs(2)).text;
 
 export const markupToText = (html) => spokenText(readMarkup(html, PAGE_URL));
+
+/** Content's blocks or ranges, each with its text in place of its offsets. */
+export const withTexts = (content, spans = content.blocks) =>
+  spans.map(({ start, end, ...span }) => ({ ...span, text: content.text.slice(start, end) }));
+
+export const blocksOf = (html, options) => withTexts(readMarkup(html, PAGE_URL, options));
+
+export const jsonLd = (fields) =>
+  `<script type="application/ld+json">${JSON.stringify(fields)}</script>`;
