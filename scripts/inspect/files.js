@@ -1,14 +1,18 @@
 import { ItemKind } from '../../src/config/itemKinds.js';
 import { readPage } from '../../src/formats/article/readPage.js';
+import { formatOfFile } from '../../src/formats/documents.js';
 import { parseFeed } from '../../src/formats/feed/parseFeed.js';
-import { readPdf } from '../../src/formats/pdf/readPdf.js';
 import { readImport } from '../../src/formats/readImport.js';
 import { t } from '../../src/i18n/index.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { storeFeed } from '../../src/jobs/feeds/storeFeed.js';
 import { saveLink, saveNewItem } from '../../src/jobs/library/save.js';
+import { findDocumentFormat } from '../../src/jobs/transfer/examineFile.js';
+import { refuseIfLarger } from '../../src/text/bytes.js';
+import { spokenText } from '../../src/text/content.js';
 import { decodeText } from '../../src/text/decoding.js';
 import { splitSentences } from '../../src/text/sentences.js';
+import { runSteps } from '../../src/text/steps.js';
 import { latest } from '../../test/support/seed.js';
 import { describeDocument, describeFeed, isoDate } from './describe.js';
 import { listenTo, openThrowawayApp, textsOf, withSpoken } from './throwawayApp.js';
@@ -32,6 +36,27 @@ async function speakFeed(feed, items, feedUrl = NO_ADDRESS) {
   return withSpoken(app, items, ids);
 }
 
+async function inspectDocument(format, bytes, { name, url, contentType, isSpoken }) {
+  refuseIfLarger(bytes.length, format.maxBytes);
+  const document = await format.read(bytes, { url, contentType });
+  const item = {
+    ...document,
+    id: 'file',
+    kind: ItemKind.FILE,
+    title: document.title || name,
+    siteName: document.siteName || t(`item.${format.extension}Site`),
+  };
+  return {
+    ...describeDocument(document),
+    ...(isSpoken && (await speakSaved((app) => saveNewItem(app, item)))),
+  };
+}
+
+function describeArticle({ readContent, ...article }) {
+  const text = readContent ? spokenText(runSteps(readContent())) : null;
+  return { ...article, savedAt: isoDate(article.savedAt), text };
+}
+
 /** For each kind of file, a function from its bytes to what the app reads in them. */
 export const fileInspectors = {
   async feed(bytes, { url, contentType, isSpoken }) {
@@ -46,25 +71,17 @@ export const fileInspectors = {
     return { ...describeDocument(page), siteName: page.siteName, feeds: page.feeds, ...spoken };
   },
 
-  async pdf(bytes, { name, isSpoken }) {
-    const pdf = await readPdf(bytes);
-    const item = {
-      ...pdf,
-      id: 'pdf',
-      kind: ItemKind.FILE,
-      title: pdf.title || name,
-      siteName: t('item.pdfSite'),
-    };
-    return {
-      ...describeDocument(pdf),
-      ...(isSpoken && (await speakSaved((app) => saveNewItem(app, item)))),
-    };
+  pdf: (bytes, options) => inspectDocument(formatOfFile('.pdf'), bytes, options),
+
+  async file(bytes, options) {
+    const format = findDocumentFormat(bytes, options);
+    if (!format) return { kind: 'import', ...fileInspectors.import(bytes) };
+    return { kind: format.extension, ...(await inspectDocument(format, bytes, options)) };
   },
 
   import(bytes) {
     const { feeds, articles, duplicates, failed } = readImport(bytes);
-    const dated = articles.map((article) => ({ ...article, savedAt: isoDate(article.savedAt) }));
-    return { feeds, articles: dated, duplicates, failed };
+    return { feeds, articles: articles.map(describeArticle), duplicates, failed };
   },
 
   sentences(bytes, { contentType }) {

@@ -17,6 +17,9 @@ export const Outcome = {
   PDF_SCANNED: 'pdfScanned',
   PDF_LOCKED: 'pdfLocked',
   PDF_DAMAGED: 'pdfDamaged',
+  EPUB_LOCKED: 'epubLocked',
+  EPUB_DAMAGED: 'epubDamaged',
+  NO_TEXT: 'noText',
 };
 
 /** After these, a fetch may still bring more. Any other outcome lasts until the listener asks. */

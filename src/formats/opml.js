@@ -4,71 +4,78 @@ import { MAX_NESTING } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { t } from '../i18n/index.js';
 import { collapseSpaces } from '../text/words.js';
+import { readAttributes } from './article/readAttributes.js';
+import { tidyLabel } from './readLater/labels.js';
 import { forEachTag } from './readLater/tags.js';
 
-const ATTRIBUTE_START = /[\s"']([\w:.-]+)\s*=\s*(?:(["'])|([^\s>]*))/g;
 // Published lists leave quotes and HTML unescaped, so a quote ends a value only where a value can end.
-const VALUE_END = {
-  '"': /"(?=\s*(?:[\w:.-]+\s*=|\/?>|\/?$))/g,
-  "'": /'(?=\s*(?:[\w:.-]+\s*=|\/?>|\/?$))/g,
-};
+const QUOTED_VALUE = /=\s*(["'])([^]*?)(?:(\1)(?=\s*(?:[\w:.-]+\s*=|(?:\/?>\s*)?$))|$)/g;
+const HAS_FEED_ADDRESS = /xmlurl\s*=\s*(?:["']\s*)?[^\s"']/i;
+const NAME_AND_PASSWORD = /^(https?:\/\/)[^/?#]*@/i;
 const NOT_ALLOWED_IN_XML = /[\ud800-\udfff\ufffe\uffff]/gu;
 
-/** Adds each feed of an OPML file, well formed or not, to `collector`. */
-export function readOpml(xml, collector) {
+/** Steps that add each feed of an OPML file, well formed or not, to `collector`. */
+export function* readOpml(xml, collector) {
+  const openGroups = [];
   let row = 0;
-  let depth = 0;
-  let lastFeed = '';
+  let lastFeed = null;
+  let isInFeed = false;
   let isWhole = false;
 
-  forEachTag(xml, 'outline|body|opml', (tag, source) => {
+  yield* forEachTag(xml, 'outline|body|opml', (tag, source) => {
     isWhole = tag === '/body' || tag === '/opml';
-    if (tag === '/outline') depth = Math.max(0, depth - 1);
+    if (tag === '/outline' && !isInFeed) openGroups.pop();
+    isInFeed = false;
     if (tag !== 'outline') return;
 
-    const attributes = readAttributes(source);
-    const read = (name) => decodeHTMLAttribute(attributes.get(name) ?? '').trim();
-    const title = read('text') || read('title');
-    const hasChildren = !source.includes('/>');
+    const group = openGroups[openGroups.length - 1] ?? null;
+    const staysOpen = !source.trimEnd().endsWith('/>');
     // Some apps give their folders type="rss" too.
-    const claimsToBeFeed = !hasChildren && /^(?:rss|atom)$/i.test(read('type'));
-    const link = read('xmlurl') || (claimsToBeFeed ? read('url') : '');
-
-    if (!attributes.has('xmlurl') && /xmlurl\s*=/i.test(source)) {
-      collector.addFailure((row += 1), title || source, t('import.unclosedQuote'));
-    } else if (link || claimsToBeFeed) {
-      collector.addFeed({ row: (row += 1), link, title, homeLink: read('htmlurl') });
-      lastFeed = title || link;
-    } else if (hasChildren && (depth += 1) > MAX_NESTING) {
-      throw new AppError('tooDeep');
+    if (HAS_FEED_ADDRESS.test(source) || (!staysOpen && readOutline(source).claimsToBeFeed)) {
+      lastFeed = { source, group };
+      collector.addFeed((row += 1), readFeed, lastFeed);
+      isInFeed = staysOpen;
+    } else if (staysOpen) {
+      if (openGroups.length === MAX_NESTING) throw new AppError('tooDeep');
+      openGroups.push(tidyLabel(readOutline(source).title) || group);
     }
   });
 
   if (row === 0) throw new AppError('noFeedsListed');
-  if (!isWhole) collector.addFailure(row, lastFeed, t('import.cutShort'));
+  const { title, link } = readFeed(lastFeed);
+  if (!isWhole) collector.addFailure(row, title || link, t('import.cutShort'));
 }
 
-function readAttributes(source) {
-  const attributes = new Map();
-  ATTRIBUTE_START.lastIndex = 0;
-  for (let start = ATTRIBUTE_START.exec(source); start; start = ATTRIBUTE_START.exec(source)) {
-    const name = start[1].toLowerCase();
-    const valueEnd = VALUE_END[start[2]];
-    let value = start[3];
-    if (valueEnd) {
-      valueEnd.lastIndex = ATTRIBUTE_START.lastIndex;
-      const end = valueEnd.exec(source);
-      if (!end) break;
-      value = source.slice(ATTRIBUTE_START.lastIndex, end.index);
-      ATTRIBUTE_START.lastIndex = end.index;
-    }
-    if (!attributes.has(name)) attributes.set(name, value);
-  }
-  return attributes;
+function readFeed({ source, group }) {
+  const { title, link, homeLink } = readOutline(source);
+  if (link || !HAS_FEED_ADDRESS.test(source)) return { title, link, homeLink, group };
+  return { title: title || source, fault: t('import.unclosedQuote') };
 }
 
-/** `[{ title, feedUrl, homeUrl }]` as an OPML 2.0 document. */
+function readOutline(source) {
+  const { attributes } = readAttributes(source.replace(QUOTED_VALUE, escapeInnerQuotes));
+  const read = (name) => decodeHTMLAttribute(attributes[name] ?? '').trim();
+  const claimsToBeFeed = /^(?:rss|atom)$/i.test(read('type'));
+  return {
+    title: read('text') || read('title'),
+    link: read('xmlurl') || (claimsToBeFeed ? read('url') : ''),
+    homeLink: read('htmlurl'),
+    claimsToBeFeed,
+  };
+}
+
+function escapeInnerQuotes(_, openingQuote, value, closingQuote) {
+  return `="${value.replaceAll('"', '&quot;')}${closingQuote ? '"' : ''}`;
+}
+
+/** `[{ title, feedUrl, homeUrl, groupName }]` as an OPML 2.0 document. */
 export function writeOpml(sites) {
+  const groups = new Map();
+  for (const site of sites) {
+    const name = site.groupName ?? '';
+    if (!groups.has(name)) groups.set(name, []);
+    groups.get(name).push(writeFeed(site));
+  }
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<opml version="2.0">',
@@ -76,17 +83,25 @@ export function writeOpml(sites) {
     `    <title>${escapeXml(t('import.opmlTitle'))}</title>`,
     '  </head>',
     '  <body>',
-    ...sites.map(writeOutline),
+    ...[...groups].flatMap(writeGroup).map((line) => `    ${line}`),
     '  </body>',
     '</opml>',
     '',
   ].join('\n');
 }
 
-function writeOutline({ title, feedUrl, homeUrl }) {
-  const name = escapeXml(title || feedUrl);
-  const home = homeUrl ? ` htmlUrl="${escapeXml(homeUrl)}"` : '';
-  return `    <outline type="rss" text="${name}" title="${name}" xmlUrl="${escapeXml(feedUrl)}"${home}/>`;
+function writeGroup([groupName, feeds]) {
+  if (!groupName) return feeds;
+  const name = escapeXml(groupName);
+  const indented = feeds.map((line) => `  ${line}`);
+  return [`<outline text="${name}" title="${name}">`, ...indented, '</outline>'];
+}
+
+function writeFeed({ title, feedUrl, homeUrl }) {
+  const write = (value) => escapeXml(value.replace(NAME_AND_PASSWORD, '$1'));
+  const name = write(title || feedUrl);
+  const home = homeUrl ? ` htmlUrl="${write(homeUrl)}"` : '';
+  return `<outline type="rss" text="${name}" title="${name}" xmlUrl="${write(feedUrl)}"${home}/>`;
 }
 
 // XML 1.0 has no way to write most control characters, so they become spaces.

@@ -2,71 +2,83 @@ import { MAX_IMPORT_BYTES } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
+import { runSteps } from '../text/steps.js';
+import { detectFormat } from './documents.js';
 import { readOpml } from './opml.js';
-import { findLayout } from './readLater/csvColumns.js';
+import { findLayout, isTable } from './readLater/csvColumns.js';
 import { readCsvExport } from './readLater/csvExport.js';
-import { readHtmlExport } from './readLater/htmlExport.js';
+import { isHtmlExport, readHtmlExport } from './readLater/htmlExport.js';
+import { buildImportResult } from './readLater/importResult.js';
+import { readJsonExport } from './readLater/jsonExport.js';
 import { createRowCollector } from './readLater/rowCollector.js';
-import { unzipExports } from './readLater/zipExport.js';
+import { readZipExport } from './readLater/zipExport.js';
+import { stepsBetween } from './shared/steps.js';
+import { isZip } from './zip/readZip.js';
 
 const OPENING_LENGTH = 8192;
 const FIRST_KNOWN_TAG = /<(?:(opml|outline)|((?:\w+:)?(?:rss|feed|rdf))|html|dl|a)[\s>]/i;
-const JSON_START = /^(?:\{\s*["}]|\[\s*["{\]])/;
-const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
-const REFUSED_SIGNATURES = new Map([
-  ['%PDF', 'importIsPdf'],
-  ['\xd0\xcf\x11\xe0', 'importIsWorkbook'],
-]);
-const LIMIT_CODES = ['tooManyRows', 'tooDeep'];
+const JSON_START = /^(?:\{\s*["}]|\[\s*[{\]](?!\(| \w))/;
+const XML_START = /^<(?:\?xml|svg)\b/i;
+const EXPORT_NAME = /\.(?:[ct]sv|json|opml)$/i;
+const OLD_OFFICE_SIGNATURE = '\xd0\xcf\x11\xe0';
+// The share of the work that is done once the rows have been found.
+const ROWS_FOUND = 0.25;
 
 /**
- * An OPML file or a read-later export, told apart by content, as
- * `{ feeds: [{ url, title, homeUrl }], articles: [{ url, title, savedAt, isArchived, folder }],
- * duplicates, failed: [{ row, value, reason }] }`. Throws an AppError when nothing can be used.
- * After 'ambiguousDates', call again with `dateOrder` 'dayFirst' or 'monthFirst'.
+ * An OPML file or a read-later export, told apart by content, as:
+ * - `feeds`: `[{ url, title, homeUrl, group }]`;
+ * - `articles`: `[{ url, title, savedAt, isArchived, folder, tags }]`, with `author` if it is given,
+ *   and `readContent()` if the export has the text. That gives steps, which may throw an AppError;
+ * - `duplicates`, a count, and `failed`: `[{ row, value, reason }]`.
+ *
+ * Throws an AppError when nothing can be used. After 'ambiguousDates', call again with `dateOrder`
+ * 'dayFirst' or 'monthFirst'.
  */
-export function readImport(bytes, { dateOrder } = {}) {
-  refuseIfLarger(bytes.length, MAX_IMPORT_BYTES);
-  const signature = String.fromCharCode(...bytes.subarray(0, 4));
-  if (REFUSED_SIGNATURES.has(signature)) throw new AppError(REFUSED_SIGNATURES.get(signature));
+export const readImport = (bytes, options) => runSteps(readImportSteps(bytes, options));
 
+export function* readImportSteps(bytes, { dateOrder } = {}) {
+  refuseIfLarger(bytes.length, MAX_IMPORT_BYTES);
+  refuseOtherKinds(bytes);
   const collector = createRowCollector();
-  if (ZIP_SIGNATURES.includes(signature)) readZip(bytes, collector);
-  else readText(decodeText(bytes), collector);
-  return collector.finish(dateOrder);
+  const finding = isZip(bytes)
+    ? readZipExport(bytes, collector, readText)
+    : readText(decodeText(bytes), collector);
+  const findCopy = yield* stepsBetween(0, ROWS_FOUND, finding);
+  const building = buildImportResult(collector.rows, { dateOrder, findCopy });
+  return yield* stepsBetween(ROWS_FOUND, 1, building);
+}
+
+/** Throws, saying what can be added, unless a file that starts with these bytes may be an export. */
+export function refuseOtherKinds(opening) {
+  if (isZip(opening) || detectFormat(opening)?.type.startsWith('text/')) return;
+  const isOffice = String.fromCharCode(...opening.subarray(0, 4)) === OLD_OFFICE_SIGNATURE;
+  throw new AppError(isOffice ? 'importIsOfficeFile' : 'unknownFileKind');
+}
+
+/** Whether a text file is data, which readImport reads or refuses, rather than something to hear. */
+export function isForImport(openingBytes, name = '') {
+  const text = decodeText(openingBytes).trimStart();
+  if (!text || JSON_START.test(text) || EXPORT_NAME.test(name)) return true;
+  if (!text.startsWith('<')) return isTable(text);
+  const [knownTag, opmlTag, feedTag] = FIRST_KNOWN_TAG.exec(text) ?? [];
+  return Boolean(opmlTag || feedTag || isHtmlExport(text) || (!knownTag && XML_START.test(text)));
 }
 
 function readText(text, collector) {
   const opening = text.trimStart().slice(0, OPENING_LENGTH);
   if (!opening) throw new AppError('emptyImport');
   if (JSON_START.test(opening)) {
-    throw new AppError(opening.includes('jsonfeed.org') ? 'importIsFeed' : 'importIsJson');
+    if (/"version"\s*:\s*"[^"]*jsonfeed\.org/.test(opening)) throw new AppError('importIsFeed');
+    return readJsonExport(text, collector);
   }
 
   // A table comes first, because its cells may hold markup.
   const layout = !opening.startsWith('<') && findLayout(text);
+  if (layout) return readCsvExport(text, layout, collector);
   const [knownTag, opmlTag, feedTag] = FIRST_KNOWN_TAG.exec(opening) ?? [];
-  if (layout) readCsvExport(text, layout, collector);
-  else if (opmlTag) readOpml(text, collector);
-  else if (feedTag) throw new AppError('importIsFeed');
-  else if (knownTag || /^<!doctype/i.test(opening)) readHtmlExport(text, collector);
-  else throw new AppError(/^<|\0/.test(opening) ? 'notAnExport' : 'noLinkColumn');
-}
-
-function readZip(bytes, collector) {
-  const parts = unzipExports(bytes);
-  const refusals = [];
-  for (const { name, content } of parts) {
-    if (parts.length > 1) collector.startPart(name);
-    try {
-      readText(decodeText(content), collector);
-    } catch (error) {
-      if (!(error instanceof AppError) || LIMIT_CODES.includes(error.code)) throw error;
-      refusals.push(error);
-      collector.addFailure(1, '', error.message);
-    }
-  }
-  if (refusals.length === parts.length) {
-    throw refusals.find(({ code }) => code === 'noSavedLinks') ?? new AppError('noExportInZip');
-  }
+  if (opmlTag) return readOpml(text, collector);
+  if (feedTag) throw new AppError('importIsFeed');
+  if (isHtmlExport(text)) return readHtmlExport(text, collector);
+  if (knownTag || /^<!doctype/i.test(opening)) throw new AppError('importIsPage');
+  throw new AppError(opening.startsWith('<') ? 'unknownFileKind' : 'noLinkColumn');
 }

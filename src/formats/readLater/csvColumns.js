@@ -1,49 +1,52 @@
+import { countWords } from '../../text/words.js';
 import { previewRows } from './csvRows.js';
-import { keywordOf } from './labels.js';
+import { describeFields } from './fieldNames.js';
 import { readSavedDate } from './savedDates.js';
 
 const SAMPLE_LENGTH = 65_536;
 const SAMPLE_ROWS = 40;
-const LONGEST_COLUMN_NAME = 40;
+const MOST_WORDS_ABOVE_TABLE = 15;
+const MOST_WORDS_PER_LINK = 5;
+const MAY_BE_LINK = /^\s*(?:https?:\/\/|[\w-]+\.\w)\S*\s*$/i;
 const DELIMITERS = [',', ';', '\t', '|'];
 
-// The likeliest name comes first: Matter's "Saved" is a yes or no, beside a column of dates.
-const COLUMN_NAMES = Object.entries({
-  link: `url link href uri address webaddress articleurl originalurl givenurl resolvedurl itemurl
-    pageurl sourceurl urls links`,
-  title: 'title articletitle resolvedtitle giventitle itemtitle pagetitle headline name',
-  date: `timeadded saveddate datesaved savedat savedon dateadded addeddate adddate addedat addedon
-    created createdat createdon creationdate datecreated createddate timestamp lastinteractiondate
-    added date time saved`,
-  folder: 'folder foldername collection list category',
-  status: 'status location state',
-  read: 'read isread',
-  archived: 'archived isarchived archive',
-  queued: 'inqueue',
-}).map(([meaning, names]) => [meaning, names.split(/\s+/)]);
-
-// The columns that tell which app wrote a table.
-const APP_COLUMNS = {
-  instapaper: ['folder', 'selection'],
-  raindrop: ['folder', 'excerpt'],
-  wallabag: ['mimetype', 'creationdate'],
-};
-
 const isLink = (cell) => /^\s*https?:\/\/\S+\s*$/i.test(cell);
-const nameOf = (cell) =>
-  cell.length > LONGEST_COLUMN_NAME ? '' : keywordOf(cell.replace(/\(.*\)/, ''));
 
 /**
  * How to read a table, as `{ delimiter, headerRow, width, columns, app }`, or null if it
  * has no links. `columns` gives the index for each meaning. `headerRow` is 0 if there is no header.
  */
 export function findLayout(text) {
+  const tables = sampleTables(text);
+  return best(tables.flatMap(layoutsByName)) ?? best(tables.flatMap(layoutsByContent));
+}
+
+/** Whether a text is a table or a list of links. Prose may have links, and a line that says "Links". */
+export function isTable(text) {
+  if (sampleTables(text).some(hasEvenColumns)) return true;
+  const layout = findLayout(text);
+  if (!layout) return false;
+  const rows = previewRows(text.slice(0, SAMPLE_LENGTH), layout.delimiter, SAMPLE_ROWS);
+  const hasLink = (cells) => MAY_BE_LINK.test(cells[layout.columns.link] ?? '');
+  const isOtherRow = (cells) => !hasLink(cells) && (cells.length === 1 || cells.length !== layout.width);
+  const strayWords = countWords(rows.filter(isOtherRow).join('\n'));
+  const links = rows.filter(hasLink).length;
+  return links > 0 && strayWords <= MOST_WORDS_ABOVE_TABLE + MOST_WORDS_PER_LINK * links;
+}
+
+function sampleTables(text) {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const tables = DELIMITERS.map((delimiter) => ({
+  return DELIMITERS.map((delimiter) => ({
     delimiter,
     rows: previewRows(sample, delimiter, SAMPLE_ROWS),
   }));
-  return best(tables.flatMap(layoutsByName)) ?? best(tables.flatMap(layoutsByContent));
+}
+
+// In prose, a comma ends its line or has a space after it.
+function hasEvenColumns({ rows }) {
+  const [header = [], ...body] = rows.filter((cells) => cells.join('').trim());
+  if (header.length < 2 || !header.every((cell) => /^[\p{L}#]/u.test(cell))) return false;
+  return body.length > 0 && body.every((cells) => cells.length === header.length);
 }
 
 function best(layouts) {
@@ -53,12 +56,8 @@ function best(layouts) {
 function layoutsByName({ delimiter, rows }) {
   return rows.flatMap((cells, index) => {
     if (cells.some(isLink)) return [];
-    const names = cells.map(nameOf);
-    const columns = nameColumns(names);
+    const { columns, app } = describeFields(cells);
     if (columns.link === undefined) return [];
-    const app = Object.keys(APP_COLUMNS).find((name) =>
-      APP_COLUMNS[name].every((column) => names.includes(column)),
-    );
     return {
       ...shapeOf(cells, delimiter),
       headerRow: index + 1,
@@ -69,15 +68,6 @@ function layoutsByName({ delimiter, rows }) {
         rows.slice(index + 1).filter((row) => isLink(row[columns.link])).length,
     };
   });
-}
-
-function nameColumns(names) {
-  const columns = {};
-  for (const [meaning, knownNames] of COLUMN_NAMES) {
-    const name = knownNames.find((known) => names.includes(known));
-    if (name) columns[meaning] = names.indexOf(name);
-  }
-  return columns;
 }
 
 // For a table whose header was deleted or is in another language, and for a plain list of links.
@@ -97,7 +87,7 @@ function layoutsByContent({ delimiter, rows }) {
   const columns = {
     date: findColumn(isDate),
     title: findColumn((cell) => /\p{L}/u.test(cell) && !isLink(cell) && !isDate(cell)),
-    ...nameColumns(rows[headerRow - 1]?.map(nameOf) ?? []),
+    ...describeFields(rows[headerRow - 1] ?? []).columns,
     link,
   };
   const known = Object.values(columns).filter((index) => index !== undefined).length;

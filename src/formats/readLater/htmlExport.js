@@ -2,6 +2,7 @@ import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
+import { readAttributes } from '../article/readAttributes.js';
 import { describeList } from './labels.js';
 import { forEachTag } from './tags.js';
 
@@ -13,20 +14,28 @@ const SIGNS_OF_EXPORT = [
   /<a\s[^<>]*\b(?:add_date|time_added)\s*=/i,
 ];
 const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
-const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
+const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table|\/p)[\s>]/i;
 
-const ATTRIBUTE = /\s*([^\s=>]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/y;
+const HAS_DATE = /\b(?:add_date|time_added)\s*=/i;
+// Firefox lists its own searches, such as Most Visited, as place: links.
+const HAS_OWN_SEARCH = /\bhref\s*=\s*["']?place:/i;
+const LINKDING_ARCHIVE = 'linkding:archived';
 const RUNS_INTO_ATTRIBUTE = /\s\w+=$/;
 const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.ReadingList/i;
 const NO_LIST = { folder: null, isArchived: false };
 
-/**
- * Adds each link of an HTML export to `collector`. Pocket and Instapaper write a list under each
- * heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
- */
-export function readHtmlExport(html, collector) {
+export function isHtmlExport(html) {
   const opening = html.slice(0, OPENING_LENGTH);
-  if (!isExport(opening)) throw new AppError('importIsPage');
+  if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
+  return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
+}
+
+/**
+ * Steps that add each link of an HTML export to `collector`. Pocket and Instapaper write a list under
+ * each heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
+ */
+export function* readHtmlExport(html, collector) {
+  const opening = html.slice(0, OPENING_LENGTH);
   const app =
     APP_TITLE.exec(opening)?.[1]?.toLowerCase() ?? (/<dl/i.test(opening) ? 'browser' : 'unknown');
   const openFolders = [];
@@ -36,24 +45,11 @@ export function readHtmlExport(html, collector) {
   let row = 0;
 
   function addLink(source) {
-    const { href, date, tags, text } = readElement(source);
-    const isInDescription = itemTag === 'dd' && !date;
-    // Firefox lists its own searches, such as Most Visited, as place: links.
-    if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
-    row += 1;
-    if (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href)) {
-      collector.addFailure(row, text || href, t('import.unclosedQuote'));
-      return;
-    }
+    const isInDescription = itemTag === 'dd' && !HAS_DATE.test(source);
+    const isAnchor = !itemTag && !/\bhref\s*=/i.test(source);
+    if (isInDescription || isAnchor || (source.includes('place:') && HAS_OWN_SEARCH.test(source))) return;
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
-    collector.addArticle({
-      row,
-      link: decodeHTMLAttribute(href),
-      title: text,
-      date,
-      isArchived: list.isArchived || tags.includes('linkding:archived'),
-      folder: list.folder,
-    });
+    collector.addArticle((row += 1), readLink, { source, list });
   }
 
   function openFolder() {
@@ -67,7 +63,7 @@ export function readHtmlExport(html, collector) {
     itemTag = null;
   }
 
-  forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
+  yield* forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
     if (tag === 'a') addLink(source);
     else if (tag === 'dt' || tag === 'dd' || tag === 'li') itemTag = tag;
     else if (tag === 'dl') openFolder();
@@ -84,25 +80,26 @@ export function readHtmlExport(html, collector) {
   if (row === 0) throw new AppError('noSavedLinks');
 }
 
-function isExport(opening) {
-  if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
-  return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
+function readLink({ source, list }) {
+  const { attributes, text, isClosed } = readElement(source);
+  const { href = '', tags = '' } = attributes;
+  if (!isClosed || (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href))) {
+    return { title: text || href || source, fault: t('import.unclosedQuote') };
+  }
+  return {
+    link: decodeHTMLAttribute(href),
+    title: text,
+    date: attributes.add_date ?? attributes.time_added,
+    isArchived: list.isArchived || tags.includes(LINKDING_ARCHIVE),
+    folder: list.folder,
+    tags: decodeHTMLAttribute(tags.replace(LINKDING_ARCHIVE, '')),
+  };
 }
 
 function readElement(source) {
-  const element = { href: '', date: '', tags: '', text: '' };
-  let end = 0;
-  ATTRIBUTE.lastIndex = 0;
-  for (let found = ATTRIBUTE.exec(source); found; found = ATTRIBUTE.exec(source)) {
-    const name = found[1].toLowerCase();
-    const value = found[2] ?? found[3] ?? found[4] ?? '';
-    if (name === 'href' || name === 'tags') element[name] = value;
-    else if (name === 'add_date' || name === 'time_added') element.date = value;
-    end = ATTRIBUTE.lastIndex;
-  }
-  const textStart = source.indexOf('>', end) + 1;
-  const text = textStart > 0 ? source.slice(textStart) : '';
+  const { attributes, end } = readAttributes(source);
+  const written = end < 0 ? '' : source.slice(end);
   // "Using <div>" is a title that wasn't escaped, but "<b>New</b>" is markup.
-  element.text = decodeHTML(text.includes('</') ? text.replace(/<[^<>]*>/g, '') : text);
-  return element;
+  const text = decodeHTML(written.includes('</') ? written.replace(/<[^<>]*>/g, '') : written);
+  return { attributes, text, isClosed: end >= 0 };
 }

@@ -20,6 +20,9 @@ const BUILT_IN_LISTS = {
 };
 
 const ALREADY_TIDY = /^[ -~¡-ÿ‐-…]{0,200}$/;
+const LONGEST_TAG_LIST = 2000;
+const MOST_TAGS = 50;
+const MOST_REMEMBERED = 5000;
 
 /** A column name or keyword, whatever its case, spacing and punctuation. */
 export function keywordOf(text) {
@@ -42,4 +45,26 @@ export function describeList(name, app) {
   const isArchived = BUILT_IN_LISTS[app]?.archives.has(keyword) ?? false;
   const isFolder = label && !isArchived && !BUILT_IN_LISTS[app]?.others.has(keyword);
   return { folder: isFolder ? label : null, isArchived };
+}
+
+/** The distinct tags in a cell such as `a|b`, `a, b` or `["a", "b"]`. */
+export function readTags(cell) {
+  const written = cell.slice(0, LONGEST_TAG_LIST).trim();
+  const quoted = written.startsWith('[') && written.match(/"[^"]*"|'[^']*'/g);
+  const tags = quoted
+    ? quoted.map((tag) => tag.slice(1, -1))
+    : written.replace(/^\[(.*)\]$/, '$1').split(/[,;|]/);
+  return distinctTags(tags.map(tidyLabel).filter(Boolean));
+}
+
+export const distinctTags = (tags) => [...new Set(tags)].slice(0, MOST_TAGS);
+
+/** Keeps what `compute` gives, for cells that repeat a few values over thousands of rows. */
+export function remembering(compute) {
+  const answers = new Map();
+  return (cell) => {
+    if (answers.size > MOST_REMEMBERED) answers.clear();
+    if (!answers.has(cell)) answers.set(cell, compute(cell));
+    return answers.get(cell);
+  };
 }

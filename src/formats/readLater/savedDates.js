@@ -23,6 +23,7 @@ const NUMBER = /^\d+(?:[.,]\d+)?(?:e\+?\d+)?$/i;
 const GROUPED_NUMBER = /^(\d{1,3}(?:[,.'’\s]\d{3}){2,})(?:[.,]0\d?)?$/;
 const EXPONENT_FORM = /^\d(?:[.,](\d+))?e\+?\d+$/i;
 const DECIMALS_TO_THE_SECOND = 9;
+const NEEDS_NO_ORDER = /^(?:\d{4}|$)/;
 
 /** A cell or attribute, in words or as a number of any usual unit, in milliseconds. Else null. */
 export function readSavedDate(written, order) {
@@ -39,33 +40,33 @@ export function readSavedDate(written, order) {
 }
 
 /**
- * The entries whose timestamp a spreadsheet cut to 1.6E+09. That is exact only in a file that writes
- * its other timestamps to the last digit in the same form.
+ * Reads the dates of one import, once every one has been shown to `note(date)`.
+ * - `isRounded(date)` is true for a timestamp that a spreadsheet cut to 1.6E+09. That is exact only
+ *   in a file that writes its other timestamps to the last digit in the same form.
+ * - `read({ row, date, usualDateOrder })` takes 03/04/2025 in the `chosenOrder`, else in the order
+ *   that the other dates show, else in the exporting app's usual one.
  */
-export function findRoundedDates(entries) {
-  const suspects = entries.filter(({ date }) => EXPONENT_FORM.test(date.trim()));
-  const keepsDigits = ({ date }) =>
-    EXPONENT_FORM.exec(date.trim())[1]?.length >= DECIMALS_TO_THE_SECOND;
-  return new Set(suspects.some(keepsDigits) ? [] : suspects);
-}
+export function createDateReader(chosenOrder) {
+  const shownOrders = new Set();
+  let keepsDigits = false;
 
-/**
- * Makes a function from one of `entries` to its date. 03/04/2025 is read in the `chosenOrder`, else
- * in the order that the file's other dates show, else in the exporting app's usual one.
- */
-export function createDateReader(entries, chosenOrder) {
-  let shownOrders;
+  function note(date) {
+    keepsDigits ||= EXPONENT_FORM.exec(date)?.[1]?.length >= DECIMALS_TO_THE_SECOND;
+    if (!NEEDS_NO_ORDER.test(date)) shownOrders.add(dateOrderOf(date));
+  }
+
   function orderFor({ row, date, usualDateOrder }) {
-    shownOrders ??= new Set(entries.map((entry) => dateOrderOf(entry.date)));
     const isDayFirst = shownOrders.has('dayFirst');
     if (isDayFirst !== shownOrders.has('monthFirst')) return isDayFirst ? 'dayFirst' : 'monthFirst';
     if (usualDateOrder && !isDayFirst) return usualDateOrder;
-    throw new AppError('ambiguousDates', { row, value: date.trim() });
+    throw new AppError('ambiguousDates', { row, value: date });
   }
 
-  return (entry) => {
+  function read(entry) {
     const time = readSavedDate(entry.date, chosenOrder);
     if (time !== null || dateOrderOf(entry.date) !== 'either') return time;
     return parseDate(entry.date, orderFor(entry));
-  };
+  }
+
+  return { note, read, isRounded: (date) => !keepsDigits && EXPONENT_FORM.test(date) };
 }

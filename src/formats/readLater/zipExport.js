@@ -1,69 +1,92 @@
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
-import { MAX_UNPACKED_BYTES } from '../../config/limits.js';
+import { MAX_IMPORT_BYTES, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
+import { decodeText } from '../../text/decoding.js';
+import { forEachInSteps, stepsBetween } from '../shared/steps.js';
+import { listZip, unpackEntry } from '../zip/readZip.js';
 
-const WORKBOOK_PART = /^(?:\[Content_Types\]\.xml$|xl\/|content\.xml$|Index\/Document\.iwa$)/;
+const WORKBOOK_PART = /^(?:xl\/|Index\/Tables\/)/;
+const OFFICE_PART = /^(?:\[Content_Types\]\.xml|content\.xml|Index\/Document\.iwa)$/;
 const HIDDEN_FILE = /(?:^|\/)(?:__MACOSX\/|\.[^./])/;
-// Deflate expands up to a thousandfold, so this bounds what one step can unpack.
-const CHUNK_BYTES = 8192;
+const PAGE_FILE = /^(.+)\.html?$/i;
+const FEED_LIST = /\.opml$/i;
+// Only the first kind that has saves is read. Beside it, the rest are highlights or history.
+// Omnivore's content folder holds the articles themselves.
+const KINDS_OF_LIST = [/\.[ct]sv$/i, /^(?!(?:.*\/)?content\/).*\.(?:html?|xml)$/i, /\.json$/i];
+const LIMIT_CODES = ['tooManyRows', 'tooDeep'];
 
-/** The files of a ZIP that may be exports, in order of name, as `[{ name, content }]`. */
-export function unzipExports(bytes) {
-  try {
-    const files = chooseExports(listFiles(bytes));
-    const unpackedSize = files.reduce((sum, file) => sum + file.originalSize, 0);
-    refuseIfLarger(unpackedSize, MAX_UNPACKED_BYTES);
-    return files.length > 0 ? unpack(bytes, files) : [];
-  } catch (error) {
-    throw error instanceof AppError ? error : new AppError('damagedZip', {}, { cause: error });
-  }
-}
+/**
+ * Steps that pass each export in a ZIP to `readText(text, collector)`. They give `findCopy(name)`:
+ * for the page of that name in the ZIP, if there is one, a function that gives steps to its text.
+ */
+export function* readZipExport(bytes, collector, readText) {
+  const { lists, pages } = yield* stepsBetween(0, 0, sortEntries(bytes));
+  const refusals = [];
+  let unpackedSize = 0;
 
-function listFiles(bytes) {
-  const files = [];
-  unzipSync(bytes, {
-    filter(file) {
-      if (!HIDDEN_FILE.test(file.name)) files.push(file);
-      return false;
-    },
-  });
-  return files.sort((a, b) => (a.name < b.name ? -1 : 1));
-}
-
-// Beside a table, HTML files are copies of the saved articles.
-function chooseExports(files) {
-  if (files.some(({ name }) => WORKBOOK_PART.test(name))) throw new AppError('importIsWorkbook');
-  const hasTable = files.some(({ name }) => /\.[ct]sv$/i.test(name));
-  const wanted = hasTable ? /\.(?:[ct]sv|opml)$/i : /\.(?:html?|opml|xml)$/i;
-  return files.filter(({ name }) => wanted.test(name));
-}
-
-// unzipSync would cut a file to the size its header claims, and say nothing.
-function unpack(bytes, files) {
-  const parts = new Map(
-    files.map(({ name, originalSize }) => [
-      name,
-      { name, content: new Uint8Array(originalSize), filled: 0 },
-    ]),
-  );
-  const stream = new Unzip((file) => {
-    const part = parts.get(file.name);
-    if (!part) return;
-    file.ondata = (error, chunk) => {
-      if (error) throw error;
-      if (part.filled + chunk.length > part.content.length) throw new AppError('damagedZip');
-      part.content.set(chunk, part.filled);
-      part.filled += chunk.length;
-    };
-    file.start();
-  });
-  stream.register(UnzipInflate);
-  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-    stream.push(bytes.subarray(at, at + CHUNK_BYTES), at + CHUNK_BYTES >= bytes.length);
+  function* readParts(parts) {
+    unpackedSize += parts.reduce((sum, { size }) => sum + size, 0);
+    refuseIfLarger(unpackedSize, MAX_IMPORT_BYTES);
+    const unread = [];
+    for (const [index, part] of inOrder(parts).entries()) {
+      const [from, half, to] = [0, 0.5, 1].map((share) => (index + share) / parts.length);
+      const text = decodeText(yield* stepsBetween(from, half, unpackEntry(bytes, part)));
+      collector.startPart(parts.length > 1 ? part.name : '');
+      try {
+        yield* stepsBetween(half, to, readText(text, collector));
+      } catch (error) {
+        if (!(error instanceof AppError) || LIMIT_CODES.includes(error.code)) throw error;
+        unread.push({ name: part.name, error });
+        refusals.push(error);
+      }
+      yield to;
+    }
+    if (unread.length === parts.length) return;
+    for (const { name, error } of unread) {
+      collector.startPart(name);
+      collector.addFailure(1, '', error.message);
+    }
   }
 
-  const unpacked = [...parts.values()];
-  if (unpacked.some((part) => part.filled < part.content.length)) throw new AppError('damagedZip');
-  return unpacked;
+  for (const kind of KINDS_OF_LIST) {
+    if (collector.rows.length === 0) yield* readParts(lists.get(kind));
+  }
+  yield* stepsBetween(1, 1, readParts(lists.get(FEED_LIST)));
+  if (collector.rows.length === 0) {
+    throw refusals.find(({ code }) => code === 'noSavedLinks') ?? new AppError('noExportInZip');
+  }
+  return (name) => {
+    const page = pages.get(PAGE_FILE.exec(name)?.[1] ?? name);
+    return page?.size > 0 ? () => unpackPage(bytes, page) : null;
+  };
+}
+
+function* sortEntries(bytes) {
+  const lists = new Map([FEED_LIST, ...KINDS_OF_LIST].map((kind) => [kind, []]));
+  const pages = new Map();
+  let isOfficeFile = false;
+  yield* forEachInSteps(yield* listZip(bytes), (entry) => {
+    const { name } = entry;
+    if (WORKBOOK_PART.test(name)) throw new AppError('importIsWorkbook');
+    isOfficeFile ||= OFFICE_PART.test(name);
+    if (HIDDEN_FILE.test(name)) return;
+    lists.forEach((entries, kind) => kind.test(name) && entries.push(entry));
+    const pageName = PAGE_FILE.exec(name.slice(name.lastIndexOf('/') + 1))?.[1];
+    if (pageName) pages.set(pageName, entry);
+  });
+  if (isOfficeFile) throw new AppError('importIsOfficeFile');
+  return { lists, pages };
+}
+
+// By name, with part 20 before part 100.
+function inOrder(parts) {
+  return parts
+    .map((part) => ({ part, key: part.name.replace(/\d+/g, (digits) => digits.padStart(12, '0')) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ part }) => part);
+}
+
+function* unpackPage(bytes, page) {
+  refuseIfLarger(page.size, MAX_PAGE_BYTES);
+  return decodeText(yield* stepsBetween(0, 0, unpackEntry(bytes, page)));
 }

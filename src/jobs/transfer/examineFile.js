@@ -1,12 +1,23 @@
 import { MAX_IMPORT_BYTES } from '../../config/limits.js';
 import { isBackup } from '../../formats/backup/backupFile.js';
-import { detectFormat, OPENING_BYTES } from '../../formats/documents.js';
-import { readImport } from '../../formats/readImport.js';
+import { detectFormat } from '../../formats/documents.js';
+import { isForImport, readImportSteps, refuseOtherKinds } from '../../formats/readImport.js';
 import { refuseIfLarger } from '../../text/bytes.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { addFile } from '../library/addFile.js';
 import { withYielding } from '../yielding.js';
 import { measureBackup, restoreBackup } from './restore.js';
 import { storeImport } from './storeImport.js';
+
+// Enough for the first rows of a table, which tell it from prose.
+const OPENING_BYTES = 65_536;
+
+/** The format of a file that starts with these bytes, unless it is an export or of no known kind. */
+export function findDocumentFormat(bytes, hints) {
+  const opening = bytes.subarray(0, OPENING_BYTES);
+  const format = detectFormat(opening, hints);
+  return format?.type.startsWith('text/') && isForImport(opening, hints.name) ? undefined : format;
+}
 
 /**
  * What a chosen or shared file holds, going by its content: `{ kind, size, store }`. `kind` is
@@ -19,12 +30,12 @@ export async function examineFile(app, file, { dateOrder, onProgress } = {}) {
     const size = await measureBackup(file, report);
     return { kind: 'backup', size, store: (options) => restoreBackup(app, file, report, options) };
   }
-  const format = detectFormat(opening);
-  if (format?.extension)
-    return { kind: 'document', store: () => addFile(app, file, format, report) };
+  const format = findDocumentFormat(opening, { name: file.name });
+  if (format) return { kind: 'document', store: () => addFile(app, file, format, report) };
 
+  refuseOtherKinds(opening);
   refuseIfLarger(file.size, MAX_IMPORT_BYTES);
-  const found = readImport(await file.read(), { dateOrder });
+  const found = await runStepsYielding(readImportSteps(await file.read(), { dateOrder }), report);
   const size = { sites: found.feeds.length, articles: found.articles.length };
   return { kind: 'import', size, store: () => storeImport(app, found, report) };
 }
