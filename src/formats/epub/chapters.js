@@ -11,6 +11,9 @@ import { resolveTarget } from './archive.js';
 const OPENING_LENGTH = 8192;
 const TAGS_BEFORE_TEXT = /<body\b[^<>]*>(?:\s*<[^<>]*>){0,6}/i;
 const PART_TAG = /<(?:body|section|div|nav|article)(?=\s)/gi;
+// EPUB 2 has no types, so books mark these with a class.
+const MARGIN_NUMBER = /\sclass="(?:l|line|page)-?(?:num|number|no)"/g;
+const FOOTNOTE = /(?:<div|<p) class="footnotes?"/g;
 // The share of a chapter's work that is unpacking it.
 const UNPACKED = 0.4;
 
@@ -32,11 +35,20 @@ export function* readChapters(archive, spine) {
 
   for (const file of spine) {
     const { path, isPicture } = file;
-    const [from, unpacked, to] = [0, UNPACKED, 1].map((share) => (sizeRead + share * sizeOf(file)) / totalSize);
+    const [from, unpacked, to] = [0, UNPACKED, 1].map(
+      (share) => (sizeRead + share * sizeOf(file)) / totalSize,
+    );
     sizeRead += sizeOf(file);
-    const html = isPicture ? pageFor(path) : yield* stepsBetween(from, unpacked, archive.readText(path));
+    const html = isPicture
+      ? pageFor(path)
+      : yield* stepsBetween(from, unpacked, archive.readText(path));
     if (html === null) continue;
-    const chapter = { path, types: declaredTypes(html), index: content.blocks.length, anchors: new Map() };
+    const chapter = {
+      path,
+      types: declaredTypes(html),
+      index: content.blocks.length,
+      anchors: new Map(),
+    };
     const own = yield* stepsBetween(unpacked, to, readChapter(html, chapter, archive));
     yield* stepsBetween(to, to, append(content, own));
     chapters.set(path, chapter);
@@ -56,7 +68,8 @@ export function* readChapters(archive, spine) {
 const pageFor = (picturePath) => `<img src="/${escapeUTF8(picturePath)}">`;
 
 function readChapter(html, { path, index, anchors }, archive) {
-  return readMarkupSteps(html, undefined, {
+  const typed = html.replace(MARGIN_NUMBER, ' hidden').replace(FOOTNOTE, '$& role="doc-footnote"');
+  return readMarkupSteps(typed, undefined, {
     isWhole: true,
     resolvePicture: (src) => archive.find(resolveTarget(src, path).path)?.name ?? null,
     onAnchor: (id, blockIndex) => anchors.has(id) || anchors.set(id, index + blockIndex),

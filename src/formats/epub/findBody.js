@@ -19,7 +19,11 @@ export function* silenceAroundBody(content, marks, book) {
   yield 1;
   const start = findStart(opening);
   const closing = passages.slice(Math.max(start + 1, passages.length - REACH)).map(describe);
-  const unspoken = [...opening.slice(0, start), ...findLateNotices(opening.slice(start + 1)), ...findBackMatter(closing)];
+  const unspoken = [
+    ...opening.slice(0, start),
+    ...findLateNotices(opening.slice(start + 1)),
+    ...findBackMatter(closing),
+  ];
   for (const { blocks } of unspoken) blocks.forEach(silence);
 
   // The text may follow its contents with no heading of its own.
@@ -47,10 +51,14 @@ function findStart(passages) {
     }
     const hasText = proseIndex >= 0 || (hasSentence && (title !== '' || index === declared));
     const isDeclaredFront = index < declared || types.includes('frontmatter');
-    if (!isShort || (hasText && !isDeclaredFront)) return index === declared ? index : findLeadIn(passages, index, start);
+    if (!isShort || (hasText && !isDeclaredFront))
+      return index === declared ? index : findLeadIn(passages, index, start);
   }
   // A book so slight that none of it stands out as the body.
-  return Math.max(0, passages.findIndex(({ part, length }) => !part && length > 0));
+  return Math.max(
+    0,
+    passages.findIndex(({ part, length }) => !part && length > 0),
+  );
 }
 
 // The body takes in what leads up to its first long paragraph, from a listed heading or a sentence on.
@@ -62,7 +70,9 @@ function findLeadIn(passages, index, earliest) {
 
 // The contents may come between a preface and the first chapter.
 function findLateNotices(passages) {
-  return passages.filter((passage) => isNotice(passage) && (passage.isContents || /copyright/.test(passage.types)));
+  return passages.filter(
+    (passage) => isNotice(passage) && (passage.isContents || /copyright/.test(passage.types)),
+  );
 }
 
 function findBackMatter(passages) {
@@ -71,7 +81,8 @@ function findBackMatter(passages) {
     const { part, types, length, hasSentence } = passage;
     if (isNotice(passage) || part === Part.REFERENCE) found.push(passage);
     else if (part === Part.BODY) break;
-    else if (!part && !types.includes('backmatter') && (hasSentence || length > LONGEST_OPENING)) break;
+    else if (!part && !types.includes('backmatter') && (hasSentence || length > LONGEST_OPENING))
+      break;
   }
   return found;
 }
@@ -83,9 +94,15 @@ function withInheritedParts(passages) {
     const { type, level } = passage.blocks[0];
     const depth = type === 'heading' ? level : Infinity;
     if (outer && !passage.path && depth > outer.depth) return { ...passage, part: outer.part };
-    const passesOn = passage.part && passage.part !== Part.BODY && passage.part !== Part.OPENING && !passage.isContents;
+    const passesOn =
+      passage.part &&
+      passage.part !== Part.BODY &&
+      passage.part !== Part.OPENING &&
+      !passage.isContents;
     // What opens a file with no heading takes in all of that file.
-    outer = passesOn ? { part: passage.part, depth: type !== 'heading' && passage.path ? 0 : depth } : null;
+    outer = passesOn
+      ? { part: passage.part, depth: type !== 'heading' && passage.path ? 0 : depth }
+      : null;
     return passage;
   });
 }

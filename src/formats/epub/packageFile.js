@@ -1,5 +1,4 @@
 import { parseDate } from '../../text/parseDate.js';
-import { tidyName } from '../../text/words.js';
 import { forEachInSteps } from '../shared/steps.js';
 import { resolveTarget } from './archive.js';
 import { findAll, labelOf, lists } from './xml.js';
@@ -24,12 +23,18 @@ export function* readPackageFile(archive) {
     const { path } = resolveTarget(attributes.href, packagePath);
     const type = attributes['media-type'] ?? '';
     const isPicture = type.startsWith('image/');
-    items.set(attributes.id, { ...attributes, type, isPicture, path: archive.find(path)?.name ?? path });
+    items.set(attributes.id, {
+      ...attributes,
+      type,
+      isPicture,
+      path: archive.find(path)?.name ?? path,
+    });
   });
   const findItem = (fits) => [...items.values()].find(fits);
   const [spine] = findAll(root, 'spine');
   const [metadata] = findAll(root, 'metadata');
-  const coverId = findAll(metadata, 'meta').find(({ attributes }) => attributes.name === 'cover')?.attributes.content;
+  const coverId = findAll(metadata, 'meta').find(({ attributes }) => attributes.name === 'cover')
+    ?.attributes.content;
   const cover =
     findItem(({ properties }) => lists(properties, 'cover-image')) ??
     findItem(({ isPicture, id }) => isPicture && id === coverId) ??
@@ -40,7 +45,8 @@ export function* readPackageFile(archive) {
     ...readMetadata(metadata),
     cover: archive.find(cover?.path)?.name ?? null,
     nav: findItem(({ properties }) => lists(properties, 'nav'))?.path,
-    ncx: (items.get(spine?.attributes.toc) ?? findItem(({ type }) => type.includes('dtbncx')))?.path,
+    ncx: (items.get(spine?.attributes.toc) ?? findItem(({ type }) => type.includes('dtbncx')))
+      ?.path,
     spine: [...new Set(ordered)].filter(Boolean),
     guide: findAll(root, 'reference').map(({ attributes: { type = '', href } }) => ({
       type,
@@ -64,17 +70,21 @@ function readMetadata(metadata) {
     refinements.set(key, `${refinements.get(key) ?? ''} ${labelOf(meta)}`);
   }
   // EPUB 2 says it in an attribute, and EPUB 3 in another element.
-  const detail = ({ attributes }, name) => attributes[name] ?? refinements.get(`#${attributes.id} ${name}`);
-  const labels = (elements) => elements.map(labelOf).filter((label) => label && !PLACEHOLDER.test(label));
+  const detail = ({ attributes }, name) =>
+    attributes[name] ?? refinements.get(`#${attributes.id} ${name}`);
+  const labels = (elements) =>
+    elements.map(labelOf).filter((label) => label && !PLACEHOLDER.test(label));
 
   const titles = findAll(metadata, 'title');
   const mainTitles = titles.filter((title) => lists(detail(title, 'title-type'), 'main'));
   const creators = findAll(metadata, 'creator');
   const writers = creators.filter((creator) => lists(detail(creator, 'role') ?? 'aut', 'aut'));
-  const date = findAll(metadata, 'date').find(({ attributes }) => !/modif|conver/.test(attributes.event));
+  const date = findAll(metadata, 'date').find(
+    ({ attributes }) => !/modif|conver/.test(attributes.event),
+  );
   return {
     title: labels([...mainTitles, ...titles])[0] ?? '',
-    author: tidyName(labels(writers.length > 0 ? writers : creators).join(', ')) || null,
+    author: labels([...writers, ...creators])[0] ?? null,
     publishedAt: parseDate(labelOf(date)),
   };
 }

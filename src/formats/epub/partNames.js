@@ -15,21 +15,26 @@ export const Part = {
 
 // The words that EPUB has for a part. Publishers name their files with much the same ones.
 const TYPES = Object.entries({
-  [Part.OPENING]: 'cover coverpage title titlepage halftitle halftitlepage frontispiece dedication epigraph',
+  [Part.OPENING]:
+    'cover coverpage title titlepage halftitle halftitlepage frontispiece dedication epigraph',
   [Part.NOTICE]: `copyright copyrightpage uncopyright imprint colophon license licence toc contents
     loi lot seriespage alsoby adcard praise newsletter othercredits`,
   [Part.REFERENCE]: 'index notes endnotes footnotes rearnotes bibliography',
   [Part.CREDITS]: 'acknowledgments acknowledgements abouttheauthor',
-  [Part.BODY]: 'chapter part volume division prologue preface foreword introduction epilogue afterword',
+  [Part.BODY]:
+    'chapter part volume division prologue preface foreword introduction epilogue afterword',
 }).map(([part, words]) => [part, wordSet(words)]);
 
 const TITLES = Object.entries({
-  [Part.OPENING]: /^(?:(?:front )?cover(?: page| image)?|(?:half ?)?title(?: ?page)?|frontispiece|dedication|epigraph|front ?matter|about th(?:e|is) e?book)$/,
+  [Part.OPENING]:
+    /^(?:(?:front )?cover(?: page| image)?|(?:half ?)?title(?: ?page)?|frontispiece|dedication|epigraph|front ?matter|about th(?:e|is) e?book)$/,
   [Part.NOTICE]:
     /^(?:(?:un)?copyright(?: page| notice| information)?|imprint|colophon|licen[cs]e|legal notices?|(?:table of |brief )?contents|(?:list of )?illustrations|list of (?:figures|tables|maps|plates)|about the publisher|(?:also|(?:other |more )?(?:books|titles)) (?:by|from|available)\b.*|(?:advance )?praise for .*|(?:original )?transcriber s notes?|back ads?)$/,
-  [Part.REFERENCE]: /^(?:(?:general )?index(?: of .*)?|(?:end|foot)?notes|(?:select |selected )?bibliography|references|works cited)$/,
+  [Part.REFERENCE]:
+    /^(?:(?:general )?index(?: of .*)?|(?:end|foot)?notes|(?:select |selected )?bibliography|references|works cited)$/,
   [Part.CREDITS]: /^(?:acknowledge?ments?|about the (?:authors?|translator|illustrator))$/,
-  [Part.BODY]: /^(?:(?:chapter|part|book|section|canto|act|letter|stave) (?:\d+|[ivxlc]+|one|the first|first)|prologue|preface|foreword|introduction|epilogue|afterword)\b|^(?:1|i|one)$/,
+  [Part.BODY]:
+    /^(?:(?:chapter|part|book|section|canto|act|letter|stave) (?:\d+|[ivxlc]+|one|the first|first)|prologue|preface|foreword|introduction|epilogue|afterword)\b|^(?:1|i|one)$/,
 });
 
 const findPart = (table, fits) => table.find(([, sign]) => fits(sign))?.[0];

@@ -28,21 +28,27 @@ export function* cutIntoPassages(content, { first, end }, marks) {
   yield* forEachInSteps(marks, ({ index, ...mark }) => {
     // A file that follows an empty one takes its place.
     const earlier = mark.path ? {} : marksAt.get(index);
-    marksAt.set(index, { ...mark, ...earlier, types: `${earlier?.types ?? ''} ${mark.types ?? ''}` });
+    marksAt.set(index, {
+      ...mark,
+      ...earlier,
+      types: `${earlier?.types ?? ''} ${mark.types ?? ''}`,
+    });
   });
 
   const passages = [];
   yield* forEachInSteps(content.blocks.slice(first, end), (block, offset) => {
     const mark = marksAt.get(first + offset);
     const isStart = block.type === 'heading' || CONTENTS_LABEL.test(labelIn(content, block));
-    if (mark || isStart || offset === 0) passages.push({ path: '', types: '', title: '', ...mark, blocks: [] });
+    if (mark || isStart || offset === 0)
+      passages.push({ path: '', types: '', title: '', ...mark, blocks: [] });
     passages.at(-1).blocks.push(block);
   });
   return passages;
 }
 
 const lengthOf = ({ start, end }) => end - start;
-const labelIn = (content, block) => (block && lengthOf(block) <= LONGEST_LABEL ? textIn(content, block) : '');
+const labelIn = (content, block) =>
+  block && lengthOf(block) <= LONGEST_LABEL ? textIn(content, block) : '';
 
 function isSentence({ text }, block, shortest) {
   if (!block.isSpoken || block.type === 'heading' || lengthOf(block) < shortest) return false;
@@ -52,7 +58,10 @@ function isSentence({ text }, block, shortest) {
 /** What a passage's names and words show. `part` is undefined if they don't say. */
 export function describePassage(content, { blocks, path, types, title }, book) {
   const length = blocks.at(-1).end - blocks[0].start;
-  const label = labelIn(content, blocks.find((block) => lengthOf(block) > 0));
+  const label = labelIn(
+    content,
+    blocks.find((block) => lengthOf(block) > 0),
+  );
   const proseIndex = blocks.findIndex((block) => isSentence(content, block, SHORTEST_PROSE));
   const isShort = length <= LONGEST_NOTICE;
   const text = isShort ? content.text.slice(blocks[0].start, blocks.at(-1).end) : '';
@@ -78,5 +87,8 @@ export function describePassage(content, { blocks, path, types, title }, book) {
 
 function repeats(label, title) {
   const [labelWords, titleWords] = [label, title].map((text) => `${plainWords(text).join(' ')} `);
-  return Boolean(label && title) && (labelWords.startsWith(titleWords) || titleWords.startsWith(labelWords));
+  return (
+    Boolean(label && title) &&
+    (labelWords.startsWith(titleWords) || titleWords.startsWith(labelWords))
+  );
 }

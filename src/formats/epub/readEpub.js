@@ -14,7 +14,8 @@ import { readPackageFile } from './packageFile.js';
 import { findAll } from './xml.js';
 
 // The name of a ZIP's first file starts at its 31st byte.
-const FIRST_FILE = /^[^]{30}(?:mimetype[^]{0,80}application\/epub\+zip|META-INF\/container\.xml|OEBPS\/)/;
+const FIRST_FILE =
+  /^[^]{30}(?:mimetype[^]{0,80}application\/epub\+zip|META-INF\/container\.xml|OEBPS\/)/;
 const LICENCE_FILE = /(?:^|\/)(?:rights\.xml|sinf\.xml|license\.lcpl)$/i;
 // With more than this fraction of the chapters gone, the rest would mislead.
 const MOST_LOST = 0.3;
@@ -22,7 +23,9 @@ const MOST_LOST = 0.3;
 /** A book that was zipped by hand may start like any ZIP, and then its name or type has to tell. */
 export function isEpub({ bytes, name, contentType }) {
   if (!isZip(bytes)) return false;
-  return FIRST_FILE.test(latin1toString(bytes)) || /\.epub$/i.test(name) || /epub/i.test(contentType);
+  return (
+    FIRST_FILE.test(latin1toString(bytes)) || /\.epub$/i.test(name) || /epub/i.test(contentType)
+  );
 }
 
 const unread = (outcome, title = '') => ({ outcome, title, content: EMPTY_CONTENT });
@@ -37,11 +40,20 @@ export function* readEpubSteps(bytes) {
   const failure = hasLicence ? Outcome.EPUB_LOCKED : Outcome.EPUB_DAMAGED;
   if (!book?.spine.length) return unread(failure, book?.title);
   const { title, author, publishedAt, cover, spine } = book;
-  if (yield* stepsBetween(0, 0, hasEncryptedText(archive, spine))) return unread(Outcome.EPUB_LOCKED, title);
+  if (yield* stepsBetween(0, 0, hasEncryptedText(archive, spine)))
+    return unread(Outcome.EPUB_LOCKED, title);
 
-  const { content, chapters, blockIndexOf, lost } = yield* stepsBetween(0, 0.95, readChapters(archive, spine));
+  const { content, chapters, blockIndexOf, lost } = yield* stepsBetween(
+    0,
+    0.95,
+    readChapters(archive, spine),
+  );
   if (lost > MOST_LOST) return unread(failure, title);
-  const sections = yield* stepsBetween(1, 1, applyContents(archive, book, { content, chapters, blockIndexOf }));
+  const sections = yield* stepsBetween(
+    1,
+    1,
+    applyContents(archive, book, { content, chapters, blockIndexOf }),
+  );
   const image = cover ?? content.blocks[0]?.src ?? null;
   return {
     outcome: judgeContent(content),
@@ -53,7 +65,9 @@ export function* readEpubSteps(bytes) {
 // Fonts are listed as encrypted too, when they are only obfuscated.
 function* hasEncryptedText(archive, spine) {
   const references = findAll(yield* archive.readXml('META-INF/encryption.xml'), 'cipherreference');
-  const encrypted = new Set(references.map(({ attributes }) => archive.find(resolveTarget(attributes.uri).path)?.name));
+  const encrypted = new Set(
+    references.map(({ attributes }) => archive.find(resolveTarget(attributes.uri).path)?.name),
+  );
   return spine.some(({ path }) => encrypted.has(path));
 }
 

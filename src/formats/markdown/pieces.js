@@ -56,5 +56,8 @@ export function* splitIntoPieces(markdown) {
 
 function upToLastBreak(text) {
   const sentenceEnd = text.lastIndexOf('. ');
-  return text.slice(0, sentenceEnd < 0 ? text.lastIndexOf(' ') + 1 || text.length : sentenceEnd + 2);
+  return text.slice(
+    0,
+    sentenceEnd < 0 ? text.lastIndexOf(' ') + 1 || text.length : sentenceEnd + 2,
+  );
 }

@@ -56,7 +56,8 @@ function takeTitle(html, statedTitle) {
   const heading = TOP_HEADING.exec(html.slice(0, OPENING_LENGTH));
   const isFirst = heading && textOf(html.slice(0, heading.index)) === '';
   const title = isFirst ? tidyName(textOf(heading[0])) : '';
-  const isTitle = title && (!statedTitle || `${plainWords(title)}` === `${plainWords(statedTitle)}`);
+  const isTitle =
+    title && (!statedTitle || `${plainWords(title)}` === `${plainWords(statedTitle)}`);
   return { title: statedTitle || title, html: isTitle ? html.replace(heading[0], '') : html };
 }
 

@@ -74,7 +74,12 @@ function underlineLevel({ text, isRule, isJoined }, next) {
 
 // Short lines in a row are verse or an address, unless each is a sentence, as in pasted dialogue.
 function fromShortLines(texts) {
-  if (texts.length === 2 && namesDivision(texts[0]) && isLabel(texts[1]) && !namesDivision(texts[1])) {
+  if (
+    texts.length === 2 &&
+    namesDivision(texts[0]) &&
+    isLabel(texts[1]) &&
+    !namesDivision(texts[1])
+  ) {
     return [{ type: 'heading', level: 2, text: texts.join(' ') }];
   }
   const areSentences = texts.slice(1, -1).every(endsSentence);
@@ -88,10 +93,12 @@ function markIfHeading(blocks, index) {
   const next = blocks[index + 1];
   const { type, text } = block;
   if (text.length > LONGEST_SHORT_LINE || !next) return;
-  const leadsToText = next.type === 'lines' || next.text.length > LONGEST_SHORT_LINE || endsSentence(next.text);
+  const leadsToText =
+    next.type === 'lines' || next.text.length > LONGEST_SHORT_LINE || endsSentence(next.text);
   if (type === 'item') {
     // "2. Methods" heads a section, unless it is one of a list.
-    const isInList = !block.standsAlone || next.type === 'item' || blocks[index - 1]?.type === 'item';
+    const isInList =
+      !block.standsAlone || next.type === 'item' || blocks[index - 1]?.type === 'item';
     if (block.number === null || isInList || !isLabel(text) || !leadsToText) return;
     blocks[index] = { type: 'heading', level: 2, text: block.marker + text };
   } else if (type === 'paragraph') {

@@ -34,6 +34,7 @@ function readHeader(text, name) {
 function startsWithTitle([first, second]) {
   if (!second || first.text.length > LONGEST_TITLE) return false;
   const { type, text } = first;
-  if (GREETING.test(text) || namesDivision(text) || /^\d+[.)] |^[IVX]+\.?$|:\/\//.test(text)) return false;
+  if (GREETING.test(text) || namesDivision(text) || /^\d+[.)] |^[IVX]+\.?$|:\/\//.test(text))
+    return false;
   return type === 'heading' || (type === 'paragraph' && (isLabel(text) || QUESTION.test(text)));
 }

@@ -47,7 +47,9 @@ export function joinWrappedLines(lines, usualWidth) {
   const fitsUsualWidth = breaks.every(([line, next]) => isFull(line, next, usualWidth));
   if (!fitsUsualWidth && isVerse(lines)) return lines;
   // A quotation may be set narrower than the rest.
-  const width = fitsUsualWidth ? usualWidth : (lines.length > 2 && widthShownBy(breaks)) || usualWidth;
+  const width = fitsUsualWidth
+    ? usualWidth
+    : (lines.length > 2 && widthShownBy(breaks)) || usualWidth;
 
   const joined = [{ ...lines[0] }];
   for (const [line, next] of breaks) {

@@ -28,7 +28,8 @@ export function isTable(text) {
   if (!layout) return false;
   const rows = previewRows(text.slice(0, SAMPLE_LENGTH), layout.delimiter, SAMPLE_ROWS);
   const hasLink = (cells) => MAY_BE_LINK.test(cells[layout.columns.link] ?? '');
-  const isOtherRow = (cells) => !hasLink(cells) && (cells.length === 1 || cells.length !== layout.width);
+  const isOtherRow = (cells) =>
+    !hasLink(cells) && (cells.length === 1 || cells.length !== layout.width);
   const strayWords = countWords(rows.filter(isOtherRow).join('\n'));
   const links = rows.filter(hasLink).length;
   return links > 0 && strayWords <= MOST_WORDS_ABOVE_TABLE + MOST_WORDS_PER_LINK * links;

@@ -35,7 +35,9 @@ export function forEachRow(text, { delimiter, looksMerged }, visit) {
   }
 
   function* repair(source, retries) {
-    const [first, ...swallowed] = (source.endsWith('\n') ? source.slice(0, -1) : source).split('\n');
+    const [first, ...swallowed] = (source.endsWith('\n') ? source.slice(0, -1) : source).split(
+      '\n',
+    );
     visit(first.split(delimiter), true);
     if (swallowed.length === 0) return;
     for (const piece of retries < MOST_RETRIES ? [swallowed.join('\n')] : swallowed) {

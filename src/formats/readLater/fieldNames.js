@@ -6,7 +6,8 @@ const LONGEST_NAME = 40;
 const FIELD_NAMES = Object.entries({
   link: `url link href uri address webaddress articleurl originalurl givenurl resolvedurl itemurl
     pageurl sourceurl urls links`,
-  title: 'title articletitle resolvedtitle giventitle itemtitle pagetitle headline name description',
+  title:
+    'title articletitle resolvedtitle giventitle itemtitle pagetitle headline name description',
   date: `timeadded saveddate datesaved savedat savedon dateadded addeddate adddate addedat addedon
     created createdat createdon creationdate datecreated createddate timestamp lastinteractiondate
     added date time saved`,

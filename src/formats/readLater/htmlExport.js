@@ -47,7 +47,8 @@ export function* readHtmlExport(html, collector) {
   function addLink(source) {
     const isInDescription = itemTag === 'dd' && !HAS_DATE.test(source);
     const isAnchor = !itemTag && !/\bhref\s*=/i.test(source);
-    if (isInDescription || isAnchor || (source.includes('place:') && HAS_OWN_SEARCH.test(source))) return;
+    if (isInDescription || isAnchor || (source.includes('place:') && HAS_OWN_SEARCH.test(source)))
+      return;
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
     collector.addArticle((row += 1), readLink, { source, list });
   }

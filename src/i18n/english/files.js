@@ -38,8 +38,7 @@ export default {
   'error.tooManyRows': 'It has more than {most} rows. Split it and import each part.',
   'error.ambiguousDates':
     'The date “{value}” in row {row} could have the day or the month first, and the other dates don’t settle which.',
-  'error.importIsPage':
-    'It is a web page, not an export. To listen to it, add it as a file.',
+  'error.importIsPage': 'It is a web page, not an export. To listen to it, add it as a file.',
   'error.importIsFeed':
     'It is one site’s feed, not a list of sites. To follow the site, paste its address in Add.',
   'error.importIsWorkbook': 'It is a spreadsheet. Save it as CSV and choose that.',
