@@ -6,19 +6,21 @@ import { t } from '../i18n/index.js';
 import { collapseSpaces } from '../text/words.js';
 import { readAttributes } from './article/readAttributes.js';
 import { tidyLabel } from './readLater/labels.js';
+import { exceedsRowLimit, tooManyRows } from './readLater/rowLimit.js';
 import { forEachTag } from './readLater/tags.js';
 
 // Published lists leave quotes and HTML unescaped, so a quote ends a value only where a value can end.
 const QUOTED_VALUE = /=\s*(["'])([^]*?)(?:(\1)(?=\s*(?:[\w:.-]+\s*=|(?:\/?>\s*)?$))|$)/g;
-const HAS_FEED_ADDRESS = /xmlurl\s*=\s*(?:["']\s*)?[^\s"']/i;
+const WELL_FORMED = /^(?:\s+[\w:.-]+="[^"]*"){0,50}\s*\/?>\s*$/;
 const NAME_AND_PASSWORD = /^(https?:\/\/)[^/?#]*@/i;
 const NOT_ALLOWED_IN_XML = /[\ud800-\udfff\ufffe\uffff]/gu;
 
 /** Steps that add each feed of an OPML file, well formed or not, to `collector`. */
 export function* readOpml(xml, collector) {
+  if (yield* exceedsRowLimit(xml, /xmlurl/gi)) throw tooManyRows();
   const openGroups = [];
   let row = 0;
-  let lastFeed = null;
+  let lastFeed = '';
   let isInFeed = false;
   let isWhole = false;
 
@@ -28,40 +30,34 @@ export function* readOpml(xml, collector) {
     isInFeed = false;
     if (tag !== 'outline') return;
 
+    const attributes = readOutlineAttributes(source);
+    const read = (name) => decodeHTMLAttribute(attributes[name] ?? '').trim();
+    const title = read('text') || read('title');
     const group = openGroups[openGroups.length - 1] ?? null;
     const staysOpen = !source.trimEnd().endsWith('/>');
     // Some apps give their folders type="rss" too.
-    if (HAS_FEED_ADDRESS.test(source) || (!staysOpen && readOutline(source).claimsToBeFeed)) {
-      lastFeed = { source, group };
-      collector.addFeed((row += 1), readFeed, lastFeed);
+    const claimsToBeFeed = !staysOpen && /^(?:rss|atom)$/i.test(read('type'));
+    const link = read('xmlurl') || (claimsToBeFeed ? read('url') : '');
+
+    if (!('xmlurl' in attributes) && /xmlurl\s*=/i.test(source)) {
+      collector.addFailure((row += 1), title || source, t('import.unclosedQuote'));
+    } else if (link || claimsToBeFeed) {
+      collector.addFeed((row += 1), { link, title, homeLink: read('htmlurl'), group });
+      lastFeed = title || link;
       isInFeed = staysOpen;
     } else if (staysOpen) {
       if (openGroups.length === MAX_NESTING) throw new AppError('tooDeep');
-      openGroups.push(tidyLabel(readOutline(source).title) || group);
+      openGroups.push(tidyLabel(title) || group);
     }
   });
 
   if (row === 0) throw new AppError('noFeedsListed');
-  const { title, link } = readFeed(lastFeed);
-  if (!isWhole) collector.addFailure(row, title || link, t('import.cutShort'));
+  if (!isWhole) collector.addFailure(row, lastFeed, t('import.cutShort'));
 }
 
-function readFeed({ source, group }) {
-  const { title, link, homeLink } = readOutline(source);
-  if (link || !HAS_FEED_ADDRESS.test(source)) return { title, link, homeLink, group };
-  return { title: title || source, fault: t('import.unclosedQuote') };
-}
-
-function readOutline(source) {
-  const { attributes } = readAttributes(source.replace(QUOTED_VALUE, escapeInnerQuotes));
-  const read = (name) => decodeHTMLAttribute(attributes[name] ?? '').trim();
-  const claimsToBeFeed = /^(?:rss|atom)$/i.test(read('type'));
-  return {
-    title: read('text') || read('title'),
-    link: read('xmlurl') || (claimsToBeFeed ? read('url') : ''),
-    homeLink: read('htmlurl'),
-    claimsToBeFeed,
-  };
+function readOutlineAttributes(source) {
+  const tag = WELL_FORMED.test(source) ? source : source.replace(QUOTED_VALUE, escapeInnerQuotes);
+  return readAttributes(tag).attributes;
 }
 
 function escapeInnerQuotes(_, openingQuote, value, closingQuote) {

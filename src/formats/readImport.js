@@ -8,7 +8,6 @@ import { readOpml } from './opml.js';
 import { findLayout, isTable } from './readLater/csvColumns.js';
 import { readCsvExport } from './readLater/csvExport.js';
 import { isHtmlExport, readHtmlExport } from './readLater/htmlExport.js';
-import { buildImportResult } from './readLater/importResult.js';
 import { readJsonExport } from './readLater/jsonExport.js';
 import { createRowCollector } from './readLater/rowCollector.js';
 import { readZipExport } from './readLater/zipExport.js';
@@ -22,7 +21,7 @@ const XML_START = /^<(?:\?xml|svg)\b/i;
 const EXPORT_NAME = /\.(?:[ct]sv|json|opml)$/i;
 const OLD_OFFICE_SIGNATURE = '\xd0\xcf\x11\xe0';
 // The share of the work that is done once the rows have been found.
-const ROWS_FOUND = 0.25;
+const ROWS_FOUND = 0.9;
 
 /**
  * An OPML file or a read-later export, told apart by content, as:
@@ -39,13 +38,12 @@ export const readImport = (bytes, options) => runSteps(readImportSteps(bytes, op
 export function* readImportSteps(bytes, { dateOrder } = {}) {
   refuseIfLarger(bytes.length, MAX_IMPORT_BYTES);
   refuseOtherKinds(bytes);
-  const collector = createRowCollector();
+  const collector = createRowCollector(dateOrder);
   const finding = isZip(bytes)
     ? readZipExport(bytes, collector, readText)
     : readText(decodeText(bytes), collector);
-  const findCopy = yield* stepsBetween(0, ROWS_FOUND, finding);
-  const building = buildImportResult(collector.rows, { dateOrder, findCopy });
-  return yield* stepsBetween(ROWS_FOUND, 1, building);
+  yield* stepsBetween(0, ROWS_FOUND, finding);
+  return yield* stepsBetween(ROWS_FOUND, 1, collector.finish());
 }
 
 /** Throws, saying what can be added, unless a file that starts with these bytes may be an export. */

@@ -1,11 +1,14 @@
-import { splitLines } from '../shared/lines.js';
+import { MAX_MARKDOWN_LINES } from '../../config/formatLimits.js';
+import { splitIntoRuns, splitLines } from '../shared/lines.js';
 import { forEachInSteps } from '../shared/steps.js';
 
-const USUAL_LENGTH = 4000;
-// Past this, a piece ends wherever it has got to.
-const GREATEST_LENGTH = 16_000;
+// Work is counted in characters. Past the most, a piece ends wherever it has got to.
+const USUAL_WORK = 4000;
+const MOST_WORK = 12_000;
+const WORK_PER_CELL = 4;
 const FENCE = /^ {0,3}(?:`{3,}(?=[^`]*$)|~{3,})/;
-const LINK_DEFINITION = /^ {0,3}(\[[^[\]]{1,100}\]): +[^\s<]\S{0,2000}(?: +["'(].{0,300}["')])? *$/;
+const LINK_DEFINITION = /^ {0,3}(\[[^[\]]{1,100}\]): +\S{1,2000}(?: +["'(].{0,300}["')])? *$/;
+const EMBEDDED_FILE = /;base64,[\w+/=]+/g;
 const LABEL = /\[[^[\]]{1,100}\]/g;
 
 /**
@@ -16,33 +19,46 @@ export function* splitIntoPieces(markdown) {
   const pieces = [];
   const definitions = new Map();
   let piece = '';
+  let work = 0;
   let openFence = '';
-  let followsBlankLine = false;
+  let table = null;
+  let lastLine = '';
 
+  // Code or a table that is cut starts again in the next piece.
   function endPiece() {
     pieces.push(piece);
-    piece = openFence && `${openFence}\n`;
+    piece = openFence ? `${openFence}\n` : (table?.head ?? '');
+    work = 0;
   }
 
-  yield* forEachInSteps(splitLines(markdown), (written) => {
-    const line = written.endsWith('\r') ? written.slice(0, -1) : written;
-    const startsBlock = followsBlankLine && !openFence && /^\S/.test(line);
-    if (piece.length > (startsBlock ? USUAL_LENGTH : GREATEST_LENGTH)) endPiece();
+  function noteOpenBlock(line) {
     const fence = FENCE.exec(line)?.[0].trimStart();
     if (!openFence) openFence = fence ?? '';
     else if (fence?.startsWith(openFence) && line.trim() === fence) openFence = '';
-    const label = !openFence && LINK_DEFINITION.exec(line)?.[1].toLowerCase();
-    if (label && !label.startsWith('[^') && !definitions.has(label)) definitions.set(label, line);
-    followsBlankLine = line.trim() === '';
-
-    let at = 0;
-    while (line.length - at > GREATEST_LENGTH) {
-      const part = upToLastBreak(line.slice(at, at + USUAL_LENGTH));
-      piece += part;
-      at += part.length;
-      endPiece();
+    if (openFence || line.trim() === '') table = null;
+    else if (!table && line.includes('|') && UNDER_TABLE_HEAD.test(line)) {
+      table = { head: `${lastLine}\n${line}\n`, columns: line.split('|').length };
     }
-    piece += `${line.slice(at)}\n`;
+  }
+
+  function noteDefinition(line) {
+    const label = LINK_DEFINITION.exec(line)?.[1].toLowerCase();
+    if (label && !label.startsWith('[^') && !definitions.has(label)) definitions.set(label, line);
+  }
+
+  function addLine(line) {
+    const startsBlock = !openFence && lastLine.trim() === '' && /^\S/.test(line);
+    if (work > (startsBlock ? USUAL_WORK : MOST_WORK)) endPiece();
+    noteOpenBlock(line);
+    if (!openFence) noteDefinition(line);
+    piece += `${line}\n`;
+    work += line.length + WORK_PER_CELL * (table?.columns ?? 1);
+    lastLine = line;
+  }
+
+  yield* forEachInSteps(splitLines(markdown, MAX_MARKDOWN_LINES), (written) => {
+    const line = withoutEmbeddedFiles(written.endsWith('\r') ? written.slice(0, -1) : written);
+    splitIntoRuns(line).forEach(addLine);
   });
   endPiece();
 
@@ -54,10 +70,7 @@ export function* splitIntoPieces(markdown) {
   return { pieces, withDefinitions };
 }
 
-function upToLastBreak(text) {
-  const sentenceEnd = text.lastIndexOf('. ');
-  return text.slice(
-    0,
-    sentenceEnd < 0 ? text.lastIndexOf(' ') + 1 || text.length : sentenceEnd + 2,
-  );
+// Editors export pictures inside the text. Cut into runs, one would be spoken.
+function withoutEmbeddedFiles(line) {
+  return line.includes(';base64,') ? line.replace(EMBEDDED_FILE, ',') : line;
 }

@@ -13,6 +13,7 @@ const OPENING_LENGTH = 4000;
 const TOP_HEADING = /<h1\b[^<>]*>[^]*?<\/h1>/;
 const FOOTNOTE = /^\[\^[^\s\]]{1,40}\]: *(.*(?:\n(?!\[\^).+)*)/gm;
 const FOOTNOTE_MARK = /\[\^\w{1,40}\](?=[\s.,;:)]|\[\^)/g;
+const LINE_END_AFTER_SENTENCE = /(?:[.!?…]["'”’)*]?|\*\*)\r?\n(?=[\p{Lu}"“]|\*\*)/gu;
 
 const marked = new Marked();
 
@@ -27,9 +28,12 @@ export function* readMarkdownSteps(markdown, url) {
 function* toMarkup(markdown) {
   const { pieces, withDefinitions } = yield* stepsBetween(0, 0, splitIntoPieces(markdown));
   const hasFootnotes = markdown.includes('\n[^');
+  // Pasted text may have only a line break between its paragraphs.
+  const hasLinesForParagraphs = !/\n[ \r]*\n/.test(markdown.trim().slice(0, OPENING_LENGTH));
   let html = '';
   for (const [index, piece] of pieces.entries()) {
-    html += parse(withDefinitions(hasFootnotes ? withFootnotesAsMarkup(piece) : piece));
+    const spaced = hasLinesForParagraphs ? piece.replace(LINE_END_AFTER_SENTENCE, '$&\n') : piece;
+    html += parse(withDefinitions(hasFootnotes ? withFootnotesAsMarkup(spaced) : spaced));
     refuseIfLarger(html.length, MAX_PAGE_BYTES);
     yield index / pieces.length;
   }

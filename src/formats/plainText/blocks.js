@@ -1,3 +1,5 @@
+import { MAX_TEXT_BLOCKS, MAX_TEXT_LINES } from '../../config/formatLimits.js';
+import { AppError } from '../../i18n/AppError.js';
 import { splitLines } from '../shared/lines.js';
 import { forEachInSteps, stepsBetween } from '../shared/steps.js';
 import { describeLine, endsSentence, startsInLowerCase } from './lines.js';
@@ -21,7 +23,8 @@ export const isLabel = (text) =>
  * item (with `indent` and `number`), quote, paragraph or lines (whose line breaks are kept).
  */
 export function* findBlocks(text) {
-  const lines = splitLines(text);
+  const lines = splitLines(text, MAX_TEXT_LINES);
+  yield 0;
   const width = findWrapWidth(lines);
   const blocks = [];
   let group = [];
@@ -29,6 +32,9 @@ export function* findBlocks(text) {
   function endGroup() {
     if (group.length > 0) blocks.push(...toBlocks(joinWrappedLines(group, width)));
     group = [];
+    if (blocks.length > MAX_TEXT_BLOCKS) {
+      throw new AppError('tooManyParagraphs', { most: MAX_TEXT_BLOCKS.toLocaleString('en') });
+    }
   }
 
   function addLine(written) {
@@ -46,21 +52,22 @@ export function* findBlocks(text) {
 
 function toBlocks(lines) {
   const blocks = [];
+  const standsAlone = lines.length === 1;
   let shortLines = [];
 
   function endShortLines() {
-    blocks.push(...fromShortLines(shortLines));
+    if (shortLines.length > 0) blocks.push(...fromShortLines(shortLines));
     shortLines = [];
   }
 
   lines.forEach((line, index) => {
-    const { text, marker, isQuote, isRule, isJoined } = line;
+    const { text, marker, number, indent, isQuote, isRule, isJoined } = line;
     const level = underlineLevel(line, lines[index + 1]);
     const isShort = !isJoined && text.length <= LONGEST_SHORT_LINE;
     if (isShort && !level && !marker && !isQuote && !isRule) return shortLines.push(text);
     endShortLines();
     if (level) blocks.push({ type: 'heading', level, text: marker + text });
-    else if (marker) blocks.push({ ...line, type: 'item', standsAlone: lines.length === 1 });
+    else if (marker) blocks.push({ type: 'item', text, marker, number, indent, standsAlone });
     else if (!isRule) blocks.push({ type: isQuote ? 'quote' : 'paragraph', text });
   });
   endShortLines();

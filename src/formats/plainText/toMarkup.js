@@ -1,9 +1,12 @@
 import { escapeUTF8 } from 'entities/escape';
 import { withoutTrailingPunctuation } from '../../text/addresses.js';
-import { forEachInSteps, stepsBetween } from '../shared/steps.js';
+import { splitIntoRuns } from '../shared/lines.js';
+import { stepsBetween } from '../shared/steps.js';
 import { findBlocks } from './blocks.js';
 
 const LINK_OR_EMPHASIS = /(https?:\/\/[^\s<>"“”]{1,2000})|\b_([^_\n]{1,300})_\b|[<&]/g;
+// An item has none here, because it stays open for any list inside it.
+const TAGS = { paragraph: 'p', lines: 'p', quote: 'blockquote' };
 const DEEPEST_LIST = 6;
 
 /** Steps that give plain text as HTML. */
@@ -21,22 +24,29 @@ export function* blocksToMarkup(blocks) {
     while (lists.length > 0 && shouldClose(lists.at(-1))) pieces.push(`</${lists.pop().tag}>`);
   }
 
-  function addItem({ text, indent, number }) {
+  function openItem({ indent, number }) {
     const tag = number === null ? 'ul' : 'ol';
     closeListsWhile((list) => list.indent > indent || (list.indent === indent && list.tag !== tag));
     if (lists.length === 0 || (indent > lists.at(-1).indent + 1 && lists.length < DEEPEST_LIST)) {
       lists.push({ tag, indent });
       pieces.push(`<${tag}>`);
     }
-    pieces.push(number === null ? '<li>' : `<li value="${number}">`, toInline(text));
+    pieces.push(number === null ? '<li>' : `<li value="${number}">`);
   }
 
-  yield* forEachInSteps(blocks, (block) => {
-    if (block.type === 'item') return addItem(block);
-    closeListsWhile(() => true);
-    const tag = { heading: `h${block.level}`, quote: 'blockquote' }[block.type] ?? 'p';
-    pieces.push(`<${tag}>${toInline(block.text).replaceAll('\n', '<br>')}</${tag}>`);
-  });
+  for (let index = 0; index < blocks.length; index += 1) {
+    const block = blocks[index];
+    const tag = block.type === 'heading' ? `h${block.level}` : TAGS[block.type];
+    if (tag) {
+      closeListsWhile(() => true);
+      pieces.push(`<${tag}>`);
+    } else openItem(block);
+    for (const run of splitIntoRuns(block.text)) {
+      pieces.push(toInline(run).replaceAll('\n', '<br>'));
+      yield index / blocks.length;
+    }
+    if (tag) pieces.push(`</${tag}>`);
+  }
   return pieces.join('');
 }
 

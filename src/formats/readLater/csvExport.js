@@ -2,15 +2,18 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { cellAt, createArticleReader } from './articleRow.js';
 import { forEachRow } from './csvRows.js';
-import { tooManyRows } from './rowCollector.js';
+import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
 import { readSavedDate } from './savedDates.js';
 
 // A spreadsheet may save its whole empty sheet below the data, but nothing saves more.
 const MOST_EMPTY_ROWS = 2 ** 20;
+const LINE_WITH_LINK = /:\/\/.*/g;
 
 /** Steps that add each row of a table to `collector`. `layout` is from findLayout. */
 export function* readCsvExport(text, layout, collector) {
   const { delimiter, headerRow, columns } = layout;
+  // An article's text has links on many lines.
+  if (!('text' in columns) && (yield* exceedsRowLimit(text, LINE_WITH_LINK))) throw tooManyRows();
   const readArticle = createArticleReader(layout);
   const looksMerged = (cells) => holdsOtherRows(cells, layout);
   let linkHeading = null;
@@ -29,7 +32,7 @@ export function* readCsvExport(text, layout, collector) {
 
     const fault = findFault(cells, hasStrayQuote, layout);
     if (fault) collector.addFailure(row, cells.join(delimiter), fault);
-    else collector.addArticle(row, readArticle, cells);
+    else collector.addArticle(row, readArticle(cells));
   });
   if (filledRows === 0) throw new AppError('noSavedLinks');
 }

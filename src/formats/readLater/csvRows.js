@@ -3,7 +3,7 @@ import { stepsBetween } from '../shared/steps.js';
 
 // Each try may scan to the end of the file, so after this many the rest is read line by line.
 const MOST_RETRIES = 2;
-const LENGTH_PER_STEP = 32_768;
+const LENGTH_PER_STEP = 16_384;
 const LINE_END = /\r\n?|\n/g;
 
 /** The cells of the first rows of `text`. */

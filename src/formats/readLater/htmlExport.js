@@ -4,6 +4,7 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { readAttributes } from '../article/readAttributes.js';
 import { describeList } from './labels.js';
+import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
 import { forEachTag } from './tags.js';
 
 const OPENING_LENGTH = 16_384;
@@ -16,9 +17,7 @@ const SIGNS_OF_EXPORT = [
 const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
 const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table|\/p)[\s>]/i;
 
-const HAS_DATE = /\b(?:add_date|time_added)\s*=/i;
-// Firefox lists its own searches, such as Most Visited, as place: links.
-const HAS_OWN_SEARCH = /\bhref\s*=\s*["']?place:/i;
+const LISTED_LINK = /<(?:dt|li)>\s*<a\s/gi;
 const LINKDING_ARCHIVE = 'linkding:archived';
 const RUNS_INTO_ATTRIBUTE = /\s\w+=$/;
 const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.ReadingList/i;
@@ -35,6 +34,7 @@ export function isHtmlExport(html) {
  * each heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
  */
 export function* readHtmlExport(html, collector) {
+  if (yield* exceedsRowLimit(html, LISTED_LINK)) throw tooManyRows();
   const opening = html.slice(0, OPENING_LENGTH);
   const app =
     APP_TITLE.exec(opening)?.[1]?.toLowerCase() ?? (/<dl/i.test(opening) ? 'browser' : 'unknown');
@@ -45,12 +45,26 @@ export function* readHtmlExport(html, collector) {
   let row = 0;
 
   function addLink(source) {
-    const isInDescription = itemTag === 'dd' && !HAS_DATE.test(source);
-    const isAnchor = !itemTag && !/\bhref\s*=/i.test(source);
-    if (isInDescription || isAnchor || (source.includes('place:') && HAS_OWN_SEARCH.test(source)))
+    const { attributes, text, isClosed } = readElement(source);
+    const { href = '', tags = '' } = attributes;
+    const date = attributes.add_date ?? attributes.time_added;
+    const isInDescription = itemTag === 'dd' && !date;
+    // Firefox lists its own searches, such as Most Visited, as place: links.
+    if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
+    row += 1;
+    if ((!href && !isClosed) || (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href))) {
+      collector.addFailure(row, text || href || source, t('import.unclosedQuote'));
       return;
+    }
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
-    collector.addArticle((row += 1), readLink, { source, list });
+    collector.addArticle(row, {
+      link: decodeHTMLAttribute(href),
+      title: text,
+      date,
+      isArchived: list.isArchived || tags.includes(LINKDING_ARCHIVE),
+      folder: list.folder,
+      tags: decodeHTMLAttribute(tags.replace(LINKDING_ARCHIVE, '')),
+    });
   }
 
   function openFolder() {
@@ -79,22 +93,6 @@ export function* readHtmlExport(html, collector) {
     }
   });
   if (row === 0) throw new AppError('noSavedLinks');
-}
-
-function readLink({ source, list }) {
-  const { attributes, text, isClosed } = readElement(source);
-  const { href = '', tags = '' } = attributes;
-  if (!isClosed || (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href))) {
-    return { title: text || href || source, fault: t('import.unclosedQuote') };
-  }
-  return {
-    link: decodeHTMLAttribute(href),
-    title: text,
-    date: attributes.add_date ?? attributes.time_added,
-    isArchived: list.isArchived || tags.includes(LINKDING_ARCHIVE),
-    folder: list.folder,
-    tags: decodeHTMLAttribute(tags.replace(LINKDING_ARCHIVE, '')),
-  };
 }
 
 function readElement(source) {

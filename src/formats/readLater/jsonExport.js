@@ -1,11 +1,16 @@
-import { MAX_NESTING } from '../../config/limits.js';
+import { MAX_IMPORT_ROWS, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { createArticleReader } from './articleRow.js';
 import { describeFields } from './fieldNames.js';
 import { parseInPieces } from './jsonPieces.js';
 import { describeList, remembering } from './labels.js';
+import { tooManyRows } from './rowLimit.js';
 
-const VALUES_PER_STEP = 500;
+const VALUES_PER_STEP = 200;
+const SAMPLED_VALUES = 20;
+const MOST_KEYS = 100;
+// No save is written in fewer than twenty characters.
+const LONGEST_UNCOUNTED = 20 * MAX_IMPORT_ROWS;
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
@@ -14,66 +19,92 @@ const isObject = (value) => typeof value === 'object' && value !== null;
  * any depth, and its keys are read as a table's headings are.
  */
 export function* readJsonExport(json, collector) {
+  if (json.length > LONGEST_UNCOUNTED) yield* refuseLongList(json);
   const layoutOfKeys = remembering((keys) => describeLayout(keys.split('\n')));
-  const layoutOf = (object) => layoutOfKeys(Object.keys(object).join('\n'));
+  const layoutOf = (object) => layoutOfKeys(Object.keys(object).slice(0, MOST_KEYS).join('\n'));
+  const hasLink = (value) => isObject(value) && typeof value[layoutOf(value).linkKey] === 'string';
   let row = 0;
   let visited = 0;
   let done = 0;
 
-  function addIfSave(object, list) {
-    const save = layoutOf(object).linkKey ? object : withInnerLink(object);
-    const layout = layoutOf(save);
-    if (!layout.linkKey || isObject(save[layout.linkKey])) return false;
-    collector.addArticle((row += 1), layout.read, { save, list });
+  function addIfSave(object, folder, place) {
+    const { linkKey, textKey, read } = layoutOf(object);
+    if (!linkKey) {
+      const url = innerLinkOf(object);
+      return typeof url === 'string' && addIfSave({ url, ...object }, folder);
+    }
+    if (isObject(object[linkKey])) return false;
+    const article = read(object);
+    article.folder ??= folder;
+    if (article.text && place) article.readTextAgain = createFieldReader(place, textKey);
+    collector.addArticle((row += 1), article);
     return true;
   }
 
-  function* search(parent, list, depth) {
+  function* search(parent, folder, depth, parseAgain) {
     if (depth > MAX_NESTING) throw new AppError('tooDeep');
-    const isListOfSaves = Array.isArray(parent) && parent.slice(0, VALUES_PER_STEP).some(hasLink);
-    for (const value of Object.values(parent)) {
+    const isListOfSaves = Array.isArray(parent) && parent.slice(0, SAMPLED_VALUES).some(hasLink);
+    const values = Object.values(parent);
+    for (let index = 0; index < values.length; index += 1) {
+      const value = values[index];
       if ((visited += 1) % VALUES_PER_STEP === 0) yield done;
-      if (Array.isArray(value)) yield* search(value, list, depth + 1);
-      else if (isObject(value) && !addIfSave(value, list)) {
+      if (Array.isArray(value)) yield* search(value, folder, depth + 1);
+      else if (isObject(value) && !addIfSave(value, folder, parseAgain && { parseAgain, index })) {
         const name = textOf(value[layoutOf(value).titleKey]);
         // Among saves, what has a title but no link and is not a folder is listed as failed.
-        if (isListOfSaves && name && !value.children) addIfSave({ ...value, url: '' }, list);
-        else yield* search(value, name ? describeList(name, 'browser') : list, depth + 1);
+        if (isListOfSaves && name && !value.children) addIfSave({ title: name, url: '' });
+        else yield* search(value, describeList(name, 'browser').folder ?? folder, depth + 1);
       }
     }
   }
 
-  const hasLink = (value) => isObject(value) && typeof value[layoutOf(value).linkKey] === 'string';
-
-  for (const piece of parseInPieces(json)) {
-    yield (done = piece.done);
-    yield* search(piece.value, null, 0);
-    if (row === 0 && !Array.isArray(piece.value)) addIfSave(piece.value, null);
+  for (const { value, parseAgain, done: fraction } of parseInPieces(json)) {
+    yield (done = fraction);
+    if (isOneSave(value)) addIfSave(value, null);
+    else yield* search(Array.isArray(value.items) ? value.items : value, null, 0, parseAgain);
   }
   if (row === 0) throw new AppError('noLinksInJson');
+
+  // An object around the saves may have a link too, to the account or the app.
+  function isOneSave(value) {
+    const listsSaves = (field) => Array.isArray(field) && hasLink(field[0]);
+    return !Array.isArray(value) && hasLink(value) && !Object.values(value).some(listsSaves);
+  }
+}
+
+// Parsing a list takes a fraction of the time that reading its saves does.
+function* refuseLongList(json) {
+  if (!/^\s*\[/.test(json)) return;
+  let length = 0;
+  for (const { value } of parseInPieces(json)) {
+    if ((length += value.length) > MAX_IMPORT_ROWS) throw tooManyRows();
+    yield 0;
+  }
+}
+
+function createFieldReader({ parseAgain, index }, key) {
+  return () => textOf(parseAgain()[index][key]);
 }
 
 // Karakeep, and readers that follow Google Reader's layout, keep the link one level down.
-function withInnerLink(object) {
+function innerLinkOf(object) {
   const inner = object.canonical?.[0] ?? object.alternate?.[0] ?? object.content;
-  const url = inner?.href ?? inner?.url;
-  return url ? { ...object, url } : object;
+  return inner?.href ?? inner?.url;
 }
 
 function describeLayout(keys) {
   const fields = describeFields(keys);
+  const { link, title, text } = fields.columns;
   const readArticle = createArticleReader(fields);
   const usedColumns = Object.values(fields.columns);
 
-  function read({ save, list }) {
+  function read(save) {
     const cells = [];
-    for (const column of usedColumns) cells[column] = textOf(save[keys[column]]);
-    const article = readArticle(cells);
-    article.folder ??= list?.folder ?? null;
-    return article;
+    usedColumns.forEach((column) => (cells[column] = textOf(save[keys[column]])));
+    return readArticle(cells);
   }
 
-  return { linkKey: keys[fields.columns.link], titleKey: keys[fields.columns.title], read };
+  return { linkKey: keys[link], titleKey: keys[title], textKey: keys[text], read };
 }
 
 /** A value as a table's cell would have it. Tags, authors and folders may be named objects. */

@@ -6,7 +6,7 @@ const OBJECT_PER_LINE = /\}\s*\n\{/g;
 
 /**
  * Yields `{ value, done }` for a JSON text, where `done` is the fraction read. A long list of objects
- * comes as several shorter lists, because JSON.parse can't be paused.
+ * comes as several shorter lists, because JSON.parse can't be paused. Each has `parseAgain()`.
  */
 export function* parseInPieces(json) {
   const [opening, objectStart] = LIST_OF_OBJECTS.exec(json) ?? [];
@@ -24,15 +24,21 @@ export function* parseInPieces(json) {
   while (start < json.length) {
     const cut = json.indexOf(separator, start + length);
     const end = cut < 0 ? json.length : cut;
-    const piece = json.slice(start, end).trimEnd();
-    const value = parse(cut < 0 ? `[${piece}` : `[${piece}null]`);
+    const parseAgain = createListParser(json, start, end);
+    const value = parseAgain();
     if (value) {
-      yield { value, done: end / json.length };
+      yield { value, parseAgain, done: end / json.length };
       start = end;
       length = LENGTH_PER_PIECE;
     } else if (cut < 0) throw new AppError('damagedJson');
     else length = (end - start) * 2;
   }
+}
+
+function createListParser(json, start, end) {
+  if (end === json.length) return () => parse(`[${json.slice(start)}`);
+  // The piece ends with a comma, so something has to follow it.
+  return () => parse(`[${json.slice(start, end)}null]`)?.slice(0, -1);
 }
 
 function parse(json) {

@@ -40,7 +40,8 @@ export function readSavedDate(written, order) {
 }
 
 /**
- * Reads the dates of one import, once every one has been shown to `note(date)`.
+ * Reads the dates of one import.
+ * - `note(date)` must see each one. If it gives false, ask about that date only after the last.
  * - `isRounded(date)` is true for a timestamp that a spreadsheet cut to 1.6E+09. That is exact only
  *   in a file that writes its other timestamps to the last digit in the same form.
  * - `read({ row, date, usualDateOrder })` takes 03/04/2025 in the `chosenOrder`, else in the order
@@ -51,8 +52,12 @@ export function createDateReader(chosenOrder) {
   let keepsDigits = false;
 
   function note(date) {
-    keepsDigits ||= EXPONENT_FORM.exec(date)?.[1]?.length >= DECIMALS_TO_THE_SECOND;
-    if (!NEEDS_NO_ORDER.test(date)) shownOrders.add(dateOrderOf(date));
+    if (NEEDS_NO_ORDER.test(date)) return true;
+    const exponentForm = EXPONENT_FORM.exec(date);
+    keepsDigits ||= exponentForm?.[1]?.length >= DECIMALS_TO_THE_SECOND;
+    const order = chosenOrder ?? dateOrderOf(date);
+    shownOrders.add(order);
+    return !exponentForm && order !== 'either';
   }
 
   function orderFor({ row, date, usualDateOrder }) {

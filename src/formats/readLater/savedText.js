@@ -9,16 +9,25 @@ const LONGEST_NOTICE = 500;
 
 /**
  * If the export carries an article's text, a function that gives steps to its content. The text is
- * in the entry, or in a file beside it that `findCopy(name)` gives the reader of.
+ * in a file beside the list, which `findCopy(copyName)` gives the reader of, or else it is `text`.
+ * Where `readTextAgain()` can give that later, it is not kept.
  */
-export function findContentReader({ text, copyName }, url, findCopy) {
+export function findContentReader({ text, readTextAgain, copyName }, url, findCopy) {
   const readCopy = copyName && findCopy?.(copyName);
-  if (!readCopy && !isArticleText(text)) return null;
+  if (readCopy) return fromCopy(readCopy, url);
+  if (!isArticleText(text)) return null;
+  return readTextAgain ? () => readSaved(readTextAgain(), url) : readSaved.bind(null, text, url);
+}
+
+function fromCopy(readCopy, url) {
   return function* readContent() {
-    const saved = readCopy ? yield* readCopy() : text;
-    const isMarkup = TAG.test(saved.slice(0, OPENING_LENGTH));
-    return yield* readMarkupSteps(isMarkup ? saved : yield* plainTextToMarkup(saved), url);
+    return yield* readSaved(yield* readCopy(), url);
   };
+}
+
+function* readSaved(text, url) {
+  const isMarkup = TAG.test(text.slice(0, OPENING_LENGTH));
+  return yield* readMarkupSteps(isMarkup ? text : yield* plainTextToMarkup(text), url);
 }
 
 function isArticleText(text = '') {

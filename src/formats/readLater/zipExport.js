@@ -15,14 +15,16 @@ const FEED_LIST = /\.opml$/i;
 const KINDS_OF_LIST = [/\.[ct]sv$/i, /^(?!(?:.*\/)?content\/).*\.(?:html?|xml)$/i, /\.json$/i];
 const LIMIT_CODES = ['tooManyRows', 'tooDeep'];
 
-/**
- * Steps that pass each export in a ZIP to `readText(text, collector)`. They give `findCopy(name)`:
- * for the page of that name in the ZIP, if there is one, a function that gives steps to its text.
- */
+/** Steps that pass each export in a ZIP to the steps of `readText(text, collector)`. */
 export function* readZipExport(bytes, collector, readText) {
   const { lists, pages } = yield* stepsBetween(0, 0, sortEntries(bytes));
   const refusals = [];
   let unpackedSize = 0;
+
+  function findCopy(name) {
+    const page = pages.get(PAGE_FILE.exec(name)?.[1] ?? name);
+    return page?.size > 0 ? () => unpackPage(bytes, page) : null;
+  }
 
   function* readParts(parts) {
     unpackedSize += parts.reduce((sum, { size }) => sum + size, 0);
@@ -31,7 +33,7 @@ export function* readZipExport(bytes, collector, readText) {
     for (const [index, part] of inOrder(parts).entries()) {
       const [from, half, to] = [0, 0.5, 1].map((share) => (index + share) / parts.length);
       const text = decodeText(yield* stepsBetween(from, half, unpackEntry(bytes, part)));
-      collector.startPart(parts.length > 1 ? part.name : '');
+      collector.startPart(parts.length > 1 ? part.name : '', findCopy);
       try {
         yield* stepsBetween(half, to, readText(text, collector));
       } catch (error) {
@@ -49,16 +51,12 @@ export function* readZipExport(bytes, collector, readText) {
   }
 
   for (const kind of KINDS_OF_LIST) {
-    if (collector.rows.length === 0) yield* readParts(lists.get(kind));
+    if (collector.isEmpty()) yield* readParts(lists.get(kind));
   }
   yield* stepsBetween(1, 1, readParts(lists.get(FEED_LIST)));
-  if (collector.rows.length === 0) {
+  if (collector.isEmpty()) {
     throw refusals.find(({ code }) => code === 'noSavedLinks') ?? new AppError('noExportInZip');
   }
-  return (name) => {
-    const page = pages.get(PAGE_FILE.exec(name)?.[1] ?? name);
-    return page?.size > 0 ? () => unpackPage(bytes, page) : null;
-  };
 }
 
 function* sortEntries(bytes) {

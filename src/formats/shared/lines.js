@@ -1,9 +1,25 @@
-import { MAX_TEXT_LINES } from '../../config/formatLimits.js';
 import { AppError } from '../../i18n/AppError.js';
 
-/** The lines of a text. Each may keep a carriage return at its end. */
-export function splitLines(text) {
-  const lines = text.split(text.includes('\n') ? '\n' : '\r', MAX_TEXT_LINES + 1);
-  if (lines.length <= MAX_TEXT_LINES) return lines;
-  throw new AppError('tooManyLines', { most: MAX_TEXT_LINES.toLocaleString('en') });
+const LONGEST_RUN = 8000;
+
+/** The lines of a text, which is refused if it has more than `most`. A line may end with a "\r". */
+export function splitLines(text, most) {
+  const lines = text.trimEnd().split(text.includes('\n') ? '\n' : '\r', most + 1);
+  if (lines.length > most) throw new AppError('tooManyLines', { most: most.toLocaleString('en') });
+  return lines;
+}
+
+/** A text in runs that are each quick to work on, cut between sentences or words. Most are one run. */
+export function splitIntoRuns(text) {
+  const runs = [];
+  let at = 0;
+  while (text.length - at > LONGEST_RUN) {
+    const longest = text.slice(at, at + LONGEST_RUN);
+    const gap = longest.includes('. ') ? longest.lastIndexOf('. ') + 1 : longest.lastIndexOf(' ');
+    const length = gap + 1 || LONGEST_RUN;
+    runs.push(longest.slice(0, length));
+    at += length;
+  }
+  runs.push(text.slice(at));
+  return runs;
 }
