@@ -48,7 +48,9 @@ export function* readImportSteps(bytes, { dateOrder } = {}) {
 
 /** Throws, saying what can be added, unless a file that starts with these bytes may be an export. */
 export function refuseOtherKinds(opening) {
-  if (isZip(opening) || detectFormat(opening)?.type.startsWith('text/')) return;
+  const format = detectFormat(opening);
+  if (format && !format.type.startsWith('text/')) throw new AppError('importIsDocument');
+  if (format || isZip(opening)) return;
   const isOffice = String.fromCharCode(...opening.subarray(0, 4)) === OLD_OFFICE_SIGNATURE;
   throw new AppError(isOffice ? 'importIsOfficeFile' : 'unknownFileKind');
 }

@@ -1,8 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { MEGABYTE } from '../../src/config/limits.js';
+import { epubFile } from '../support/epubFile.js';
 import { pdfFile } from '../support/pdfFile.js';
 import { newScratchPath } from '../support/scratch.js';
+import { claimingSize, zip } from '../support/zipFile.js';
 
 const megabytesOf = (text, megabytes) => text.repeat((megabytes * MEGABYTE) / text.length);
 const feedOf = (content) => `<rss><channel>${content}</channel></rss>`;
@@ -29,6 +31,21 @@ test.each([
   ['pdf', '100 MB', () => `%PDF-1.7\n${megabytesOf(' ', 101)}`],
   ['pdf', '2000-page', () => pdfFile({ pages: Array(2001).fill('Words.') })],
   ['import', '200,000 rows', () => `url\n${'https://a.example/\n'.repeat(200_001)}`],
+  [
+    'import',
+    '200,000 rows',
+    () => JSON.stringify(Array(200_001).fill({ url: 'https://a.example/' })),
+  ],
+  ['import', '100 MB', () => claimingSize(zip({ 'a.csv': 'url' }), 199 * MEGABYTE)],
+  ['file', '6 MB', () => megabytesOf('Words. ', 7)],
+  ['file', '200,000 lines', () => 'Words.\n'.repeat(200_001)],
+  ['file', '50,000 paragraphs', () => 'Words.\n\n'.repeat(50_001)],
+  ['file', '2 MB', () => megabytesOf('Some **words**. ', 3)],
+  ['file', '50,000 lines', () => '# Words\n'.repeat(50_001)],
+  ['file', 'too deeply', () => `# Words\n${'>'.repeat(50_000)}`],
+  ['file', '50 MB', () => Buffer.concat([epubFile({ pages: {} }), Buffer.alloc(50 * MEGABYTE)])],
+  ['file', '10 MB', () => epubFile({ pages: { one: megabytesOf('<p>Words.</p>', 11) } })],
+  ['file', '75,000 paragraphs', () => epubFile({ pages: { one: '<p>A</p>'.repeat(75_001) } })],
 ])('a %s past a limit is refused with "%s"', (kind, words, make) => {
   expect(inspectUnderCaps(kind, make()).error).toContain(words);
 });

@@ -42,11 +42,27 @@ test.each([
 test('a feed listed in two folders is one feed', () => {
   const again = '<outline xmlUrl="http://www.example.org/feed/" htmlUrl="https://example.org/"/>';
   expect(read(opml(NEXT + again))).toEqual({
-    feeds: [{ url: 'https://example.org/feed', title: 'Next', homeUrl: 'https://example.org/' }],
+    feeds: [
+      {
+        url: 'https://example.org/feed',
+        title: 'Next',
+        homeUrl: 'https://example.org/',
+        group: null,
+      },
+    ],
     articles: [],
     duplicates: 1,
     failed: [],
   });
+});
+
+test('a feed’s group is its innermost folder', () => {
+  const feed = (name, end = '/>') => `<outline xmlUrl="${FEED}/${name}"${end}`;
+  const { feeds } = read(
+    opml(`<outline text="Birds">${feed('a', '></outline>')}
+      <outline title="Owls">${feed('b')}</outline><outline text="Empty"/>${feed('c')}</outline>${feed('d')}`),
+  );
+  expect(feeds.map(({ group }) => group)).toEqual(['Birds', 'Owls', 'Birds', null]);
 });
 
 test('lists the entries it can’t use', () => {
@@ -86,14 +102,35 @@ describe('writeOpml', () => {
     const xml = writeOpml([site]);
     expect(xml).toContain('text="A &amp; &lt;b&gt; &quot;c&quot; 🦉"');
     expect(read(xml).feeds).toEqual([
-      { url: site.feedUrl, title: 'A & <b> "c" 🦉', homeUrl: site.homeUrl },
+      { url: site.feedUrl, title: 'A & <b> "c" 🦉', homeUrl: site.homeUrl, group: null },
     ]);
+  });
+
+  test('nests sites in their groups', () => {
+    const sites = ['Q & A', null, 'Q & A'].map((groupName, index) => ({
+      feedUrl: `${FEED}/${index}`,
+      groupName,
+    }));
+    expect(read(writeOpml(sites)).feeds).toMatchObject([
+      { url: `${FEED}/0`, group: 'Q & A' },
+      { url: `${FEED}/2`, group: 'Q & A' },
+      { url: `${FEED}/1`, group: null },
+    ]);
+  });
+
+  test('leaves out a name and password', () => {
+    const address = 'https://sam:p@ss@example.com/feed';
+    const xml = writeOpml([{ title: '', feedUrl: address, homeUrl: address }]);
+    expect(xml).not.toMatch(/sam|@/);
+    expect(read(xml).feeds[0].url).toBe(FEED);
   });
 
   test('any title survives the round trip', () => {
     const survives = property(string({ maxLength: 40 }), (title) => {
       const { feeds } = read(writeOpml([{ title, feedUrl: FEED, homeUrl: null }]));
-      expect(feeds).toEqual([{ url: FEED, title: collapseSpaces(title), homeUrl: null }]);
+      expect(feeds).toEqual([
+        { url: FEED, title: collapseSpaces(title), homeUrl: null, group: null },
+      ]);
     });
     assert(survives, { seed: 7, numRuns: 300, examples: [['&amp;'], ['<!-- " xmlUrl="']] });
   });

@@ -15,10 +15,11 @@ test.each([
   ],
   ['<?xml version="1.0"?><rss version="2.0"><channel></channel></rss>', 'importIsFeed'],
   ['{"version": "https://jsonfeed.org/version/1.1", "items": []}', 'importIsFeed'],
-  ['[{"url": "https://example.com/"}]', 'importIsJson'],
-  ['%PDF-1.7\n', 'importIsPdf'],
-  ['<svg></svg>', 'notAnExport'],
-  ['GIF89a\0\0', 'notAnExport'],
+  ['{"name": "earleaf", "scripts": {}}', 'noLinksInJson'],
+  ['[{"url": "https://example.com/"}, {"url": "ht', 'damagedJson'],
+  ['%PDF-1.7\n', 'importIsDocument'],
+  ['<svg></svg>', 'unknownFileKind'],
+  ['GIF89a\0\0', 'unknownFileKind'],
 ])('refuses %j as %s', (file, code) => {
   expect(refusalOf(file).code).toBe(code);
 });

@@ -6,6 +6,7 @@ import { cutIntoPassages, describePassage } from './passages.js';
 const REACH = 80;
 // Anything longer that has no name, or that is named like a title page, is there to be read.
 const LONGEST_OPENING = 1500;
+const LONGEST_NOTICE = 10_000;
 const DECLARED_START = /\b(?:bodymatter|text|start)\b/;
 
 /**
@@ -40,24 +41,31 @@ function isNotice({ part, isContents, proseIndex }) {
 /** The index of the passage where the body starts. */
 function findStart(passages) {
   const declared = passages.findIndex(({ types }) => DECLARED_START.test(types));
-  let start = 0;
+  const firstChapter = passages.findIndex(({ part, title }) => part === Part.BODY && title);
+  let earliest = 0;
   for (const [index, passage] of passages.entries()) {
     const { part, title, types, length, hasSentence, proseIndex } = passage;
-    const isShort = length <= LONGEST_OPENING;
     if (part === Part.BODY) return index;
-    if (isNotice(passage) || part === Part.CREDITS || (part === Part.OPENING && isShort)) {
-      start = index + 1;
-      continue;
+    const isListed = title !== '' || index === declared;
+    const hasText = proseIndex >= 0 || (hasSentence && isListed);
+    const comesBeforeBody =
+      index < declared || types.includes('frontmatter') || (!isListed && index < firstChapter);
+    if (isFrontMatter(passage)) earliest = index + 1;
+    else if (length > LONGEST_OPENING || (hasText && !comesBeforeBody)) {
+      const isDeclared = declared >= earliest && declared <= index;
+      return isDeclared ? declared : findLeadIn(passages, index, earliest);
     }
-    const hasText = proseIndex >= 0 || (hasSentence && (title !== '' || index === declared));
-    const isDeclaredFront = index < declared || types.includes('frontmatter');
-    if (!isShort || (hasText && !isDeclaredFront))
-      return index === declared ? index : findLeadIn(passages, index, start);
   }
-  // A book so slight that none of it stands out as the body.
-  return Math.max(
-    0,
-    passages.findIndex(({ part, length }) => !part && length > 0),
+  // The book is so slight that none of it stands out as the body.
+  const first = passages.findIndex(({ part, length }) => !part && length > 0);
+  return Math.max(0, first);
+}
+
+function isFrontMatter(passage) {
+  const { part, length, proseIndex } = passage;
+  if (part === Part.OPENING) return length <= LONGEST_OPENING;
+  return (
+    (isNotice(passage) || part === Part.CREDITS) && (length <= LONGEST_NOTICE || proseIndex < 0)
   );
 }
 

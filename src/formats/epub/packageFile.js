@@ -39,7 +39,12 @@ export function* readPackageFile(archive) {
     findItem(({ properties }) => lists(properties, 'cover-image')) ??
     findItem(({ isPicture, id }) => isPicture && id === coverId) ??
     findItem(({ isPicture, id, href }) => isPicture && /(?<![a-z])cover/i.test(`${id} ${href}`));
-  const ordered = findAll(spine, 'itemref').map(({ attributes }) => items.get(attributes.idref));
+  // Some books list a file again for each place in it.
+  const inOrder = new Map();
+  for (const { attributes } of findAll(spine, 'itemref')) {
+    const item = items.get(attributes.idref);
+    if (item) inOrder.set(item.path, item);
+  }
 
   return {
     ...readMetadata(metadata),
@@ -47,7 +52,7 @@ export function* readPackageFile(archive) {
     nav: findItem(({ properties }) => lists(properties, 'nav'))?.path,
     ncx: (items.get(spine?.attributes.toc) ?? findItem(({ type }) => type.includes('dtbncx')))
       ?.path,
-    spine: [...new Set(ordered)].filter(Boolean),
+    spine: [...inOrder.values()],
     guide: findAll(root, 'reference').map(({ attributes: { type = '', href } }) => ({
       type,
       ...resolveTarget(href, packagePath),

@@ -7,6 +7,7 @@ const USUAL_WORK = 4000;
 const MOST_WORK = 12_000;
 const WORK_PER_CELL = 4;
 const FENCE = /^ {0,3}(?:`{3,}(?=[^`]*$)|~{3,})/;
+const UNDER_TABLE_HEAD = /^[ |:]*-[ |:-]*$/;
 const LINK_DEFINITION = /^ {0,3}(\[[^[\]]{1,100}\]): +\S{1,2000}(?: +["'(].{0,300}["')])? *$/;
 const EMBEDDED_FILE = /;base64,[\w+/=]+/g;
 const LABEL = /\[[^[\]]{1,100}\]/g;

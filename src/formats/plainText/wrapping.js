@@ -34,7 +34,8 @@ function widthShownBy(breaks) {
   const width = widths[Math.floor(widths.length * 0.9)] ?? 0;
   if (width < NARROWEST_WRAP || width > WIDEST_WRAP) return 0;
   const full = midSentence.filter(([line, next]) => isFull(line, next, width));
-  return full.length >= midSentence.length * 0.75 ? width : 0;
+  const tooLong = breaks.filter(([line]) => line.width * FULL_FRACTION > width);
+  return full.length >= midSentence.length * 0.75 && tooLong.length < full.length / 2 ? width : 0;
 }
 
 /**

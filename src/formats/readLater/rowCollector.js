@@ -97,7 +97,7 @@ function findFault(link, url) {
 }
 
 function describeRow(part, words) {
-  return [part, excerpt(words.trim(), LONGEST_VALUE)].filter(Boolean).join(': ');
+  return [part.name, excerpt(words.trim(), LONGEST_VALUE)].filter(Boolean).join(': ');
 }
 
 function addOrMerge(byAddress, item, merge) {

@@ -41,6 +41,8 @@ export default {
   'error.importIsPage': 'It is a web page, not an export. To listen to it, add it as a file.',
   'error.importIsFeed':
     'It is one site’s feed, not a list of sites. To follow the site, paste its address in Add.',
+  'error.importIsDocument':
+    'It is a PDF or a book, not an export. To listen to it, add it as a file.',
   'error.importIsWorkbook': 'It is a spreadsheet. Save it as CSV and choose that.',
   'error.importIsOfficeFile':
     'It is an Office file. Save a document as PDF, EPUB or plain text, or a spreadsheet as CSV, and choose that.',

@@ -11,7 +11,7 @@ test.each([
   [
     'Pocket',
     `title,url,time_added,tags,status\nOwls,${LINK},1700000000,a|b,archive`,
-    { isArchived: true },
+    { isArchived: true, tags: ['a', 'b'] },
   ],
   [
     'Instapaper',
@@ -46,7 +46,7 @@ test.each([
   [
     'wallabag',
     `Title;URL;Content;"MIME Type";"Creation date"\nOwls;${LINK};"<html><a href=""https://example.org/"">a; b</a>";text/html;14/11/2023 22:13:20`,
-    {},
+    { readContent: expect.any(Function) },
   ],
   ['a table with no header', `Owls,${LINK},1700000000`, {}],
   ['a table in another language', `Titel;Adresse;Datum\nOwls;${LINK};14.11.2023 22:13:20`, {}],
@@ -89,7 +89,7 @@ describe('a table as people save it', () => {
     expect(read(file)).toMatchObject({
       articles: [
         article('1,2', 'Owls, "barn"; café', SAVED),
-        article('wrens', 'Wrens', null, { isArchived: true }),
+        article('wrens', 'Wrens', null, { isArchived: true, tags: ['a', 'b'] }),
       ],
       failed: [],
     });
@@ -97,6 +97,27 @@ describe('a table as people save it', () => {
 
   test('gives a result or a refusal however it is damaged', () =>
     expectResultOrRefusal(bytesOf(clean), read));
+});
+
+test.each([
+  'barn owls|night',
+  'barn owls, night, night',
+  '["barn owls","night"]',
+  "['barn owls', 'night']",
+])('reads the tags in %s', (tags) => {
+  expect(read(Papa.unparse([{ url: LINK, tags }])).articles[0].tags).toEqual([
+    'barn owls',
+    'night',
+  ]);
+});
+
+test.each(['\n', '\r\n', '\r'])('cells of many lines survive in a long file with %j', (newline) => {
+  const rows = Array.from({ length: 300 }, (_, index) => ({
+    url: `${LINK}/${index}`,
+    note: `a, "b"${newline}`.repeat(index === 7 ? 20_000 : 50),
+    title: `Owl ${index}`,
+  }));
+  expect(titlesOf(read(Papa.unparse(rows, { newline })))).toEqual(rows.map(({ title }) => title));
 });
 
 test('reads a plain list of links, commas and all', () => {

@@ -27,7 +27,7 @@ test('reads a browser’s bookmarks into their innermost folders', () => {
       article('a?b=1&copy=2&d=3', 'Q & A', SAVED),
       article('owls', 'Owls', SAVED, { folder: 'Night' }),
       article('wrens', 'Wrens', null, { folder: 'Birds' }),
-      article('done', 'Done', null, { isArchived: true }),
+      article('done', 'Done', null, { isArchived: true, tags: ['a>b'] }),
     ],
     failed: [],
   });

@@ -1,4 +1,5 @@
 import { readImport } from '../../../src/formats/readImport.js';
+import { runSteps } from '../../../src/text/steps.js';
 
 export const bytesOf = (file) => (typeof file === 'string' ? new TextEncoder().encode(file) : file);
 
@@ -22,6 +23,9 @@ export function article(path, title, saved, rest) {
     savedAt,
     isArchived: false,
     folder: null,
+    tags: [],
     ...rest,
   };
 }
+
+export const savedTextOf = ({ readContent }) => readContent && runSteps(readContent()).text;

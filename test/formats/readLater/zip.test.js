@@ -1,23 +1,12 @@
-import { Zip, ZipDeflate, zipSync } from 'fflate';
-import { MAX_UNPACKED_BYTES } from '../../../src/config/limits.js';
+import { Zip, ZipDeflate } from 'fflate';
+import { MAX_IMPORT_BYTES } from '../../../src/config/limits.js';
 import { t } from '../../../src/i18n/index.js';
 import { expectResultOrRefusal } from '../../support/damage.js';
-import { bytesOf, read, refusalOf } from './importing.js';
+import { claimingSize, zip } from '../../support/zipFile.js';
+import { bytesOf, read, refusalOf, savedTextOf } from './importing.js';
 
 const part = (...titles) =>
   ['title,url', ...titles.map((title) => `${title},https://example.com/${title}`)].join('\n');
-
-function zip(files, options) {
-  const entries = Object.entries(files).map(([name, text]) => [name, bytesOf(text)]);
-  return zipSync(Object.fromEntries(entries), { mtime: '2025-03-04T12:00', ...options });
-}
-
-function claimingSize(bytes, size) {
-  const copy = Buffer.from(bytes);
-  copy.writeUInt32LE(size, 22);
-  copy.writeUInt32LE(size, copy.lastIndexOf('PK\x01\x02') + 24);
-  return copy;
-}
 
 const POCKET = zip({
   'part_000001.csv': `${part('B', 'C')}\nNote,`,
@@ -45,6 +34,35 @@ test('reads a ZIP that was written as a stream', () => {
   expect(read(Buffer.concat(chunks)).articles).toMatchObject([{ title: 'A' }]);
 });
 
+test('reads Omnivore’s lists in order, with the text of each article', () => {
+  const list = (slug, state) =>
+    JSON.stringify([
+      { slug, title: slug, description: 'About', url: `https://example.com/${slug}`, state },
+    ]);
+  const { articles, failed } = read(
+    zip({
+      'metadata_100_to_120.json': list('wrens', 'Active'),
+      'metadata_20_to_40.json': list('owls', 'Archived'),
+      'content/owls.html': '<div id="readability-page-1"><p>Owls hunt at night.</p></div>',
+      'highlights/owls.md': '> at night',
+    }),
+  );
+  expect(articles).toMatchObject([
+    { title: 'owls', isArchived: true },
+    { title: 'wrens', isArchived: false },
+  ]);
+  expect(articles.map(savedTextOf)).toEqual(['Owls hunt at night.', undefined]);
+  expect(failed).toEqual([]);
+});
+
+test('a browser’s history is not imported with its bookmarks', () => {
+  const file = zip({
+    'Bookmarks.html': '<dl><dt><a href="https://example.com/a">A</a></dl>',
+    'History.json': '{"history": [{"url": "https://example.com/b"}]}',
+  });
+  expect(read(file).articles).toMatchObject([{ title: 'A' }]);
+});
+
 test('lists a part that can’t be read, and keeps the others', () => {
   expect(read(zip({ 'a.csv': 'tag,uses\nbirds,3', 'b.csv': part('B') }))).toMatchObject({
     articles: [{ title: 'B' }],
@@ -54,6 +72,7 @@ test('lists a part that can’t be read, and keeps the others', () => {
 
 test.each([
   ['a workbook', zip({ 'xl/workbook.xml': '<workbook/>' }), 'importIsWorkbook'],
+  ['a Word file', zip({ '[Content_Types].xml': '<Types/>' }), 'importIsOfficeFile'],
   ['one with no export', zip({ 'owl.jpg': 'x', 'page.html': '<html><p>Hello' }), 'noExportInZip'],
   ['an empty one', zip({}), 'noExportInZip'],
   ['one cut short', POCKET.subarray(0, 200), 'damagedZip'],
@@ -69,7 +88,7 @@ test.each([
   ],
   [
     'one too large to unpack',
-    claimingSize(zip({ 'a.csv': part('A') }, { level: 0 }), MAX_UNPACKED_BYTES + 1),
+    claimingSize(zip({ 'a.csv': part('A') }, { level: 0 }), MAX_IMPORT_BYTES + 1),
     'tooLarge',
   ],
 ])('refuses %s', (_, file, code) => {
