@@ -80,5 +80,6 @@ function readText(text, collector) {
   if (feedTag) throw new AppError('importIsFeed');
   if (isHtmlExport(text)) return readHtmlExport(text, collector);
   if (knownTag || /^<!doctype/i.test(opening)) throw new AppError('importIsPage');
+  if (opening.split('\n').some((line) => JSON_START.test(line))) throw new AppError('damagedJson');
   throw new AppError(opening.startsWith('<') ? 'unknownFileKind' : 'noLinkColumn');
 }

@@ -71,7 +71,7 @@ function* hasEncryptedText(archive, spine) {
   return spine.some(({ path }) => encrypted.has(path));
 }
 
-/** Gives the book's contents as sections, and uses them to silence what is not its body. */
+/** Steps that give the book's contents as sections, and use them to silence what is not its body. */
 function* applyContents(archive, book, { content, chapters, blockIndexOf }) {
   const { entries, landmarks } = yield* readContents(archive, book);
   const marks = chapters.map(({ index, path, types }) => ({ index, path, types }));

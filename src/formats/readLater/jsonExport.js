@@ -58,18 +58,19 @@ export function* readJsonExport(json, collector) {
     }
   }
 
-  for (const { value, parseAgain, done: fraction } of parseInPieces(json)) {
-    yield (done = fraction);
-    if (isOneSave(value)) addIfSave(value, null);
-    else yield* search(Array.isArray(value.items) ? value.items : value, null, 0, parseAgain);
+  // Beside its lists, the object around the saves may have links to the account or the app.
+  function* searchOutermost(object) {
+    const lists = Object.values(object).filter(Array.isArray);
+    yield* search(lists, null, 0);
+    if (row === 0 && !addIfSave(object, null)) yield* search(object, null, 0);
+  }
+
+  for (const piece of parseInPieces(json)) {
+    yield (done = piece.done);
+    if (Array.isArray(piece.value)) yield* search(piece.value, null, 0, piece.parseAgain);
+    else yield* searchOutermost(piece.value);
   }
   if (row === 0) throw new AppError('noLinksInJson');
-
-  // An object around the saves may have a link too, to the account or the app.
-  function isOneSave(value) {
-    const listsSaves = (field) => Array.isArray(field) && hasLink(field[0]);
-    return !Array.isArray(value) && hasLink(value) && !Object.values(value).some(listsSaves);
-  }
 }
 
 // Parsing a list takes a fraction of the time that reading its saves does.
@@ -82,6 +83,7 @@ function* refuseLongList(json) {
   }
 }
 
+// A text is parsed again when it is wanted, so that all of them are never held at once.
 function createFieldReader({ parseAgain, index }, key) {
   return () => textOf(parseAgain()[index][key]);
 }

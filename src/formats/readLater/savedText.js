@@ -16,8 +16,11 @@ export function findContentReader({ text, readTextAgain, copyName }, url, findCo
   const readCopy = copyName && findCopy?.(copyName);
   if (readCopy) return fromCopy(readCopy, url);
   if (!isArticleText(text)) return null;
-  return readTextAgain ? () => readSaved(readTextAgain(), url) : readSaved.bind(null, text, url);
+  return readTextAgain ? () => readSaved(readTextAgain(), url) : fromText(text, url);
 }
+
+// Were this made in findContentReader, every function made there would keep `text` in memory.
+const fromText = (text, url) => () => readSaved(text, url);
 
 function fromCopy(readCopy, url) {
   return function* readContent() {
