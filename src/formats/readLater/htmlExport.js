@@ -2,7 +2,9 @@ import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
+import { readAttributes } from '../article/readAttributes.js';
 import { describeList } from './labels.js';
+import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
 import { forEachTag } from './tags.js';
 
 const OPENING_LENGTH = 16_384;
@@ -13,20 +15,27 @@ const SIGNS_OF_EXPORT = [
   /<a\s[^<>]*\b(?:add_date|time_added)\s*=/i,
 ];
 const BARE_LIST = /<h1>\s*unread\s*<|<dt>\s*<a\s+href/i;
-const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table)[\s>]/i;
+const PAGE_LAYOUT_TAG = /<(?:div|nav|main|article|section|script|style|link|img|table|\/p)[\s>]/i;
 
-const ATTRIBUTE = /\s*([^\s=>]+)(?:\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/y;
+const LISTED_LINK = /<(?:dt|li)>\s*<a\s/gi;
+const LINKDING_ARCHIVE = 'linkding:archived';
 const RUNS_INTO_ATTRIBUTE = /\s\w+=$/;
 const BROWSER_OWN_FOLDER = /(?:toolbar|unfiled_bookmarks)_folder|com\.apple\.ReadingList/i;
 const NO_LIST = { folder: null, isArchived: false };
 
-/**
- * Adds each link of an HTML export to `collector`. Pocket and Instapaper write a list under each
- * heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
- */
-export function readHtmlExport(html, collector) {
+export function isHtmlExport(html) {
   const opening = html.slice(0, OPENING_LENGTH);
-  if (!isExport(opening)) throw new AppError('importIsPage');
+  if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
+  return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
+}
+
+/**
+ * Steps that add each link of an HTML export to `collector`. Pocket and Instapaper write a list under
+ * each heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
+ */
+export function* readHtmlExport(html, collector) {
+  if (yield* exceedsRowLimit(html, LISTED_LINK)) throw tooManyRows();
+  const opening = html.slice(0, OPENING_LENGTH);
   const app =
     APP_TITLE.exec(opening)?.[1]?.toLowerCase() ?? (/<dl/i.test(opening) ? 'browser' : 'unknown');
   const openFolders = [];
@@ -36,23 +45,25 @@ export function readHtmlExport(html, collector) {
   let row = 0;
 
   function addLink(source) {
-    const { href, date, tags, text } = readElement(source);
+    const { attributes, text, isClosed } = readElement(source);
+    const { href = '', tags = '' } = attributes;
+    const date = attributes.add_date ?? attributes.time_added;
     const isInDescription = itemTag === 'dd' && !date;
     // Firefox lists its own searches, such as Most Visited, as place: links.
     if (isInDescription || href.startsWith('place:') || (!href && !itemTag)) return;
     row += 1;
-    if (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href)) {
-      collector.addFailure(row, text || href, t('import.unclosedQuote'));
+    if ((!href && !isClosed) || (href.endsWith('=') && RUNS_INTO_ATTRIBUTE.test(href))) {
+      collector.addFailure(row, text || href || source, t('import.unclosedQuote'));
       return;
     }
     const list = openFolders[openFolders.length - 1] ?? (itemTag === 'li' ? section : NO_LIST);
-    collector.addArticle({
-      row,
+    collector.addArticle(row, {
       link: decodeHTMLAttribute(href),
       title: text,
       date,
-      isArchived: list.isArchived || tags.includes('linkding:archived'),
+      isArchived: list.isArchived || tags.includes(LINKDING_ARCHIVE),
       folder: list.folder,
+      tags: decodeHTMLAttribute(tags.replace(LINKDING_ARCHIVE, '')),
     });
   }
 
@@ -67,7 +78,7 @@ export function readHtmlExport(html, collector) {
     itemTag = null;
   }
 
-  forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
+  yield* forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
     if (tag === 'a') addLink(source);
     else if (tag === 'dt' || tag === 'dd' || tag === 'li') itemTag = tag;
     else if (tag === 'dl') openFolder();
@@ -84,25 +95,10 @@ export function readHtmlExport(html, collector) {
   if (row === 0) throw new AppError('noSavedLinks');
 }
 
-function isExport(opening) {
-  if (SIGNS_OF_EXPORT.some((sign) => sign.test(opening))) return true;
-  return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
-}
-
 function readElement(source) {
-  const element = { href: '', date: '', tags: '', text: '' };
-  let end = 0;
-  ATTRIBUTE.lastIndex = 0;
-  for (let found = ATTRIBUTE.exec(source); found; found = ATTRIBUTE.exec(source)) {
-    const name = found[1].toLowerCase();
-    const value = found[2] ?? found[3] ?? found[4] ?? '';
-    if (name === 'href' || name === 'tags') element[name] = value;
-    else if (name === 'add_date' || name === 'time_added') element.date = value;
-    end = ATTRIBUTE.lastIndex;
-  }
-  const textStart = source.indexOf('>', end) + 1;
-  const text = textStart > 0 ? source.slice(textStart) : '';
+  const { attributes, end } = readAttributes(source);
+  const written = end < 0 ? '' : source.slice(end);
   // "Using <div>" is a title that wasn't escaped, but "<b>New</b>" is markup.
-  element.text = decodeHTML(text.includes('</') ? text.replace(/<[^<>]*>/g, '') : text);
-  return element;
+  const text = decodeHTML(written.includes('</') ? written.replace(/<[^<>]*>/g, '') : written);
+  return { attributes, text, isClosed: end >= 0 };
 }
