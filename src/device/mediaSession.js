@@ -1,13 +1,17 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { Command, MediaControl, PlaybackState } from 'expo-media-control';
 import pLimit from 'p-limit';
-import { Platform } from 'react-native';
+import { Image, Platform } from 'react-native';
+import appIcon from '../../assets/icon.png';
 import { SKIP_SECONDS } from '../config/limits.js';
+import { APP_ID } from './appId.js';
 
-const { PLAY, PAUSE, NEXT_TRACK, SKIP_FORWARD, SKIP_BACKWARD } = Command;
+const { PLAY, PAUSE, STOP, PREVIOUS_TRACK, NEXT_TRACK, SKIP_FORWARD, SKIP_BACKWARD } = Command;
 const COMMANDS = {
   [PLAY]: 'play',
   [PAUSE]: 'pause',
+  [STOP]: 'pause',
+  [PREVIOUS_TRACK]: 'previous',
   [NEXT_TRACK]: 'next',
   [SKIP_FORWARD]: 'skipForward',
   [SKIP_BACKWARD]: 'skipBack',
@@ -16,7 +20,8 @@ const COMMANDS = {
 };
 const BUTTONS = {
   // In the order that Android draws them. Stop is left out, since it would end the service.
-  capabilities: [SKIP_BACKWARD, PLAY, PAUSE, SKIP_FORWARD, NEXT_TRACK],
+  capabilities: [PREVIOUS_TRACK, SKIP_BACKWARD, PLAY, PAUSE, SKIP_FORWARD, NEXT_TRACK],
+  compactCapabilities: [SKIP_BACKWARD, PLAY, SKIP_FORWARD],
   ios: { skipInterval: SKIP_SECONDS },
   android: { skipInterval: SKIP_SECONDS },
 };
@@ -46,15 +51,20 @@ export function createMediaSession({ log }) {
 
   async function publish() {
     if (!isOpen || !nowPlaying) return;
-    const { title, subtitle, isPlaying, elapsedSeconds, totalSeconds } = nowPlaying;
+    const { title, subtitle, artwork, isPlaying, elapsedSeconds, totalSeconds } = nowPlaying;
     // Sent even when unchanged, because Android assumes that every command worked.
     await MediaControl.updatePlaybackState(
       isPlaying ? PlaybackState.PLAYING : PlaybackState.PAUSED,
       Math.max(0, elapsedSeconds || 0),
     );
-    const metadata = { title, artist: subtitle ?? '', duration: totalSeconds || 0 };
-    // Android rations redraws. On iOS, the call above can write an earlier title back.
-    if (Platform.OS === 'android' && JSON.stringify(metadata) === sentMetadata) return;
+    const metadata = {
+      title,
+      artist: subtitle ?? '',
+      artwork: { uri: artwork ?? appIconUri() },
+      duration: totalSeconds || 0,
+    };
+    // Each update decodes the artwork again, and Android rations redraws.
+    if (JSON.stringify(metadata) === sentMetadata) return;
     await MediaControl.updateMetadata(metadata);
     sentMetadata = JSON.stringify(metadata);
   }
@@ -77,6 +87,16 @@ export function createMediaSession({ log }) {
       return inTurn(close);
     },
     onCommand: (listener) =>
-      MediaControl.addListener(({ command }) => COMMANDS[command] && listener(COMMANDS[command])),
+      MediaControl.addListener(({ command }) => {
+        // Dismissing Android's player sends this and ends the service, so Play must open it anew.
+        if (command === STOP) inTurn(close).catch(log.caught('audio'));
+        if (COMMANDS[command]) listener(COMMANDS[command]);
+      }),
   };
+}
+
+// An Android release build knows its pictures only by resource name.
+function appIconUri() {
+  const { uri } = Image.resolveAssetSource(appIcon);
+  return uri.includes(':') ? uri : `android.resource://${APP_ID}/drawable/${uri}`;
 }

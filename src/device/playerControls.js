@@ -5,13 +5,13 @@ import { createSilentTrack } from './silentTrack.js';
  * PlayerControls
  * - `activate()` takes the audio session, or rejects with the AppError `audioBusy`. The player
  *   awaits it each time it is about to speak. From then until a pause, the clock is pulsed.
- * - `show({ title, subtitle, isPlaying, isInterrupted, elapsedSeconds, totalSeconds })` fills the
- *   lock screen, from the first `activate` on. `isInterrupted` marks a pause that a call caused and
- *   that its end should undo.
+ * - `show({ title, subtitle, artwork, isPlaying, isInterrupted, elapsedSeconds, totalSeconds })`
+ *   fills the lock screen, from the first `activate` on. `artwork` is a local file's URI, if there
+ *   is one. `isInterrupted` marks a pause that a call caused and that its end should undo.
  * - `hide()` clears the lock screen and gives the audio session up.
- * - `onCommand(listener)` passes it play, pause, toggle, next, skipForward, skipBack, interrupted or
- *   interruptionEnded, and returns its own cancel function. Unplugging, or another app starting to
- *   play, is an interruption that never ends.
+ * - `onCommand(listener)` passes it play, pause, toggle, previous, next, skipForward, skipBack,
+ *   interrupted or interruptionEnded, and returns its own cancel function. Unplugging, or another
+ *   app starting to play, is an interruption that never ends.
  */
 export function createPlayerControls({ clock, log }) {
   const session = createMediaSession({ log });

@@ -45,7 +45,7 @@ export function createSilentTrack({ onTick, onChange }) {
     try {
       track.play();
     } catch (cause) {
-      // iOS refuses the audio session during a call.
+      // Both systems refuse the sound during a call.
       throw new AppError('audioBusy', {}, { cause });
     }
   }

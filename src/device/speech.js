@@ -12,8 +12,9 @@ const VOICE_LIST_TIMEOUT = 10 * SECOND;
  * Speech
  * - `listVoices()` resolves to the on-device English voices, as `{ id, name, language, quality }`,
  *   where quality is 0 (standard), 1 (enhanced) or 2 (premium).
- * - `speak(text, { voiceId, rate, onStart, onWord, onDone, onError })` queues an utterance, and
- *   calls back later, never at once. `onWord` gets an index into the text, if the voice reports any.
+ * - `speak(text, { voiceId, rate, pauseBefore, onStart, onWord, onDone, onError })` queues an
+ *   utterance, and calls back later, never at once. A phone's engine is silent for `pauseBefore`
+ *   milliseconds before it starts. `onWord` gets an index into the text, if the voice reports any.
  * - `stop()` empties the queue. Callbacks for what it dropped may still arrive.
  */
 export function createSpeech({ clock }) {
@@ -30,8 +31,8 @@ export function createSpeech({ clock }) {
     return described;
   }
 
-  function speak(text, { voiceId, rate, onStart, onWord, onDone, onError }) {
-    // Given either, iOS stays silent for ever and Android may turn to a network voice.
+  function speak(text, { voiceId, rate, pauseBefore, onStart, onWord, onDone, onError }) {
+    // iOS would never answer for the first, nor Android for the second.
     if (!listedIds.has(voiceId) || text.length > Speech.maxSpeechInputLength) {
       Promise.resolve().then(onError);
       return;
@@ -39,6 +40,7 @@ export function createSpeech({ clock }) {
     Speech.speak(text, {
       voice: voiceId,
       rate: Platform.OS === 'ios' ? iosRate(rate) : rate,
+      ...(pauseBefore > 0 && { pauseBefore }),
       useApplicationAudioSession: true,
       onStart,
       onBoundary: ({ charIndex, name }) => name !== 'sentence' && onWord(charIndex),

@@ -2,6 +2,8 @@ import { SKIP_SECONDS } from '../config/limits.js';
 import { secondsLeft } from '../rules/pace.js';
 import { describePlayback, isActive } from './playback.js';
 
+const REDRAW_ON = ['status', 'item', 'sentence', 'problem', 'isFetching', 'artwork', 'section'];
+
 /** Shows the player on the lock screen, and obeys the lock screen, headphones and phone calls. */
 export function connectLockScreen({ app, playback, getPrefs, onError }, player) {
   const { playerControls } = app;
@@ -9,18 +11,15 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
   let isPausedByInterruption = false;
 
   function show() {
-    const { item, progress } = playback.state;
-    if (!item) return playerControls.hide().catch(onError);
-    const { rate } = getPrefs();
-    const totalSeconds = secondsLeft({ ...item, progress: 0 }, rate);
+    const { state } = playback;
+    if (!state.item) return playerControls.hide().catch(onError);
     playerControls
       .show({
-        title: item.title,
-        subtitle: describePlayback(playback.state),
-        isPlaying: isActive(playback.state),
+        ...titlesOf(state),
+        ...timesOf(state, getPrefs().rate),
+        artwork: state.artwork,
+        isPlaying: isActive(state),
         isInterrupted: isPausedByInterruption,
-        elapsedSeconds: totalSeconds * progress,
-        totalSeconds,
       })
       .catch(onError);
   }
@@ -29,13 +28,13 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
     play: player.resume,
     pause: player.pause,
     toggle: player.toggle,
+    previous: player.previous,
     next: player.next,
     skipForward: () => player.skip(SKIP_SECONDS),
     skipBack: () => player.skip(-SKIP_SECONDS),
     interrupted() {
-      if (!isActive(playback.state)) return;
-      isPausedByInterruption = true;
-      player.suspend();
+      isPausedByInterruption = isActive(playback.state);
+      if (isPausedByInterruption) player.suspend();
     },
     interruptionEnded: () => isPausedByInterruption && player.resume(),
   };
@@ -52,8 +51,7 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
 
   playback.subscribe((state, previous) => {
     if (state.status !== 'paused') isPausedByInterruption = false;
-    const shown = ['status', 'item', 'sentence', 'problem', 'isFetching'];
-    if (shown.some((field) => state[field] !== previous[field])) show();
+    if (REDRAW_ON.some((field) => state[field] !== previous[field])) show();
   });
 
   return {
@@ -62,5 +60,22 @@ export function connectLockScreen({ app, playback, getPrefs, onError }, player) 
       isPausedByInterruption = false;
       show();
     },
+  };
+}
+
+function titlesOf(state) {
+  const { item, section, problem } = state;
+  return {
+    title: section?.title ?? item.title,
+    subtitle: section && !problem ? item.title : describePlayback(state),
+  };
+}
+
+function timesOf({ item, section, progress }, rate) {
+  const { from, to } = section ?? { from: 0, to: 1 };
+  const itemSeconds = secondsLeft({ ...item, progress: 0 }, rate);
+  return {
+    elapsedSeconds: itemSeconds * (progress - from),
+    totalSeconds: itemSeconds * (to - from),
   };
 }

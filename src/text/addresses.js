@@ -1,3 +1,5 @@
+import punycode from 'punycode/punycode.js';
+
 const PLAIN_ADDRESS = /^https?:\/\/[\w.-]+(?::\d+)?(?:[/?#][!-~]*)?$/;
 const ADDRESS_PARTS =
   /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)([^?#]*)(?:\?([^#]*))?(#(?:!\/?|\/)[^/].*?(?=\/?$))?/i;
@@ -12,6 +14,8 @@ const PRIVATE_HOST = new RegExp(
     String.raw`^\[(?:::|f[cd]\w\w:|fe[89ab]\w:)`,
   ].join('|'),
 );
+const NOT_ASCII = /[^!-~]/;
+const INVISIBLE = /[\u00ad\u200b\u2060\ufeff]|[\ufe00-\ufe0f]/g;
 const MEDIA_FILE = /\.(?:mp3|m4[abv]|aac|og[agv]|opus|wav|flac|mp4|mov|webm|mkv|m3u8)$/i;
 const MEDIA_PAGE =
   /^(?:(?:m\.)?youtube\.com\/(?:watch|shorts\/|live\/)|youtu\.be\/.|vimeo\.com\/\d|open\.spotify\.com\/|podcasts\.apple\.com\/)/i;
@@ -23,11 +27,18 @@ export function resolveAddress(link, base) {
   // URL is slow JavaScript on phones, and most links need nothing from it.
   if (PLAIN_ADDRESS.test(trimmed)) return trimmed;
   try {
-    const { protocol, href } = new URL(trimmed, base ?? undefined);
-    return protocol === 'http:' || protocol === 'https:' ? href : null;
+    const url = new URL(trimmed, base ?? undefined);
+    if (url.protocol !== 'http:' && url.protocol !== 'https:') return null;
+    if (NOT_ASCII.test(url.hostname)) url.hostname = asciiHost(url.hostname);
+    return url.href;
   } catch {
     return null;
   }
+}
+
+// URL does this by itself everywhere but on phones.
+function asciiHost(host) {
+  return punycode.toASCII(host.replace(INVISIBLE, '').normalize('NFKC').toLowerCase());
 }
 
 /** The address in what someone typed or shared: a link, a bare domain, or words around a link. */

@@ -1,45 +1,12 @@
-import 'react-native-gesture-handler/jestSetup';
-import './support/appStore.js';
-import './support/notifications.js';
-import './support/shareSheet.js';
-import { audio, pressButton, startCall } from './support/audio.js';
+import { launch, press, see, services, share } from './support/app.js';
 import { homeScreen } from './support/homeScreen.js';
-import { isIos, settle } from './support/phone.js';
-import { engine } from './support/speechEngine.js';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
+import { requested } from './support/internet.js';
+import { isIos, lockPhone, settle } from './support/phone.js';
+import { filePayload, textPayload } from './support/shareSheet.js';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import '../../index.js';
-
-// The production entry, with nothing replaced but the native modules.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: require('../support/nodeSqlite.js').createNodeSqlite().open,
-}));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-  addNetworkStateListener: () => ({ remove() {} }),
-}));
-jest.mock('expo-intent-launcher', () => ({}));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(async () => {}),
-}));
-
-jest.useFakeTimers();
-
-const FIRST_TITLE = 'Every Lighthouse Has a Name';
-const queuedTexts = () => engine.queue.map(({ text }) => text);
+import { strToU8, zipSync } from 'fflate';
+import { URL as NodeUrl } from 'node:url';
 
 test('the background task is registered, and updates the widgets with no screen', async () => {
   const [[name, runTask]] = defineTask.mock.calls;
@@ -51,27 +18,40 @@ test('the background task is registered, and updates the widgets with no screen'
   expect(isIos ? homeScreen.reloaded : homeScreen.drawn).not.toBeNull();
 });
 
-test('the app boots, speaks, gives way to a call and obeys the lock screen', async () => {
-  await AsyncStorage.setItem('prefs', JSON.stringify({ isOnboarded: true }));
-  const [[Root]] = registerRootComponent.mock.calls;
-  render(<Root />);
-  await screen.findByText(FIRST_TITLE, {}, { timeout: 30_000 });
-  fireEvent.press(screen.getByLabelText('Play today'));
+test('on a locked phone, a long job’s pause lets a waiting native event in', async () => {
+  await lockPhone();
+  const order = [];
+  const event = settle().then(() => order.push('event'));
+  services.clock.after(0, () => order.push('job'));
+  await event;
+  // Only iOS keeps its timers running.
+  if (isIos) jest.advanceTimersByTime(0);
+  await settle();
+  expect(order).toEqual(['event', 'job']);
+});
 
-  const opening = [
-    'Stand on a headland on a clear night and you may see three or four lighthouses at once.',
-    'At first they seem to be saying the same thing.',
-  ];
-  await waitFor(() => expect(queuedTexts()).toEqual(opening));
-  expect(audio.panel).toMatchObject({ title: FIRST_TITLE, isPlaying: true });
+test.each([
+  'https://Bücher.example/é?é',
+  'https://cafe\u0301.example:8443/',
+  'https://例え。example/',
+  'https://ｗｉｄｅ\u00ad.example/',
+])('%s is asked for at the address that Node gives it', async (link) => {
+  await launch();
+  await share(textPayload(link));
+  await press('Close');
+  expect(requested).toContain(new NodeUrl(link).href);
+});
 
-  const endCall = await act(startCall);
-  expect(queuedTexts()).toEqual([]);
-  await act(endCall);
-  expect(queuedTexts()).toEqual(opening);
+test('a link in shared HTML is found', async () => {
+  await launch();
+  await share(textPayload('<p>Read <a href="https://harbour-notes.example/mud">this</a></p>'));
+  await see('In Defence of Mud');
+  await press('Close');
+});
 
-  await act(() => pressButton('nextTrack'));
-  expect(queuedTexts()[0]).toContain(`Next: ${audio.panel.title}`);
-  await act(() => pressButton('pause'));
-  expect([queuedTexts(), audio.track.phase]).toEqual([[], 'paused']);
+test('a shared ZIP from Pocket is offered for import', async () => {
+  const csv = 'title,url,time_added,tags,status\nTides,https://a.example/tides,1600000000,,unread';
+  await launch();
+  await share(filePayload('pocket.zip', zipSync({ 'part_000000.csv': strToU8(csv) })));
+  await see('1 article');
 });

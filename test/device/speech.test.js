@@ -65,7 +65,7 @@ describe.each([
   });
 });
 
-test('network, novelty and foreign voices are left out, and the better ones marked', async () => {
+test('missing, network, novelty and foreign voices are left out, and the better ones marked', async () => {
   const { voices } = await open(createSpeech);
   expect(Object.fromEntries(voices.map(({ name, quality }) => [name, quality]))).toEqual(
     isIos ? { Samantha: 0, Daniel: 1, Zoe: 2 } : { 'Voice 1': 0, 'Voice 2': 1 },
@@ -89,6 +89,15 @@ test.each([
   const { say } = await open(createSpeech);
   say('Hello.', { rate });
   expect(engine.queue[0].rate).toBeCloseTo(isIos ? onIos : rate);
+});
+
+test('the engine makes a pause itself, with no timer and no callback of its own', async () => {
+  const { say } = await open(createSpeech);
+  say('One.', { pauseBefore: 0 });
+  say('Two.', { pauseBefore: 600 });
+  expect(engine.queue.map(({ pauseBefore }) => pauseBefore)).toEqual([undefined, 600]);
+  speakAll();
+  expect(heard).toEqual(['start', 0, 'done', 'start', 0, 'done']);
 });
 
 test('a voice that has been removed is an error, not silence or another voice', async () => {

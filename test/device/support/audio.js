@@ -35,7 +35,7 @@ class Track extends SharedObject {
   }
 
   play() {
-    if (isIos && audio.isInCall) throw new Error('Session activation failed');
+    if (audio.isInCall) throw new Error(isIos ? 'Session activation failed' : 'Focus was refused');
     this.enter('playing');
   }
 
@@ -69,11 +69,18 @@ const PLAYING = 2;
 export const mediaControl = installNativeModule('ExpoMediaControl', {
   enableMediaControls: async ({ capabilities }) => void (audio.panel = { capabilities }),
   disableMediaControls: async () => void (audio.panel = null),
+  // Like every native answer, this comes after the events that were sent before it.
+  isEnabled: () => settle().then(() => audio.panel !== null),
   async updatePlaybackState(state, elapsedSeconds) {
     Object.assign(audio.panel, { isPlaying: state === PLAYING, elapsedSeconds });
   },
-  async updateMetadata({ title, artist, duration }) {
-    Object.assign(audio.panel, { title, subtitle: artist, totalSeconds: duration });
+  async updateMetadata({ title, artist, artwork, duration }) {
+    Object.assign(audio.panel, {
+      title,
+      subtitle: artist,
+      artwork: artwork.uri,
+      totalSeconds: duration,
+    });
     audio.redraws += 1;
   },
 });
@@ -87,14 +94,24 @@ export async function pressButton(command) {
   await settle();
 }
 
-/** Resolves to a function that ends the call, which restarts the track if the call paused it. */
+/** Swipes Android's player away, which sends `stop` though it is not offered. */
+export function dismissPlayer() {
+  audio.panel.isServiceStopped = true;
+  mediaControl.emit('mediaControlEvent', { command: 'stop' });
+  return settle();
+}
+
+/**
+ * Resolves to a function that ends the call. That restarts the track if the call paused it, unless
+ * the system says not to resume.
+ */
 export async function startCall() {
   const wasPlaying = audio.track.phase === 'playing';
   audio.isInCall = true;
   await unplug();
-  return () => {
+  return ({ shouldResume = true } = {}) => {
     audio.isInCall = false;
-    if (wasPlaying) audio.track.play();
+    if (wasPlaying && shouldResume) audio.track.play();
     return settle();
   };
 }

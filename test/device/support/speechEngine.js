@@ -1,4 +1,4 @@
-// The native half of expo-speech.
+// The native half of expo-speech, with our patch.
 import { installNativeModule, isIos } from './phone.js';
 
 const apple = (identifier, name, language, quality = 'Default') => ({
@@ -7,11 +7,14 @@ const apple = (identifier, name, language, quality = 'Default') => ({
   language,
   quality,
 });
-const google = (name, language, quality = 'Default') => ({
+const android = (name, language, details) => ({
   identifier: name,
   name,
   language,
-  quality,
+  quality: 'Default',
+  installed: true,
+  localService: true,
+  ...details,
 });
 
 const VOICES = isIos
@@ -24,11 +27,13 @@ const VOICES = isIos
       apple('speech.synthesis.voice.Bubbles', 'Bubbles', 'en-US'),
     ]
   : [
-      google('en-us-x-iog-local', 'en-US', 'Enhanced'),
-      google('en-us-x-iog-network', 'en-US', 'Enhanced'),
-      google('en-US-language', 'en-US'),
-      google('en-gb-x-rjs-local', 'en-GB'),
-      google('fr-fr-x-vlf-local', 'fr-FR'),
+      android('en-us-x-iob-local', 'en-US', { quality: 'Enhanced', installed: false }),
+      android('en-us-x-iog-local', 'en-US', { quality: 'Enhanced' }),
+      android('en-us-x-iog-network', 'en-US', { quality: 'Enhanced', localService: false }),
+      android('en-US-cloud-ava', 'en-US', { quality: 'Enhanced', localService: false }),
+      android('en-US-language', 'en-US'),
+      android('en-gb-x-rjs-local', 'en-GB'),
+      android('fr-fr-x-vlf-local', 'fr-FR'),
     ];
 
 export const engine = { queue: [] };
@@ -40,9 +45,10 @@ export const speechModule = installNativeModule('ExpoSpeech', {
   ...(!isIos && { maxSpeechInputLength: 4000 }),
   getVoices: async () => VOICES,
   // Each platform refuses one thing, by rejecting a promise that the library throws away.
-  async speak(id, text, { voice, rate }) {
+  async speak(id, text, { voice, rate, pauseBefore }) {
     const isKnown = VOICES.some(({ identifier }) => identifier === voice);
-    if (isIos ? isKnown : text.length <= 4000) engine.queue.push({ id, text, voice, rate });
+    if (isIos ? isKnown : text.length <= 4000)
+      engine.queue.push({ id, text, voice, rate, pauseBefore });
   },
   async stop() {
     const dropped = engine.queue.splice(0);

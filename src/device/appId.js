@@ -1,0 +1,2 @@
+// The bundle identifier and the package of app.json.
+export const APP_ID = 'app.earleaf';
