@@ -4,93 +4,8 @@ import { execFileSync, execSync } from 'node:child_process';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-
-const ANDROID = 'android/app/src/main';
-const MANIFEST = `${ANDROID}/AndroidManifest.xml`;
-const KOTLIN = `${ANDROID}/java/app/earleaf`;
-const XCODE = 'ios/Earleaf.xcodeproj/project.pbxproj';
-const PLAY_LINK = '"earleaf://play"';
-
-const strings = (...values) => values.map((value) => `<string>${value}</string>`).join('');
-const list = (key, ...values) => `<key>${key}</key><array>${strings(...values)}</array>`;
-// The whole dictionary, so that the push entitlement can't creep back.
-const ONLY_APP_GROUP = `<dict>${list('com.apple.security.application-groups', 'group.app.earleaf')}</dict>`;
-
-// What each file must contain.
-const ALWAYS = {
-  'ios/Earleaf/Earleaf.entitlements': [ONLY_APP_GROUP],
-  'ios/Earleaf/Info.plist': [
-    list('UIBackgroundModes', 'audio', 'processing'),
-    list('BGTaskSchedulerPermittedIdentifiers', 'com.expo.modules.backgroundtask.processing'),
-    list('CFBundleURLSchemes', 'earleaf', 'app.earleaf'),
-    // Any other key beside this one would switch it off.
-    '<dict><key>NSAllowsArbitraryLoads</key><true/></dict>',
-    strings('UIInterfaceOrientationMaskAll'),
-    'UIApplicationSceneManifest',
-  ],
-  [MANIFEST]: [
-    'android:allowBackup="false"',
-    'android:usesCleartextTraffic="true"',
-    'android:screenOrientation="unspecified"',
-    '<data android:scheme="earleaf"/>',
-  ],
-  [`${KOTLIN}/MainActivity.kt`]: ['FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY'],
-  // The playback notification and the tile find their icon by this name.
-  [`${ANDROID}/res/drawable-xxxhdpi/notification_icon.png`]: ['PNG'],
-};
-
-// What each optional line of app.json adds, and must take away again.
-const OPTIONAL = {
-  './plugins/shareSheet.cjs': {
-    [XCODE]: ['expo-sharing-extension.appex in Embed'],
-    'ios/expo-sharing-extension/expo-sharing-extension.entitlements': [ONLY_APP_GROUP],
-    'ios/expo-sharing-extension/Info.plist': [
-      strings('Earleaf'),
-      'SupportsText',
-      'SupportsWebURL',
-      'SupportsFile',
-    ],
-    [MANIFEST]: [
-      '"android.intent.action.SEND"',
-      '"text/*"',
-      '"application/pdf"',
-      '"application/xml"',
-    ],
-  },
-  './plugins/siri.cjs': {
-    [XCODE]: ['SiriShortcuts.swift in Sources'],
-    'ios/Earleaf/SiriShortcuts.swift': [PLAY_LINK],
-  },
-  '@bacons/apple-targets': {
-    [XCODE]: ['EarleafWidgets.appex in Embed', '_shared/PlayControlIntent.swift'],
-    'ios/.targets/EarleafWidgets/generated.entitlements': [ONLY_APP_GROUP],
-  },
-  './plugins/androidWidget.cjs': {
-    [MANIFEST]: ['".widget.DailyPicks"', 'APPWIDGET_UPDATE'],
-    [`${KOTLIN}/widget/DailyPicks.java`]: ['RNWidgetProvider'],
-  },
-  './plugins/androidTile.cjs': {
-    [MANIFEST]: ['".PlayTile"', 'QS_TILE'],
-    [`${KOTLIN}/PlayTile.kt`]: ['package app.earleaf', PLAY_LINK],
-    [`${ANDROID}/res/values/strings.xml`]: ['"play_today"'],
-  },
-  './plugins/androidShortcut.cjs': {
-    [MANIFEST]: ['"@xml/shortcuts"'],
-    [`${ANDROID}/res/xml/shortcuts.xml`]: ['"app.earleaf.MainActivity"', PLAY_LINK],
-  },
-};
-
-const PERMISSIONS = [
-  'android.permission.ACCESS_NETWORK_STATE',
-  'android.permission.FOREGROUND_SERVICE',
-  'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
-  'android.permission.INTERNET',
-  'android.permission.MODIFY_AUDIO_SETTINGS',
-  'android.permission.POST_NOTIFICATIONS',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
-  'android.permission.WAKE_LOCK',
-  'com.android.vending.BILLING',
-];
+import configPlugins from 'expo/config-plugins.js';
+import { ALWAYS, MANIFEST, OPTIONAL, PATCHED, PERMISSIONS } from './prebuild/expected.js';
 
 const packageJson = JSON.parse(read('package.json'));
 
@@ -98,6 +13,7 @@ checkPatches();
 afterPrebuild([], (root) => {
   for (const files of [ALWAYS, ...Object.values(OPTIONAL)]) checkFiles(root, files, true);
   checkPermissions(root);
+  checkPrivacyManifests(root);
 });
 afterPrebuild(Object.keys(OPTIONAL), (root) => {
   checkFiles(root, ALWAYS, true);
@@ -149,7 +65,24 @@ function checkPermissions(root) {
   assert.deepEqual(read(root, 'ios/Earleaf/Info.plist').match(/\w+UsageDescription/g), null);
 }
 
+// A manifest counts only if its own target copies it.
+function checkPrivacyManifests(root) {
+  const project = configPlugins.IOSConfig.XcodeUtils.getPbxproj(root);
+  const phases = project.hash.project.objects.PBXResourcesBuildPhase;
+  for (const target of ['Earleaf', 'expo-sharing-extension']) {
+    const { buildPhases } = project.pbxTargetByName(target);
+    const resources = buildPhases.flatMap(({ value }) => phases[value]?.files ?? []);
+    const manifests = resources.filter(({ comment }) => comment.includes('PrivacyInfo.xcprivacy'));
+    assert.equal(manifests.length, 1, `${target} must copy one privacy manifest.`);
+  }
+  // The widgets' target takes every file in its folder.
+  assert.match(read(root, 'targets/widgets/PrivacyInfo.xcprivacy'), /1C8F\.1/);
+}
+
 function checkPatches() {
+  for (const [name, lines] of Object.entries(PATCHED)) {
+    checkFiles('patches', { [`${name}+${packageJson.dependencies[name]}.patch`]: lines }, true);
+  }
   for (const patch of fs.readdirSync('patches')) {
     const [, name, version] = patch.replace(/^(@[^+]+)\+/, '$1/').match(/(.+)\+(.+)\.patch/);
     assert.equal(packageJson.dependencies[name], version, `${name} must be pinned to ${version}.`);
