@@ -12,7 +12,8 @@ const LENGTHS = { yearly: 365 * DAY, monthly: 30 * DAY };
 
 /**
  * A store that grants every plan at once and charges nothing. `nextOutcome` is how the next
- * purchase ends, and `grant(planId)` is a purchase made elsewhere or approved later.
+ * purchase ends, and `grant(planId)` is a purchase made elsewhere or approved later. `managed` is
+ * the subscription whose page was last asked for.
  */
 export function createLocalBilling({ clock, storage }) {
   const grants = createChannel();
@@ -32,6 +33,7 @@ export function createLocalBilling({ clock, storage }) {
   const billing = {
     nextOutcome: 'purchased',
     isReachable: true,
+    managed: null,
     async getPlans() {
       reachStore();
       const hasBought = (await readPlan()) !== null;
@@ -46,6 +48,10 @@ export function createLocalBilling({ clock, storage }) {
     },
     currentPlan,
     restore: currentPlan,
+    async manage(planId) {
+      reachStore();
+      billing.managed = planId;
+    },
     onPlan: grants.listen,
     async grant(planId) {
       const length = LENGTHS[planId];

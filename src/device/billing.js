@@ -2,7 +2,8 @@ import * as Store from 'expo-iap';
 import { Platform } from 'react-native';
 import { SECOND } from '../config/time.js';
 import { AppError } from '../i18n/AppError.js';
-import { bestPlan, fetchPlans, orderFor } from './storeProducts.js';
+import { APP_ID } from './appId.js';
+import { bestPlan, fetchPlans, orderFor, productOf } from './storeProducts.js';
 
 const { ErrorCode } = Store;
 const OUTCOMES = {
@@ -28,6 +29,7 @@ const unreachable = (cause) => new AppError('storeUnreachable', {}, { cause });
  *   `trialDays` is 0 unless this buyer may have the trial.
  * - `purchase(id)` resolves to purchased, cancelled, pending or refused.
  * - `currentPlan()` resolves to the plan or null. So does `restore()`, which may ask for a password.
+ * - `manage(id)` opens the store's page for changing or cancelling that subscription.
  * - `onPlan(listener)` passes it each plan that the store grants, and returns its own cancel
  *   function. The listener is awaited before the sale is finished and before `purchase` resolves.
  * Without an answer from the store, each call rejects with the AppError `storeUnreachable`.
@@ -113,6 +115,7 @@ export function createBilling({ clock, log }) {
     purchase,
     currentPlan,
     restore,
+    manage,
     onPlan(listener) {
       listeners.add(listener);
       // A delivery that fails here stays unfinished, so `currentPlan` meets it again.
@@ -122,6 +125,15 @@ export function createBilling({ clock, log }) {
       return () => listeners.delete(listener);
     },
   };
+}
+
+async function manage(planId) {
+  const subscription = { skuAndroid: productOf(planId).sku, packageNameAndroid: APP_ID };
+  try {
+    await Store.deepLinkToSubscriptions(subscription);
+  } catch (cause) {
+    throw unreachable(cause);
+  }
 }
 
 // When a purchase fails, iOS rejects. Android resolves to nothing and gives its reason in an event.

@@ -8,6 +8,8 @@ const PRODUCTS = [
 ];
 const DAYS_IN = { day: 1, week: 7, month: 30, year: 365 };
 
+export const productOf = (planId) => PRODUCTS.find((product) => product.planId === planId);
+
 /** The plans that the store has on sale. */
 export async function fetchPlans() {
   const plans = await Promise.all(
@@ -24,7 +26,7 @@ export async function fetchPlans() {
 
 /** What to pass to requestPurchase. Apple applies a trial unasked, but Google needs its token. */
 export async function orderFor(planId) {
-  const { sku, type } = PRODUCTS.find((product) => product.planId === planId);
+  const { sku, type } = productOf(planId);
   const listing = await fetchListing({ sku, type });
   const google = { skus: [sku] };
   if (type === 'subs' && listing?.platform === 'android') {

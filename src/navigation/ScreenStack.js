@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 import { space } from '../config/tokens.js';
+import Legal from '../screens/legal/Legal.js';
 import Folder from '../screens/library/Folder.js';
 import Onboarding from '../screens/onboarding/Onboarding.js';
 import Paywall from '../screens/paywall/Paywall.js';
@@ -75,6 +76,7 @@ export default function ScreenStack({ hasReaderPane }) {
         <Screen name="Settings" component={Settings} />
         <Screen name="Voices" component={Voices} />
         <Screen name="Pronunciations" component={Pronunciations} />
+        <Screen name="Legal" component={Legal} />
       </Group>
     </Navigator>
   );

@@ -20,15 +20,23 @@ export default {
   'plan.yearly': 'Yearly',
   'plan.yearlyPrice': '{price} a year',
   'plan.yearlyBuy': 'Subscribe yearly',
-  'plan.yearlyHeld': 'Yearly. Manage it in your store’s subscriptions.',
+  'plan.yearlyHeld': 'Yearly subscription',
   'plan.monthly': 'Monthly',
   'plan.monthlyPrice': '{price} a month',
   'plan.monthlyBuy': 'Subscribe monthly',
-  'plan.monthlyHeld': 'Monthly. Manage it in your store’s subscriptions.',
+  'plan.monthlyHeld': 'Monthly subscription',
   'plan.lifetime': 'Lifetime',
   'plan.lifetimePrice': '{price} once',
   'plan.lifetimeBuy': 'Buy lifetime',
   'plan.lifetimeHeld': 'Lifetime. Thank you.',
+  'plan.manage': 'Manage subscription',
+  'plan.manageDetail': 'Change or cancel it in your store',
+
+  // Legal
+  'legal.title': 'Legal',
+  'legal.privacy': 'Privacy policy',
+  'legal.terms': 'Terms of use',
+  'legal.notices': 'Fonts and libraries',
 
   // Outside the app
   'notifier.channel': 'Daily reminder',

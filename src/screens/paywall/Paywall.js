@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
@@ -72,6 +72,17 @@ export default function Paywall({ navigation }) {
           style={styles.closer}
           onPress={() => send(restorePlan())}
         />
+        <View style={styles.legal}>
+          {['privacy', 'terms'].map((document) => (
+            <Button
+              key={document}
+              kind="plain"
+              isSmall
+              label={t(`legal.${document}`)}
+              onPress={() => navigation.navigate('Legal', { document })}
+            />
+          ))}
+        </View>
       </Column>
     </Page>
   );
@@ -85,5 +96,11 @@ function describePrice(plan) {
 const styles = StyleSheet.create({
   narrow: { maxWidth: 480 },
   mark: { alignSelf: 'center', marginTop: space.small },
+  legal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginTop: -space.gutter,
+  },
   closer: { marginTop: -space.small },
 });

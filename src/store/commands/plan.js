@@ -36,6 +36,8 @@ export const restorePlan = request(async ({ app, dispatch }) => {
   return plan ? 'restored' : 'nothingToRestore';
 });
 
+export const manageSubscription = command(({ app }, planId) => app.billing.manage(planId));
+
 /** Stores a plan that the store has granted, such as a purchase that was waiting for approval. */
 export const grantPlan = request(async ({ app, navigation, dispatch }, plan) => {
   await writePlan(app.db, plan);

@@ -11,7 +11,8 @@ import { sheet } from './shareSheet.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
-import '../../../index.js';
+import { Dimensions } from 'react-native';
+import { NOW } from '../../support/content.js';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -37,29 +38,43 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: jest.fn(async () => {}),
 }));
 
-jest.useFakeTimers();
+jest.useFakeTimers({ now: NOW });
+
+// The preset's window is a tablet's.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+
+// Only now, since its clock keeps the `Date.now` that it finds.
+require('../../../index.js');
 
 const [[Root]] = registerRootComponent.mock.calls;
 const PATIENCE = { timeout: 5000 };
 
 export const { services } = Root().props;
 
-/** Draws the app. Its database and player live on from one test of a file to the next. */
+/** Draws the app. Its database, store and player live on from one test of a file to the next. */
 export async function launch({ isOnboarded = true } = {}) {
   await AsyncStorage.setItem('prefs', JSON.stringify({ isOnboarded, suggestionsShown: true }));
   await comeToFront();
   render(<Root />);
   await screen.findAllByRole('button', {}, PATIENCE);
+  const [sheetLeftOpen] = screen.UNSAFE_queryAllByProps({ role: 'dialog' });
+  if (sheetLeftOpen) fireEvent(sheetLeftOpen, 'accessibilityEscape');
   await act(settle);
 }
 
 export const see = (text) => screen.findAllByText(text, {}, PATIENCE);
 
-/** Presses the last control that has this label or text. */
-export async function press(name) {
-  const controls = await screen.findAllByRole(/button|tab$/, { name }, PATIENCE);
-  fireEvent.press(controls.at(-1));
-  await act(settle);
+/** Presses, in turn, the last control that has each label or text. */
+export async function press(...names) {
+  for (const name of names) {
+    const controls = await screen.findAllByRole(/button|tab$/, { name }, PATIENCE);
+    fireEvent.press(controls.at(-1));
+    await act(settle);
+  }
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
 }
 
 export async function share(payload) {

@@ -20,6 +20,7 @@ export function resetStore() {
     nextError: null,
     purchases: [],
     orders: [],
+    managed: null,
   });
 }
 
@@ -116,6 +117,7 @@ const ANDROID = {
   fetchProducts: async (type, skus) =>
     skus.filter((sku) => CATALOGUE[sku].type === type).map(describeProduct),
   acknowledgePurchaseAndroid: finish,
+  deepLinkToSubscriptionsAndroid: async (subscription) => void (store.managed = subscription),
 };
 
 const native = installNativeModule('ExpoIap', {

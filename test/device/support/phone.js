@@ -24,6 +24,13 @@ export function installNativeModule(name, members) {
   return installed.get(name);
 }
 
+// The libraries warn of their own use of an old API, and of the views that Jest lacks.
+const LIBRARY_NOISE = /InteractionManager has been deprecated|scrollable node handle/;
+const { warn } = console;
+jest.spyOn(console, 'warn').mockImplementation((...words) => {
+  if (!LIBRARY_NOISE.test(words[0])) warn(...words);
+});
+
 // Where a release build keeps the app's icon.
 Image.resolveAssetSource = () => ({ uri: isIos ? 'file:///Earleaf.app/icon.png' : 'assets_icon' });
 

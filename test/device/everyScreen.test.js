@@ -1,0 +1,55 @@
+import { launch, press, see, services, share, type } from './support/app.js';
+import { textPayload } from './support/shareSheet.js';
+import { screen } from '@testing-library/react-native';
+
+const SAMPLE = 'Every Lighthouse Has a Name';
+const READER = [new RegExp(`^${SAMPLE}`)];
+const MENU = [`More actions: ${SAMPLE}`];
+const FOLDER = ['Library', /^Long walks/];
+const SITE = ['Latest', 'Sites', /^Harbour Notes/];
+
+// Each screen, sheet and dialog: what to press from Listen Now, and words that it then shows.
+const PLACES = {
+  'Listen Now': [[], 'Today’s picks'],
+  Latest: [['Latest'], 'Let this day pass'],
+  Library: [['Library'], 'Long walks'],
+  Reader: [READER, /headland/],
+  'Sleep timer': [[...READER, 'Sleep timer'], 'End of this item'],
+  'Up next': [[...READER, 'Up next'], 'Clear all'],
+  'Item menu': [MENU, 'Mark as heard'],
+  Move: [[...MENU, 'Move'], 'No folder'],
+  'New folder': [['Library', 'New folder'], 'Create'],
+  Folder: [FOLDER, 'This folder is empty'],
+  'Delete folder': [[...FOLDER, /^Delete/], 'Delete “Long walks”?'],
+  Sites: [['Latest', 'Sites'], 'Followed sites'],
+  Site: [SITE, 'Last successful check'],
+  Unfollow: [[...SITE, 'Unfollow'], 'Unfollow Harbour Notes?'],
+  Add: [['Add'], 'More ways to add'],
+  Directory: [['Add', 'Browse directory'], 'Directory'],
+  Suggestions: [['Add', 'Suggestions'], 'Nothing to suggest yet'],
+  Settings: [['Settings'], 'Your data'],
+  Import: [['Settings', 'Import or restore'], 'Choose a file'],
+  Voices: [['Settings', 'Voice'], 'On this device'],
+  Pronunciations: [['Settings', 'Pronunciations'], 'Add pronunciation'],
+  Paywall: [['Settings', 'Free'], 'Lifetime'],
+  'Privacy policy': [['Settings', 'Privacy policy'], 'What sites can see'],
+  'Terms of use': [['Settings', 'Terms of use'], 'No warranty'],
+  Notices: [['Settings', 'Fonts and libraries'], /^Literata/],
+};
+
+beforeAll(async () => {
+  await launch({ isOnboarded: false });
+  await press('Next', 'Next', 'Get started', 'Play today', 'Pause', 'Library', 'New folder');
+  await type('Folder name', 'Long walks');
+  await press('Create');
+  await share(textPayload('https://harbour-notes.example/'));
+  await press('Follow');
+  screen.unmount();
+});
+
+test.each(Object.entries(PLACES))('%s opens', async (_, [presses, words]) => {
+  await launch();
+  await press(...presses);
+  await see(words);
+  expect(services.log.read()).toBe('');
+});
