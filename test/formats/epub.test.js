@@ -96,7 +96,7 @@ describe('the body', () => {
         pages: {
           a: '<h1>Harbour Tales</h1><p>Ann Alder</p>',
           b: '<p>Copyright © 2020 Ann Alder. All rights reserved.</p>',
-          c: '<p>Contents</p><p><a href="index_split_003.xhtml">Ebb</a></p>',
+          c: '<p>Contents</p><h3>Chapter 1</h3><h3>Index</h3>',
           index_split_003: CHAPTER,
           e: '<h1>Index</h1><h2>A</h2><p>Anchors, 4. See also the ropes.</p>',
         },

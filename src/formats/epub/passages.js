@@ -21,7 +21,7 @@ const SIGNS_OF_COPYRIGHT_PAGE = [
 /**
  * Steps that cut the blocks from `first` to `end` wherever a file, a heading, an entry in the contents
  * or a landmark begins. `marks` are `{ index, path?, types?, title? }`, and each passage is
- * `{ blocks, path, types, title }`, from the marks at its start.
+ * `{ blocks, isContents, path, types, title }`, from the marks at its start.
  */
 export function* cutIntoPassages(content, { first, end }, marks) {
   const marksAt = new Map();
@@ -36,11 +36,24 @@ export function* cutIntoPassages(content, { first, end }, marks) {
   });
 
   const passages = [];
+  let isInContents = false;
   yield* forEachInSteps(content.blocks.slice(first, end), (block, offset) => {
     const mark = marksAt.get(first + offset);
-    const isStart = block.type === 'heading' || CONTENTS_LABEL.test(labelIn(content, block));
-    if (mark || isStart || offset === 0)
-      passages.push({ path: '', types: '', title: '', ...mark, blocks: [] });
+    const opensContents =
+      CONTENTS_LABEL.test(labelIn(content, block)) || CONTENTS_LABEL.test(mark?.title ?? '');
+    // Each line of the contents may be set as a heading.
+    const isContentsLine = isInContents && content.blocks[first + offset + 1]?.type === 'heading';
+    if (mark || opensContents || offset === 0 || (block.type === 'heading' && !isContentsLine)) {
+      isInContents = opensContents || /\btoc\b/.test(mark?.types ?? '');
+      passages.push({
+        path: '',
+        types: '',
+        title: '',
+        ...mark,
+        isContents: isInContents,
+        blocks: [],
+      });
+    }
     passages.at(-1).blocks.push(block);
   });
   return passages;
@@ -78,7 +91,6 @@ export function describePassage(content, { blocks, path, types, title }, book) {
   return {
     // Some programs call every file a chapter, so any other name says more.
     part: named.find((part) => part !== Part.BODY) ?? named[0] ?? guessPart(),
-    isContents: [title, label].some((name) => CONTENTS_LABEL.test(name)) || /\btoc\b/.test(types),
     length,
     hasSentence,
     proseIndex,
