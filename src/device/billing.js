@@ -2,7 +2,7 @@ import * as Store from 'expo-iap';
 import { Platform } from 'react-native';
 import { SECOND } from '../config/time.js';
 import { AppError } from '../i18n/AppError.js';
-import { APP_ID } from './appId.js';
+import { ANDROID_PACKAGE } from './androidPackage.js';
 import { bestPlan, fetchPlans, orderFor, productOf } from './storeProducts.js';
 
 const { ErrorCode } = Store;
@@ -128,7 +128,7 @@ export function createBilling({ clock, log }) {
 }
 
 async function manage(planId) {
-  const subscription = { skuAndroid: productOf(planId).sku, packageNameAndroid: APP_ID };
+  const subscription = { skuAndroid: productOf(planId).sku, packageNameAndroid: ANDROID_PACKAGE };
   try {
     await Store.deepLinkToSubscriptions(subscription);
   } catch (cause) {

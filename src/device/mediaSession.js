@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { Image, Platform } from 'react-native';
 import appIcon from '../../assets/icon.png';
 import { SKIP_SECONDS } from '../config/limits.js';
-import { APP_ID } from './appId.js';
+import { ANDROID_PACKAGE } from './androidPackage.js';
 
 const { PLAY, PAUSE, STOP, PREVIOUS_TRACK, NEXT_TRACK, SKIP_FORWARD, SKIP_BACKWARD } = Command;
 const COMMANDS = {
@@ -98,5 +98,5 @@ export function createMediaSession({ log }) {
 // An Android release build knows its pictures only by resource name.
 function appIconUri() {
   const { uri } = Image.resolveAssetSource(appIcon);
-  return uri.includes(':') ? uri : `android.resource://${APP_ID}/drawable/${uri}`;
+  return uri.includes(':') ? uri : `android.resource://${ANDROID_PACKAGE}/drawable/${uri}`;
 }

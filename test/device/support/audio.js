@@ -78,7 +78,7 @@ export const mediaControl = installNativeModule('ExpoMediaControl', {
     Object.assign(audio.panel, {
       title,
       subtitle: artist,
-      artwork: artwork.uri,
+      artwork: artwork?.uri,
       totalSeconds: duration,
     });
     audio.redraws += 1;

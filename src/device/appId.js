@@ -1,2 +1,0 @@
-// The bundle identifier and the package of app.json.
-export const APP_ID = 'app.earleaf';
