@@ -22,7 +22,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// Metro takes this library's source too.
+// Metro takes these from their source too.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: require('../../support/nodeSqlite.js').createNodeSqlite().open,
