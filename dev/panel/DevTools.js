@@ -18,8 +18,9 @@ const REMOTE_BUTTONS = {
   'Play or pause': 'toggle',
   '−15 s': 'skipBack',
   '+15 s': 'skipForward',
+  Previous: 'previous',
   Next: 'next',
-  Unplug: 'pause',
+  Unplug: 'interrupted',
   'Call starts': 'interrupted',
   'Call ends': 'interruptionEnded',
 };

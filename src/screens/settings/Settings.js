@@ -5,6 +5,7 @@ import Row from '../../components/Row.js';
 import RowGroup from '../../components/RowGroup.js';
 import { RELEASE } from '../../config/release.js';
 import { t } from '../../i18n/index.js';
+import LegalLinks from '../legal/LegalLinks.js';
 import ExportRow from '../transfer/ExportRow.js';
 import DisplaySettings from './DisplaySettings.js';
 import ListeningSettings from './ListeningSettings.js';
@@ -34,6 +35,7 @@ export default function Settings({ navigation }) {
           <Row title={t('settings.privacyNote')} detail={t('settings.privacyDetail')} />
           <ExportRow kind="log" />
         </RowGroup>
+        <LegalLinks />
         <AppText variant="caption" tone="secondary" isCentred>
           {t('settings.version', { version: RELEASE })}
         </AppText>

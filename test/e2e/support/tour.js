@@ -166,7 +166,9 @@ async function settings(app, visit) {
   }
   await app.button(/^Restore purchases/).scrollIntoViewIfNeeded();
   await visit('settings-end');
-  await app.press(/^Free/);
+  await app.press('Privacy policy');
+  await visit('privacy');
+  await pressEach(app, 'Back', /^Free/);
   await app.expectText('Lifetime');
   await visit('paywall');
 }
