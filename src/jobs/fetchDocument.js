@@ -67,7 +67,8 @@ function formatOf(url, contentType, opening) {
 async function readDocument(app, url, response) {
   const { bytes, contentType } = response;
   const format = formatOf(url, contentType, bytes);
-  const feed = format.type.startsWith('text/') && mayBeFeed(bytes) && readFeed(app, response);
+  const isText = format.type.startsWith('text/');
+  const feed = isText && mayBeFeed(bytes) && readFeed(app, response);
   if (feed) return { outcome: Outcome.FEED, title: feed.title, feed };
   if (feed === null && /rss|atom|(?:text|application)\/xml/i.test(contentType))
     return { outcome: Outcome.LOAD_FAILED };
@@ -76,6 +77,8 @@ async function readDocument(app, url, response) {
     contentType,
     onProgress: withYielding(app.clock),
   });
+  // Servers put their own short messages in plain text.
+  if (isText && document.outcome === Outcome.OK) return judgeLength(document);
   // A book's pictures are read from its file.
   return format.isBook ? { ...document, book: { bytes, extension: format.extension } } : document;
 }
@@ -101,6 +104,10 @@ export async function withLaterPages(app, first) {
     content = appendNewBlocks(content, page.content);
     ({ nextPageUrl } = page);
   }
-  const isShort = countSpokenWords(content) < MIN_ARTICLE_WORDS;
-  return { ...first, content, outcome: isShort ? Outcome.TOO_SHORT : Outcome.OK };
+  return judgeLength({ ...first, content });
+}
+
+function judgeLength(document) {
+  const isShort = countSpokenWords(document.content) < MIN_ARTICLE_WORDS;
+  return { ...document, outcome: isShort ? Outcome.TOO_SHORT : Outcome.OK };
 }

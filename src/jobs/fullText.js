@@ -51,6 +51,7 @@ export const storeDocument = atomic(async (app, id, document, isAsked) => {
     // Only listening moves the place, so an item that was marked by hand stays Heard.
     isHeard: item.isHeard && !(isMostlyNew && item.placedAt >= item.changedAt),
   });
+  if (item.kind === ItemKind.LINK) await updateNames(app.db, withNamesFrom(document, item));
   if (content) {
     const skipRepeated = await learnRepeatedLines(app, document.url ?? item.url, [
       { id: item.id, content },
@@ -59,7 +60,6 @@ export const storeDocument = atomic(async (app, id, document, isAsked) => {
   }
   if (content && document.icon) await writeIcon(app.db, document.url ?? item.url, document.icon);
   if (content && document.book) await keepAsBook(app, item, document.book);
-  if (item.kind === ItemKind.LINK) await updateNames(app.db, withNamesFrom(document, item));
   if (fields.outcome === Outcome.OK && !isComment(item, document))
     await settleAddress(app, item, document);
 });

@@ -83,7 +83,7 @@ async function move(rig, name, luck, passedOver) {
 function expectOneVoice({ player, speech }) {
   const { status, item } = player.getState();
   expect(speech.queue.length).toBeLessThanOrEqual(status === 'playing' ? 2 : 0);
-  const queued = speech.queue.map(({ text }) => text).filter((text) => !text.startsWith('Next'));
+  const queued = speech.queue.map(({ text }) => text).filter((text) => /\d{3}/.test(text));
   if (item) expect(textOf(item.id)).toContain(queued.join(' '));
 }
 

@@ -2,17 +2,27 @@ import { fileOf } from '../../dev/standIns/files.js';
 import { SECOND } from '../../src/config/time.js';
 import { readEntitlement } from '../../src/database/entitlement.js';
 import { listFolders } from '../../src/database/folders.js';
+import { listMutedWords } from '../../src/database/mutedWords.js';
+import { listPassages } from '../../src/database/passages.js';
 import { listSites } from '../../src/database/sites.js';
 import { loadItem } from '../../src/jobs/content.js';
 import { listPicks } from '../../src/jobs/picks.js';
-import { nameFolder, updatePicks } from '../../src/store/commands/items.js';
+import { toMutedWord } from '../../src/rules/muting.js';
+import { nameFolder, renameItem, saveText, updatePicks } from '../../src/store/commands/items.js';
 import { playNext } from '../../src/store/commands/listening.js';
-import { seekTo } from '../../src/store/commands/reading.js';
+import { keepPassage, seekTo } from '../../src/store/commands/reading.js';
 import { changePrefs, changeReminder } from '../../src/store/commands/settings.js';
-import { changeSite, refresh, unfollow } from '../../src/store/commands/sites.js';
+import {
+  changeSite,
+  muteWord,
+  refresh,
+  renameSite,
+  unfollow,
+} from '../../src/store/commands/sites.js';
 import * as status from '../../src/store/commands/status.js';
 import { confirmImport, takeFile } from '../../src/store/commands/transfer.js';
 import { noticeDismissed } from '../../src/store/shell.js';
+import { epubFile } from '../support/epubFile.js';
 import { followFeed, latest, library, saveArticles, titled, titlesOf } from '../support/seed.js';
 import { openTestStore } from '../support/testStore.js';
 
@@ -32,7 +42,12 @@ async function everythingIn(phone) {
   return {
     items,
     folders: folders.map(({ name }) => name),
-    sites: (await listSites(phone.db)).map(({ title, saveEvery }) => ({ title, saveEvery })),
+    sites: (await listSites(phone.db)).map((site) =>
+      ['title', 'saveEvery', 'isLeftOut', 'groupName'].map((field) => site[field]),
+    ),
+    passages: await listPassages(phone.db),
+    mutedWords: await listMutedWords(phone.db),
+    tagged: titlesOf(await library(phone, { search: 'seabirds' })),
     lists: [await latest(phone), await listPicks(phone)].map(titlesOf),
     queue: await phone.queue(),
     files: [...phone.files.kept],
@@ -42,15 +57,25 @@ async function everythingIn(phone) {
 
 test('a backup restored into an empty app gives the same app, but not the plan', async () => {
   const site = await followFeed(app, 'Harbour', titled('Passed', 'Heard'));
-  await app.run(changeSite(site.id, { saveEvery: true }), nameFolder('Empty'));
-  await followFeed(app, 'Harbour', titled('Passed', 'Heard', 'Kept', 'Deleted'));
+  await app.run(
+    changeSite(site.id, { saveEvery: true, isLeftOut: true, groupName: 'Sea' }),
+    renameSite(site.id, 'The Quay'),
+    muteWord(toMutedWord('muted', site.id)),
+    nameFolder('Empty'),
+  );
+  await followFeed(app, 'Harbour', titled('Passed', 'Heard', 'Kept', 'Deleted', 'Muted'));
   await saveArticles(app, ['Filed', 'Snoozed'], {
     folderId: await app.dispatch(nameFolder('Essays 🍃')),
+    tags: 'seabirds',
   });
   const [passed, heard, , deleted] = await latest(app);
   const scan = new TextEncoder().encode(`%PDF-1.7\n${'not text '.repeat(70_000)}`);
   await app.run(
     takeFile(fileOf('scan.pdf', scan)),
+    takeFile(fileOf('book.epub', epubFile({ pages: { one: '<p>It was <em>late</em>.</p>' } }))),
+    saveText('# Notes\n\n- one thing\n- [another](https://a.example/)'),
+    keepPassage('Filed', { start: 49, end: 95 }),
+    renameItem('Snoozed', 'My own title'),
     status.passPosts([passed.id]),
     status.markHeard([heard.id]),
     status.deleteItems([deleted.id, 'sample-readers']),
@@ -61,7 +86,11 @@ test('a backup restored into an empty app gives the same app, but not the plan',
       playNext(['Filed']),
       playNext(['sample-bees']),
     ],
-    ...[changePrefs({ rate: 1.5 }), updatePicks(), noticeDismissed()],
+    ...[
+      changePrefs({ rate: 1.5, typeface: 'atkinson', neverSaid: ['Hello.'] }),
+      updatePicks(),
+      noticeDismissed(),
+    ],
   );
 
   const backup = await app.backUp();

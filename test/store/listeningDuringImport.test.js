@@ -1,0 +1,40 @@
+import { longAtomic } from '../../src/jobs/atomic.js';
+import { request } from '../../src/store/commands/command.js';
+import { playItem, playLast, skipToNext } from '../../src/store/commands/listening.js';
+import { saveArticles } from '../support/seed.js';
+import { settle } from '../support/testApp.js';
+import { openTestStore } from '../support/testStore.js';
+
+const importUntil = request(({ app }, ending) =>
+  longAtomic((inside) => saveArticles(inside, ['Imported']).then(() => ending))(app),
+);
+
+const ENDINGS = {
+  ends: ({ app, resolve }) => settle(resolve()).then(() => app),
+  fails: ({ app, reject }) => settle(reject(new Error('Halfway'))).then(() => app),
+  'is killed': ({ app }) => app,
+};
+
+test.each(Object.keys(ENDINGS))(
+  'the player moves on during an import, and its places are kept when that %s',
+  async (name) => {
+    const app = await openTestStore();
+    await saveArticles(app, ['A', 'B']);
+    await app.run(playItem('A'), playLast(['B']));
+    let end;
+    const ending = new Promise((resolve, reject) => (end = { resolve, reject }));
+    app.dispatch(importUntil(ending)).catch(() => {});
+    await settle();
+
+    app.speech.reach('ferry');
+    await app.run(skipToNext());
+    app.speech.reach();
+    app.speech.finish();
+    await settle(app.speech.reach());
+
+    const restarted = await (await ENDINGS[name]({ app, ...end })).restart();
+    expect(await restarted.stored('A')).toMatchObject({ position: 8 });
+    expect(restarted.state().playback).toMatchObject({ item: { id: 'B' }, position: 49 });
+    expect(Boolean(await restarted.stored('Imported'))).toBe(name === 'ends');
+  },
+);
