@@ -6,7 +6,7 @@ import { decodeValue, tidyText } from './blocks.js';
 const ARTICLE_TYPE = /Article|Posting|Report|Recipe|HowTo$|^Blog$/i;
 const PAGE_TYPE = /Page|^Review$/;
 const MOST_JSON = 1_000_000;
-const MOST_DECLARATIONS = 2000;
+const MOST_ENTITIES = 2000;
 const LONGEST_VALUE = 2000;
 
 /** A name or a title as written, fit to show. Anything but a string gives ''. */
@@ -34,7 +34,7 @@ export function readDeclarations(declarations, url) {
   let jsonLength = 0;
   let tabTitle;
   let base;
-  for (const { name, attributes, text } of declarations.slice(0, MOST_DECLARATIONS)) {
+  for (const { name, attributes, text } of declarations) {
     if (name === 'meta' && attributes.content) {
       const keys = [
         attributes.property,
@@ -65,7 +65,7 @@ function entitiesIn(json) {
   return [json]
     .flat()
     .flatMap((entity) => entity?.['@graph'] ?? entity)
-    .slice(0, MOST_DECLARATIONS)
+    .slice(0, MOST_ENTITIES)
     .flatMap((entity) => [entity, entity?.mainEntity])
     .filter((entity) => entity?.['@type']);
 }

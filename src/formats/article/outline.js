@@ -18,6 +18,7 @@ import { PLAIN, styleInside } from './styles.js';
 import { walkMarkup } from './walkMarkup.js';
 
 const DECLARING = wordSet('base link meta');
+const MOST_DECLARATIONS = 3000;
 const MOST_CLUES = 3000;
 const TOP = {
   parent: null,
@@ -47,8 +48,7 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
   function open(tag, offset) {
     const { name, attributes, kind } = tag;
     if (keepsAnchors) addAnchor(tag);
-    if (kind.isVoid && DECLARING.has(name))
-      builder.declarations.push({ name, attributes, text: '' });
+    if (kind.isVoid && DECLARING.has(name)) declare(tag, '');
     const role = hiddenDepth > 0 ? 'hidden' : roleHere(tag);
     if (role === 'hidden') {
       hiddenDepth += 1;
@@ -79,6 +79,12 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
       each.isBox = !each.parent.style.isClutter;
     }
     openBox(builder, { name: 'span', attributes: {} }, 'clutter');
+  }
+
+  function declare({ name, attributes }, written) {
+    const { declarations } = builder;
+    if (declarations.length < MOST_DECLARATIONS)
+      declarations.push({ name, attributes, text: written });
   }
 
   function addAnchor({ name, attributes }) {
@@ -156,7 +162,7 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
     const { name, attributes } = tag;
     if (keepsAnchors) addAnchor(tag);
     if (name === 'script' || name === 'title' || name === 'noscript') {
-      builder.declarations.push({ name, attributes, text: written });
+      declare(tag, written);
     }
     if (hiddenDepth > 0) return;
     if (name === 'math') addFormula(readMathMarkup(written));

@@ -6,6 +6,7 @@ import { BLOCKS, CONTROLS, ENDED_BY, RAW, VOIDS } from './tags.js';
 const TAG_NAME = /<(\/?)((?:(?!o:)[a-zA-Z]+:)?([a-zA-Z][^\s/>]*))/y;
 const MOST_REMEMBERED = 4000;
 const LONGEST_REMEMBERED = 400;
+const LONGEST_CLASS = 20_000;
 
 export const NO_ATTRIBUTES = {};
 
@@ -53,6 +54,8 @@ function readTag(html, at) {
   if (!match) return null;
   const afterName = TAG_NAME.lastIndex;
   const { attributes, end } = readAttributes(html, afterName);
+  // Classes meet many regexes, and no real one is this long.
+  if (attributes.class?.length > LONGEST_CLASS) attributes.class = '';
   const name = match[3].toLowerCase();
   return {
     name,
