@@ -1,5 +1,6 @@
 import { readEntry } from '../../src/jobs/feeds/toPost.js';
 import { sectionsOf, spokenText, textIn } from '../../src/text/content.js';
+import { runSteps } from '../../src/text/steps.js';
 
 export const isoDate = (time) => (time === null ? null : new Date(time).toISOString());
 
@@ -27,7 +28,7 @@ export function describeFeed({ title, homeUrl, entries }, feedUrl) {
   const items = entries.map((entry) => ({
     title: entry.title,
     url: entry.url,
-    ...describeContent(readEntry(entry, homeUrl ?? feedUrl).content),
+    ...describeContent(runSteps(readEntry(entry, homeUrl ?? feedUrl)).content),
   }));
   return { title, items };
 }

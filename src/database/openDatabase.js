@@ -21,8 +21,9 @@ export async function openDatabase(services, onProgress) {
       PRAGMA busy_timeout = 5000;
       PRAGMA cache_size = -32000;
       PRAGMA journal_mode = WAL;
-      PRAGMA journal_size_limit = ${4 * MEGABYTE};
-      PRAGMA synchronous = NORMAL;`);
+      PRAGMA journal_size_limit = ${20 * MEGABYTE};
+      PRAGMA synchronous = NORMAL;
+      PRAGMA wal_autocheckpoint = 4000;`);
     if (version < migrations.length) {
       await migrate(db, migrations, version, { now: clock.now(), onProgress });
     }

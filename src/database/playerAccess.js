@@ -7,9 +7,8 @@ const STORAGE_KEY = 'writesToRedo';
  * writes would go with a rollback or a kill, so they are also noted outside, and then made again.
  */
 export async function createPlayerAccess(connection, direct, { prefsStorage, log }) {
-  const inTurn = pLimit(1);
-  // While a long transaction is queued or open, this resolves once it has begun.
-  let opening = null;
+  // The long transactions that are open or queued, in order.
+  let sharing = [];
   let writes = JSON.parse((await prefsStorage.getItem(STORAGE_KEY)) ?? '[]');
 
   function note(list) {
@@ -39,12 +38,12 @@ export async function createPlayerAccess(connection, direct, { prefsStorage, log
   /** Makes the task that runs `work` through `inTransaction`, with the player let in. */
   function share(inTransaction, work) {
     let markOpen;
-    const opened = new Promise((resolve) => (markOpen = resolve));
-    opening = opened;
+    const shared = { opened: new Promise((resolve) => (markOpen = resolve)), inTurn: pLimit(1) };
+    sharing.push(shared);
     async function close() {
-      if (opening === opened) opening = null;
+      sharing = sharing.filter((other) => other !== shared);
       markOpen();
-      await inTurn(() => {});
+      await shared.inTurn(() => {});
     }
     return async () => {
       try {
@@ -64,7 +63,7 @@ export async function createPlayerAccess(connection, direct, { prefsStorage, log
   const route =
     (method) =>
     (...args) => {
-      const opened = opening;
+      const { opened, inTurn } = sharing[0] ?? {};
       return opened
         ? inTurn(() => opened.then(() => joined[method](...args)))
         : connection[method](...args);

@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
-import { runSteps } from '../text/steps.js';
+import { runSteps, stepsBetween } from '../text/steps.js';
 import { detectFormat } from './documents.js';
 import { readOpml } from './opml.js';
 import { findLayout, isTable } from './readLater/csvColumns.js';
@@ -11,7 +11,6 @@ import { isHtmlExport, readHtmlExport } from './readLater/htmlExport.js';
 import { readJsonExport } from './readLater/jsonExport.js';
 import { createRowCollector } from './readLater/rowCollector.js';
 import { readZipExport } from './readLater/zipExport.js';
-import { stepsBetween } from './shared/steps.js';
 import { isZip } from './zip/readZip.js';
 
 const OPENING_LENGTH = 8192;

@@ -24,7 +24,7 @@ export function sharedPerServices(open) {
  * - `once(key, task)`, which joins a running task with that key rather than start another;
  * - `limitFeedRequests(request, isUrgent)`, which holds feed requests to six at once;
  * - `limitPictures(task)`, which does the same for pictures;
- * - `limitFeedWrites(task)`, which queues one feed at a time for the database, so that Play can get in.
+ * - `limitFeedWrites(task)`, which lets one feed be read while one is stored, so that Play can get in.
  * The screens and the background task can share a process, and then share this too.
  * `onUpgrade(fraction)` is called while an older database is brought up to date.
  */
@@ -47,7 +47,7 @@ export const openApp = sharedPerServices(async (services, onUpgrade) => {
     db,
     once,
     limitFeedRequests: createRequestLimiter(FEEDS_AT_ONCE),
-    limitFeedWrites: pLimit(1),
+    limitFeedWrites: pLimit(2),
     limitPictures: pLimit(DOWNLOADS_AT_ONCE),
   };
 });

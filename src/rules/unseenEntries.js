@@ -1,5 +1,6 @@
 import { addressKey } from '../text/addresses.js';
 import { fingerprint } from '../text/fingerprint.js';
+import { forEachInSteps, mapInSteps } from '../text/steps.js';
 
 // Caches sometimes serve an older or empty copy of a feed, so keys outlive their listing a while.
 const UNLISTED_KEYS_KEPT = 600;
@@ -10,12 +11,14 @@ const UNLISTED_KEYS_KEPT = 600;
  * either changes. `remember(skipped)` gives the records to pass as `seenRecords` next time, less
  * those of the `skipped` entries. A record is a key, and then the dates and texts seen under it.
  */
-export function findUnseen(entries, seenRecords) {
-  const seen = new Map(seenRecords.map((record) => [record.split(' ', 1)[0], record]));
+export function* findUnseen(entries, seenRecords) {
+  const seen = new Map(
+    yield* mapInSteps(seenRecords, (record) => [record.split(' ', 1)[0], record]),
+  );
   const reusedGuids = findReusedGuids(entries);
   const listed = new Map();
   const unseen = [];
-  for (const entry of entries) {
+  yield* forEachInSteps(entries, (entry) => {
     const { guidKey, linkKey, marks } = identify(entry, reusedGuids);
     const namesake = `${seen.get(linkKey) ?? ''}${listed.get(linkKey) ?? ''}`;
     // A daily post can keep its link and title. Its guid, date and text are then all new.
@@ -26,7 +29,7 @@ export function findUnseen(entries, seenRecords) {
       unseen.push({ entry, key: guidKey ?? linkKey, ownKeys: [guidKey, !namesake && linkKey] });
     if (guidKey) listed.set(guidKey, guidKey);
     if (linkKey) listed.set(linkKey, (listed.get(linkKey) ?? linkKey) + marks.join(''));
-  }
+  });
 
   function remember(skipped) {
     for (const { ownKeys } of skipped) ownKeys.forEach((key) => listed.delete(key));

@@ -66,11 +66,14 @@ export function spokenText(content) {
     .trim();
 }
 
+const wordCounts = new WeakMap();
+
 export function countSpokenWords(content) {
-  let count = 0;
-  for (const block of content.blocks)
-    if (block.isSpoken) count += countWords(textIn(content, block));
-  return count;
+  const { blocks } = content;
+  const add = (count, block) =>
+    block.isSpoken ? count + countWords(textIn(content, block)) : count;
+  if (!wordCounts.has(blocks)) wordCounts.set(blocks, blocks.reduce(add, 0));
+  return wordCounts.get(blocks);
 }
 
 /** The index of the first of `ranges` that ends after `offset`, or their number if none does. */

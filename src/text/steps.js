@@ -1,5 +1,7 @@
 // Long work is written as a generator that yields, every few milliseconds, the fraction it has done.
 
+const ITEMS_PER_STEP = 100;
+
 /** The result of `steps`, in one go. */
 export function runSteps(steps) {
   let step = steps.next();
@@ -12,4 +14,25 @@ export async function runStepsYielding(steps, onProgress) {
   let step = steps.next();
   for (; !step.done; step = steps.next()) await onProgress?.(step.value);
   return step.value;
+}
+
+/** Runs `steps` as the part of a longer job that lies between the fractions `from` and `to`. */
+export function* stepsBetween(from, to, steps) {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) yield from + (to - from) * step.value;
+  return step.value;
+}
+
+/** Calls `visit(item, index)` for each of `items`, a few at a time. */
+export function* forEachInSteps(items, visit) {
+  for (let index = 0; index < items.length; index += 1) {
+    if (index % ITEMS_PER_STEP === 0) yield index / items.length;
+    visit(items[index], index);
+  }
+}
+
+export function* mapInSteps(items, convert) {
+  const results = [];
+  yield* forEachInSteps(items, (item) => results.push(convert(item)));
+  return results;
 }

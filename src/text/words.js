@@ -11,13 +11,9 @@ export function isSpaceAt(text, index) {
 /** Counts by the gaps of tidy text, which is many times faster than a regex without a JIT. */
 export function countWords(text) {
   let count = 0;
-  for (const line of text.split('\n')) if (line) count += line.split(' ').length;
+  for (const line of text.split('\n'))
+    for (let at = line ? 0 : -1; at >= 0; at = line.indexOf(' ', at + 1)) count += 1;
   return count;
-}
-
-/** A text with the two sizes that are stored beside it. */
-export function measure(text) {
-  return { text, wordCount: countWords(text), textLength: text.length };
 }
 
 /** A title or site name, short enough to show and to say in one utterance. */

@@ -1,7 +1,7 @@
 import { MAX_EPUB_INDEX_BYTES } from '../../config/formatLimits.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { decodeText, isText } from '../../text/decoding.js';
-import { forEachInSteps } from '../shared/steps.js';
+import { forEachInSteps } from '../../text/steps.js';
 import { listZip, unpackEntry } from '../zip/readZip.js';
 import { parseXml } from './xml.js';
 

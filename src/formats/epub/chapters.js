@@ -3,9 +3,9 @@ import { MAX_EPUB_BLOCKS, MAX_EPUB_MARKUP_BYTES } from '../../config/formatLimit
 import { MEGABYTE } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { BLOCK_GAP, EMPTY_CONTENT } from '../../text/content.js';
+import { forEachInSteps, stepsBetween } from '../../text/steps.js';
 import { readAttributes } from '../article/readAttributes.js';
 import { readMarkupSteps } from '../article/readMarkup.js';
-import { forEachInSteps, stepsBetween } from '../shared/steps.js';
 import { resolveTarget } from './archive.js';
 
 const OPENING_LENGTH = 8192;

@@ -1,5 +1,5 @@
 import { parseDate } from '../../text/parseDate.js';
-import { forEachInSteps } from '../shared/steps.js';
+import { forEachInSteps } from '../../text/steps.js';
 import { resolveTarget } from './archive.js';
 import { findAll, labelOf, lists } from './xml.js';
 

@@ -1,6 +1,6 @@
 import { textIn } from '../../text/content.js';
+import { forEachInSteps } from '../../text/steps.js';
 import { plainWords } from '../../text/words.js';
-import { forEachInSteps } from '../shared/steps.js';
 import { Part, partOfFileName, partOfTitle, partOfTypes } from './partNames.js';
 
 const LONGEST_LABEL = 120;

@@ -1,6 +1,6 @@
 import { resolveAddress } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
-import { findField, readAttribute, readTitle, readValue } from './fields.js';
+import { fieldsOf, findField, readAttribute, readTitle, readValue } from './fields.js';
 
 const AUTHORS = ['dc:creator', 'author', 'atom:author'];
 const ATOM_NAME = /<(?:\w+:)?name>(.{0,300}?)<\/(?:\w+:)?name>/s;
@@ -8,24 +8,23 @@ const ATOM_NAME = /<(?:\w+:)?name>(.{0,300}?)<\/(?:\w+:)?name>/s;
 const MAIL_ADDRESS = /^\S+@\S+\s*\((.*)\)$|(?<!\S)\S+@\S+\.\S+/;
 
 /** The names of an entry's or feed's authors, or null. */
-export function readAuthor({ children }) {
-  for (const tag of AUTHORS) {
-    const names = children
-      .filter(({ name }) => name === tag)
-      .map((author) =>
-        readTitle({ ...author, source: ATOM_NAME.exec(author.source)?.[1] ?? author.source }),
-      )
-      .map((name) => tidyName(name).replace(MAIL_ADDRESS, '$1').trim())
-      .filter(Boolean);
-    if (names.length > 0) return tidyName(names.join(', '));
-  }
-  return null;
+export function readAuthor({ children }, fields) {
+  const first = findField(fields, AUTHORS);
+  if (!first) return null;
+  const names = children
+    .filter(({ name }) => name === first.name)
+    .map((author) =>
+      readTitle({ ...author, source: ATOM_NAME.exec(author.source)?.[1] ?? author.source }),
+    )
+    .map((name) => tidyName(name).replace(MAIL_ADDRESS, '$1').trim());
+  return tidyName(names.filter(Boolean).join(', ')) || null;
 }
 
-/** The address of the picture that an entry comes with, or null. */
-export function readImage({ children }, base) {
-  const elements = children.flatMap((child) =>
-    child.name === 'media:group' ? child.children : child,
+/** The address of the picture among an entry's `attachments`, or null. */
+export function readImage(attachments, base) {
+  if (attachments.length === 0) return null;
+  const elements = attachments.flatMap((each) =>
+    each.name === 'media:group' ? each.children : each,
   );
   const picture =
     elements.find(isPicture) ?? elements.find(({ name }) => name === 'media:thumbnail');
@@ -46,6 +45,7 @@ function isPicture({ name, attributes: { rel, type = '', medium, url = '' } }) {
 export function readIcon(channel, base) {
   const image = channel.children.find(({ name }) => name === 'image');
   const field =
-    findField(channel, ['icon', 'webfeeds:icon']) ?? (image && findField(image, ['url']));
+    findField(fieldsOf(channel), ['icon', 'webfeeds:icon']) ??
+    (image && findField(fieldsOf(image), ['url']));
   return resolveAddress(readValue(field), base);
 }

@@ -6,14 +6,16 @@ import { CDATA_END, CDATA_START } from './fieldEnd.js';
 const LOOKS_LIKE_MARKUP =
   /<\/[a-z][\w:]*>|<(?:[abip]|br|hr|em|strong|span|font|img|div|li)(?:[\s/][^<>]*)?>/i;
 
-/** The first child with content, trying `names` in order. */
-export function findField({ children }, names) {
-  for (const name of names) {
-    const field = children.find((child) => child.name === name && child.source.trim());
-    if (field) return field;
-  }
-  return undefined;
+/** A map from each name among an element's children to the first of them that has content. */
+export function fieldsOf({ children }) {
+  const fields = new Map();
+  for (let index = children.length - 1; index >= 0; index -= 1)
+    if (children[index].source.trim()) fields.set(children[index].name, children[index]);
+  return fields;
 }
+
+/** The first of `fields` that has one of `names`, which are tried in order. */
+export const findField = (fields, names) => fields.get(names.find(fields.has, fields));
 
 export function readAttribute(element, name) {
   const value = element.attributes[name];

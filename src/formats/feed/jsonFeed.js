@@ -1,12 +1,13 @@
 import { AppError } from '../../i18n/AppError.js';
 import { isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
+import { mapInSteps } from '../../text/steps.js';
 import { plainTextAsMarkup, sampleOf, tidyTitle } from './fields.js';
 
 const asText = (value) =>
   typeof value === 'string' || typeof value === 'number' ? `${value}` : '';
 
-export function parseJsonFeed(json, feedUrl) {
+export function* parseJsonFeed(json, feedUrl) {
   const feed = parseJson(json);
   if (!asText(feed.version).includes('jsonfeed') || !Array.isArray(feed.items)) {
     throw new AppError('notAFeed');
@@ -15,9 +16,10 @@ export function parseJsonFeed(json, feedUrl) {
     title: tidyTitle(asText(feed.title)),
     homeUrl: resolveAddress(asText(feed.home_page_url), feedUrl),
     icon: resolveAddress(asText(feed.icon) || asText(feed.favicon), feedUrl),
-    entries: feed.items
-      .filter((item) => item && typeof item === 'object')
-      .map((item) => readItem(item, feed, feedUrl)),
+    entries: yield* mapInSteps(
+      feed.items.filter((item) => item && typeof item === 'object'),
+      (item) => readItem(item, feed, feedUrl),
+    ),
   };
 }
 

@@ -2,6 +2,7 @@ import { MAX_FEED_BYTES } from '../../config/limits.js';
 import { resolveAddress } from '../../text/addresses.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { decodeText } from '../../text/decoding.js';
+import { runSteps } from '../../text/steps.js';
 import { parseJsonFeed } from './jsonFeed.js';
 import { parseXmlFeed } from './xmlFeed.js';
 
@@ -14,13 +15,16 @@ export function mayBeFeed(bytes) {
 
 /**
  * RSS, Atom or JSON Feed as `{ title, homeUrl, icon, entries }`. Each entry is `{ guid, url, title,
- * publishedAt, author, image, linkedUrl, hasMedia, isEpisode,
- * hasOnlySummary, bodySample, readMarkup }`; its body is
- * decoded only when asked for. Throws an AppError for anything but a whole feed.
+ * publishedAt, author, image, linkedUrl, hasMedia, isEpisode, hasOnlySummary, bodySample,
+ * readMarkup }`; its body is decoded only when asked for. Throws an AppError for anything but a
+ * whole feed.
  */
-export function parseFeed(text, feedUrl) {
+export const parseFeed = (text, feedUrl) => runSteps(parseFeedSteps(text, feedUrl));
+
+export function* parseFeedSteps(text, feedUrl) {
   refuseIfLarger(text.length, MAX_FEED_BYTES);
-  return /^\s*\{/.test(text)
+  yield 0;
+  return yield* /^\s*\{/.test(text)
     ? parseJsonFeed(text.trim(), feedUrl)
     : parseXmlFeed(text, resolveAddress(feedUrl));
 }

@@ -1,8 +1,17 @@
 import { AppError } from '../../i18n/AppError.js';
 import { hostOf, isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
+import { mapInSteps } from '../../text/steps.js';
 import { readAuthor, readIcon, readImage } from './credits.js';
-import { findField, readAttribute, readBody, readTitle, readValue, sampleOf } from './fields.js';
+import {
+  fieldsOf,
+  findField,
+  readAttribute,
+  readBody,
+  readTitle,
+  readValue,
+  sampleOf,
+} from './fields.js';
 import { parseXml } from './xmlTree.js';
 
 // RSS 2.0, RSS 1.0 and Atom borrow each other's fields, so one list of names serves them all.
@@ -18,8 +27,8 @@ const DATES = [
   ...['updated', 'atom:updated', 'a10:updated', 'modified', 'dcterms:modified'],
 ];
 
-export function parseXmlFeed(xml, feedUrl) {
-  const root = findRoot(parseXml(xml));
+export function* parseXmlFeed(xml, feedUrl) {
+  const root = findRoot(yield* parseXml(xml));
   if (!root) throw new AppError('notAFeed');
   if (!root.isClosed) throw new AppError('feedCutShort');
   if (root.name.endsWith(':feed')) dropPrefix(root, root.name.slice(0, -'feed'.length));
@@ -33,12 +42,12 @@ export function parseXmlFeed(xml, feedUrl) {
   const isAway =
     !base || (channel !== root && base === feedUrl && homeUrl && hostOf(homeUrl) !== hostOf(base));
   // In Atom, the feed's author wrote every entry that names no other.
-  const author = channel === root ? readAuthor(root) : null;
+  const author = channel === root ? readAuthor(root, fieldsOf(root)) : null;
   return {
-    title: readTitle(findField(channel, TITLES)),
+    title: readTitle(findField(fieldsOf(channel), TITLES)),
     homeUrl,
     icon: readIcon(channel, base),
-    entries: findEntries(root, []).map((entry) =>
+    entries: yield* mapInSteps(findEntries(root, []), (entry) =>
       readEntry(entry, isAway ? homeUrl : base, author),
     ),
   };
@@ -58,30 +67,31 @@ function dropPrefix(element, prefix) {
 
 // An entry that is never closed holds the ones after it.
 function findEntries(parent, found) {
-  for (const child of parent.children) {
-    const isEntry = child.name === 'item' || child.name === 'entry';
-    if (isEntry) found.push(child);
+  parent.children.forEach((child) => {
+    if (child.name === 'item' || child.name === 'entry') found.push(child);
     if (child.children.length > 0) findEntries(child, found);
-  }
+  });
   return found;
 }
 
 function readEntry(entry, feedBase, feedAuthor) {
-  const guidField = findField(entry, GUIDS);
+  const fields = fieldsOf(entry);
+  const attachments = entry.children.filter(isAttachment);
+  const guidField = findField(fields, GUIDS);
   const guid = readValue(guidField) || readAttribute(entry, 'rdf:about') || null;
   const guidIsLink = guidField?.attributes.ispermalink !== 'false';
-  const full = findField(entry, FULL_BODIES);
-  const summary = findField(entry, SUMMARIES);
+  const full = findField(fields, FULL_BODIES);
+  const summary = findField(fields, SUMMARIES);
   const base = baseOf(entry, feedBase);
   return {
     guid,
     url: readLink(entry, base) ?? (guidIsLink ? resolveAddress(guid) : null),
-    title: readTitle(findField(entry, TITLES)),
-    publishedAt: readDate(entry),
-    author: readAuthor(entry) ?? feedAuthor,
-    image: readImage(entry, base),
-    isEpisode: entry.children.some(({ name }) => EPISODE_FIELD.test(name)),
-    hasMedia: entry.children.some(isMedia),
+    title: readTitle(findField(fields, TITLES)),
+    publishedAt: readDate(fields),
+    author: readAuthor(entry, fields) ?? feedAuthor,
+    image: readImage(attachments, base),
+    isEpisode: attachments.some(({ name }) => EPISODE_FIELD.test(name)),
+    hasMedia: attachments.some(isMedia),
     // RSS has one field for both, but Atom's summary is never the post.
     hasOnlySummary: !full && summary?.name === 'summary',
     bodySample: sampleOf((full ?? summary)?.source ?? ''),
@@ -94,9 +104,9 @@ function readLongestBody(full, summary) {
   return (!isStub && readBody(full)) || readBody(summary);
 }
 
-function readDate(entry) {
+function readDate(fields) {
   for (const name of DATES) {
-    const date = parseDate(readValue(findField(entry, [name])));
+    const date = parseDate(readValue(fields.get(name)));
     if (date) return date;
   }
   return null;
@@ -119,6 +129,8 @@ function readLink(parent, base) {
 function baseOf(element, outerBase) {
   return resolveAddress(readAttribute(element, 'xml:base'), outerBase) ?? outerBase;
 }
+
+const isAttachment = ({ source, attributes }) => !source || 'url' in attributes;
 
 function isMedia({ name, attributes }) {
   const isEnclosure = name === 'enclosure' || attributes.rel === 'enclosure';

@@ -2,6 +2,7 @@ import { Tokenizer } from 'htmlparser2';
 import { MAX_FEED_BYTES, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
+import { readAttributes } from '../article/readAttributes.js';
 import { createFieldEndFinder } from './fieldEnd.js';
 
 // The opening tag of any element that holds text in RSS or Atom, whatever its prefix.
@@ -13,6 +14,7 @@ const TEXT_FIELD = new RegExp(
 );
 // An element takes memory however little it says, so each counts this much towards the size limit.
 const LEAST_BYTES_PER_ELEMENT = 20;
+const STEP_LENGTH = 32_000;
 const ignore = () => {};
 
 /**
@@ -20,18 +22,29 @@ const ignore = () => {};
  * only the structure. Text fields, where broken markup lives, go around it and are kept as written
  * in `source`, so they can't derail it and only those in use are ever decoded.
  */
-export function parseXml(xml) {
+export function* parseXml(xml) {
   const tree = createTreeBuilder(xml);
-  let cursor = 0;
   const fields = new RegExp(TEXT_FIELD);
   const findFieldEnd = createFieldEndFinder(xml);
+  let cursor = 0;
+  let stepEnd = STEP_LENGTH;
   let lastFieldEnd = -1;
+
+  function* readStepsBefore(end) {
+    for (; stepEnd < end; stepEnd = cursor + STEP_LENGTH) {
+      if (cursor < stepEnd) tree.read(cursor, (cursor = stepEnd));
+      yield cursor / xml.length;
+    }
+  }
+
   for (let tag = fields.exec(xml); tag; tag = fields.exec(xml)) {
+    if (tag.index > stepEnd) yield* readStepsBefore(tag.index);
     const name = tag[1].toLowerCase();
-    // A bare tag that follows another field leaves the tokenizer nothing to find.
-    const isBare = tag[0].length === name.length + '<>'.length;
-    const isNext = cursor === lastFieldEnd && xml.indexOf('<', cursor) === tag.index;
-    const element = isBare && isNext ? tree.begin(name) : tree.read(cursor, fields.lastIndex);
+    // A field that follows another leaves the tokenizer nothing to find.
+    const element =
+      cursor === lastFieldEnd && xml.indexOf('<', cursor) === tag.index
+        ? tree.begin(name, readAttributes(tag[0], name.length + 1).attributes)
+        : tree.read(cursor, fields.lastIndex);
     cursor = fields.lastIndex;
     // It may have been inside a comment, and an Atom link needs no closing.
     if (element.name !== name || 'href' in element.attributes) continue;
@@ -40,6 +53,7 @@ export function parseXml(xml) {
     tree.close(name);
     fields.lastIndex = cursor = lastFieldEnd = resumeAt;
   }
+  yield* readStepsBefore(xml.length);
   tree.read(cursor, xml.length);
   return tree.root;
 }
@@ -55,10 +69,10 @@ function createTreeBuilder(xml) {
   let bypassed = 0;
   const slice = (start, end) => xml.slice(start + bypassed, end + bypassed);
 
-  function begin(name) {
+  function begin(name, attributes) {
     if (open.length > MAX_NESTING) throw new AppError('tooDeep');
     refuseIfLarger((count += 1) * LEAST_BYTES_PER_ELEMENT, MAX_FEED_BYTES);
-    element = createElement(name);
+    element = createElement(name, attributes);
     open[open.length - 1].children.push(element);
     open.push(element);
     return element;
@@ -105,6 +119,6 @@ function createTreeBuilder(xml) {
   return { root, read, begin, close };
 }
 
-function createElement(name) {
-  return { name, attributes: {}, children: [], source: '', isClosed: false };
+function createElement(name, attributes = {}) {
+  return { name, attributes, children: [], source: '', isClosed: false };
 }

@@ -1,6 +1,6 @@
 import { MAX_MARKDOWN_LINES } from '../../config/formatLimits.js';
+import { forEachInSteps } from '../../text/steps.js';
 import { splitIntoRuns, splitLines } from '../shared/lines.js';
-import { forEachInSteps } from '../shared/steps.js';
 
 // Work is counted in characters. Past the most, a piece ends wherever it has got to.
 const USUAL_WORK = 4000;

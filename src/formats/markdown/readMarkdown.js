@@ -2,10 +2,10 @@ import { Marked } from 'marked';
 import { MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
+import { stepsBetween } from '../../text/steps.js';
 import { plainWords, tidyName } from '../../text/words.js';
 import { readMarkup, readMarkupSteps } from '../article/readMarkup.js';
 import { judgeContent } from '../shared/outcome.js';
-import { stepsBetween } from '../shared/steps.js';
 import { readFrontMatter } from './frontMatter.js';
 import { splitIntoPieces } from './pieces.js';
 

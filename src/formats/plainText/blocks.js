@@ -1,7 +1,7 @@
 import { MAX_TEXT_BLOCKS, MAX_TEXT_LINES } from '../../config/formatLimits.js';
 import { AppError } from '../../i18n/AppError.js';
+import { forEachInSteps, stepsBetween } from '../../text/steps.js';
 import { splitLines } from '../shared/lines.js';
-import { forEachInSteps, stepsBetween } from '../shared/steps.js';
 import { describeLine, endsSentence, startsInLowerCase } from './lines.js';
 import { findWrapWidth, joinWrappedLines } from './wrapping.js';
 

@@ -1,8 +1,8 @@
+import { stepsBetween } from '../../text/steps.js';
 import { tidyName } from '../../text/words.js';
 import { readMarkupSteps } from '../article/readMarkup.js';
 import { silenceGutenbergNotices } from '../shared/gutenberg.js';
 import { judgeContent } from '../shared/outcome.js';
-import { stepsBetween } from '../shared/steps.js';
 import { findBlocks, isLabel, namesDivision } from './blocks.js';
 import { startsInLowerCase } from './lines.js';
 import { blocksToMarkup } from './toMarkup.js';

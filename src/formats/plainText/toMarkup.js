@@ -1,7 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 import { withoutTrailingPunctuation } from '../../text/addresses.js';
+import { stepsBetween } from '../../text/steps.js';
 import { splitIntoRuns } from '../shared/lines.js';
-import { stepsBetween } from '../shared/steps.js';
 import { findBlocks } from './blocks.js';
 
 const LINK_OR_EMPHASIS = /(https?:\/\/[^\s<>"“”]{1,2000})|\b_([^_\n]{1,300})_\b|[<&]/g;

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { stepsBetween } from '../shared/steps.js';
+import { stepsBetween } from '../../text/steps.js';
 
 // Each try may scan to the end of the file, so after this many the rest is read line by line.
 const MOST_RETRIES = 2;

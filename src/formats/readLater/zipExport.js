@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { decodeText } from '../../text/decoding.js';
-import { forEachInSteps, stepsBetween } from '../shared/steps.js';
+import { forEachInSteps, stepsBetween } from '../../text/steps.js';
 import { listZip, unpackEntry } from '../zip/readZip.js';
 
 const WORKBOOK_PART = /^(?:xl\/|Index\/Tables\/)/;

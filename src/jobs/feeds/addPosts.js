@@ -14,8 +14,7 @@ import { withFreeIds } from '../library/freeIds.js';
 /** Lists a site's new posts. A story that another feed or a save has brought stays that one item. */
 export async function addPosts(app, site, posts) {
   const { db } = app;
-  // Of rows that tie the later leads, so a feed's first entry goes in last.
-  const { known, fresh } = await sortOut(app, site, [...posts].reverse());
+  const { known, fresh } = await sortOut(app, site, posts);
   const now = app.clock.now();
   const deletedAt = await lookUpDeletions(db, site.saveEvery ? fresh.flatMap(deletionKeysOf) : []);
   const isMuted = createMuteTest(await listMutedWords(db));

@@ -4,6 +4,7 @@ import { afterRedirect } from '../../rules/siteAddress.js';
 import { isDue, retryTime, wasCheckedAhead } from '../../rules/siteHealth.js';
 import { dayOf } from '../../text/calendar.js';
 import { parseDate } from '../../text/parseDate.js';
+import { withYielding } from '../yielding.js';
 import { readFeed, requestFeed } from './fetchFeed.js';
 import { storeFeed } from './storeFeed.js';
 
@@ -62,7 +63,8 @@ async function requestSite(app, id, signal) {
 
 async function recordCheck(app, { site, response }) {
   const now = app.clock.now();
-  const feed = response?.ok && readFeed(app, response);
+  const letOthersIn = withYielding(app.clock);
+  const feed = response?.ok && (await readFeed(app, response, letOthersIn));
   const { etag, lastModified } = feed ? response : site;
   const check = { lastCheckedAt: now, etag, lastModified };
   if (!feed && response?.status !== 304) {
@@ -80,5 +82,7 @@ async function recordCheck(app, { site, response }) {
     confirmedAt,
     ...afterRedirect(site, response.url, dayOf(now)),
   };
-  return feed ? storeFeed(app, site.id, feed, success) : updateSite(app.db, site.id, success);
+  return feed
+    ? storeFeed(app, site.id, { feed, check: success, letOthersIn })
+    : updateSite(app.db, site.id, success);
 }

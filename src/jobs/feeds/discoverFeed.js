@@ -3,6 +3,8 @@ import { mayBeFeed } from '../../formats/feed/parseFeed.js';
 import { AppError } from '../../i18n/AppError.js';
 import { mayFollowLink } from '../../text/addresses.js';
 import { isSameOrigin } from '../../text/logins.js';
+import { runStepsYielding } from '../../text/steps.js';
+import { withYielding } from '../yielding.js';
 import { readFeed, requestFeed } from './fetchFeed.js';
 import { findFollowed, toSite } from './follow.js';
 import { hasOnlyEpisodes } from './toPost.js';
@@ -15,7 +17,10 @@ const DEEPEST_BLOG = 2;
 export async function describeFeed(app, feed, { feedUrl, login, finalUrl }) {
   const site = toSite({ ...feed, feedUrl });
   const isFollowed = Boolean(await findFollowed(app, [feedUrl, finalUrl]));
-  const isPodcast = hasOnlyEpisodes(app, site, feed.entries);
+  const isPodcast = await runStepsYielding(
+    hasOnlyEpisodes(app, site, feed.entries),
+    withYielding(app.clock),
+  );
   return { feedUrl, login, title: site.title, homeUrl: site.homeUrl, isFollowed, isPodcast };
 }
 
@@ -74,7 +79,7 @@ async function tryFeed(app, address, isAdvertised) {
   const { ok, status, bytes } = response;
   if (!ok) return { mayBeThere: status === 429 || status >= 500 || (isAdvertised && status < 404) };
   if (!mayBeFeed(bytes)) return { mayBeThere: false };
-  const feed = readFeed(app, response);
+  const feed = await readFeed(app, response);
   // WordPress has one of these under every post.
   if (/^comments (?:on|for)\b/i.test(feed?.title)) return { mayBeThere: false };
   return {

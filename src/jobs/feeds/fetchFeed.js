@@ -1,6 +1,8 @@
 import { FEED_TIME_LIMIT, MAX_FEED_BYTES } from '../../config/limits.js';
-import { parseFeed } from '../../formats/feed/parseFeed.js';
+import { parseFeedSteps } from '../../formats/feed/parseFeed.js';
 import { authorization } from '../../text/logins.js';
+import { runStepsYielding } from '../../text/steps.js';
+import { withYielding } from '../yielding.js';
 
 const ACCEPT = 'application/rss+xml, application/atom+xml, application/feed+json, */*;q=0.8';
 const SAFE_HEADER_VALUE = /^[ -~]{1,500}$/;
@@ -18,11 +20,8 @@ export function requestFeed(http, { feedUrl, login, etag, lastModified }, signal
 }
 
 /** The whole feed in a response, or null. */
-export function readFeed({ log }, response) {
-  try {
-    return parseFeed(response.text(), response.url);
-  } catch (error) {
-    log.error(`reading the feed ${response.url}`, error);
-    return null;
-  }
+export function readFeed({ clock, log }, response, letOthersIn = withYielding(clock)) {
+  return runStepsYielding(parseFeedSteps(response.text(), response.url), letOthersIn).catch(
+    log.caught(`reading the feed ${response.url}`, null),
+  );
 }

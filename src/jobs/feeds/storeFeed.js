@@ -1,79 +1,52 @@
-import { POST_LIFETIME } from '../../config/limits.js';
-import { DAY } from '../../config/time.js';
 import { writeIcon } from '../../database/pictures.js';
 import { readSeenKeys, writeSeenKeys } from '../../database/seenEntries.js';
 import { findSite, updateSite } from '../../database/sites.js';
-import { surveyFeed } from '../../rules/feedSurvey.js';
-import { findUnseen } from '../../rules/unseenEntries.js';
-import { hostOf } from '../../text/addresses.js';
-import { tidyName } from '../../text/words.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { atomic } from '../atomic.js';
 import { learnRepeatedLines } from '../repeatedLines.js';
 import { addPosts } from './addPosts.js';
-import { toPost } from './toPost.js';
+import { findNews } from './findNews.js';
 
-const SAMPLE_POSTS = 4;
+const POSTS_PER_STEP = 100;
 
-/** Adds a feed's new entries as posts, together with the site's `checkFields` or not at all. */
-export const storeFeed = atomic(async (app, siteId, feed, checkFields) => {
-  const { db } = app;
-  const stored = await findSite(db, siteId);
-  if (!stored) return;
-  const site = { ...stored, ...namesFrom(feed, stored) };
-  // This phone's clock may be behind.
-  const now = Math.max(app.clock.now(), site.confirmedAt);
-  // An entry with no date, or a future one, is dated when it is first seen.
-  const dateOf = ({ entry }) => Math.min(entry.publishedAt ?? now, now);
-  const isWanted = (found) => dateOf(found) > oldestWanted(site, now);
-
-  const { unseen, remember } = findUnseen(feed.entries, await readSeenKeys(db, siteId));
-  const wanted = unseen.filter(isWanted);
-  const survey = wanted.length > 0 && surveyFeed(site, feed.entries);
-  const posts = wanted.flatMap((found) => {
-    const post = toPost(app, found, site, survey);
-    return post ? { ...post, listedAt: dateOf(found) } : [];
-  });
-  if (posts.length > 0) {
-    // A few older entries show what a site says in every post, even if it seldom posts.
-    const older = unseen
-      .filter((found) => !isWanted(found))
-      .slice(0, Math.max(0, SAMPLE_POSTS - posts.length));
-    const samples = older.flatMap((found) => toPost(app, found, site, survey) ?? []);
-    const skipRepeated = await learnRepeatedLines(app, site.homeUrl, [...posts, ...samples]);
-    await addPosts(
-      app,
-      site,
-      posts.map((post) => ({ ...post, content: skipRepeated(post.content) })),
+/** Adds a feed's new entries as posts, together with the fields of the site's `check` or not at all. */
+export async function storeFeed(app, siteId, { feed, check, letOthersIn }) {
+  for (let isStored = false; !isStored;) {
+    const [site, seenKeys] = await Promise.all([
+      findSite(app.db, siteId),
+      readSeenKeys(app.db, siteId),
+    ]);
+    if (!site) return;
+    const news = await runStepsYielding(
+      findNews(app, site, { seenKeys, feed, check }),
+      letOthersIn,
     );
+    const write = atomic(writeNews, { isLong: news.posts.length > POSTS_PER_STEP });
+    isStored = await write(app, site, { ...news, icon: feed.icon, seenKeys }, letOthersIn);
   }
-
-  if (feed.icon) await writeIcon(db, site.homeUrl, feed.icon, { isFallback: true });
-  const latest = (times, known) => times.reduce((a, b) => Math.max(a, b), known);
-  const pastDates = unseen.map(({ entry }) => entry.publishedAt).filter((date) => date <= now);
-  const confirmedAt = latest(pastDates, checkFields.confirmedAt);
-  // What only this phone's clock calls too old is looked at again next time.
-  const isInDoubt = (found) => !isWanted(found) && dateOf(found) > confirmedAt - POST_LIFETIME;
-  await writeSeenKeys(db, siteId, remember(unseen.filter(isInDoubt)));
-  await updateSite(db, siteId, {
-    ...checkFields,
-    title: site.title,
-    homeUrl: site.homeUrl,
-    newestPostAt: latest(unseen.map(dateOf), site.newestPostAt),
-    confirmedAt,
-  });
-});
-
-// A title from the directory or an OPML file is usually tidier than the feed's own.
-function namesFrom(feed, site) {
-  const isUnnamed = site.title === hostOf(site.feedUrl);
-  return {
-    title: (isUnnamed && tidyName(feed.title)) || site.title,
-    homeUrl: feed.homeUrl ?? site.homeUrl,
-  };
 }
 
-// Save every post also wants what grew old since the last check. Some feeds date by the day only.
-function oldestWanted(site, now) {
-  const sinceLastCheck = (site.lastSuccessAt ?? site.followedAt) - DAY;
-  return Math.min(now - POST_LIFETIME, site.saveEvery ? sinceLastCheck : now);
+// Resolves to false if the site changed while its feed was being read.
+async function writeNews(app, { id, title }, news, letOthersIn) {
+  const { db } = app;
+  const { posts, samples, fields, icon } = news;
+  const stored = await findSite(db, id);
+  if (stored?.title !== title || `${await readSeenKeys(db, id)}` !== `${news.seenKeys}`)
+    return false;
+
+  const site = { ...stored, ...fields };
+  const skipRepeated =
+    posts.length > 0 && (await learnRepeatedLines(app, site.homeUrl, [...posts, ...samples]));
+  // Of rows that tie the later leads, so a feed's first entry goes in last.
+  const inOrder = [...posts].reverse();
+  for (let from = 0; from < inOrder.length; from += POSTS_PER_STEP) {
+    if (from > 0) await letOthersIn();
+    const some = inOrder.slice(from, from + POSTS_PER_STEP);
+    for (const post of some) post.content = skipRepeated(post.content);
+    await addPosts(app, site, some);
+  }
+  if (icon) await writeIcon(db, site.homeUrl, icon, { isFallback: true });
+  await writeSeenKeys(db, id, news.newKeys);
+  await updateSite(db, id, fields);
+  return true;
 }

@@ -2,7 +2,7 @@ import { ItemKind } from '../../config/itemKinds.js';
 import { BORROWED_TITLE_LENGTH, MIN_FULL_POST_WORDS } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
 import { describeContent } from '../../database/contents.js';
-import { readMarkup } from '../../formats/article/readMarkup.js';
+import { readMarkupSteps } from '../../formats/article/readMarkup.js';
 import { withoutTrailer } from '../../formats/feed/aggregators.js';
 import { t } from '../../i18n/index.js';
 import { surveyFeed } from '../../rules/feedSurvey.js';
@@ -15,10 +15,10 @@ import { isEnglish } from '../../text/language.js';
 import { excerpt, tidyName } from '../../text/words.js';
 
 /** An entry's body as `{ content, isAggregated, linkedUrl }`. */
-export function readEntry(entry, homeUrl) {
+export function* readEntry(entry, homeUrl) {
   const { url, author, publishedAt, image } = entry;
   const { markup, isAggregated, linkedUrl } = withoutTrailer(entry.readMarkup());
-  const content = readMarkup(markup, url ?? homeUrl);
+  const content = yield* readMarkupSteps(markup, url ?? homeUrl);
   return {
     content: { ...content, author, publishedAt, image: image ?? content.image },
     isAggregated,
@@ -26,9 +26,9 @@ export function readEntry(entry, homeUrl) {
   };
 }
 
-function readEntryOrNothing({ log }, entry, site) {
+function* readEntryOrNothing({ log }, entry, site) {
   try {
-    return readEntry(entry, site.homeUrl);
+    return yield* readEntry(entry, site.homeUrl);
   } catch (error) {
     // A body past our limits costs its own text, never the feed.
     log.error(`reading a post of ${site.feedUrl}`, error);
@@ -37,8 +37,9 @@ function readEntryOrNothing({ log }, entry, site) {
 }
 
 /** A feed entry as an item, or null when there is nothing in it to read. `survey` is its feed's. */
-export function toPost(app, { entry, key }, site, survey) {
-  const { content, isAggregated, linkedUrl } = readEntryOrNothing(app, entry, site);
+export function* toPost(app, { entry, key }, site, survey) {
+  yield 0;
+  const { content, isAggregated, linkedUrl } = yield* readEntryOrNothing(app, entry, site);
   const link = linkedUrl ?? entry.url;
   const url = link && mayFollowLink(link, site.feedUrl) ? link : null;
   const summary = describeContent(content);
@@ -96,9 +97,11 @@ export function toPost(app, { entry, key }, site, survey) {
 const judgeLanguage = ({ text }) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);
 
 /** Whether a feed is a podcast's or a video channel's, with nothing to read. */
-export function hasOnlyEpisodes(app, site, entries) {
-  const survey = surveyFeed(site, entries);
-  const isEpisode = (entry) =>
-    survey.isRecording(entry, entry.url) && !toPost(app, { entry }, site, survey);
-  return entries.length > 0 && entries.every(isEpisode);
+export function* hasOnlyEpisodes(app, site, entries) {
+  const survey = yield* surveyFeed(site, entries);
+  for (const entry of entries) {
+    if (!survey.isRecording(entry, entry.url) || (yield* toPost(app, { entry }, site, survey)))
+      return false;
+  }
+  return entries.length > 0;
 }
