@@ -1,3 +1,3 @@
-import config from '../../app.json';
+import config from '../../app.json' with { type: 'json' };
 
 export const RELEASE = config.expo.version;

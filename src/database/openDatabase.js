@@ -44,7 +44,7 @@ async function makeShrinkable(db) {
   if (!isOn) await db.exec('PRAGMA auto_vacuum = FULL; VACUUM');
 }
 
-/** Deleted text stays readable in the log until then, and a large import leaves it large. */
+/** Deleted text stays readable in the log until then. */
 export function emptyWriteAheadLog(db) {
   return db.exec('PRAGMA wal_checkpoint(TRUNCATE)');
 }

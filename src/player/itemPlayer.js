@@ -39,7 +39,7 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
   }
 
   /** Loads an item, silent until `play`. */
-  function load(item, { isNext = false, firstPause = 0, ...state }) {
+  function load({ content, ...item }, { isNext = false, firstPause = 0, ...state }) {
     unload();
     entrance = { isNext, firstPause };
     const { position, progress } = item;
@@ -60,15 +60,18 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
     if (playback.state.item) playback.update({ status: 'paused', isFetching: false, problem });
   }
 
-  /** Plays on from the current place. Text that is still to come gets `patience` to arrive. */
-  async function play({ patience = PATIENCE } = {}) {
+  /**
+   * Plays on from the current place. Text that is still to come gets `patience` to arrive. `ready`
+   * is the loaded item, if it was read ahead.
+   */
+  async function play({ patience = PATIENCE, ready } = {}) {
     if (!playback.state.item) return;
     silence();
     const myTurn = turn;
     const isCurrent = () => turn === myTurn;
     playback.update({ status: 'loading', problem: null });
     try {
-      const { item, problem } = await getReady(app.clock.now() + patience, isCurrent);
+      const { item, problem } = await getReady(app.clock.now() + patience, isCurrent, ready);
       if (!isCurrent()) return;
       if (problem) return pause(problem);
       if (!item) return onEnd();
@@ -87,22 +90,23 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
     }
   }
 
-  async function getReady(deadline, isCurrent) {
+  async function getReady(deadline, isCurrent, ready) {
     const { item, isStarted } = playback.state;
     // An item that has begun may finish, even if the plan has lapsed since.
-    if (!isStarted && !(await passesGate(app, item))) return { problem: 'gated' };
+    const isLetIn = isStarted || Boolean(ready);
+    if (!isLetIn && !(await passesGate(app, item))) return { problem: 'gated' };
     // The audio session comes before anything slow, since it is what keeps a locked phone awake.
     if (isCurrent()) await app.playerControls.activate();
     voiceId = await findVoiceId(app, getPrefs().voiceId);
     if (!voiceId) return { problem: 'noVoice' };
-    if (!isStarted) {
+    if (!isLetIn) {
       await waitForText(context, item.id, {
         deadline,
         onFetch: () => isCurrent() && playback.update({ isFetching: true }),
         giveWay: (slow) => !isCurrent() || giveWay(slow),
       });
     }
-    return { item: await loadItem(app, item.id) };
+    return { item: ready ?? (await loadItem(app, item.id)) };
   }
 
   function open(item) {

@@ -5,13 +5,16 @@ import { fetchTexts } from '../jobs/fullText.js';
 import { distinct } from '../rules/queueOrder.js';
 import { dayOf } from '../text/calendar.js';
 import { entriesOf, isActive } from './playback.js';
+import { createReadAhead } from './readAhead.js';
 
 const FETCHED_AHEAD = 3;
 
 export const idsOf = (entries) => entries.map(({ id }) => id);
 
 /** The loaded item and what follows it. Both are stored, and so survive a restart. */
-export function createQueue({ app, playback, onError }, itemPlayer) {
+export function createQueue(context, itemPlayer) {
+  const { app, playback, onError } = context;
+  const getItemAhead = createReadAhead(context);
   // Changes take turns, since each waits on the database between reading the queue and writing it.
   const inTurn = pLimit(1);
   let pauses = 0;
@@ -37,11 +40,10 @@ export function createQueue({ app, playback, onError }, itemPlayer) {
     const pausesBefore = pauses;
     const { playing } = await inTurn(async () => {
       const wanted = edit(entriesOf(playback.state));
-      const itemOf = await lookUpItems(app.db, idsOf(wanted));
-      const existing = wanted.filter(({ id }) => itemOf(id));
-      const [first, ...upNext] = distinct(
-        existing.map((entry) => ({ ...entry, id: itemOf(entry.id).id })),
-      );
+      const ahead = getItemAhead();
+      const ready = options.isNext && ahead?.id === wanted[0]?.id ? ahead : null;
+      const { item, entries } = ready ? { item: ready, entries: wanted } : await lookUp(wanted);
+      const [first, ...upNext] = entries;
       if (!first) return clear();
 
       const isAsked = shouldPlay !== undefined && pauses === pausesBefore;
@@ -51,14 +53,23 @@ export function createQueue({ app, playback, onError }, itemPlayer) {
         playback.update(rest);
         return { playing: willPlay && !isActive(playback.state) && itemPlayer.play() };
       }
-      itemPlayer.load(itemOf(first.id), {
+      itemPlayer.load(item, {
         ...rest,
         status: willPlay ? 'loading' : 'paused',
         ...options,
       });
-      return { playing: willPlay ? itemPlayer.play({ patience }) : itemPlayer.openStored() };
+      return { playing: willPlay ? itemPlayer.play({ patience, ready }) : itemPlayer.openStored() };
     });
     await playing;
+  }
+
+  async function lookUp(wanted) {
+    const itemOf = await lookUpItems(app.db, idsOf(wanted));
+    const existing = wanted.filter(({ id }) => itemOf(id));
+    return {
+      item: itemOf(existing[0]?.id),
+      entries: distinct(existing.map((entry) => ({ ...entry, id: itemOf(entry.id).id }))),
+    };
   }
 
   function clear() {

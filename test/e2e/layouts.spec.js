@@ -68,6 +68,7 @@ test('turning or folding keeps a paused word in view, or the passage being read'
   await expectKeptInView(app.reader.getByText(topParagraph).last());
 
   await app.press('Play', app.reader);
+  await expect(app.button('Pause', app.reader)).toBeVisible();
   await app.slide('Position', 0.6);
   await app.press('Pause', app.reader);
   await expectKeptInView(page.getByTestId('word'));

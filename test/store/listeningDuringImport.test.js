@@ -1,6 +1,7 @@
 import { longAtomic } from '../../src/jobs/atomic.js';
 import { request } from '../../src/store/commands/command.js';
 import { playItem, playLast, skipToNext } from '../../src/store/commands/listening.js';
+import { seekTo } from '../../src/store/commands/reading.js';
 import { saveArticles } from '../support/seed.js';
 import { settle } from '../support/testApp.js';
 import { openTestStore } from '../support/testStore.js';
@@ -38,3 +39,17 @@ test.each(Object.keys(ENDINGS))(
     expect(Boolean(await restarted.stored('Imported'))).toBe(name === 'ends');
   },
 );
+
+test('the next item starts from its latest place while the database answers nobody', async () => {
+  const app = await openTestStore();
+  await saveArticles(app, ['A', 'B']);
+  await app.run(playItem('A'), playLast(['B']), seekTo('B', 49));
+  app.db.transaction(() => new Promise(() => {}));
+  await app.run(skipToNext());
+  app.speech.reach();
+  expect(app.state().playback).toMatchObject({
+    item: { id: 'B' },
+    status: 'playing',
+    position: 49,
+  });
+});
