@@ -13,4 +13,4 @@ export const ItemKind = {
 };
 
 /** Items of these kinds are the page at their address, so two with one address are one story. */
-export const PAGE_KINDS = [ItemKind.LINK, ItemKind.POST];
+export const PAGE_KINDS = [ItemKind.LINK, ItemKind.POST, ItemKind.BOOK];

@@ -14,6 +14,7 @@ import { suggestOnce } from './commands/transfer.js';
 import { tidyUpAfterUndo } from './commands/undo.js';
 import { keepArtworkCurrent, keepIconsCurrent, keepSearchCurrent } from './derived.js';
 import { createImporter } from './importer.js';
+import { lookups } from './lookups.js';
 import { playbackSlice } from './playback.js';
 import { prefsSlice, readPrefs } from './prefs.js';
 import { queries } from './queries.js';
@@ -50,6 +51,7 @@ export const openStore = sharedPerServices(async (services, { navigation, onUpgr
       shellSlice,
       transferSlice,
       queries,
+      lookups,
     ),
     preloadedState: { prefs, playback: player.getState() },
     middleware: (getDefault) =>
@@ -58,7 +60,7 @@ export const openStore = sharedPerServices(async (services, { navigation, onUpgr
         // These checks walk every cached page, at every spoken word.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(queries.middleware),
+      }).concat(queries.middleware, lookups.middleware),
   });
 
   watchPlayer(store, context);

@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { readContent } from '../database/contents.js';
 import { listFailedDownloads, measureDownloads } from '../database/downloads.js';
 import { readEntitlement } from '../database/entitlement.js';
@@ -9,16 +9,10 @@ import { listMutedWords } from '../database/mutedWords.js';
 import { findPassages, listPassages } from '../database/passages.js';
 import { listSaves, listStartedBooks } from '../database/saves.js';
 import { findSite, listSites } from '../database/sites.js';
-import { explain } from '../i18n/AppError.js';
-import { findFeedOfPage } from '../jobs/feeds/discoverFeed.js';
 import { previewMuting } from '../jobs/feeds/muting.js';
-import { findSuggestions } from '../jobs/feeds/suggestions.js';
 import { searchTexts } from '../jobs/library/searchTexts.js';
-import { lookUpLink } from '../jobs/lookUpLink.js';
-import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { findItemAfter, listNewPosts } from '../jobs/queues.js';
-import { listVoices } from '../player/voices.js';
-import { shellChanged } from './shell.js';
+import { createQueryApi, reading } from './queryApi.js';
 
 // Most tags are tables: a query runs again when one that it names is written to.
 export const TAGS = [
@@ -32,28 +26,12 @@ export const TAGS = [
   'passages',
   'downloads',
   'mutedWords',
-  'voices',
-  'plans',
 ];
 const ITEM_TAGS = ['items', 'listings', 'places'];
 
-const reading =
-  (read) =>
-  async (argument, { extra, dispatch }) => {
-    try {
-      return { data: await read(extra.app, argument, dispatch) };
-    } catch (error) {
-      extra.app.log.error('query', error);
-      return { error: explain(error) };
-    }
-  };
-
-export const queries = createApi({
+export const queries = createQueryApi({
   reducerPath: 'queries',
-  baseQuery: fakeBaseQuery(),
   tagTypes: TAGS,
-  // The database is the record, so nothing is kept once it leaves the screen.
-  keepUnusedDataFor: 0,
   endpoints(build) {
     const query = (providesTags, read) => build.query({ providesTags, queryFn: reading(read) });
     const pages = (providesTags, list) =>
@@ -88,13 +66,6 @@ export const queries = createApi({
       sites: query(['sites'], ({ db }) => listSites(db)),
       site: query(['sites'], ({ db }, id) => findSite(db, id)),
       entitlement: query(['entitlement'], ({ db }) => readEntitlement(db)),
-      voices: query(['voices'], listVoices),
-      link: query([], lookUpLink),
-      feedOfPage: query([], findFeedOfPage),
-      suggestions: query([], (app, _, dispatch) =>
-        findSuggestions(app, (suggested) => dispatch(shellChanged({ suggested }))),
-      ),
-      plans: query(['plans'], ({ billing }) => billing.getPlans()),
     };
   },
 });
@@ -121,9 +92,4 @@ export const {
   useSitesQuery,
   useSiteQuery,
   useEntitlementQuery,
-  useVoicesQuery,
-  useLinkQuery,
-  useFeedOfPageQuery,
-  useSuggestionsQuery,
-  usePlansQuery,
 } = queries;

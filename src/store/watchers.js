@@ -3,6 +3,7 @@ import { dayOf } from '../text/calendar.js';
 import { resumeDownloads } from './commands/downloads.js';
 import { updatePicks } from './commands/items.js';
 import { refresh } from './commands/sites.js';
+import { lookups } from './lookups.js';
 import { playbackChanged } from './playback.js';
 import { queries, TAGS } from './queries.js';
 import { shellChanged } from './shell.js';
@@ -97,7 +98,7 @@ export function watchOpening({ dispatch }, { clock, foreground }) {
 
   function open() {
     // The listener may be back from installing a voice.
-    dispatch(invalidateTags(['voices']));
+    dispatch(lookups.util.invalidateTags(['voices']));
     if (clock.now() - openedAt < REOPEN_AFTER) return;
     openedAt = clock.now();
     dispatch(catchUpNow());

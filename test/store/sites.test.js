@@ -5,7 +5,10 @@ import { createMuteTest, toMutedWord } from '../../src/rules/muting.js';
 import { playLatest } from '../../src/store/commands/listening.js';
 import * as sites from '../../src/store/commands/sites.js';
 import { exportOpml } from '../../src/store/commands/transfer.js';
+import { lookups } from '../../src/store/lookups.js';
+import { queries } from '../../src/store/queries.js';
 import { followFeed, latest, library, titled, titlesOf } from '../support/seed.js';
+import { passTime } from '../support/testApp.js';
 import { openTestStore } from '../support/testStore.js';
 
 let app;
@@ -98,4 +101,13 @@ test('OPML folders arrive as groups, and are exported again', async () => {
     ['Kitchen', 'Food & drink'],
     ['Town', null],
   ]);
+});
+
+test('lists show a change while a link is still being looked up', async () => {
+  const list = queries.endpoints.sites;
+  app.web.serve('https://slow.example/', () => new Promise(() => {}));
+  await app.run(list.initiate(), lookups.endpoints.link.initiate('https://slow.example/'));
+  await app.run(sites.renameSite(harbour.id, 'The Quay'));
+  await passTime(app, 500);
+  expect(titlesOf(list.select()(app.state()).data)).toContain('The Quay');
 });

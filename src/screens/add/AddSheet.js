@@ -5,7 +5,7 @@ import Button from '../../components/Button.js';
 import Sheet from '../../components/Sheet.js';
 import TextField from '../../components/TextField.js';
 import { t } from '../../i18n/index.js';
-import { useLinkQuery } from '../../store/queries.js';
+import { useLinkQuery } from '../../store/lookups.js';
 import { findAddress } from '../../text/addresses.js';
 import { withLogin } from '../../text/logins.js';
 import { collapseSpaces, countWords } from '../../text/words.js';

@@ -8,7 +8,7 @@ import { Outcome } from '../../config/outcomes.js';
 import { t } from '../../i18n/index.js';
 import { saveLink } from '../../store/commands/items.js';
 import { follow } from '../../store/commands/sites.js';
-import { useFeedOfPageQuery } from '../../store/queries.js';
+import { useFeedOfPageQuery } from '../../store/lookups.js';
 import { addressKey, hostOf } from '../../text/addresses.js';
 import LoginForm from './LoginForm.js';
 

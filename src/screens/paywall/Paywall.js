@@ -13,7 +13,7 @@ import RowGroup from '../../components/RowGroup.js';
 import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { buyPlan, restorePlan } from '../../store/commands/plan.js';
-import { usePlansQuery } from '../../store/queries.js';
+import { usePlansQuery } from '../../store/lookups.js';
 import { usePurchase } from './usePurchase.js';
 
 export default function Paywall({ navigation }) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useDispatch, useSelector } from 'react-redux';
@@ -19,6 +19,7 @@ export default function QueueRow({ item }) {
   const dispatch = useDispatch();
   const { id, title, siteName } = item;
   const [showsMoves, setShowsMoves] = useState(false);
+  const pressedAt = useRef();
   const rate = useSelector(selectRate);
   const status = describeStatus(item, {
     now: useSelector(selectNow),
@@ -35,6 +36,12 @@ export default function QueueRow({ item }) {
     label: t(`player.${name}`),
     run: () => dispatch(reorderQueue(id, to)),
   }));
+
+  function toggleUnlessDragged({ nativeEvent }) {
+    const wasDragged = Math.abs(nativeEvent.pageY - pressedAt.current) > space.medium;
+    pressedAt.current = undefined;
+    if (!wasDragged) setShowsMoves(!showsMoves);
+  }
 
   return (
     <Card>
@@ -58,7 +65,8 @@ export default function QueueRow({ item }) {
                 tone="faint"
                 label={t('player.reorder', item)}
                 aria-expanded={showsMoves}
-                onPress={() => setShowsMoves(!showsMoves)}
+                onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
+                onPress={toggleUnlessDragged}
               />
             </Sortable.Handle>
           </View>

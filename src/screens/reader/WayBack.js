@@ -26,13 +26,15 @@ export default function WayBack({ id }) {
   }, [dispatch, id, wayBack]);
 
   if (!wayBack && !isAway) return null;
+  // Once the page is scrolled off a voice that jumped too, finding the voice comes first.
+  const undoesJump = wayBack && !(isAway && 'position' in wayBack);
   return (
     <Button
       isSmall
-      icon={wayBack ? 'arrow-undo' : 'locate'}
-      label={t(wayBack ? 'reader.jumpBack' : 'reader.backToVoice')}
+      icon={undoesJump ? 'arrow-undo' : 'locate'}
+      label={t(undoesJump ? 'reader.jumpBack' : 'reader.backToVoice')}
       style={styles.button}
-      onPress={() => dispatch(wayBack ? jumpBack(id) : readerChanged({ id, scrolledTo: null }))}
+      onPress={() => dispatch(undoesJump ? jumpBack(id) : readerChanged({ id, scrolledTo: null }))}
     />
   );
 }

@@ -105,10 +105,10 @@ export function useFollowVoice(item, content, blocks) {
 const spokenWord = ({ playback }, id) => (playback.item?.id === id ? playback.word : null);
 
 function findOpening(state, item, content) {
-  const { scrolledTo, jump } = selectReader(state, item.id);
+  const { id, scrolledTo, jump } = selectReader(state, item.id);
+  const isWithVoice = selectIsSpeaking(state, item.id) || Boolean(spokenWord(state, id));
   const top =
-    scrolledTo ??
-    (!selectIsSpeaking(state, item.id) && item.readingPosition > 0 ? item.readingPosition : null);
+    scrolledTo ?? (!isWithVoice && item.readingPosition > 0 ? item.readingPosition : null);
   if (top !== null) return { offset: top, fraction: 0, jump };
   const { progress } = state.playback;
   const word = progress > 0 && spokenWord(state, item.id);

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import Row from '../../components/Row.js';
 import { t } from '../../i18n/index.js';
 import { voiceInUse } from '../../rules/voices.js';
-import { useVoicesQuery } from '../../store/queries.js';
+import { useVoicesQuery } from '../../store/lookups.js';
 
 export default function VoiceRow() {
   const navigation = useNavigation();

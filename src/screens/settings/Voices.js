@@ -9,8 +9,8 @@ import { t } from '../../i18n/index.js';
 import { voiceInUse } from '../../rules/voices.js';
 import { previewSpeech } from '../../store/commands/listening.js';
 import { changePrefs } from '../../store/commands/settings.js';
+import { useVoicesQuery } from '../../store/lookups.js';
 import { selectPrefs } from '../../store/prefs.js';
-import { useVoicesQuery } from '../../store/queries.js';
 import VoicePrompt from '../player/VoicePrompt.js';
 
 const NAMED_ACCENTS = ['US', 'GB', 'AU', 'IE', 'IN', 'ZA', 'CA', 'NZ', 'NG'];

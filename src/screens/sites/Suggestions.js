@@ -5,7 +5,7 @@ import EmptyState from '../../components/EmptyState.js';
 import Page from '../../components/Page.js';
 import QueryState from '../../components/QueryState.js';
 import { t } from '../../i18n/index.js';
-import { useSuggestionsQuery } from '../../store/queries.js';
+import { useSuggestionsQuery } from '../../store/lookups.js';
 import FollowRow from './FollowRow.js';
 
 export default function Suggestions({ navigation }) {

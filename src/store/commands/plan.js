@@ -2,7 +2,7 @@ import { readEntitlement, writePlan } from '../../database/entitlement.js';
 import { t } from '../../i18n/index.js';
 import { syncPlan } from '../../jobs/plan.js';
 import { isUnlimited } from '../../rules/freeGate.js';
-import { queries } from '../queries.js';
+import { lookups } from '../lookups.js';
 import { noticeShown, shellChanged } from '../shell.js';
 import { command, request } from './command.js';
 import { resumePlayback } from './listening.js';
@@ -10,7 +10,7 @@ import { resumePlayback } from './listening.js';
 // Whatever said that the store can't be reached is out of date.
 const storeAnswered = () => (dispatch) => {
   dispatch(shellChanged({ isStoreReachable: true }));
-  dispatch(queries.util.invalidateTags(['plans']));
+  dispatch(lookups.util.invalidateTags(['plans']));
 };
 
 export const checkPlan = command(async ({ app, navigation, dispatch }) => {
