@@ -28,6 +28,7 @@ const NATIVE_MODULES = [
   '@gorhom',
   '@bacons',
   'immer',
+  'open-dyslexic',
   '@reduxjs',
   'react-redux',
   'standard-navigation',

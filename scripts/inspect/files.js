@@ -30,7 +30,7 @@ async function speakFeed(feed, items, feedUrl = NO_ADDRESS) {
   const site = await followSite(app, { feedUrl });
   // With no dates, none is too old to add.
   const entries = feed.entries.map((entry) => ({ ...entry, publishedAt: null }));
-  await storeFeed(app, site.id, { ...feed, entries }, { confirmedAt: 0 });
+  await storeFeed(app, site.id, { feed: { ...feed, entries }, check: { confirmedAt: 0 } });
   const posts = await latest(app);
   const ids = items.map(({ url }) => posts[0]?.url === url && posts.shift().id);
   return withSpoken(app, items, ids);
@@ -43,6 +43,7 @@ async function inspectDocument(format, bytes, { name, url, contentType, isSpoken
     ...document,
     id: 'file',
     kind: ItemKind.FILE,
+    fileName: `file.${format.extension}`,
     title: document.title || name,
     siteName: document.siteName || t(`item.${format.extension}Site`),
   };

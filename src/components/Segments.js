@@ -35,6 +35,6 @@ const useStyles = paletteStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.divider,
   },
-  segment: { flexGrow: 1, paddingHorizontal: space.small, borderRadius: radius.card - 1 },
+  segment: { flexGrow: 1, paddingHorizontal: space.tiny, borderRadius: radius.card - 1 },
   chosen: { backgroundColor: palette.accent },
 }));

@@ -1,3 +1,4 @@
+import { forEachInSteps } from './steps.js';
 import { countWords } from './words.js';
 
 /**
@@ -119,4 +120,20 @@ export function appendNewBlocks(content, later) {
     [...parts, ...added.slice(added.findIndex(isNew), added.findLastIndex(isNew) + 1)],
     content,
   );
+}
+
+/** Steps that move the text, blocks and ranges of `more` to the end of `content`, which is still being built. */
+export function* appendContent(content, more) {
+  const { length } = content.text;
+  const gap = length > 0 && more.text ? BLOCK_GAP : '';
+  content.text += gap + more.text;
+  for (const list of ['blocks', 'ranges']) {
+    yield* forEachInSteps(more[list], (range) => {
+      // A picture with no caption stays where the text before it ends.
+      const by = range.end === 0 ? length : length + gap.length;
+      range.start += by;
+      range.end += by;
+      content[list].push(range);
+    });
+  }
 }

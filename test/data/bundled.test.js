@@ -1,4 +1,4 @@
-import { palettes } from '../../src/config/tokens.js';
+import { MONOGRAM_COLOURS, palettes } from '../../src/config/tokens.js';
 import directory from '../../src/data/directory.json';
 import { sampleArticles } from '../../src/data/samples.js';
 import { idOfAddress } from '../../src/rules/identity.js';
@@ -22,6 +22,11 @@ function luminance(hex) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue + 0.05;
 }
 
+function isWeak(colours) {
+  const [darker, lighter] = colours.map(luminance).sort((a, b) => a - b);
+  return lighter / darker < 4.5;
+}
+
 test.each(Object.entries(palettes))(
   '%s text has a contrast of 4.5 wherever it is drawn',
   (_, palette) => {
@@ -34,10 +39,13 @@ test.each(Object.entries(palettes))(
       ['dimmed', 'card'],
       ['onAccent', 'accent'],
       ['onAccent', 'danger'],
-    ].filter((pair) => {
-      const [darker, lighter] = pair.map((name) => luminance(palette[name])).sort((a, b) => a - b);
-      return lighter / darker < 4.5;
-    });
+      ['text', 'kept'],
+      ['text', 'found'],
+    ].filter((pair) => isWeak(pair.map((name) => palette[name])));
     expect(weak).toEqual([]);
   },
 );
+
+test('so has the white letter of a monogram', () => {
+  expect(MONOGRAM_COLOURS.filter((colour) => isWeak([colour, '#FFFFFF']))).toEqual([]);
+});

@@ -4,11 +4,13 @@ import { Profiler } from 'react';
 import { Text } from 'react-native';
 import { Provider } from 'react-redux';
 import CrashGuard from '../../src/components/CrashGuard.js';
-import SpokenParagraph from '../../src/screens/reader/SpokenParagraph.js';
+import { defaultPrefs } from '../../src/rules/prefs.js';
+import Block from '../../src/screens/reader/Block.js';
 import { playbackChanged, playbackSlice } from '../../src/store/playback.js';
 import { prefsSlice } from '../../src/store/prefs.js';
 import { plainContent } from '../../src/text/plainContent.js';
 import { sentenceAt } from '../../src/text/sentences.js';
+import { shortBlocks } from '../../src/text/shortBlocks.js';
 import { wordAt } from '../../src/text/words.js';
 import { prose } from '../support/content.js';
 import { createTestLog } from '../support/testLog.js';
@@ -17,6 +19,7 @@ jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
 test('a spoken word redraws its own paragraph and no other', () => {
   const text = prose(120);
+  const content = plainContent(text);
   const store = configureStore({
     reducer: { playback: playbackSlice.reducer, prefs: prefsSlice.reducer },
   });
@@ -34,9 +37,9 @@ test('a spoken word redraws its own paragraph and no other', () => {
   say('came');
   render(
     <Provider store={store}>
-      {plainContent(text).blocks.map((range, index) => (
+      {shortBlocks(content).map((block, index) => (
         <Profiler key={index} id={`paragraph ${index + 1}`} onRender={onRender}>
-          <SpokenParagraph itemId="A" {...range} text={text.slice(range.start, range.end)} />
+          <Block owner={{ id: 'A' }} {...{ content, block }} marks={[]} type={defaultPrefs} />
         </Profiler>
       ))}
     </Provider>,

@@ -6,7 +6,9 @@ import { t } from '../../i18n/index.js';
 import WideBlock from './WideBlock.js';
 
 // In letters, each about this much of the font's size across.
-const [NARROWEST, WIDEST, LETTER_WIDTH] = [3, 28, 0.62];
+const [NARROWEST, WIDEST, LETTER_WIDTH] = [3, 24, 0.62];
+// Two such columns fit on a phone.
+const WIDEST_OF_TWO = 15;
 
 export default function TableBlock({ block, text, type, word, onPress }) {
   const styles = useStyles();
@@ -60,9 +62,10 @@ function layOut(text, start) {
   const widths = [];
   const rows = [...text.matchAll(/.+/g)].map(({ 0: line, index }) => {
     const cells = line.split('\t');
+    const widest = cells.length > 2 ? WIDEST : WIDEST_OF_TWO;
     cells.forEach(
       ({ length }, column) =>
-        (widths[column] = Math.max(widths[column] ?? NARROWEST, Math.min(length, WIDEST))),
+        (widths[column] = Math.max(widths[column] ?? NARROWEST, Math.min(length, widest))),
     );
     return { cells, start: start + index, end: start + index + line.length };
   });

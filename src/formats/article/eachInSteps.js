@@ -1,3 +1,5 @@
+import { stepsBetween } from '../../text/steps.js';
+
 /** The fraction of the work that is done once the markup has been walked. */
 export const WALKED = 0.8;
 
@@ -20,8 +22,4 @@ export function* eachInSteps(items, visit) {
 }
 
 /** `steps` as a side job, whose own progress would set the whole job's back. */
-export function* withoutProgress(steps) {
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) yield WALKED;
-  return step.value;
-}
+export const withoutProgress = (steps) => stepsBetween(WALKED, WALKED, steps);

@@ -2,8 +2,8 @@ import { escapeUTF8 } from 'entities/escape';
 import { MAX_EPUB_BLOCKS, MAX_EPUB_MARKUP_BYTES } from '../../config/formatLimits.js';
 import { MEGABYTE } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
-import { BLOCK_GAP, EMPTY_CONTENT } from '../../text/content.js';
-import { forEachInSteps, stepsBetween } from '../../text/steps.js';
+import { appendContent, EMPTY_CONTENT } from '../../text/content.js';
+import { stepsBetween } from '../../text/steps.js';
 import { readAttributes } from '../article/readAttributes.js';
 import { readMarkupSteps } from '../article/readMarkup.js';
 import { resolveTarget } from './archive.js';
@@ -85,20 +85,9 @@ function declaredTypes(html) {
     .join(' ');
 }
 
-function* append(content, { text, blocks, ranges }) {
-  if (content.blocks.length + blocks.length > MAX_EPUB_BLOCKS) {
+function* append(content, more) {
+  if (content.blocks.length + more.blocks.length > MAX_EPUB_BLOCKS) {
     throw new AppError('tooManyParagraphs', { most: MAX_EPUB_BLOCKS.toLocaleString('en') });
   }
-  const lastEnd = content.text.length;
-  const gap = lastEnd > 0 && text ? BLOCK_GAP : '';
-  const moveTo = (list) => (range) => {
-    // A picture with no caption sits at the end of the text before it.
-    const offset = range.end === 0 ? lastEnd : lastEnd + gap.length;
-    range.start += offset;
-    range.end += offset;
-    list.push(range);
-  };
-  content.text += gap + text;
-  yield* forEachInSteps(blocks, moveTo(content.blocks));
-  yield* forEachInSteps(ranges, moveTo(content.ranges));
+  yield* appendContent(content, more);
 }

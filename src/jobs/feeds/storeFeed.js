@@ -4,13 +4,18 @@ import { findSite, updateSite } from '../../database/sites.js';
 import { runStepsYielding } from '../../text/steps.js';
 import { atomic } from '../atomic.js';
 import { learnRepeatedLines } from '../repeatedLines.js';
+import { withYielding } from '../yielding.js';
 import { addPosts } from './addPosts.js';
 import { findNews } from './findNews.js';
 
 const POSTS_PER_STEP = 100;
 
 /** Adds a feed's new entries as posts, together with the fields of the site's `check` or not at all. */
-export async function storeFeed(app, siteId, { feed, check, letOthersIn }) {
+export async function storeFeed(
+  app,
+  siteId,
+  { feed, check, letOthersIn = withYielding(app.clock) },
+) {
   for (let isStored = false; !isStored;) {
     const [site, seenKeys] = await Promise.all([
       findSite(app.db, siteId),

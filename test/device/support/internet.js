@@ -1,5 +1,6 @@
 // The demo sites, and no other. index.js takes `fetch` as it loads.
 import { withDemoSites } from '../../../dev/demo/demoFetch.js';
+import { pictureFile } from '../../support/pictures.js';
 
 export const requested = [];
 
@@ -7,7 +8,7 @@ const answer = withDemoSites(async () => new Response('', { status: 404 }), {
   now: () => Date.now(),
 });
 
-globalThis.fetch = (url, options) => {
+globalThis.fetch = async (url, options) => {
   requested.push(url);
-  return answer(url, options);
+  return url.endsWith('.png') ? new Response(pictureFile()) : answer(url, options);
 };

@@ -94,7 +94,7 @@ test('a displayed formula is shown after its sentence', async () => {
     page(PROSE, before, styled('F = p g h / 2\t(1)', { x: 160 }), after),
   );
   expect(spokenOf(paper)).toEqual([SENTENCE, `${before} ${after}`]);
-  expect(silentOf(paper)).toEqual([['code', 'F = p g h / 2 (1)']]);
+  expect(silentOf(paper)).toEqual([['note', 'F = p g h / 2 (1)']]);
 });
 
 describe('references', () => {

@@ -9,7 +9,7 @@ export const Role = {
   // With a `separator`, neighbours in the same role are shown as one block.
   FIGURE_LABEL: { type: 'note', isSpoken: false, separator: ' ' },
   TABLE_ROW: { type: 'table', isSpoken: false, separator: '\n' },
-  FORMULA: { type: 'code', isSpoken: false, separator: ' ' },
+  FORMULA: { type: 'note', isSpoken: false, separator: ' ' },
   CODE: { type: 'code', isSpoken: false, separator: '\n' },
   REFERENCE: { type: 'paragraph', isSpoken: false },
   // The heading of references, or of a table of contents.
