@@ -1,4 +1,4 @@
-import { LIST } from './statements.js';
+import { LIST, selectFor } from './statements.js';
 
 // An alias is something else that an item is known by: the key of an address that redirects to it,
 // or the id of an item that turned out to be the same story.
@@ -8,15 +8,11 @@ export function writeAlias(db, alias, itemId) {
 }
 
 export function findAliases(db, aliases) {
-  return db.all(`SELECT alias, itemId FROM aliases WHERE alias IN ${LIST}`, [
-    JSON.stringify(aliases),
-  ]);
+  return selectFor(db, `SELECT alias, itemId FROM aliases WHERE alias IN ${LIST}`, aliases);
 }
 
 export function listAliasesOf(db, itemIds) {
-  return db.all(`SELECT alias, itemId FROM aliases WHERE itemId IN ${LIST}`, [
-    JSON.stringify(itemIds),
-  ]);
+  return selectFor(db, `SELECT alias, itemId FROM aliases WHERE itemId IN ${LIST}`, itemIds);
 }
 
 /** Points all that refers to one item at another. */

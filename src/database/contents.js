@@ -1,7 +1,7 @@
 import { countSpokenWords, EMPTY_CONTENT, textIn } from '../text/content.js';
 import { plainContent } from '../text/plainContent.js';
 import { excerpt } from '../text/words.js';
-import { insertRows, LIST, updateRows } from './statements.js';
+import { insertRows, LIST, selectFor, updateRows } from './statements.js';
 
 const EXCERPT_LENGTH = 220;
 
@@ -30,9 +30,10 @@ function toContent({ text, structure, isIncomplete }) {
 
 /** Reads the content of `ids` at once, and returns a function from an id to its content. */
 export async function readContents(db, ids) {
-  const rows = await db.all(
+  const rows = await selectFor(
+    db,
     `SELECT id, text, structure, isIncomplete FROM contents JOIN items USING (id) WHERE id IN ${LIST}`,
-    [JSON.stringify(ids)],
+    ids,
   );
   const byId = new Map(rows.map((row) => [row.id, toContent(row)]));
   return (id) => byId.get(id) ?? EMPTY_CONTENT;
@@ -60,8 +61,6 @@ export async function writeContent(db, { id, revision }, content) {
 
 /** A map from each of `ids` to its plain text. */
 export async function readTexts(db, ids) {
-  const rows = await db.all(`SELECT id, text FROM contents WHERE id IN ${LIST}`, [
-    JSON.stringify(ids),
-  ]);
+  const rows = await selectFor(db, `SELECT id, text FROM contents WHERE id IN ${LIST}`, ids);
   return new Map(rows.map(({ id, text }) => [id, text]));
 }

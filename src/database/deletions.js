@@ -1,4 +1,4 @@
-import { LIST } from './statements.js';
+import { LIST, selectFor } from './statements.js';
 
 // When the listener deleted something, so that neither a second feed nor an older backup
 // brings it back. A key is a fingerprint, which tells nothing of what was deleted.
@@ -18,7 +18,7 @@ export function listDeletions(db) {
 
 /** Looks `keys` up at once, and returns a function from a key to when it was deleted, or -1. */
 export async function lookUpDeletions(db, keys) {
-  const rows = await db.all(`SELECT * FROM deletions WHERE key IN ${LIST}`, [JSON.stringify(keys)]);
+  const rows = await selectFor(db, `SELECT * FROM deletions WHERE key IN ${LIST}`, keys);
   const times = new Map(rows.map(({ key, deletedAt }) => [key, deletedAt]));
   return (key) => times.get(key) ?? -1;
 }

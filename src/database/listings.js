@@ -1,6 +1,6 @@
 import { POST_LIFETIME } from '../config/limits.js';
 import { ITEM_COLUMNS, toItem } from './items.js';
-import { insertRows, LIST, selectPage } from './statements.js';
+import { insertRows, LIST, selectFor, selectPage } from './statements.js';
 
 // A listing says that a followed feed lists an item. A story that two feeds list has two.
 
@@ -14,9 +14,10 @@ export function insertListings(db, listings) {
 }
 
 export function findListings(db, itemIds) {
-  return db.all(
+  return selectFor(
+    db,
     `SELECT itemId, siteId, listedAt FROM listings WHERE itemId IN ${LIST} ORDER BY sequence`,
-    [JSON.stringify(itemIds)],
+    itemIds,
   );
 }
 

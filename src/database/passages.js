@@ -1,4 +1,4 @@
-import { insertRows, LIST, updateRows } from './statements.js';
+import { insertRows, LIST, selectFor, updateRows } from './statements.js';
 
 // A kept passage has its own copy of its words, so it outlasts any change to the item's text.
 
@@ -15,9 +15,7 @@ export function insertPassages(db, passages) {
 }
 
 export function findPassages(db, itemIds) {
-  return db.all(`SELECT * FROM passages WHERE itemId IN ${LIST} ORDER BY start`, [
-    JSON.stringify(itemIds),
-  ]);
+  return selectFor(db, `SELECT * FROM passages WHERE itemId IN ${LIST} ORDER BY start`, itemIds);
 }
 
 /** Every passage of a save, with its item's names. The item last kept from comes first. */

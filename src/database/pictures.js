@@ -22,6 +22,10 @@ export function markPictureUsed(db, key, usedAt) {
   return db.run('UPDATE pictures SET usedAt = ? WHERE key = ?', [usedAt, key]);
 }
 
+export async function measurePictures(db) {
+  return (await db.first('SELECT total(size) AS bytes FROM pictures')).bytes;
+}
+
 /** Pictures whose item or icon is gone, and the longest unused of those beyond `mostBytes`. */
 export async function listSparePictures(db, mostBytes) {
   const rows = await db.all(

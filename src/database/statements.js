@@ -4,6 +4,11 @@ const PAGE_SIZE = 40;
 /** `column IN ${LIST}` takes any number of values as one JSON parameter. */
 export const LIST = '(SELECT value FROM json_each(?))';
 
+/** The rows of a query whose one parameter is a LIST of `values`. For none, SQLite isn't asked. */
+export async function selectFor(db, sql, values) {
+  return values.length > 0 ? db.all(sql, [JSON.stringify(values)]) : [];
+}
+
 /** Inserts objects, many to a statement. Rows whose key is taken are left as they are. */
 export async function insertRows(db, table, rows, defaults = {}) {
   let inserted = 0;

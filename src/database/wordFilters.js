@@ -14,10 +14,12 @@ export function listUnfiltered(db) {
   );
 }
 
-export function writeWordFilter(db, { id, revision }, filter) {
+/** Takes `{ id, revision, bits }`s. Those whose item has gone meanwhile are passed over. */
+export function writeWordFilters(db, filters) {
   return db.run(
-    'INSERT OR REPLACE INTO wordFilters SELECT sequence, ?, ? FROM items WHERE id = ?',
-    [revision, filter, id],
+    `INSERT OR REPLACE INTO wordFilters
+     SELECT sequence, column2, column3 FROM (VALUES ${filters.map(() => '(?, ?, ?)')}) JOIN items ON id = column1`,
+    filters.flatMap(({ id, revision, bits }) => [id, revision, bits]),
   );
 }
 

@@ -5,6 +5,7 @@ import {
   findPicture,
   listSparePictures,
   markPictureUsed,
+  measurePictures,
   writePicture,
 } from '../database/pictures.js';
 import { formatOfFile } from '../formats/documents.js';
@@ -32,7 +33,8 @@ export async function loadPicture(app, source, { setting, isWanted = () => true 
     usedAt: app.clock.now(),
   });
   await app.pictures.put(key, bytes);
-  await app.once('trim pictures', () => trimPictures(app));
+  if ((await measurePictures(app.db)) > PICTURE_STORE_BYTES)
+    await app.once('trim pictures', () => trimPictures(app));
   return findStored(app, key);
 }
 

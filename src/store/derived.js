@@ -26,9 +26,9 @@ export function keepSearchCurrent(app) {
   let cancel;
   function updateWhenQuiet() {
     cancel?.();
-    cancel = app.clock.after(QUIET_TIME, () =>
-      updateWordFilters(app).catch(app.log.caught('search')),
-    );
+    const cancelThis = (cancel = app.clock.after(QUIET_TIME, () =>
+      updateWordFilters(app, () => cancel === cancelThis).catch(app.log.caught('search')),
+    ));
   }
   app.db.onChange((tables) => tables.includes('contents') && updateWhenQuiet());
   updateWhenQuiet();

@@ -1,4 +1,4 @@
-import { MINUTE } from '../config/time.js';
+import { MINUTE, SECOND } from '../config/time.js';
 import { dayOf } from '../text/calendar.js';
 import { resumeDownloads } from './commands/downloads.js';
 import { updatePicks } from './commands/items.js';
@@ -8,31 +8,43 @@ import { playbackChanged } from './playback.js';
 import { queries, TAGS } from './queries.js';
 import { shellChanged } from './shell.js';
 
-// A refresh writes a hundred times in a second or two. Lists need not redraw for each.
 const REDRAW_INTERVAL = 150;
+// A refresh stores many feeds a second. Lists need not redraw for each.
+const NEW_POSTS_INTERVAL = SECOND;
 // Glancing at another app is not "opening" this one.
 const REOPEN_AFTER = 5 * MINUTE;
 
 const { invalidateTags } = queries.util;
 
 export function watchDatabase({ dispatch }, { app: { db, clock }, player }) {
-  const stale = new Set();
+  const [redraw, showNewPosts] = [REDRAW_INTERVAL, NEW_POSTS_INTERVAL].map((interval) =>
+    gathering(clock, interval, (tags) => dispatch(invalidateTags(tags))),
+  );
+  db.onChange((tables) => {
+    // The place changes too often to follow while speech runs.
+    const isFollowed = (tag) => tag !== 'places' || player.getState().status !== 'playing';
+    const tags = TAGS.filter((tag) => tables.includes(tag) && isFollowed(tag));
+    (tables.includes('seenEntries') ? showNewPosts : redraw)(tags);
+  });
+}
+
+/** Makes a function that passes tags to `send` at once, but no more often than every `interval`. */
+function gathering(clock, interval, send) {
+  const waiting = new Set();
   let isResting = false;
 
-  function redraw() {
-    isResting = stale.size > 0;
+  function flush() {
+    isResting = waiting.size > 0;
     if (!isResting) return;
-    dispatch(invalidateTags([...stale]));
-    stale.clear();
-    clock.after(REDRAW_INTERVAL, redraw);
+    send([...waiting]);
+    waiting.clear();
+    clock.after(interval, flush);
   }
 
-  db.onChange((tables) => {
-    for (const table of tables) if (TAGS.includes(table)) stale.add(table);
-    // The place changes too often to follow while speech runs.
-    if (player.getState().status === 'playing') stale.delete('places');
-    if (!isResting) redraw();
-  });
+  return (tags) => {
+    for (const tag of tags) waiting.add(tag);
+    if (!isResting) flush();
+  };
 }
 
 export function watchPlayer({ dispatch }, { app: { foreground }, player, navigation }) {

@@ -1,3 +1,4 @@
+import { forEachInSteps } from './steps.js';
 import { searchForm } from './words.js';
 
 // A Bloom filter of the beginnings of a text's words. It can rule a text out of a search, never in.
@@ -6,6 +7,7 @@ import { searchForm } from './words.js';
 const BITS_PER_BYTE = 6;
 const EMPTY_BYTE = 64;
 const BYTES_PER_WORD = 2;
+const LENGTH_PER_STEP = 20_000;
 const PREFIX_LENGTHS = [3, 4, 5, 7];
 const NOT_A_LETTER = /[\0-/:-`{-¿\u2000-\u2bff]+/;
 
@@ -19,11 +21,16 @@ function forEachHash(word, visit) {
   }
 }
 
-export function filterOf(text) {
-  const words = new Set(wordsOf(text));
+export function* filterOf(text) {
+  const words = new Set();
+  for (let start = 0, end; start < text.length; start = end) {
+    end = text.indexOf(' ', start + LENGTH_PER_STEP) + 1 || text.length;
+    new Set(wordsOf(text.slice(start, end))).forEach(words.add, words);
+    yield start / text.length;
+  }
   const filter = new Uint8Array(words.size * BYTES_PER_WORD + 1).fill(EMPTY_BYTE);
   const set = (place, bit) => (filter[place % filter.length] |= bit);
-  words.forEach((word) => forEachHash(word, set));
+  yield* forEachInSteps([...words], (word) => forEachHash(word, set));
   return filter;
 }
 

@@ -22,7 +22,8 @@ export default function Figure({ picture, size, alt, onPress }) {
     <Tappable
       aria-label={alt ? t('reader.pictureOf', { alt }) : t('reader.picture')}
       style={[styles.frame, shape, !picture && styles.loading]}
-      onPress={() => picture && onPress()}
+      disabled={!picture}
+      onPress={onPress}
     >
       {picture && (
         <Image

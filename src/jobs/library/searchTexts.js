@@ -1,9 +1,9 @@
+import { runStepsYielding } from '../../text/steps.js';
 import { readTexts } from '../../database/contents.js';
 import { findItems } from '../../database/items.js';
-import { listCandidates, listUnfiltered, writeWordFilter } from '../../database/wordFilters.js';
+import { listCandidates, listUnfiltered, writeWordFilters } from '../../database/wordFilters.js';
 import { findLine } from '../../text/findWords.js';
 import { bitsFor, filterOf } from '../../text/wordFilter.js';
-import { atomic } from '../atomic.js';
 import { withYielding } from '../yielding.js';
 
 const WORDS_AT_ONCE = 30_000;
@@ -56,22 +56,23 @@ export async function searchTexts({ db, clock }, { search, filter, after }) {
   return { items: [], next: null };
 }
 
-/** Makes the word filters that are missing. A search finds the same without them, only more slowly. */
-export function updateWordFilters(app) {
+/**
+ * Makes the word filters that are missing, for as long as `isQuiet()`. A search finds the same
+ * without them, only more slowly.
+ */
+export function updateWordFilters(app, isQuiet = () => true) {
   return app.once('word filters', async () => {
     const letOthersIn = withYielding(app.clock);
     for (const group of inGroups(await listUnfiltered(app.db))) {
+      if (!isQuiet()) return;
       const texts = await textsOf(app.db, group);
-      await writeFilters(
-        app,
-        group,
-        group.map(({ id }) => filterOf(texts.get(id) ?? '')),
-      );
-      await letOthersIn();
+      const filters = [];
+      for (const item of group)
+        filters.push({
+          ...item,
+          bits: await runStepsYielding(filterOf(texts.get(item.id) ?? ''), letOthersIn),
+        });
+      await writeWordFilters(app.db, filters);
     }
   });
 }
-
-const writeFilters = atomic(async ({ db }, items, filters) => {
-  for (const [index, item] of items.entries()) await writeWordFilter(db, item, filters[index]);
-});

@@ -70,7 +70,7 @@ export const see = (text) => screen.findAllByText(text, {}, PATIENCE);
 /** Presses, in turn, the last control that has each label or text. */
 export async function press(...names) {
   for (const name of names) {
-    const controls = await screen.findAllByRole(/button|tab$/, { name }, PATIENCE);
+    const controls = await screen.findAllByRole(/button|tab$/, { name, disabled: false }, PATIENCE);
     fireEvent.press(controls.at(-1));
     await act(settle);
   }

@@ -1,10 +1,16 @@
-import { readFile } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { sampleArticles } from '../../../src/data/samples.js';
 import { NOW } from '../../support/content.js';
 
 export const PAID = { 'dev.plan': { source: 'lifetime', expiresAt: null } };
 export const SAMPLES = sampleArticles.map(({ title }) => title);
+
+const PICKED = mkdtempSync(join(tmpdir(), 'earleaf-'));
+process.on('exit', () => rmSync(PICKED, { recursive: true, force: true }));
 
 /** The app in a browser page, worked as a listener would work it. */
 export function createDriver(page, web) {
@@ -95,11 +101,11 @@ export function createDriver(page, web) {
 
     /** Presses a button that opens the file picker, and picks a file with this content. */
     async pickFile(name, content, buttonName = 'Choose a file') {
+      const path = join(await mkdtemp(join(PICKED, 'file-')), name);
+      await writeFile(path, content);
       const chooser = page.waitForEvent('filechooser');
       await app.press(buttonName);
-      await (
-        await chooser
-      ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+      await (await chooser).setFiles(path);
     },
 
     async openImport() {
