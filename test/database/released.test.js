@@ -4,10 +4,12 @@ import { readPicks } from '../../src/database/dailyPicks.js';
 import { readEntitlement } from '../../src/database/entitlement.js';
 import { listFolders } from '../../src/database/folders.js';
 import { findItems } from '../../src/database/items.js';
+import { listPassages } from '../../src/database/passages.js';
 import { readQueue } from '../../src/database/playQueue.js';
 import { listSites } from '../../src/database/sites.js';
 import { loadItem } from '../../src/jobs/content.js';
 import { saveLink } from '../../src/jobs/library/save.js';
+import { searchTexts } from '../../src/jobs/library/searchTexts.js';
 import { portablePrefs } from '../../src/rules/prefs.js';
 import { sectionsOf } from '../../src/text/content.js';
 import { fingerprint } from '../../src/text/fingerprint.js';
@@ -148,6 +150,42 @@ test('a used backup 1 restores whole, and adds nothing to the database that it c
     expect(await wholeLibrary(app)).toMatchObject(USED_LIBRARY);
     expect(await listSites(app.db)).toHaveLength(4);
   }
+});
+
+async function restoreSecondBackup() {
+  const app = await openTestApp();
+  const { prefs } = await importText(app, readFileSync(`${FIXTURES}/backup-2.jsonl`, 'utf8'));
+  expect(prefs).toMatchObject({ rate: 1.5, typeface: 'atkinson' });
+  expect([...app.files.kept.keys()]).toEqual([expect.stringMatching(/\.epub$/)]);
+  return app;
+}
+
+test.each([
+  ['database', () => openCopyOf('database-2.db')],
+  ['backup', restoreSecondBackup],
+])('%s 2 opens whole', async (_, open) => {
+  const app = await open();
+  await followFeed(app, 'Harbour', titled('New', 'Heard', 'Passed', 'Election'));
+  expect(await wholeLibrary(app)).toMatchObject([
+    { title: 'Harbour Tales', kind: 'book', headings: ['Ebb'] },
+    { title: 'Heard', isHeard: true, siteName: 'The Quay', text: prose(320) },
+    {
+      title: 'The ferry',
+      author: 'Ann Alder',
+      place: 'Half of the t',
+      headings: ['Winter'],
+      image: 'https://saves.example/boat.png',
+      content: { ranges: [{ type: 'emphasis', start: 7, end: 11 }] },
+    },
+    { title: 'Unfetched', folder: 'Essays 🍃', tags: 'seabirds' },
+  ]);
+  expect(await listSites(app.db)).toMatchObject([{ groupName: 'Sea', isLeftOut: true }]);
+  expect(titlesOf(await latest(app))).toEqual(['New', 'Heard']);
+  expect(await listPassages(app.db)).toMatchObject([
+    { text: 'Half of the town walked down to quay number 2.' },
+  ]);
+  expect(titlesOf((await searchTexts(app, { search: 'began' })).items)).toEqual(['The ferry']);
+  expect((await readQueue(app.db)).entries).toHaveLength(2);
 });
 
 test('the fingerprint that stored ids are made of is unchanged', () => {
