@@ -21,6 +21,7 @@ await withExportedApp(async (openWindow) => {
           ? `${folder}/${size}-${colorScheme}/${name}.png`
           : `docs/screenshots/${name}.png`;
         await app.page.addStyleTag({ content: 'div[data-testid=dev-only] { display: none }' });
+        if (!folder) await app.page.getByRole('status').waitFor({ state: 'hidden' });
         await app.page.waitForTimeout(ANIMATIONS_END_AFTER);
         await app.page.screenshot({ path, style: '[data-testid=dev-only] { visibility: hidden }' });
       });

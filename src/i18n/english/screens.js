@@ -273,8 +273,7 @@ export default {
   // Import and export
   'transfer.title': 'Import and export',
   'transfer.choose': 'Bring your reading with you',
-  'transfer.chooseDetail':
-    'Choose an export from Pocket, Instapaper, Readwise Reader, Matter, Raindrop or wallabag, your browser’s bookmarks, an OPML file or an Earleaf backup.',
+  'transfer.chooseDetail': 'Choose an export from Pocket, Instapaper, Omnivore or another read-later app, your browser’s bookmarks, an OPML file or an Earleaf backup.',
   'transfer.chooseFile': 'Choose a file',
   'transfer.chooseAnother': 'Choose another file',
   'transfer.reading': 'Reading the file…',
@@ -337,8 +336,7 @@ export default {
   'settings.freePlanDetail': 'See plans for unlimited listening',
   'settings.privacy': 'Privacy',
   'settings.privacyNote': 'Everything stays on this device',
-  'settings.privacyDetail':
-    'Earleaf has no account, server, ads or tracking. It contacts only the sites you follow or save from, without cookies, and your app store for purchases. Text is never sent away to be spoken.',
+  'settings.privacyDetail': 'Earleaf has no account, server, ads or tracking. It fetches only the sites you follow or save from and their pictures, without cookies, and asks your app store about purchases. Text is never sent away to be spoken.',
   'settings.version': 'Earleaf {version}',
   'appearance.title': 'Theme',
   'appearance.system': 'System',

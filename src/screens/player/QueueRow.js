@@ -19,7 +19,7 @@ export default function QueueRow({ item }) {
   const dispatch = useDispatch();
   const { id, title, siteName } = item;
   const [showsMoves, setShowsMoves] = useState(false);
-  const pressedAt = useRef();
+  const touch = useRef({});
   const rate = useSelector(selectRate);
   const status = describeStatus(item, {
     now: useSelector(selectNow),
@@ -37,9 +37,9 @@ export default function QueueRow({ item }) {
     run: () => dispatch(reorderQueue(id, to)),
   }));
 
-  function toggleUnlessDragged({ nativeEvent }) {
-    const wasDragged = Math.abs(nativeEvent.pageY - pressedAt.current) > space.medium;
-    pressedAt.current = undefined;
+  function toggleUnlessDragged() {
+    const wasDragged = Math.abs(touch.current.to - touch.current.from) > space.medium;
+    touch.current = {};
     if (!wasDragged) setShowsMoves(!showsMoves);
   }
 
@@ -65,7 +65,8 @@ export default function QueueRow({ item }) {
                 tone="faint"
                 label={t('player.reorder', item)}
                 aria-expanded={showsMoves}
-                onPressIn={({ nativeEvent }) => (pressedAt.current = nativeEvent.pageY)}
+                onPressIn={({ nativeEvent }) => (touch.current = { from: nativeEvent.pageY })}
+                onPressOut={({ nativeEvent }) => (touch.current.to = nativeEvent.pageY)}
                 onPress={toggleUnlessDragged}
               />
             </Sortable.Handle>
