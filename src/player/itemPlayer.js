@@ -84,6 +84,8 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
       const { content, ...listed } = item;
       playback.update({ status: 'playing', isFetching: false, item: listed });
       speak({ entrance });
+      // It may have changed since it was read.
+      if (ready) refresh().catch(onError);
     } catch (error) {
       if (isCurrent()) pause();
       onError(error);
