@@ -1,4 +1,3 @@
-import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { readContent } from '../database/contents.js';
 import { listFailedDownloads, measureDownloads } from '../database/downloads.js';
 import { readEntitlement } from '../database/entitlement.js';
@@ -11,6 +10,7 @@ import { listSaves, listStartedBooks } from '../database/saves.js';
 import { findSite, listSites } from '../database/sites.js';
 import { previewMuting } from '../jobs/feeds/muting.js';
 import { searchTexts } from '../jobs/library/searchTexts.js';
+import { explainNoPicks, listPicks } from '../jobs/picks.js';
 import { findItemAfter, listNewPosts } from '../jobs/queues.js';
 import { createQueryApi, reading } from './queryApi.js';
 

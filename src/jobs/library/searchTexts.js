@@ -1,8 +1,8 @@
-import { runStepsYielding } from '../../text/steps.js';
 import { readTexts } from '../../database/contents.js';
 import { findItems } from '../../database/items.js';
 import { listCandidates, listUnfiltered, writeWordFilters } from '../../database/wordFilters.js';
 import { findLine } from '../../text/findWords.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { bitsFor, filterOf } from '../../text/wordFilter.js';
 import { withYielding } from '../yielding.js';
 
