@@ -27,6 +27,7 @@ export function useFollowVoice(item, content, blocks) {
   const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef(null);
   const isByHand = useRef(false);
+  const cancelJump = useRef(null);
   const storing = useRef(null);
 
   useEffect(() => {
@@ -36,10 +37,11 @@ export function useFollowVoice(item, content, blocks) {
   useEffect(() => {
     if (!isLoaded || !jump || jump === opening.jump) return;
     isByHand.current = false;
-    return scrollToText(list.current, blocks, {
+    cancelJump.current = scrollToText(list.current, blocks, {
       offset: jump.start,
       fraction: jump.start > 0 ? RESTING : 1,
     });
+    return cancelJump.current;
   }, [isLoaded, opening, jump, blocks]);
 
   useEffect(() => {
@@ -90,7 +92,11 @@ export function useFollowVoice(item, content, blocks) {
       );
   }
 
-  const takeInHand = () => (isByHand.current = true);
+  function takeInHand() {
+    isByHand.current = true;
+    cancelJump.current?.();
+  }
+
   return {
     ref: list,
     onScroll,
