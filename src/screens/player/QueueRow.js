@@ -65,8 +65,8 @@ export default function QueueRow({ item }) {
                 tone="faint"
                 label={t('player.reorder', item)}
                 aria-expanded={showsMoves}
-                onPressIn={({ nativeEvent }) => (touch.current = { from: nativeEvent.pageY })}
-                onPressOut={({ nativeEvent }) => (touch.current.to = nativeEvent.pageY)}
+                onPressIn={({ nativeEvent }) => (touch.current = { from: nativeEvent?.pageY })}
+                onPressOut={({ nativeEvent }) => (touch.current.to = nativeEvent?.pageY)}
                 onPress={toggleUnlessDragged}
               />
             </Sortable.Handle>
