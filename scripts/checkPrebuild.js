@@ -87,7 +87,13 @@ function checkPatches() {
     const [, name, version] = patch.replace(/^(@[^+]+)\+/, '$1/').match(/(.+)\+(.+)\.patch/);
     assert.equal(packageJson.dependencies[name], version, `${name} must be pinned to ${version}.`);
     // Only a patch that has been applied can be reversed.
-    execFileSync('git', ['apply', '--reverse', '--check', join('patches', patch)]);
+    execFileSync('git', [
+      'apply',
+      '--reverse',
+      '--check',
+      '--ignore-whitespace',
+      join('patches', patch),
+    ]);
     const isPrebuilt = read('node_modules', name, 'expo-module.config.json').includes(
       '"publication"',
     );
