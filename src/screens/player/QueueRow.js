@@ -1,4 +1,3 @@
-import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,11 +14,9 @@ import { selectIsOnline, selectNow } from '../../store/shell.js';
 import { describeLength, describeStatus, isUnmeasured } from '../items/describeItem.js';
 
 /** Its handle drags it. Pressing the handle offers the same moves as buttons. */
-export default function QueueRow({ item }) {
+export default function QueueRow({ item, showsMoves, onShowMoves }) {
   const dispatch = useDispatch();
   const { id, title, siteName } = item;
-  const [showsMoves, setShowsMoves] = useState(false);
-  const touch = useRef({});
   const rate = useSelector(selectRate);
   const status = describeStatus(item, {
     now: useSelector(selectNow),
@@ -36,12 +33,6 @@ export default function QueueRow({ item }) {
     label: t(`player.${name}`),
     run: () => dispatch(reorderQueue(id, to)),
   }));
-
-  function toggleUnlessDragged() {
-    const wasDragged = Math.abs(touch.current.to - touch.current.from) > space.medium;
-    touch.current = {};
-    if (!wasDragged) setShowsMoves(!showsMoves);
-  }
 
   return (
     <Card>
@@ -65,9 +56,7 @@ export default function QueueRow({ item }) {
                 tone="faint"
                 label={t('player.reorder', item)}
                 aria-expanded={showsMoves}
-                onPressIn={({ nativeEvent }) => (touch.current = { from: nativeEvent?.pageY })}
-                onPressOut={({ nativeEvent }) => (touch.current.to = nativeEvent?.pageY)}
-                onPress={toggleUnlessDragged}
+                onPress={() => onShowMoves(showsMoves ? null : id)}
               />
             </Sortable.Handle>
           </View>

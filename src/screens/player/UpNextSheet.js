@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -27,7 +27,13 @@ export default function UpNextSheet({ onClose }) {
   const scrollRef = useAnimatedRef();
   const playing = useSelector(selectPlayingItem);
   const upNext = useUpNext();
-  const renderRow = useCallback(({ item }) => <QueueRow item={item} />, []);
+  const [movingId, setMovingId] = useState(null);
+  const renderRow = useCallback(
+    ({ item }) => (
+      <QueueRow item={item} showsMoves={item.id === movingId} onShowMoves={setMovingId} />
+    ),
+    [movingId],
+  );
 
   return (
     <Sheet title={t('player.upNext')} isTall scrollRef={scrollRef} onClose={onClose}>
