@@ -36,7 +36,7 @@ async function selectByIds(db, ids) {
 
 // Pairs of an alias and its item.
 async function selectByAliases(db, names) {
-  const aliases = names.length > 0 ? await findAliases(db, names) : [];
+  const aliases = await findAliases(db, names);
   const byId = await selectByIds(
     db,
     aliases.map(({ itemId }) => itemId),

@@ -7,7 +7,7 @@ export const READ_OUTCOMES = [Outcome.OK, Outcome.CUT_SHORT, Outcome.NON_ENGLISH
 export const needsFetch = ({ url, outcome }) =>
   url !== null && RETRYABLE_OUTCOMES.includes(outcome);
 
-/** Whether the text is a feed's opening of a post, standing in for the page. */
+/** Whether the text is only the opening of a post, as its feed gave it. */
 export const isSummary = ({ isIncomplete, outcome }) =>
   isIncomplete && !READ_OUTCOMES.includes(outcome);
 
