@@ -14,10 +14,11 @@ async function inspect(args, env) {
 }
 
 test('inspect saves a link and follows a feed with the real jobs, and lists what is spoken', async () => {
+  const publishedAt = Date.now();
   const entries = ['Tides', 'Ropes'].map((title) => ({
     title,
     url: `/${title}`,
-    publishedAt: Date.now(),
+    publishedAt,
     text: prose(200),
   }));
   const feed = atomFeed({ title: 'Harbour', homeUrl: '/', entries });
