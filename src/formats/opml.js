@@ -4,7 +4,7 @@ import { MAX_NESTING } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { t } from '../i18n/index.js';
 import { collapseSpaces } from '../text/words.js';
-import { readAttributes } from './article/readAttributes.js';
+import { readAttributes } from './markup/readAttributes.js';
 import { tidyLabel } from './readLater/labels.js';
 import { exceedsRowLimit, tooManyRows } from './readLater/rowLimit.js';
 import { forEachTag } from './readLater/tags.js';

@@ -1,4 +1,4 @@
-import { isBlock, lengthOf, textOf } from './blocks.js';
+import { isBlock, lengthOf, textOf } from '../markup/blocks.js';
 import {
   APPENDIX,
   CLOSING_SECTION,

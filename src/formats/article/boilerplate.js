@@ -74,5 +74,3 @@ export const APPENDIX = /^(?:see also|further reading|notes)$/i;
 
 export const REFERENCES =
   /^(?:\d+\.? )?(?:(?:notes and |selected )?references|(?:select(?:ed)? )?bibliography|(?:works|literature) cited|citations|(?:article )?sources|(?:foot|end)notes):?$/i;
-
-export const SENTENCE_END = /[.!?…:。]["'”’)\]]{0,3}$/;

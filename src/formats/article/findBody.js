@@ -1,6 +1,5 @@
-import { holds } from './boxes.js';
-import { eachInSteps } from './eachInSteps.js';
-import { isLeftOut } from './roles.js';
+import { holds, isLeftOut } from '../markup/boxes.js';
+import { eachInSteps } from '../markup/eachInSteps.js';
 import { isTeaser } from './shapes.js';
 import { widenBody } from './widenBody.js';
 

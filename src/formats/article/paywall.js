@@ -1,7 +1,7 @@
 import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
-import { textOf } from './blocks.js';
+import { textOf } from '../markup/blocks.js';
+import { isWithin } from '../markup/boxes.js';
 import { LONGEST_BOILERPLATE, anyOf } from './boilerplate.js';
-import { isWithin } from './boxes.js';
 
 const HELD_BACK = anyOf(
   // "Subscribe now to read the full story"

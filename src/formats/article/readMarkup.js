@@ -1,11 +1,12 @@
 import { runSteps } from '../../text/steps.js';
+import { isBlock, textOf } from '../markup/blocks.js';
+import { readOutline } from '../markup/outline.js';
+import { outlineOfParagraphs } from '../markup/outlineBuilder.js';
+import { toParts } from '../markup/parts.js';
+import { toContent } from '../markup/toContent.js';
 import { withoutBackMatter, withoutMailFooter } from './backMatter.js';
-import { isBlock, textOf } from './blocks.js';
-import { readOutline } from './outline.js';
-import { outlineOfParagraphs } from './outlineBuilder.js';
-import { toParts } from './parts.js';
+import { createPageRoles, DOCUMENT_ROLES } from './roles.js';
 import { shownBlocks } from './shownBlocks.js';
-import { toContent } from './toContent.js';
 
 const MORE_MARKER =
   /^(?:\W{0,3}(?:read more|continue reading|keep reading|read the (?:rest|full|whole|entire))\b.{0,120}|[[(](?:more)?(?:…|\.\.\.)[\])])$/i;
@@ -23,9 +24,10 @@ export const readMarkup = (html, baseUrl, options) =>
 
 export function* readMarkupSteps(html, baseUrl, options = {}) {
   const { isWhole = false, onAnchor } = options;
+  const roles = isWhole ? DOCUMENT_ROLES : createPageRoles();
   const outline =
-    outlineOfParagraphs(html, isWhole) ??
-    (yield* readOutline(html, { isWhole, keepsAnchors: Boolean(onAnchor) }));
+    outlineOfParagraphs(html, roles) ??
+    (yield* readOutline(html, { roles, isWhole, keepsAnchors: Boolean(onAnchor) }));
   const { root, blocks } = outline;
   let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length });
   if (!isWhole) {

@@ -2,18 +2,19 @@ import { MIN_ARTICLE_WORDS } from '../../config/limits.js';
 import { Outcome } from '../../config/outcomes.js';
 import { hostOf } from '../../text/addresses.js';
 import { runSteps } from '../../text/steps.js';
-import { findByline } from './byline.js';
-import { createClueTest } from './clues.js';
-import { findIcon, findLeadPicture, readDeclarations } from './declarations.js';
-import { WALKED, withoutProgress } from './eachInSteps.js';
-import { dataMarkup, noscriptMarkup } from './embedded.js';
-import { findFeedLinks } from './feedLinks.js';
+import { WALKED, withoutProgress } from '../markup/eachInSteps.js';
+import { readOutline } from '../markup/outline.js';
+import { toParts } from '../markup/parts.js';
+import { toContent } from '../markup/toContent.js';
+import { findByline } from '../pageFacts/byline.js';
+import { createClueTest } from '../pageFacts/clues.js';
+import { findIcon, findLeadPicture, readDeclarations } from '../pageFacts/declarations.js';
+import { dataMarkup, noscriptMarkup } from '../pageFacts/embedded.js';
+import { findFeedLinks } from '../pageFacts/feedLinks.js';
+import { findNames, isSameTitle } from '../pageFacts/names.js';
+import { findNextPage, findRedirect } from '../pageFacts/otherPages.js';
 import { findArticle } from './findArticle.js';
-import { findNames, isSameTitle } from './names.js';
-import { findNextPage, findRedirect } from './otherPages.js';
-import { readOutline } from './outline.js';
-import { toParts } from './parts.js';
-import { toContent } from './toContent.js';
+import { createPageRoles } from './roles.js';
 
 /**
  * A web page as `{ outcome, title, siteName, content, feeds, isCutShort, icon, redirectUrl,
@@ -25,7 +26,8 @@ export const readPage = (html, url) => runSteps(readPageSteps(html, url));
 export function* readPageSteps(html, url) {
   const host = /^https?:\/\//i.test(url) ? hostOf(url) : '';
   const staysOnSite = (href) => !href.includes('//') || href.includes(host);
-  const outline = yield* readOutline(html, { staysOnSite, isClue: createClueTest() });
+  const options = { roles: createPageRoles(), staysOnSite };
+  const outline = yield* readOutline(html, { ...options, isClue: createClueTest() });
   const declared = readDeclarations(outline.declarations, url);
   const names = findNames(outline, declared, host);
   yield WALKED;
@@ -34,16 +36,8 @@ export function* readPageSteps(html, url) {
   let redirectUrl = null;
   // A paywall is not too short, so text that a site holds back is never taken from its data.
   if (article.outcome === Outcome.TOO_SHORT) {
-    const read = (markup) => withoutProgress(readOutline(markup, { staysOnSite }));
-    const noscript = yield* read(noscriptMarkup(outline.declarations));
-    const data = yield* read(
-      dataMarkup(outline.declarations, (title) => isSameTitle(title, names.title)),
-    );
-    for (const copy of [data, noscript]) {
-      const found = yield* findArticle(copy, { title: names.title });
-      if (found.wordCount >= MIN_ARTICLE_WORDS && found.wordCount >= article.wordCount)
-        article = found;
-    }
+    const { data, noscript } = yield* readCopies(outline, names, options);
+    article = yield* longestOf(article, [data, noscript], names);
     if (article.outcome === Outcome.TOO_SHORT) {
       redirectUrl = findRedirect(declared, url, readDeclarations(noscript.declarations, url).meta);
     }
@@ -70,6 +64,24 @@ export function* readPageSteps(html, url) {
     redirectUrl,
     nextPageUrl,
   };
+}
+
+// Outlines of what a page carries for its scripts to draw, and for browsers that run none.
+function* readCopies({ declarations }, names, options) {
+  const read = (markup) => withoutProgress(readOutline(markup, options));
+  return {
+    noscript: yield* read(noscriptMarkup(declarations)),
+    data: yield* read(dataMarkup(declarations, (title) => isSameTitle(title, names.title))),
+  };
+}
+
+function* longestOf(article, copies, { title }) {
+  let longest = article;
+  for (const copy of copies) {
+    const found = yield* findArticle(copy, { title });
+    if (found.wordCount >= Math.max(MIN_ARTICLE_WORDS, longest.wordCount)) longest = found;
+  }
+  return longest;
 }
 
 // A page may leave out its last closing tags on purpose, but then it leaves out its others too.

@@ -1,14 +1,8 @@
 import { wordSet } from '../../text/words.js';
-import { NO_ATTRIBUTES } from './readTag.js';
-import { CONTROLS, HEADINGS } from './tags.js';
+import { NO_ATTRIBUTES } from '../markup/readTag.js';
+import { CONTROLS, HEADINGS } from '../markup/tags.js';
+import { roleByShape } from './shapes.js';
 
-// An element's role says what the page uses it for:
-//   hidden    not shown, or not text at all
-//   apart     never holds the article: comments, menus, dialogs, footers
-//   clutter   left out of an article, though a wrapper with such a name may hold all of it
-//   caption   a picture's caption or credit, or a box around a picture and those
-//   note      a footnote, or a list of them
-//   body      named as the article's text
 const STRONGEST_FIRST = ['hidden', 'body', 'apart', 'clutter', 'note', 'caption'];
 
 const withRole = (role, names) => [...wordSet(names)].map((name) => [name, role]);
@@ -53,8 +47,14 @@ const DESCRIPTIVE_NAME =
 const HIDDEN_STYLE = /display\s*:\s*none|visibility\s*:\s*hidden/i;
 const SHARE_LINK = /\/(?:sharer?|shareArticle|submit)(?:\.php)?\/?\?|\/intent\/|\/pin\/create/;
 
-/** Makes a function that gives an element's role, or ''. A page repeats its classes many times. */
-export function createRoleFinder() {
+/** The `roles` of readOutline, for a page or a feed entry. boxes.js says what each role means. */
+export const createPageRoles = () => ({ ofTag: createRoleFinder(), ofBox: roleByShape });
+
+/** The same for a book or a document, where names say nothing and there is no clutter. */
+export const DOCUMENT_ROLES = { ofTag: roleInDocument, ofBox: ({ role }) => role };
+
+// A page repeats its classes many times, so each is judged once.
+function createRoleFinder() {
   const known = new Map();
 
   function roleOfNames(names) {
@@ -85,8 +85,7 @@ export function createRoleFinder() {
   };
 }
 
-/** An element's role in a book or a document, where names say nothing and there is no clutter. */
-export function roleInDocument({ name, attributes }) {
+function roleInDocument({ name, attributes }) {
   if (attributes['epub:type'] || attributes.role) {
     const meaning = `${attributes['epub:type']} ${attributes.role}`;
     if (/\b(?:noteref|backlink|pagebreak)\b/.test(meaning)) return 'hidden';
@@ -95,8 +94,6 @@ export function roleInDocument({ name, attributes }) {
   const role = isHidden(attributes) ? 'hidden' : TAG_ROLES.get(name);
   return role === 'hidden' || role === 'caption' ? role : '';
 }
-
-export const isLeftOut = ({ role }) => role !== '' && role !== 'body';
 
 const strongest = (roles) => STRONGEST_FIRST.find((role) => roles.includes(role)) ?? '';
 

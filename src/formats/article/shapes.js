@@ -1,5 +1,4 @@
-import { textOf } from './blocks.js';
-import { holdsCode, judgeTable } from './codeAndTables.js';
+import { textOf } from '../markup/blocks.js';
 
 const LONGEST_CAPTION = 200;
 const LEAST_CHART_LABELS = 10;
@@ -16,16 +15,8 @@ const CARD_LINE = /^.{0,30}\b(?:read|20\d\d|ago)\b.{0,20}$/i;
 const LONGEST_TEASER = 400;
 const MOST_TEASER_BLOCKS = 12;
 
-/** Corrects a finished box's role and setting, where what it holds says more than its names did. */
-export function judgeByShape(box, blocks, isWhole) {
-  const { name, setting } = box;
-  if (name === 'pre') setting.pre.isCode ||= holdsCode(box, blocks);
-  if (name === 'table') Object.assign(setting.table, judgeTable(box, blocks));
-  box.hasCodeOrTable ||= name === 'pre' || name === 'table';
-  if (!isWhole) box.role = roleByShape(box, blocks);
-}
-
-function roleByShape(box, blocks) {
+/** A finished box's role, where what it holds says more than its names did. */
+export function roleByShape(box, blocks) {
   const { name, role } = box;
   if (name === 'pre' || (name === 'header' && isSectionHeading(box))) return '';
   if (role === 'clutter' || role === 'caption') {

@@ -1,14 +1,7 @@
-import { isMostly, textOf } from './blocks.js';
-import {
-  CLOSING_SECTION,
-  LONGEST_BOILERPLATE,
-  POINTER,
-  SENTENCE_END,
-  isCredit,
-  isLabel,
-} from './boilerplate.js';
-import { isInDataTable } from './codeAndTables.js';
-import { eachInSteps } from './eachInSteps.js';
+import { endsSentence, isMostly, textOf } from '../markup/blocks.js';
+import { isInDataTable } from '../markup/codeAndTables.js';
+import { eachInSteps } from '../markup/eachInSteps.js';
+import { CLOSING_SECTION, LONGEST_BOILERPLATE, POINTER, isCredit, isLabel } from './boilerplate.js';
 
 // A list of nothing but links is a menu.
 const LEAST_PROSE_IN_OWN_LIST = 0.1;
@@ -114,7 +107,7 @@ function isOwnLink({ isHeading, text, pieces, box }) {
   if (pieces.some(({ style }) => style.isClutter)) return false;
   if (box.name === 'li' && box.parent.prose > LEAST_PROSE_IN_OWN_LIST * box.parent.length)
     return true;
-  return isHeading || (text.length > 40 && SENTENCE_END.test(text) && !/[?!:…]$/.test(text));
+  return isHeading || (text.length > 40 && endsSentence(text) && !/[?!:…]$/.test(text));
 }
 
 function isCaption({ picture, isHeading, italicLength, length, box }) {

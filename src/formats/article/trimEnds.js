@@ -1,6 +1,6 @@
-import { isBlock, isMostly, lengthOf, textOf } from './blocks.js';
-import { BYLINE, LONGEST_BOILERPLATE, SENTENCE_END, SIGN_OFF } from './boilerplate.js';
-import { isInDataTable } from './codeAndTables.js';
+import { endsSentence, isBlock, isMostly, lengthOf, textOf } from '../markup/blocks.js';
+import { isInDataTable } from '../markup/codeAndTables.js';
+import { BYLINE, LONGEST_BOILERPLATE, SIGN_OFF } from './boilerplate.js';
 
 const LONGEST_FRAGMENT = 100;
 // More unpunctuated lines than this are the text itself: a poem, say.
@@ -48,7 +48,7 @@ function isProse(block) {
   if (block.use !== 'text' || pre || isInDataTable(block)) return true;
   if (isMostly(block, block.linkLength) || isBoilerplate(block)) return false;
   const text = textOf(block);
-  return text.length > LONGEST_FRAGMENT || SENTENCE_END.test(text) || item !== null || isQuote;
+  return text.length > LONGEST_FRAGMENT || endsSentence(text) || item !== null || isQuote;
 }
 
 // A closing line needs no full stop if it is set just like the paragraph or item above it.

@@ -1,6 +1,5 @@
-import { lengthOf } from './blocks.js';
-import { holds } from './boxes.js';
-import { isLeftOut } from './roles.js';
+import { lengthOf } from '../markup/blocks.js';
+import { holds, isLeftOut } from '../markup/boxes.js';
 import { isTeaser } from './shapes.js';
 
 const MOST_LEVELS = 6;

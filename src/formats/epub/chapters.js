@@ -4,8 +4,8 @@ import { MEGABYTE } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { appendContent, EMPTY_CONTENT } from '../../text/content.js';
 import { stepsBetween } from '../../text/steps.js';
-import { readAttributes } from '../article/readAttributes.js';
 import { readMarkupSteps } from '../article/readMarkup.js';
+import { readAttributes } from '../markup/readAttributes.js';
 import { resolveTarget } from './archive.js';
 
 const OPENING_LENGTH = 8192;

@@ -2,7 +2,7 @@ import { Tokenizer } from 'htmlparser2';
 import { MAX_FEED_BYTES, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { readAttributes } from '../article/readAttributes.js';
+import { readAttributes } from '../markup/readAttributes.js';
 import { createFieldEndFinder } from './fieldEnd.js';
 
 // The opening tag of any element that holds text in RSS or Atom, whatever its prefix.

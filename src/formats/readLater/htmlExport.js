@@ -2,7 +2,7 @@ import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
-import { readAttributes } from '../article/readAttributes.js';
+import { readAttributes } from '../markup/readAttributes.js';
 import { describeList } from './labels.js';
 import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
 import { forEachTag } from './tags.js';

@@ -1,4 +1,4 @@
-import { readAttributes } from '../../../src/formats/article/readAttributes.js';
+import { readAttributes } from '../../../src/formats/markup/readAttributes.js';
 import { readMarkup } from '../../../src/formats/article/readMarkup.js';
 import { readPageSteps } from '../../../src/formats/article/readPage.js';
 import { buildContent } from '../../../src/text/content.js';

@@ -1,7 +1,7 @@
 // What a page says about itself outside its text: <meta>, <link> and JSON-LD.
 import { resolveAddress } from '../../text/addresses.js';
 import { tidyName } from '../../text/words.js';
-import { decodeValue, tidyText } from './blocks.js';
+import { decodeValue, tidyText } from '../markup/blocks.js';
 
 const ARTICLE_TYPE = /Article|Posting|Report|Recipe|HowTo$|^Blog$/i;
 const PAGE_TYPE = /Page|^Review$/;

@@ -1,5 +1,5 @@
 // Clues are the elements that may tell a page's author, date, feed or next page.
-import { tidyText } from './blocks.js';
+import { tidyText } from '../markup/blocks.js';
 
 const TELLING_NAME = /author|byline|date|publish|posted/i;
 const LONGEST_CLUE = 3000;

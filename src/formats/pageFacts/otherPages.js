@@ -1,7 +1,7 @@
 // Where a page leads when it only redirects, or is only part of its article.
 import { addressKey, hostOf, resolveAddress } from '../../text/addresses.js';
-import { decodeValue } from './blocks.js';
-import { isWithin } from './boxes.js';
+import { decodeValue } from '../markup/blocks.js';
+import { isWithin } from '../markup/boxes.js';
 import { textsOf } from './clues.js';
 
 const REFRESH = /^\s*([\d.]+)\s*[;,\s]\s*(?:url\s*=\s*)?["']?([^"']+)/i;

@@ -11,6 +11,7 @@ const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
 const UNTIDY_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g;
 // Lines that run this long were wrapped to fit a screen, and are not verse.
 const WRAPPED_LINE = /[^\n]{58}\n/;
+const SENTENCE_END = /[.!?…:。]["'”’)\]]{0,3}$/;
 
 /**
  * A paragraph, heading or cell, as pieces of undecoded text that each have one style. The lengths
@@ -52,6 +53,8 @@ export function measureBlock(block) {
 export const isBlock = ({ pieces }) => pieces !== undefined;
 
 export const isMostly = (block, length) => length >= 0.75 * block.length;
+
+export const endsSentence = (text) => SENTENCE_END.test(text.trimEnd().slice(-4));
 
 export const lengthOf = (parts) => parts.reduce((sum, { length }) => sum + length, 0);
 

@@ -1,6 +1,6 @@
 import { parseDate } from '../../text/parseDate.js';
-import { textOf } from './blocks.js';
-import { isWithin } from './boxes.js';
+import { textOf } from '../markup/blocks.js';
+import { isWithin } from '../markup/boxes.js';
 import { textsOf } from './clues.js';
 import { tidyValue } from './declarations.js';
 

@@ -1,13 +1,18 @@
 import { MAX_PAGE_BYTES } from '../../config/limits.js';
 import { refuseIfLarger } from '../../text/bytes.js';
-import { LINE_BREAK, SPACE, createBlock, createPiece, measureBlock } from './blocks.js';
-import { SENTENCE_END } from './boilerplate.js';
-import { createBox } from './boxes.js';
+import {
+  LINE_BREAK,
+  SPACE,
+  createBlock,
+  createPiece,
+  endsSentence,
+  measureBlock,
+} from './blocks.js';
+import { createBox, isLeftOut } from './boxes.js';
+import { judgeCodeOrTable } from './codeAndTables.js';
 import { isFractionSlash, setNumeratorApart } from './inline.js';
 import { isIcon } from './pictures.js';
 import { NO_ATTRIBUTES } from './readTag.js';
-import { isLeftOut } from './roles.js';
-import { judgeByShape } from './shapes.js';
 import { PLAIN } from './styles.js';
 import { LONGEST_RUN } from './walkMarkup.js';
 
@@ -21,10 +26,10 @@ const LONGEST_UNWALKED = 30_000;
  * Gathers text into `blocks`, and block elements into a tree under `root`. `boxes` lists those that
  * have text, each after its children. `box` and `block` are the ones being filled.
  */
-export function createOutlineBuilder(isWhole) {
+export function createOutlineBuilder(roles) {
   const root = createBox({ name: '', attributes: NO_ATTRIBUTES }, '', null, 0);
   return {
-    isWhole,
+    roles,
     root,
     blocks: [],
     boxes: [],
@@ -40,9 +45,9 @@ export function createOutlineBuilder(isWhole) {
 }
 
 /** The outline of markup that has no tags but <p>, as many feed entries do, or else null. */
-export function outlineOfParagraphs(html, isWhole) {
+export function outlineOfParagraphs(html, roles) {
   if (html.length > LONGEST_UNWALKED) return null;
-  const builder = createOutlineBuilder(isWhole);
+  const builder = createOutlineBuilder(roles);
   for (const run of `p>${html}`.split('<')) {
     const tagEnd = run[0] === '/' ? 3 : 2;
     if (!run.endsWith('p>', tagEnd) || run.length > LONGEST_RUN) return null;
@@ -89,7 +94,7 @@ function addPiece(builder, written, style) {
 // A giant paragraph is slow to lay out and to skip through, so it is cut between sentences.
 function mayCut({ length, pieces }) {
   if (length < LONGEST_RUN / 2) return false;
-  return length > 2 * LONGEST_RUN || SENTENCE_END.test(pieces.at(-1).written.trimEnd().slice(-4));
+  return length > 2 * LONGEST_RUN || endsSentence(pieces.at(-1).written);
 }
 
 export function breakLine(builder) {
@@ -149,7 +154,8 @@ export function closeBox(builder) {
   parent.hasImage ||= box.hasImage;
   parent.holdsMain ||= box.holdsMain;
   if (box.length > 0) {
-    if (box.name !== 'p') judgeByShape(box, blocks, builder.isWhole);
+    judgeCodeOrTable(box, blocks);
+    if (box.name !== 'p') box.role = builder.roles.ofBox(box, blocks);
     parent.hasCodeOrTable ||= box.hasCodeOrTable;
     parent.children.push(box);
     parent.length += box.length;

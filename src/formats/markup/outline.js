@@ -1,6 +1,5 @@
 import { wordSet } from '../../text/words.js';
-import { decodeValue } from './blocks.js';
-import { SENTENCE_END } from './boilerplate.js';
+import { decodeValue, endsSentence } from './blocks.js';
 import { readMathMarkup, readTex } from './formulas.js';
 import { endFragmentLink, endNote, endSubscript, endSuperscript } from './inline.js';
 import {
@@ -13,7 +12,6 @@ import {
   openBox,
 } from './outlineBuilder.js';
 import { isFormulaPicture, pictureInside } from './pictures.js';
-import { createRoleFinder, roleInDocument } from './roles.js';
 import { PLAIN, styleInside } from './styles.js';
 import { walkMarkup } from './walkMarkup.js';
 
@@ -35,10 +33,10 @@ const TOP = {
  * - `declarations`, the tags in which a page describes itself, as `{ name, attributes, text }`;
  * - `anchors`, the ids of its elements, if `keepsAnchors`;
  * - `clues`, the elements that `isClue(tag)` picks, with where their markup starts and ends.
+ * `roles.ofTag(tag)` gives an element's role as it opens, and `roles.ofBox(box, blocks)` as it closes.
  */
-export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue }) {
-  const findRole = isWhole ? roleInDocument : createRoleFinder();
-  const builder = createOutlineBuilder(isWhole);
+export function* readOutline(html, { roles, isWhole, keepsAnchors, staysOnSite, isClue }) {
+  const builder = createOutlineBuilder(roles);
   let element = TOP;
   let hiddenDepth = 0;
   let source = null;
@@ -97,7 +95,7 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
     if (element.isControl && tag.kind.isBlock) return 'hidden';
     // This is the drawn copy of the formula that was just read.
     if (followsFormula && tag.attributes['aria-hidden'] === 'true') return 'hidden';
-    return findRole(tag);
+    return roles.ofTag(tag);
   }
 
   function openInline({ name, attributes }, role) {
@@ -182,5 +180,5 @@ export function* readOutline(html, { isWhole, keepsAnchors, staysOnSite, isClue 
 function isMidSentence({ box, block }) {
   if (block.length === 0 || (box.name !== 'p' && box.name !== 'li')) return false;
   const last = block.pieces.findLast(({ written }) => written.trim());
-  return last.style.href === null && !SENTENCE_END.test(last.written.trimEnd().slice(-4));
+  return last.style.href === null && !endsSentence(last.written);
 }

@@ -42,6 +42,15 @@ export function createBox({ name, attributes }, role, parent, first) {
   return box;
 }
 
+// An element's role says what the page uses it for:
+//   hidden    not shown, or not text at all
+//   apart     never holds the article: comments, menus, dialogs, footers
+//   clutter   left out of an article, though a wrapper with such a name may hold all of it
+//   caption   a picture's caption or credit, or a box around a picture and those
+//   note      a footnote, or a list of them
+//   body      named as the article's text
+export const isLeftOut = ({ role }) => role !== '' && role !== 'body';
+
 /** Whether `block`, which may be missing, lies inside `box`. */
 export function holds(box, block) {
   return box.first <= block?.index && block.index < box.end;

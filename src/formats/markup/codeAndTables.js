@@ -16,6 +16,14 @@ const BULLET = /^(?:[^\p{L}\d]{1,2}|\d\d?[.)])$/u;
 const countOf = (pattern, text) => text.match(pattern)?.length ?? 0;
 const sampleOf = (block) => textOf(block).slice(0, SAMPLED_LETTERS);
 
+/** Decides what a finished box is, if it is a <pre> or a <table>. */
+export function judgeCodeOrTable(box, blocks) {
+  const { name, setting } = box;
+  if (name === 'pre') setting.pre.isCode ||= holdsCode(box, blocks);
+  if (name === 'table') Object.assign(setting.table, judgeTable(box, blocks));
+  box.hasCodeOrTable ||= name === 'pre' || name === 'table';
+}
+
 function looksLikeCode(text) {
   const symbols = countOf(CODE_SYMBOL, text);
   return symbols * LETTERS_PER_SYMBOL > text.length && symbols >= countOf(COMMON_WORD, text);
@@ -26,8 +34,8 @@ function looksLikeProse(text) {
   return count > 1 && count * LETTERS_PER_COMMON_WORD > text.length && !looksLikeCode(text);
 }
 
-/** Mailing lists, old essays and poems are set in <pre> too. */
-export function holdsCode({ first, attributes, parent }, blocks) {
+// Mailing lists, old essays and poems are set in <pre> too.
+function holdsCode({ first, attributes, parent }, blocks) {
   if (CODE_NAME.test(`${attributes.class} ${parent.attributes.class}`)) return true;
   const texts = blocks.slice(first, first + SAMPLED_BLOCKS).map(sampleOf);
   return lengthOf(texts.filter(looksLikeProse)) <= lengthOf(texts) / 3;
@@ -39,8 +47,8 @@ export const isCodeBlock = (block) =>
 
 export const isInDataTable = ({ box }) => box.setting.cell?.table.isData === true;
 
-/** A table that only lays text out has one column, a column of bullets, or cells of paragraphs. */
-export function judgeTable(table, blocks) {
+// A table that only lays text out has one column, a column of bullets, or cells of paragraphs.
+function judgeTable(table, blocks) {
   const layout = { isData: false, isWordy: false };
   if (table.attributes.role === 'presentation' || table.hasCodeOrTable) return layout;
   const sample = ({ children }) => children.slice(0, SAMPLED_ROWS);

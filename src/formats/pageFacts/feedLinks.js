@@ -1,5 +1,5 @@
 import { resolveAddress } from '../../text/addresses.js';
-import { decodeValue } from './blocks.js';
+import { decodeValue } from '../markup/blocks.js';
 import { textsOf } from './clues.js';
 
 const FEED_TYPE = /^\s*application\/(?:(?:rss|atom|rdf)\+xml|feed\+json)/i;

@@ -1,5 +1,5 @@
 import { plainWords, tidyName } from '../../text/words.js';
-import { textOf } from './blocks.js';
+import { textOf } from '../markup/blocks.js';
 import { tidyValue } from './declarations.js';
 
 const SEPARATOR = /( (?:[|·•»–—-]|::|--) )/;
