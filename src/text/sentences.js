@@ -7,8 +7,8 @@ const LOOKAHEAD = 40;
 
 // A blank line, or stops with the quotes, brackets and citation marks that cling to them.
 const POSSIBLE_END =
-  /\n[ \t\r]*\n|([.!?…]+(?: \.){0,4})(["'”’»)\]]*)(?:\[[\w ,–-]{1,20}\]|[¹²³⁰⁴-⁹])*(?=\s)/g;
-const NEXT_WORD = /^\s+["'“‘«([¿¡]*([\p{L}\d]+|\S)(\.?)/u;
+  /\n[ \t\r]*\n|([.!?…]+(?: \.){0,4})(["'”’»)\]]*)(?:\[[\w ,–-]{1,20}\]|[¹²³⁰⁴-⁹])*(?=\s|[A-Z][a-z]+,? )/g;
+const NEXT_WORD = /^\s*["'“‘«([¿¡]*([\p{L}\d]+|\S)(\.?)/u;
 const OPENING_MARKS = /^.*["“‘«([—–]|^'/;
 const ABBREVIATIONS = new Set(
   [...LEADING, ...NUMBERING, ...TRAILING].map((word) => word.toLowerCase()),
@@ -64,6 +64,9 @@ function endsSentence(text, match) {
   const [, next = '', nextStop] = NEXT_WORD.exec(text.slice(after, after + LOOKAHEAD)) ?? [];
   const { start } = wordAt(text, match.index);
   const word = text.slice(start, match.index).replace(OPENING_MARKS, '');
+  // A forgotten space is told from a name such as "java.util.List" by the words on both sides.
+  if (!isSpaceAt(text, after))
+    return /^[\p{Ll}'’-]{3,}$/u.test(word) && !ABBREVIATIONS.has(word) && OPENERS.has(next);
   if (start === 0 && stop === '.' && LIST_MARKER.test(word)) return false;
   // "iPhones" may open a sentence. "she asked" does not, unless this writer uses no capitals.
   if (/^[\p{Ll},;:]+$/u.test(next)) {

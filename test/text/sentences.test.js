@@ -25,6 +25,14 @@ test.each([
   expect(splitSentences(marked.replaceAll('|', ' '))).toEqual(marked.split('|'));
 });
 
+test('a sentence ends where its writer forgot the space, but not inside a name', () => {
+  expect(splitSentences('We ran.The boat was gone?But java.util.All of os.Path stayed.')).toEqual([
+    'We ran.',
+    'The boat was gone?',
+    'But java.util.All of os.Path stayed.',
+  ]);
+});
+
 test.each(['\n\n', '\r\n\r\n', '\n \n\n'])(
   'the blank line %j ends a sentence with no stop',
   (gap) => {

@@ -16,16 +16,20 @@ const LABEL = startingWith(
   /(?:share|tweet|print|e-?mail|pin it|copy(?: link)?|subscribe(?: now)?|(?:share|like) (?:this|on|via)(?: \w+){0,3}):?$/,
   /(?:related(?: (?!work)\w+)?|read (?:more|next)|you (?:may|might) also (?:like|enjoy)|leave a (?:comment|reply))\W*$/,
   /(?:advertisement\W+)?(?:(?:story|article|content) continues|continue reading below|scroll to continue).{0,30}$/,
-  /(?:table of contents?|on this page|back to top|\d+[ -]min(?:ute)?s? read|(?:show|see) (?:more|less))\W*$/,
+  /(?:table of contents?|on this page|back to top|reading time|(?:show|see) (?:more|less))\W*$/,
+  /(?:.{0,60}[|·•–—] ?)?\d+[ -]min(?:ute)?s? read\W*$/,
   /(?:.{0,50}\? )?(?:view|read|open) (?:(?:it|this)(?: e-?mail| newsletter| post| message| issue)? |e-?mail )?(?:in (?:your |a |the )?(?:web )?(?:browser|app)|online|on the web)\W*(?:\|.{0,40})?$/,
   /(?:was this \w+ forwarded to you|forwarded this \w+)\?/,
 );
 
 const LONGEST_LABEL = 160;
 const FEED_SIGNATURE = /^the (?:post|article) .+ (?:appeared first|first appeared) on /i;
+// What a site's own template or script should have replaced.
+const PLACEHOLDER = /^(?:\[[A-Z]+(?:_[A-Z\d]+)+\]|\{\{[^{}]*\}\}|\$undefined|\[object Object\])$/;
 
 export const isLabel = (text) =>
-  (text.length <= LONGEST_LABEL && LABEL.test(text)) || FEED_SIGNATURE.test(text);
+  (text.length <= LONGEST_LABEL && (LABEL.test(text) || PLACEHOLDER.test(text))) ||
+  FEED_SIGNATURE.test(text);
 
 /** What comes before a link to another page: "Read more: …". */
 export const POINTER =
@@ -67,7 +71,7 @@ export const STREET_ADDRESS = anyOf(
 
 /** Headings that come after the article is over. */
 export const CLOSING_SECTION =
-  /^(?:(?:\d+ |top (?:rated )?|reader )?comments|\d+ (?:responses|replies|thoughts)\b.*|leave a reply|about the authors?|external links|(?:related|more|recent|similar|recommended) (?:articles|posts|stories)\b.*|you (?:may|might) (?:also )?(?:like|enjoy|be interested).*):?$/i;
+  /^(?:(?:\d+ |top (?:rated )?|reader )?comments|\d+ (?:responses|replies|thoughts)\b.*|leave a reply|about the authors?|external links|(?:related|more|recent|latest|similar|recommended) (?:articles|posts|stories)\b.*|you (?:may|might) (?:also )?(?:like|enjoy|be interested).*):?$/i;
 
 /** Headings that keep company with those, but may also interrupt an article. */
 export const APPENDIX = /^(?:see also|further reading|notes)$/i;

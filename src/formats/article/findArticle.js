@@ -18,7 +18,7 @@ const LONGEST_SAMPLE = 100_000;
 /** Steps that give `{ shown, wordCount, outcome }`, and the indexes of its `top` and `bottom` blocks. */
 export function* findArticle(outline, names) {
   const body = yield* findBody(outline, names.headline);
-  const found = withoutTitle(yield* shownBlocks(outline, body, true), names);
+  const found = withoutTitle(yield* shownBlocks(outline, body, { dropsRepeats: true }), names);
   const shown = trimEnds(withoutBackMatter(withoutMailFooter(found)), names.headline);
   const blocks = [];
   let wordCount = 0;

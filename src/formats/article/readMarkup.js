@@ -29,7 +29,7 @@ export function* readMarkupSteps(html, baseUrl, options = {}) {
     outlineOfParagraphs(html, roles) ??
     (yield* readOutline(html, { roles, isWhole, keepsAnchors: Boolean(onAnchor) }));
   const { root, blocks } = outline;
-  let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length });
+  let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length }, { isWhole });
   if (!isWhole) {
     shown = withoutBackMatter(withoutMailFooter(shown));
     keepMoreMarker(shown, blocks);

@@ -11,11 +11,8 @@ const LINKED_FRACTION_OF_POINTER = 0.3;
 const LEAST_WRAPPED_PROSE = 400;
 
 /** Steps that give the blocks and pictures of `body` that are shown, in order, each with its `use`. */
-export function* shownBlocks(
-  { blocks, pictures, isWhole },
-  { box: body, first, end },
-  dropsRepeats,
-) {
+export function* shownBlocks({ blocks, pictures }, { box: body, first, end }, options) {
+  const { isWhole, dropsRepeats } = options;
   const parents = new Map();
   const uses = new Map();
   const shown = [];

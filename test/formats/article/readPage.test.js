@@ -26,6 +26,8 @@ describe('inside an article', () => {
     ['a figure', `<figure><img alt="A boat"><figcaption>${ASIDE}</figcaption></figure>`],
     ['an unnamed caption', `<div class="my-4"><img><p class="text-sm">${ASIDE}</p></div>`],
     ['a caption in italics', `<p><img></p><p><em>${ASIDE}</em></p>`],
+    ['a reading time', '<h4>Ann Alder | 5 min read</h4>'],
+    ['an unfilled placeholder', '<p>[SIGN_UP_BOX]</p><p>{{ post.footer }}</p>'],
     ['a credit', '<p>Photograph: Ann Alder</p>'],
     ['scripts and styles', '<script>let a = "<p>leak</p>";</script><style>p{top:0}</style>'],
     ['hidden text', `<p hidden>${ASIDE}</p><p style="display: none">${ASIDE}</p>`],
