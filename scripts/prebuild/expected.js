@@ -97,6 +97,8 @@ export const OPTIONAL = {
 export const PATCHED = {
   'expo-audio': [
     'setHandleAudioBecomingNoisy(true)',
+    'REASON_AUDIO_BECOMING_NOISY) isPaused = false',
+    'isMeantToPlay = false }\n      interruptedPlayers.removeAll()',
     'setWillPauseWhenDucked(true)',
     'check(focusAcquired)',
     'shouldRouteThroughEarpiece?.let',
