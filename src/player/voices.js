@@ -1,8 +1,7 @@
 import { rankVoices, voiceInUse } from '../rules/voices.js';
 
-const { locale } = Intl.DateTimeFormat().resolvedOptions();
-
 export async function listVoices({ speech }) {
+  const { locale } = Intl.DateTimeFormat().resolvedOptions();
   return rankVoices(await speech.listVoices(), locale);
 }
 

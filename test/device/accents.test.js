@@ -1,6 +1,11 @@
-import { rankVoices } from '../../src/rules/voices.js';
+import { launch, playToday } from './support/app.js';
+import { pressButton } from './support/audio.js';
+import { engine, installVoices } from './support/speechEngine.js';
+import { act } from '@testing-library/react-native';
 
-const VOICES = ['en-AU', 'en-GB', 'en-IN', 'en-US'].map((language) => ({ language, quality: 0 }));
+installVoices(['en-AU', 'en-GB', 'en-IN', 'en-US']);
+
+afterEach(() => act(() => pressButton('pause')));
 
 test.each([
   ['en-CA', 'en-US'],
@@ -10,6 +15,9 @@ test.each([
   ['hi-IN', 'en-IN'],
   ['de-DE', 'en-US'],
   ['en', 'en-US'],
-])('a phone set to %s starts with the %s voice', (locale, language) => {
-  expect(rankVoices(VOICES, locale)[0].language).toBe(language);
+])('a phone set to %s speaks in the %s voice', async (locale, language) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ locale });
+  await launch();
+  await playToday();
+  expect(engine.queue[0].voice).toContain(language);
 });

@@ -1,6 +1,7 @@
-import { launch, press, see, services, share, type } from './support/app.js';
+import { hold, launch, press, see, services, share, type } from './support/app.js';
 import { textPayload } from './support/shareSheet.js';
 import { screen } from '@testing-library/react-native';
+import { PAYWALLED_HOST } from '../../dev/demo/sites.js';
 
 const SAMPLE = 'Every Lighthouse Has a Name';
 const READER = [new RegExp(`^${SAMPLE}`)];
@@ -59,9 +60,24 @@ beforeAll(async () => {
   screen.unmount();
 });
 
+afterEach(() => expect(services.log.read()).toBe(''));
+
 test.each(Object.entries(PLACES))('%s opens', async (_, [presses, words]) => {
   await launch();
   await press(...presses);
   await see(words);
-  expect(services.log.read()).toBe('');
+});
+
+test('Passage opens', async () => {
+  await launch();
+  await press(...READER);
+  await hold(/^headland/);
+  await see('Sentence before');
+});
+
+test('Not downloaded opens', async () => {
+  await launch();
+  await share(textPayload(`https://${PAYWALLED_HOST}/markets`));
+  await press(/^Save/, 'Library', 'Select', /markets|ledger/i, 'Download for offline', 'See which');
+  await see('Not downloaded');
 });

@@ -1,16 +1,15 @@
-import { launch, press, see } from './support/app.js';
+import { launch, playToday, press, see } from './support/app.js';
 import { audio, dismissPlayer, pressButton, startCall, unplug } from './support/audio.js';
-import { isIos, openWhileRunning } from './support/phone.js';
-import { engine } from './support/speechEngine.js';
-import { act, waitFor } from '@testing-library/react-native';
+import { isIos } from './support/phone.js';
+import { engine, speakNext } from './support/speechEngine.js';
+import { act } from '@testing-library/react-native';
 
 const queuedTexts = () => engine.queue.map(({ text }) => text);
 const isSpeaking = () => engine.queue.length > 0;
 
 beforeEach(async () => {
   await launch();
-  await act(() => openWhileRunning('earleaf://play'));
-  await waitFor(() => expect(isSpeaking()).toBe(true));
+  await playToday();
 });
 
 test('it speaks in the best voice that is installed and needs no network', () => {
@@ -29,6 +28,14 @@ test('the lock screen shows the item with the app’s icon, and is obeyed', asyn
   expect(queuedTexts()[0]).toContain(audio.panel.title);
   await act(() => pressButton('pause'));
   expect([isSpeaking(), audio.track.phase]).toEqual([false, 'paused']);
+});
+
+test('a new sentence moves the lock screen’s time, and does not redraw its title', async () => {
+  const { redraws, panel } = audio;
+  const { elapsedSeconds } = panel;
+  for (let count = 0; count < 4; count += 1) await act(async () => speakNext());
+  expect(panel.elapsedSeconds).toBeGreaterThan(elapsedSeconds);
+  expect(audio.redraws).toBe(redraws);
 });
 
 test('a call pauses, and its end resumes', async () => {

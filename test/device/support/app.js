@@ -5,11 +5,11 @@ import './audio.js';
 import './homeScreen.js';
 import './internet.js';
 import './notifications.js';
-import './speechEngine.js';
 import { comeToFront, openWhileRunning, settle } from './phone.js';
 import { sheet } from './shareSheet.js';
+import { engine } from './speechEngine.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Dimensions } from 'react-native';
 import { NOW } from '../../support/content.js';
@@ -70,10 +70,24 @@ export const see = (text) => screen.findAllByText(text, {}, PATIENCE);
 /** Presses, in turn, the last control that has each label or text. */
 export async function press(...names) {
   for (const name of names) {
-    const controls = await screen.findAllByRole(/button|tab$/, { name, disabled: false }, PATIENCE);
+    const controls = await screen.findAllByRole(
+      /button|checkbox|tab$/,
+      { name, disabled: false },
+      PATIENCE,
+    );
     fireEvent.press(controls.at(-1));
     await act(settle);
   }
+}
+
+export async function hold(word) {
+  fireEvent((await see(word))[0], 'longPress');
+  await act(settle);
+}
+
+export async function playToday() {
+  await act(() => openWhileRunning('earleaf://play'));
+  await waitFor(() => expect(engine.queue).not.toEqual([]), PATIENCE);
 }
 
 export async function type(label, text) {

@@ -36,17 +36,26 @@ const VOICES = isIos
       android('fr-fr-x-vlf-local', 'fr-FR'),
     ];
 
-export const engine = { queue: [] };
+export const engine = { queue: [], voices: VOICES };
+
+/** An ordinary voice for each of `languages`, in place of the usual ones. */
+export function installVoices(languages) {
+  engine.voices = languages.map((language) =>
+    isIos
+      ? apple(`voice.${language}.Kim`, 'Kim', language)
+      : android(`${language}-local`, language),
+  );
+}
 
 const report = (event, id, details) =>
   speechModule.emit(`Exponent.speaking${event}`, { id, ...details });
 
 export const speechModule = installNativeModule('ExpoSpeech', {
   ...(!isIos && { maxSpeechInputLength: 4000 }),
-  getVoices: async () => VOICES,
+  getVoices: async () => engine.voices,
   // Each platform refuses one thing, by rejecting a promise that the library throws away.
   async speak(id, text, { voice, rate, pauseBefore }) {
-    const isKnown = VOICES.some(({ identifier }) => identifier === voice);
+    const isKnown = engine.voices.some(({ identifier }) => identifier === voice);
     if (isIos ? isKnown : text.length <= 4000)
       engine.queue.push({ id, text, voice, rate, pauseBefore });
   },
@@ -57,13 +66,15 @@ export const speechModule = installNativeModule('ExpoSpeech', {
   },
 });
 
-export function speakAll() {
-  while (engine.queue.length > 0) {
-    const { id, text } = engine.queue.shift();
-    report('Started', id);
-    for (const { index, 0: word } of text.matchAll(/\S+/g)) {
-      report('WillSayNextString', id, { charIndex: index, charLength: word.length });
-    }
-    report('Done', id);
+export function speakNext() {
+  const { id, text } = engine.queue.shift();
+  report('Started', id);
+  for (const { index, 0: word } of text.matchAll(/\S+/g)) {
+    report('WillSayNextString', id, { charIndex: index, charLength: word.length });
   }
+  report('Done', id);
+}
+
+export function speakAll() {
+  while (engine.queue.length > 0) speakNext();
 }
