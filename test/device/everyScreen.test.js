@@ -78,6 +78,6 @@ test('Passage opens', async () => {
 test('Not downloaded opens', async () => {
   await launch();
   await share(textPayload(`https://${PAYWALLED_HOST}/markets`));
-  await press(/^Save/, 'Library', 'Select', /markets|ledger/i, 'Download for offline', 'See which');
+  await press(/^Save/, 'Library', 'Select', /2025.*markets/, 'Download for offline', 'See which');
   await see('Not downloaded');
 });
