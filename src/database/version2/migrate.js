@@ -36,7 +36,9 @@ export async function toVersion2(db, { now, onProgress }) {
       JOIN (SELECT id, textLength FROM articles UNION SELECT id, textLength FROM posts) USING (id)
       WHERE position > 0 GROUP BY id;`);
 
-  const { currentId, isStarted, upNextIds } = await db.first('SELECT * FROM playQueue');
+  const { currentId, isStarted, upNextIds } = await db.first(
+    'SELECT currentId, isStarted, upNextIds FROM playQueue',
+  );
   await db.exec(CHANGED_TABLES);
   const keptIdOf = await mergeCopies(db);
 

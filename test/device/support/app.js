@@ -28,7 +28,7 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 );
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: require('../../support/nodeSqlite.js').createNodeSqlite().open,
+  openDatabaseAsync: require('../../support/nodeSqlite.js').createNodeSqlite().openDatabaseAsync,
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
