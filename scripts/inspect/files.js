@@ -1,4 +1,5 @@
 import { ItemKind } from '../../src/config/itemKinds.js';
+import { findSite } from '../../src/database/sites.js';
 import { readPage } from '../../src/formats/article/readPage.js';
 import { formatOfFile } from '../../src/formats/documents.js';
 import { parseFeed } from '../../src/formats/feed/parseFeed.js';
@@ -27,10 +28,10 @@ async function speakSaved(save) {
 
 async function speakFeed(feed, items, feedUrl = NO_ADDRESS) {
   const app = await openThrowawayApp({ isOnline: false });
-  const site = await followSite(app, { feedUrl });
+  const site = await findSite(app.db, (await followSite(app, { feedUrl })).id);
   // With no dates, none is too old to add.
   const entries = feed.entries.map((entry) => ({ ...entry, publishedAt: null }));
-  await storeFeed(app, site.id, { feed: { ...feed, entries }, check: { confirmedAt: 0 } });
+  await storeFeed(app, site, { feed: { ...feed, entries }, check: { confirmedAt: 0 } });
   const posts = await latest(app);
   const ids = items.map(({ url }) => posts[0]?.url === url && posts.shift().id);
   return withSpoken(app, items, ids);

@@ -7,10 +7,6 @@ export function writeAlias(db, alias, itemId) {
   return db.run('INSERT OR REPLACE INTO aliases VALUES (?, ?)', [alias, itemId]);
 }
 
-export function findAliases(db, aliases) {
-  return selectFor(db, `SELECT alias, itemId FROM aliases WHERE alias IN ${LIST}`, aliases);
-}
-
 export function listAliasesOf(db, itemIds) {
   return selectFor(db, `SELECT alias, itemId FROM aliases WHERE itemId IN ${LIST}`, itemIds);
 }

@@ -1,7 +1,7 @@
 import { countSpokenWords, EMPTY_CONTENT, textIn } from '../text/content.js';
 import { plainContent } from '../text/plainContent.js';
 import { excerpt } from '../text/words.js';
-import { insertRows, LIST, selectFor, updateRows } from './statements.js';
+import { LIST, selectFor, updateRows } from './statements.js';
 
 const EXCERPT_LENGTH = 220;
 
@@ -21,11 +21,30 @@ function openingOf(content) {
   return excerpt(opening.trimStart(), EXCERPT_LENGTH);
 }
 
-const toRow = (id, { text, ...structure }) => ({ id, text, structure: JSON.stringify(structure) });
+// Most blocks are spoken paragraphs, which are stored as only `[start, end]`.
+const packBlock = (block) =>
+  block.type === 'paragraph' && block.isSpoken ? [block.start, block.end] : block;
 
+const unpackBlock = (block) =>
+  Array.isArray(block)
+    ? { type: 'paragraph', isSpoken: true, start: block[0], end: block[1] }
+    : block;
+
+// Text is handed over as bytes, which reach SQLite without being converted on the way.
+const ROW = '(?, CAST(? AS TEXT), ?)';
+const encoder = new TextEncoder();
+
+function toRow(id, { text, ...structure }) {
+  structure.blocks = structure.blocks.map(packBlock);
+  // Empty bytes would be bound as NULL.
+  return [id, text && encoder.encode(text), JSON.stringify(structure)];
+}
+
+// Frozen, since callers share it, and since the store would otherwise freeze it block by block.
 function toContent({ text, structure, isIncomplete }) {
-  const content = structure ? { ...JSON.parse(structure), text } : plainContent(text);
-  return { ...content, isIncomplete: isIncomplete === 1 };
+  const content = structure ? JSON.parse(structure) : plainContent(text);
+  const blocks = content.blocks.map(unpackBlock);
+  return Object.freeze({ ...content, text, blocks, isIncomplete: isIncomplete === 1 });
 }
 
 /** Reads the content of `ids` at once, and returns a function from an id to its content. */
@@ -44,18 +63,17 @@ export async function readContent(db, id) {
 }
 
 /** Takes anything with an `id` and a `content`. Content that is already stored stays. */
-export function insertContents(db, items) {
+export async function insertContents(db, items) {
   const withText = items.filter(({ content }) => content?.blocks.length > 0);
-  return insertRows(
-    db,
-    'contents',
-    withText.map(({ id, content }) => toRow(id, content)),
+  if (withText.length === 0) return;
+  await db.run(
+    `INSERT INTO contents VALUES ${withText.map(() => ROW)} ON CONFLICT DO NOTHING`,
+    withText.flatMap(({ id, content }) => toRow(id, content)),
   );
 }
 
 export async function writeContent(db, { id, revision }, content) {
-  const { text, structure } = toRow(id, content);
-  await db.run('INSERT OR REPLACE INTO contents VALUES (?, ?, ?)', [id, text, structure]);
+  await db.run(`INSERT OR REPLACE INTO contents VALUES ${ROW}`, toRow(id, content));
   await updateRows(db, 'items', [id], { ...describeContent(content), revision: revision + 1 });
 }
 

@@ -1,9 +1,8 @@
 import { Outcome } from '../config/outcomes.js';
 import { addressKey, hostOf } from '../text/addresses.js';
 import { searchForm } from '../text/words.js';
-import { findAliases } from './aliases.js';
 import { describeContent, insertContents } from './contents.js';
-import { insertRows, LIST, updateRows } from './statements.js';
+import { insertRows, LIST, selectFor, updateRows } from './statements.js';
 
 // An item is a post or a save. Lists, the reader and the player all get it in this one shape.
 
@@ -28,32 +27,24 @@ export async function selectItems(db, clauses, params) {
   return (await db.all(`SELECT ${ITEM_COLUMNS} FROM ${ITEMS} ${clauses}`, params)).map(toItem);
 }
 
-async function selectByIds(db, ids) {
-  const items =
-    ids.length > 0 ? await selectItems(db, `WHERE items.id IN ${LIST}`, [JSON.stringify(ids)]) : [];
-  return new Map(items.map((item) => [item.id, item]));
-}
-
-// Pairs of an alias and its item.
-async function selectByAliases(db, names) {
-  const aliases = await findAliases(db, names);
-  const byId = await selectByIds(
+// Pairs of each of `names` and an item that has it, in that `column` or as an alias.
+async function selectByNames(db, column, names) {
+  const rows = await selectFor(
     db,
-    aliases.map(({ itemId }) => itemId),
+    `WITH wanted AS ${LIST}, found (name, id) AS (
+       SELECT ${column}, id FROM items WHERE ${column} IN wanted
+       UNION ALL SELECT alias, itemId FROM aliases WHERE alias IN wanted)
+     SELECT name, ${ITEM_COLUMNS} FROM found CROSS JOIN ${ITEMS} WHERE items.id = found.id`,
+    names,
   );
-  return aliases.map(({ alias, itemId }) => [alias, byId.get(itemId)]);
+  return rows.map(({ name, ...row }) => [name, toItem(row)]);
 }
 
 /** Looks `ids` up at once, and returns a function from an id to its item, which may have a newer id. */
 export async function lookUpItems(db, ids) {
-  const byId = await selectByIds(db, ids);
-  const merged = new Map(
-    await selectByAliases(
-      db,
-      ids.filter((id) => !byId.has(id)),
-    ),
-  );
-  return (id) => byId.get(id) ?? merged.get(id);
+  // An item's own id comes first, and wins over an alias.
+  const byId = new Map((await selectByNames(db, 'id', ids)).reverse());
+  return (id) => byId.get(id);
 }
 
 /** The items that still exist, in the order of `ids` and without their content. */
@@ -70,11 +61,7 @@ export async function findItem(db, id) {
 /** Looks `urls` up at once, and returns a function from one of them to the items at that address. */
 export async function lookUpAddresses(db, urls) {
   const keys = urls.filter(Boolean).map(addressKey);
-  const items = await selectItems(db, `WHERE urlKey IN ${LIST}`, [JSON.stringify(keys)]);
-  const pairs = [
-    ...items.map((item) => [addressKey(item.url), item]),
-    ...(await selectByAliases(db, keys)),
-  ];
+  const pairs = await selectByNames(db, 'urlKey', keys);
   const byKey = new Map();
   for (const [key, item] of pairs) byKey.set(key, [...(byKey.get(key) ?? []), item]);
   return (url) => (url && byKey.size > 0 && byKey.get(addressKey(url))) || [];

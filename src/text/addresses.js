@@ -1,6 +1,7 @@
 import punycode from 'punycode/punycode.js';
 
 const PLAIN_ADDRESS = /^https?:\/\/[\w.-]+(?::\d+)?(?:[/?#][!-~]*)?$/;
+const PLAIN_ORIGIN = /^https?:\/\/[\w.:-]+(?=[/?#]|$)/;
 const ADDRESS_PARTS =
   /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#]*)([^?#]*)(?:\?([^#]*))?(#(?:!\/?|\/)[^/].*?(?=\/?$))?/i;
 const BARE_DOMAIN =
@@ -71,11 +72,16 @@ export function hostOf(address) {
   return ADDRESS_PARTS.exec(address)[1].toLowerCase().replace(/:\d+$/, '');
 }
 
+/** The scheme, host and port, or undefined unless they are plainly written. */
+export const originOf = (address) => PLAIN_ORIGIN.exec(address)?.[0];
+
 export const isFrontPage = (address) => !/[/?#]/.test(addressKey(address));
 
 /** A public page or feed must not be able to make the phone call into its own network. */
 export function mayFollowLink(link, foundAt) {
-  return !isPrivate(link) || isPrivate(foundAt);
+  // Most links stay on their site, which is far quicker to tell.
+  const isSameOrigin = (originOf(link) ?? '') === originOf(foundAt);
+  return isSameOrigin || !isPrivate(link) || isPrivate(foundAt);
 }
 
 function isPrivate(address) {

@@ -3,6 +3,9 @@ const LONGEST_WORD = 300;
 const LONGEST_NAME = 300;
 const MOST_SEARCH_TERMS = 20;
 
+/** Any gap but a single space. */
+export const UNTIDY_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g;
+
 export function isSpaceAt(text, index) {
   const code = text.charCodeAt(index);
   return code <= 32 || code === 160;
@@ -39,7 +42,7 @@ export function wordSet(words) {
 }
 
 export function collapseSpaces(text) {
-  return text.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
+  return text.replace(UNTIDY_SPACE, ' ').trim();
 }
 
 export function skipSpaces(text, from) {

@@ -1,4 +1,5 @@
 import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
+import { UNTIDY_SPACE } from '../../text/words.js';
 import { PLAIN } from './styles.js';
 
 export const createPiece = (written, style) => ({ written, style, start: 0, end: 0 });
@@ -8,7 +9,6 @@ export const SPACE = createPiece(' ', PLAIN);
 
 const ALL_USUAL = /^[ -~¡-¬®-ÿ‐-‧]*$/;
 const INVISIBLE = /[\u00AD\u200B\u2060\uFEFF]/g;
-const UNTIDY_SPACE = /[\s\0-\x1f]{2,}|[^\S ]|[\0-\x1f]/g;
 // Lines that run this long were wrapped to fit a screen, and are not verse.
 const WRAPPED_LINE = /[^\n]{58}\n/;
 const SENTENCE_END = /[.!?…:。]["'”’)\]]{0,3}$/;

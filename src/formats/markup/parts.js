@@ -1,4 +1,4 @@
-import { resolveAddress } from '../../text/addresses.js';
+import { originOf, resolveAddress } from '../../text/addresses.js';
 import { decode, decodeValue, isBlock, joinPieces, textOf, writtenIn } from './blocks.js';
 import { isCodeBlock } from './codeAndTables.js';
 import { eachInSteps } from './eachInSteps.js';
@@ -9,14 +9,13 @@ import { rangesOf } from './styles.js';
 const LONGEST_PART = 20_000;
 // A block can't start with a tab, so this invisible character fills an empty first cell.
 const EMPTY_CELL = '\u2060';
-const ORIGIN = /^https?:\/\/[\w.:-]+(?=[/?#]|$)/;
 
 /** Makes a function that gives an address found at `baseUrl` in full, or null if it is not http(s). */
 function createResolver(baseUrl) {
   return (link) => {
     // Joining the commonest kind of link by hand keeps it on resolveAddress's fast path.
     const isFromRoot = link[0] === '/' && link[1] !== '/' && !link.includes('/.');
-    return resolveAddress(isFromRoot ? (ORIGIN.exec(baseUrl)?.[0] ?? '') + link : link, baseUrl);
+    return resolveAddress(isFromRoot ? (originOf(baseUrl) ?? '') + link : link, baseUrl);
   };
 }
 

@@ -83,6 +83,6 @@ async function recordCheck(app, { site, response }) {
     ...afterRedirect(site, response.url, dayOf(now)),
   };
   return feed
-    ? storeFeed(app, site.id, { feed, check: success, letOthersIn })
+    ? storeFeed(app, site, { feed, check: success }, letOthersIn)
     : updateSite(app.db, site.id, success);
 }

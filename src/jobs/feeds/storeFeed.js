@@ -11,33 +11,21 @@ import { findNews } from './findNews.js';
 const POSTS_PER_STEP = 100;
 
 /** Adds a feed's new entries as posts, together with the fields of the site's `check` or not at all. */
-export async function storeFeed(
-  app,
-  siteId,
-  { feed, check, letOthersIn = withYielding(app.clock) },
-) {
-  for (let isStored = false; !isStored;) {
-    const [site, seenKeys] = await Promise.all([
-      findSite(app.db, siteId),
-      readSeenKeys(app.db, siteId),
-    ]);
-    if (!site) return;
-    const news = await runStepsYielding(
-      findNews(app, site, { seenKeys, feed, check }),
-      letOthersIn,
-    );
-    const write = atomic(writeNews, { isLong: news.posts.length > POSTS_PER_STEP });
-    isStored = await write(app, site, { ...news, icon: feed.icon, seenKeys }, letOthersIn);
-  }
+export async function storeFeed(app, site, answer, letOthersIn = withYielding(app.clock)) {
+  const seenKeys = await readSeenKeys(app.db, site.id);
+  const news = await runStepsYielding(findNews(app, site, { ...answer, seenKeys }), letOthersIn);
+  const write = atomic(writeNews, { isLong: news.posts.length > POSTS_PER_STEP });
+  const changedSite = await write(app, site, { ...news, icon: answer.feed.icon }, letOthersIn);
+  if (changedSite) await storeFeed(app, changedSite, answer, letOthersIn);
 }
 
-// Resolves to false if the site changed while its feed was being read.
-async function writeNews(app, { id, title }, news, letOthersIn) {
+// If the site changed while its feed was being read, writes nothing and resolves to it as it is now.
+async function writeNews(app, asRead, news, letOthersIn) {
   const { db } = app;
+  const { id } = asRead;
   const { posts, samples, fields, icon } = news;
   const stored = await findSite(db, id);
-  if (stored?.title !== title || `${await readSeenKeys(db, id)}` !== `${news.seenKeys}`)
-    return false;
+  if (JSON.stringify(stored) !== JSON.stringify(asRead)) return stored;
 
   const site = { ...stored, ...fields };
   const skipRepeated =
@@ -53,5 +41,5 @@ async function writeNews(app, { id, title }, news, letOthersIn) {
   if (icon) await writeIcon(db, site.homeUrl, icon, { isFallback: true });
   await writeSeenKeys(db, id, news.newKeys);
   await updateSite(db, id, fields);
-  return true;
+  return null;
 }

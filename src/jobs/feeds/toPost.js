@@ -20,7 +20,7 @@ export function* readEntry(entry, homeUrl) {
   const { markup, isAggregated, linkedUrl } = withoutTrailer(entry.readMarkup());
   const content = yield* readMarkupSteps(markup, url ?? homeUrl);
   return {
-    content: { ...content, author, publishedAt, image: image ?? content.image },
+    content: Object.assign(content, { author, publishedAt, image: image ?? content.image }),
     isAggregated,
     linkedUrl: linkedUrl ?? entry.linkedUrl,
   };
@@ -51,7 +51,6 @@ export function* toPost(app, { entry, key }, site, survey) {
   const title =
     tidyName(entry.title) || excerpt(summary.excerpt, BORROWED_TITLE_LENGTH) || t('item.untitled');
   const note = {
-    ...summary,
     id: noteId,
     noteId,
     kind: ItemKind.NOTE,
@@ -59,6 +58,7 @@ export function* toPost(app, { entry, key }, site, survey) {
     title,
     siteName: site.title,
     content,
+    ...summary,
   };
   const isOffSite = url && (isAggregated ? wordCount === 0 : survey.isOffSite(url));
 
@@ -84,14 +84,13 @@ export function* toPost(app, { entry, key }, site, survey) {
     : promisesMore(content.text);
   // A whole note with no title has no page of its own, only a place on a page of many.
   const mayHaveMore = isIncomplete || (isShort && (entry.title !== '' || wordCount === 0));
-  return {
-    ...note,
+  return Object.assign(note, {
     id: idOfAddress(url),
     kind: ItemKind.POST,
     outcome: mayHaveMore ? Outcome.PENDING : judgeLanguage(content),
     isIncomplete,
-    content: { ...content, isIncomplete },
-  };
+    content: isIncomplete ? { ...content, isIncomplete } : content,
+  });
 }
 
 const judgeLanguage = ({ text }) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);
