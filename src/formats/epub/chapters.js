@@ -14,7 +14,8 @@ const PART_TAG = /<(?:body|section|div|nav|article)(?=\s)/gi;
 // EPUB 2 has no types, so books mark these with a class.
 const MARGIN_NUMBER = /\sclass="(?:l|line|page)-?(?:num|number|no)"/g;
 const FOOTNOTE = /(?:<div|<p) class="footnotes?"/g;
-// The share of a chapter's work that is unpacking it.
+const PARAGRAPH_END = /<\/(?:p|li)>/g;
+// The share of the work that is unpacking.
 const UNPACKED = 0.4;
 
 /**
@@ -24,36 +25,19 @@ const UNPACKED = 0.4;
  * - `lost`, the fraction of the files that couldn't be read.
  */
 export function* readChapters(archive, spine) {
-  const sizeOf = ({ path, isPicture }) => (isPicture ? 0 : (archive.find(path)?.size ?? 0));
-  const totalSize = spine.reduce((sum, file) => sum + sizeOf(file), 0) || 1;
-  if (totalSize > MAX_EPUB_MARKUP_BYTES) {
-    throw new AppError('bookTooLong', { megabytes: MAX_EPUB_MARKUP_BYTES / MEGABYTE });
-  }
+  const files = yield* stepsBetween(0, UNPACKED, unpackSpine(archive, spine));
   const content = { ...EMPTY_CONTENT, blocks: [], ranges: [] };
   const chapters = new Map();
-  let sizeRead = 0;
 
-  for (const file of spine) {
-    const { path, isPicture } = file;
-    const [from, unpacked, to] = [0, UNPACKED, 1].map(
-      (share) => (sizeRead + share * sizeOf(file)) / totalSize,
-    );
-    sizeRead += sizeOf(file);
-    const html = isPicture
-      ? pageFor(path)
-      : yield* stepsBetween(from, unpacked, archive.readText(path));
-    if (html === null) continue;
-    const chapter = {
-      path,
-      types: declaredTypes(html),
-      index: content.blocks.length,
-      anchors: new Map(),
-    };
-    const own = yield* stepsBetween(unpacked, to, readChapter(html, chapter, archive));
-    yield* stepsBetween(to, to, append(content, own));
+  function* addChapter({ path, html }) {
+    const index = content.blocks.length;
+    const chapter = { path, types: declaredTypes(html), index, anchors: new Map() };
+    const own = yield* readChapter(html, chapter, archive);
+    refuseTooManyBlocks(index + own.blocks.length);
+    yield* stepsBetween(1, 1, appendContent(content, own));
     chapters.set(path, chapter);
-    yield to;
   }
+  yield* stepsBetween(UNPACKED, 1, eachFileInSteps(files, addChapter));
 
   function blockIndexOf({ path, id }) {
     const chapter = chapters.get(archive.find(path)?.name);
@@ -63,6 +47,35 @@ export function* readChapters(archive, spine) {
 
   const lost = 1 - chapters.size / spine.length;
   return { content, chapters: [...chapters.values()], blockIndexOf, lost };
+}
+
+// Paragraphs are counted on the way, so that a book with too many is refused before any is read.
+function* unpackSpine(archive, spine) {
+  const sizeOf = ({ path, isPicture }) => (isPicture ? 0 : (archive.find(path)?.size ?? 0));
+  const files = spine.map((file) => ({ ...file, size: sizeOf(file) }));
+  if (totalSize(files) > MAX_EPUB_MARKUP_BYTES) {
+    throw new AppError('bookTooLong', { megabytes: MAX_EPUB_MARKUP_BYTES / MEGABYTE });
+  }
+  let paragraphs = 0;
+  yield* eachFileInSteps(files, function* (file) {
+    file.html = file.isPicture ? pageFor(file.path) : yield* archive.readText(file.path);
+    paragraphs += file.html?.match(PARAGRAPH_END)?.length ?? 0;
+    refuseTooManyBlocks(paragraphs);
+  });
+  return files.filter(({ html }) => html !== null);
+}
+
+const totalSize = (files) => files.reduce((sum, { size }) => sum + size, 0);
+
+// Each file's share of the progress goes by its size.
+function* eachFileInSteps(files, toSteps) {
+  const total = totalSize(files) || 1;
+  let done = 0;
+  for (const file of files) {
+    yield* stepsBetween(done / total, (done + file.size) / total, toSteps(file));
+    done += file.size;
+    yield done / total;
+  }
 }
 
 const pageFor = (picturePath) => `<img src="/${escapeUTF8(picturePath)}">`;
@@ -85,9 +98,7 @@ function declaredTypes(html) {
     .join(' ');
 }
 
-function* append(content, more) {
-  if (content.blocks.length + more.blocks.length > MAX_EPUB_BLOCKS) {
+function refuseTooManyBlocks(count) {
+  if (count > MAX_EPUB_BLOCKS)
     throw new AppError('tooManyParagraphs', { most: MAX_EPUB_BLOCKS.toLocaleString('en') });
-  }
-  yield* appendContent(content, more);
 }
