@@ -1,5 +1,5 @@
+import { forEachInSteps } from '../../../text/steps.js';
 import { tidyName } from '../../../text/words.js';
-import { eachInSteps } from '../stepSize.js';
 import { splitHeading } from './headings.js';
 import { isAside, isHeading, Role } from './roles.js';
 import { lettersOf } from './title.js';
@@ -44,7 +44,7 @@ export function* placeBookmarks(paragraphs, bookmarks) {
   if (bookmarks.length === 0) return paragraphs;
   const pageStarts = [];
   const headingsByKey = new Map();
-  yield* eachInSteps(paragraphs, (paragraph, index) => {
+  yield* forEachInSteps(paragraphs, (paragraph, index) => {
     while (pageStarts.length <= paragraph.page) pageStarts.push(index);
     if (isHeading(paragraph)) headingsByKey.set(keyOf(paragraph.text), paragraph);
   });

@@ -1,5 +1,5 @@
+import { forEachInSteps } from '../../../text/steps.js';
 import { isInCapitals, startsInLowerCase } from '../layout/wording.js';
-import { eachInSteps } from '../stepSize.js';
 import { namesDivision, namesSection, numberingOf, readsAsHeading } from './headingWords.js';
 import { isAside, Role } from './roles.js';
 import { isLarge, isRow, isSmall } from './survey.js';
@@ -18,7 +18,7 @@ export function* markHeadings(paragraphs, body, joiner) {
   const marked = [];
   const text = paragraphs.filter((paragraph) => !isAside(paragraph));
   let next = 0;
-  yield* eachInSteps(paragraphs, (paragraph) => {
+  yield* forEachInSteps(paragraphs, (paragraph) => {
     if (paragraph === text[next]) next += 1;
     const above = marked.at(-1);
     if (paragraph.role) marked.push(paragraph);

@@ -1,6 +1,6 @@
+import { forEachInSteps } from '../../../text/steps.js';
 import { hadRoomFor, isWide, sizeRatio } from '../layout/paragraphs.js';
 import { endsSentence, LIST_LABEL, startsInLowerCase } from '../layout/wording.js';
-import { eachInSteps } from '../stepSize.js';
 import { isAside, Role } from './roles.js';
 
 // In ems.
@@ -18,7 +18,7 @@ export function* joinParagraphs(paragraphs, body, joiner) {
   const recent = [];
   // The texts are put together last, so that a very long paragraph is not copied again and again.
   const openings = new Map();
-  yield* eachInSteps(paragraphs, (paragraph, index) => {
+  yield* forEachInSteps(paragraphs, (paragraph, index) => {
     const before = paragraphs[index - 1];
     const open = paragraph.role
       ? findEntry(joined.at(-1), paragraph)

@@ -1,5 +1,5 @@
+import { forEachInSteps } from '../../../text/steps.js';
 import { isInCapitals } from '../layout/wording.js';
-import { eachInSteps } from '../stepSize.js';
 import { namesDivision, namesMainSection, namesOuterSection, numberingOf } from './headingWords.js';
 
 const DEEPEST_BY_LOOK = 3;
@@ -8,7 +8,7 @@ const DEEPEST_BY_LOOK = 3;
 export function* setLevels(headings, body) {
   const byLook = new Map();
   const hasRomanNumbers = headings.some(({ text }) => text.startsWith('II.'));
-  yield* eachInSteps(headings, (heading) => {
+  yield* forEachInSteps(headings, (heading) => {
     const { text, size, face } = heading;
     const depth = numberingOf(text)?.depth;
     if (depth > 1) heading.level = depth;
@@ -53,7 +53,7 @@ function* followNumbers(headings) {
   let last = null;
   let between = [];
   let depth = 0;
-  yield* eachInSteps(headings, (heading) => {
+  yield* forEachInSteps(headings, (heading) => {
     const numbering = numberingOf(heading.text);
     if (numbering) depth = numbering.depth;
     else if (heading.level > 1) heading.level = Math.max(heading.level, depth + 1);

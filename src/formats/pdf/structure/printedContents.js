@@ -1,4 +1,4 @@
-import { eachInSteps } from '../stepSize.js';
+import { forEachInSteps } from '../../../text/steps.js';
 import { Role } from './roles.js';
 
 const CONTENTS = /^(?:(?:table of )?contents|list of (?:figures|tables))$/i;
@@ -9,7 +9,7 @@ const LONGEST_BREAK = 2;
 
 /** Marks a printed table of contents, whose entries would otherwise pass for headings. */
 export function markPrintedContents(paragraphs) {
-  return eachInSteps(paragraphs, (heading, index) => {
+  return forEachInSteps(paragraphs, (heading, index) => {
     if (!CONTENTS.test(heading.text)) return;
     let last = index;
     for (let at = index + 1; at < paragraphs.length && at <= last + 1 + LONGEST_BREAK; at += 1) {

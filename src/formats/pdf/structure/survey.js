@@ -1,6 +1,6 @@
+import { forEachInSteps } from '../../../text/steps.js';
 import { addTo, commonest } from '../layout/counts.js';
 import { sizeRatio } from '../layout/paragraphs.js';
-import { eachInSteps } from '../stepSize.js';
 import { namesReferences } from './headingWords.js';
 
 export const ABSTRACT =
@@ -22,16 +22,19 @@ export function* surveyBody(paragraphs) {
   const isShort = paragraphs.at(-1).page <= MOST_PAPER_PAGES;
   let hasAbstract = false;
   let hasReferences = false;
-  yield* eachInSteps(paragraphs, ({ text, page, size, face, left, right, isProse, lineCount }) => {
-    hasAbstract ||= page <= OPENING_PAGES && ABSTRACT.test(text);
-    hasReferences ||= isShort && page > 1 && text.length < LONGEST_NAME && namesReferences(text);
-    // Tables and references may outweigh the prose, so they count only where there is none.
-    const weight = isProse && !hasReferences ? text.length : text.length / 10;
-    addTo(sizes, Math.round(size * 10) / 10, weight);
-    addTo(names, face.name, weight);
-    faces.set(face.name, face);
-    if (lineCount > 2) addTo(widths, Math.round(right - left), weight);
-  });
+  yield* forEachInSteps(
+    paragraphs,
+    ({ text, page, size, face, left, right, isProse, lineCount }) => {
+      hasAbstract ||= page <= OPENING_PAGES && ABSTRACT.test(text);
+      hasReferences ||= isShort && page > 1 && text.length < LONGEST_NAME && namesReferences(text);
+      // Tables and references may outweigh the prose, so they count only where there is none.
+      const weight = isProse && !hasReferences ? text.length : text.length / 10;
+      addTo(sizes, Math.round(size * 10) / 10, weight);
+      addTo(names, face.name, weight);
+      faces.set(face.name, face);
+      if (lineCount > 2) addTo(widths, Math.round(right - left), weight);
+    },
+  );
   const width = commonest(widths) ?? Infinity;
   return {
     size: commonest(sizes),

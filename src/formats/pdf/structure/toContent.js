@@ -1,5 +1,5 @@
 import { buildContent } from '../../../text/content.js';
-import { eachInSteps } from '../stepSize.js';
+import { forEachInSteps } from '../../../text/steps.js';
 import { isHeading, Role } from './roles.js';
 import { withTabs } from './tables.js';
 
@@ -13,7 +13,7 @@ export function* toContent(paragraphs, facts) {
   const hasBookmarks = paragraphs.some(({ bookmarks }) => bookmarks);
   const parts = [];
   const sections = [];
-  yield* eachInSteps(paragraphs, (paragraph, index) => {
+  yield* forEachInSteps(paragraphs, (paragraph, index) => {
     const { role, text, level, page, bookmarks } = paragraph;
     const part = toPart(paragraph, speaksAll);
     const before = paragraphs[index - 1];
