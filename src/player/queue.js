@@ -40,8 +40,7 @@ export function createQueue(context, itemPlayer) {
     const pausesBefore = pauses;
     const { playing } = await inTurn(async () => {
       const wanted = edit(entriesOf(playback.state));
-      const ahead = getItemAhead();
-      const ready = options.isNext && ahead?.id === wanted[0]?.id ? ahead : null;
+      const ready = options.isNext ? getItemAhead(wanted[0]?.id) : null;
       const { item, entries } = ready ? { item: ready, entries: wanted } : await lookUp(wanted);
       const [first, ...upNext] = entries;
       if (!first) return clear();

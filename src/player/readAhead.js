@@ -1,37 +1,54 @@
 import { readContent } from '../database/contents.js';
 import { readEntitlement } from '../database/entitlement.js';
-import { findItem } from '../database/items.js';
+import { findItems } from '../database/items.js';
 import { isUnlimited } from '../rules/freeGate.js';
 import { needsFetch } from '../rules/fullText.js';
 
 const WATCHED_TABLES = ['items', 'places', 'entitlement'];
+// One item is usually enough, but a run of short notes is over in seconds.
+const MOST_ITEMS = 5;
+const ENOUGH_WORDS = 200;
 
 /**
- * Keeps the next item in memory while one plays, so that going on to it never waits for a busy
- * database. Returns a function that gives that item as last read, if it is sure to be let in.
+ * Keeps what comes next in memory while an item plays, so that going on never waits for a busy
+ * database. Returns a function from an id to its item as last read, if it is sure to be let in.
  */
 export function createReadAhead({ app, playback, onError }) {
-  let ahead = {};
+  const { db, clock } = app;
+  let ahead = { items: [] };
+  let latestRead = 0;
+  const held = (id) => ahead.items.find((item) => item.id === id);
 
-  async function read() {
-    const known = ahead;
-    const item = known.id && (await findItem(app.db, known.id));
-    if (!item || needsFetch(item)) return void (known.item = null);
-    const entitlement = await readEntitlement(app.db);
-    const isSameText = known.item?.id === item.id && known.item.revision === item.revision;
-    const content = isSameText ? known.item.content : await readContent(app.db, item.id);
-    Object.assign(known, { item: { ...item, content }, entitlement });
+  async function read(ids) {
+    const items = [];
+    let words = 0;
+    for (const item of await findItems(db, ids)) {
+      if (words >= ENOUGH_WORDS || needsFetch(item)) break;
+      const known = held(item.id);
+      const content =
+        known?.revision === item.revision ? known.content : await readContent(db, item.id);
+      items.push({ ...item, content });
+      words += item.wordCount;
+    }
+    return { items, entitlement: items.length > 0 && (await readEntitlement(db)) };
+  }
+
+  async function update() {
+    const { status, upNext } = playback.state;
+    // The item that is starting has first call on the database.
+    if (status === 'loading') return;
+    const thisRead = (latestRead += 1);
+    const wanted = status === 'playing' ? upNext.slice(0, MOST_ITEMS) : [];
+    const found = await read(wanted.map(({ id }) => id));
+    if (thisRead === latestRead) ahead = found;
   }
 
   playback.subscribe(({ status, upNext }, previous) => {
-    if (status === previous.status && upNext === previous.upNext) return;
-    ahead = { id: status === 'playing' && upNext[0]?.id };
-    read().catch(onError);
+    if (status !== previous.status || upNext !== previous.upNext) update().catch(onError);
   });
-  app.db.onChange((tables) => {
-    if (tables.some((table) => WATCHED_TABLES.includes(table))) read().catch(onError);
+  db.onChange((tables) => {
+    if (tables.some((table) => WATCHED_TABLES.includes(table))) update().catch(onError);
   });
 
-  return () =>
-    ahead.entitlement && isUnlimited(ahead.entitlement, app.clock.now()) ? ahead.item : null;
+  return (id) => (held(id) && isUnlimited(ahead.entitlement, clock.now()) ? held(id) : null);
 }

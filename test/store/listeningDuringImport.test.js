@@ -53,3 +53,22 @@ test('the next item starts from its latest place while the database answers nobo
     position: 49,
   });
 });
+
+test('a run of short notes plays through while the database answers nobody', async () => {
+  const app = await openTestStore();
+  await saveArticles(app, ['A', 'B', 'C', 'D'], { text: 'The ferry is late.' });
+  await app.run(playItem('A'), playLast(['B', 'C', 'D']));
+  app.db.transaction(() => new Promise(() => {}));
+  await app.run(skipToNext(), skipToNext(), skipToNext());
+  expect(app.state().playback).toMatchObject({ item: { id: 'D' }, status: 'playing' });
+});
+
+test('a restore that changes no setting of the voice does not restart its sentence', async () => {
+  const app = await openTestStore();
+  await saveArticles(app, ['A']);
+  await app.run(playItem('A'));
+  app.speech.reach('ferry');
+  await app.importText(await app.backUp());
+  expect(app.state().transfer.step).toBe('done');
+  expect(app.speech.dropped).toEqual([]);
+});

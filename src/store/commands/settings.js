@@ -6,13 +6,14 @@ import { portablePrefs } from '../../rules/prefs.js';
 import { prefsChanged, writePrefs } from '../prefs.js';
 import { command } from './command.js';
 
-const SPEECH_PREFS = ['rate', 'voiceId', 'pronunciations', 'neverSaid'];
+const speechKey = ({ rate, voiceId, pronunciations, neverSaid }) =>
+  JSON.stringify([rate, voiceId, pronunciations, neverSaid]);
 
 async function storePrefs({ app, player, dispatch, getState }, changes) {
   const before = getState().prefs;
   dispatch(prefsChanged(changes));
   const { prefs } = getState();
-  const affectsSpeech = SPEECH_PREFS.some((name) => prefs[name] !== before[name]);
+  const affectsSpeech = speechKey(prefs) !== speechKey(before);
   await Promise.all([writePrefs(app, prefs), affectsSpeech && player.applyPrefs()]);
 }
 
