@@ -1,7 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
@@ -12,13 +11,13 @@ import { space } from '../../config/tokens.js';
 import { t } from '../../i18n/index.js';
 import { minutesLeft } from '../../rules/heard.js';
 import { download } from '../../store/commands/downloads.js';
-import { clearQueue, reorderQueue } from '../../store/commands/listening.js';
+import { clearQueue } from '../../store/commands/listening.js';
 import { selectPlayingItem } from '../../store/playback.js';
 import { selectRate } from '../../store/prefs.js';
 import { useItemsQuery } from '../../store/queries.js';
 import { isUnmeasured } from '../items/describeItem.js';
 import DownloadStatus from '../library/DownloadStatus.js';
-import QueueRow from './QueueRow.js';
+import QueueList from './QueueList.js';
 
 const idsOf = (list) => list.map(({ id }) => id);
 
@@ -27,13 +26,6 @@ export default function UpNextSheet({ onClose }) {
   const scrollRef = useAnimatedRef();
   const playing = useSelector(selectPlayingItem);
   const upNext = useUpNext();
-  const [movingId, setMovingId] = useState(null);
-  const renderRow = useCallback(
-    ({ item }) => (
-      <QueueRow item={item} showsMoves={item.id === movingId} onShowMoves={setMovingId} />
-    ),
-    [movingId],
-  );
 
   return (
     <Sheet title={t('player.upNext')} isTall scrollRef={scrollRef} onClose={onClose}>
@@ -66,22 +58,7 @@ export default function UpNextSheet({ onClose }) {
               <Row title={t('player.queueEmpty')} detail={t('player.queueEmptyDetail')} />
             </RowGroup>
           ) : (
-            <Sortable.Grid
-              data={upNext}
-              renderItem={renderRow}
-              rowGap={space.small}
-              customHandle
-              overDrag="vertical"
-              activeItemScale={1.02}
-              dragActivationDelay={0}
-              enableActiveItemSnap={false}
-              itemEntering={null}
-              itemExiting={null}
-              scrollableRef={scrollRef}
-              onDragEnd={({ key, fromIndex, toIndex }) =>
-                fromIndex !== toIndex && dispatch(reorderQueue(key, toIndex))
-              }
-            />
+            <QueueList items={upNext} scrollRef={scrollRef} />
           )}
         </View>
       )}
