@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { DOWNLOADS_AT_ONCE, FEEDS_AT_ONCE } from '../config/limits.js';
 import { openDatabase } from '../database/openDatabase.js';
 import { createRequestLimiter } from './feeds/requestLimiter.js';
+import { createItemOpener } from './openItem.js';
 import { watchSignal } from './signal.js';
 import { withYielding } from './yielding.js';
 
@@ -22,6 +23,7 @@ export function sharedPerServices(open) {
  * - `db`, the open database;
  * - `signal`, which knows when nothing answers (see signal.js);
  * - `once(key, task)`, which joins a running task with that key rather than start another;
+ * - `openItem(id)`, which gives an item with its content, to read or to hear;
  * - `limitFeedRequests(request, isUrgent)`, which holds feed requests to six at once;
  * - `limitPictures(task)`, which does the same for pictures;
  * - `limitFeedWrites(task)`, which lets one feed be read while one is stored, so that Play can get in.
@@ -46,6 +48,7 @@ export const openApp = sharedPerServices(async (services, onUpgrade) => {
     ...watchSignal({ ...services, db, once }),
     db,
     once,
+    openItem: createItemOpener(db.forPlayer),
     limitFeedRequests: createRequestLimiter(FEEDS_AT_ONCE),
     limitFeedWrites: pLimit(2),
     limitPictures: pLimit(DOWNLOADS_AT_ONCE),

@@ -1,7 +1,6 @@
 import { Outcome } from '../config/outcomes.js';
 import { findItem } from '../database/items.js';
 import { t } from '../i18n/index.js';
-import { loadItem } from '../jobs/content.js';
 import { passesGate } from '../jobs/plan.js';
 import { obstacleOf } from '../rules/fullText.js';
 import { resumePosition } from '../rules/heard.js';
@@ -108,7 +107,7 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
         giveWay: (slow) => !isCurrent() || giveWay(slow),
       });
     }
-    return { item: ready ?? (await loadItem(app, item.id)) };
+    return { item: ready ?? (await app.openItem(item.id)) };
   }
 
   function open(item) {
@@ -152,7 +151,7 @@ export function createItemPlayer(context, { onEnd, giveWay }) {
   /** Reads the loaded item's stored text, so that its place can be shown and moved while paused. */
   async function openStored() {
     const id = playback.state.item?.id;
-    const item = id && (await loadItem(app, id));
+    const item = id && (await app.openItem(id));
     if (!place && item && playback.state.item?.id === id && !obstacleOf(item)) open(item);
   }
 

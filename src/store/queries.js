@@ -1,4 +1,3 @@
-import { readContent } from '../database/contents.js';
 import { listFailedDownloads, measureDownloads } from '../database/downloads.js';
 import { readEntitlement } from '../database/entitlement.js';
 import { listFolders } from '../database/folders.js';
@@ -51,7 +50,7 @@ export const queries = createQueryApi({
       item: query(ITEM_TAGS, ({ db }, id) => findItem(db, id)),
       items: query(ITEM_TAGS, ({ db }, ids) => findItems(db, ids)),
       // Asked for by `{ id, revision }`, so that a long text is read again only when it changes.
-      content: query([], ({ db }, { id }) => readContent(db, id)),
+      content: query([], async (app, { id }) => (await app.openItem(id))?.content ?? null),
       itemAfter: query([], findItemAfter),
       textMatches: pages(['items'], searchTexts),
       startedBooks: query(ITEM_TAGS, ({ db, clock }) => listStartedBooks(db, clock.now())),

@@ -1,6 +1,5 @@
 import { findItem } from '../../database/items.js';
 import { t } from '../../i18n/index.js';
-import { loadItem } from '../../jobs/content.js';
 import * as passages from '../../jobs/library/passages.js';
 import { markUnheard } from '../../jobs/library/status.js';
 import * as pictures from '../../jobs/pictures.js';
@@ -14,13 +13,16 @@ import { command, request } from './command.js';
 import { changePrefs } from './settings.js';
 import { offerUndo } from './undo.js';
 
+/** Starts reading an item's content while its screen is still being drawn. */
+export const prepareContent = command(({ app }, id) => app.openItem(id));
+
 /** Moves an item's place to an offset. Speech follows only if that item is playing. */
 export const seekTo = command(async ({ app, player, dispatch, getState }, id, offset) => {
   if (player.getState().item?.id === id) {
     await player.seek(offset);
     return dispatch(readerChanged({ id, scrolledTo: null }));
   }
-  const item = await loadItem(app, id);
+  const item = await app.openItem(id);
   if (item) await recordPlace(app, item, offset, { rate: getState().prefs.rate });
   dispatch(queries.util.invalidateTags(['places']));
 });
@@ -78,7 +80,7 @@ export const keepPassage = command(async ({ app, dispatch }, id, range) => {
 
 export const keepLastSentence = command(async ({ app, player, dispatch }) => {
   const { item, word } = player.getState();
-  const { content } = await loadItem(app, item.id);
+  const { content } = await app.openItem(item.id);
   await dispatch(keepPassage(item.id, sentenceJustHeard(content, word.start)));
 });
 
