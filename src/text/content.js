@@ -56,6 +56,9 @@ export function buildContent(parts, facts) {
 
 const shifted = (range, by) => ({ ...range, start: range.start + by, end: range.end + by });
 
+/** Whether `range`, which may be missing, shares any text with the other. */
+export const overlaps = (range, { start, end }) => range?.start < end && range.end > start;
+
 export const textIn = ({ text }, { start, end }) => text.slice(start, end);
 
 /** The prose that is read aloud, with a second blank line above each heading. */

@@ -1,18 +1,15 @@
 import { indexAt } from './content.js';
+import { remembered } from './remembered.js';
 
 // Progress is the fraction of the spoken text that lies before a position.
 
-const totalsByBlocks = new WeakMap();
-
 // How many spoken characters come before each block, and then in all.
-function spokenBefore(blocks) {
-  if (!totalsByBlocks.has(blocks)) {
-    let total = 0;
-    const totals = blocks.map(({ isSpoken, start, end }) => (total += isSpoken ? end - start : 0));
-    totalsByBlocks.set(blocks, [0, ...totals]);
-  }
-  return totalsByBlocks.get(blocks);
-}
+const spokenBefore = remembered((blocks) => {
+  let total = 0;
+  return [0].concat(
+    blocks.map(({ isSpoken, start, end }) => (total += isSpoken ? end - start : 0)),
+  );
+});
 
 export function progressAt({ blocks }, position) {
   const totals = spokenBefore(blocks);

@@ -1,33 +1,37 @@
-import { sentenceFrom } from './sentences.js';
-import { skipSpaces } from './words.js';
+import { skipSpaces, wordAt } from './words.js';
 
 const LONGEST_BLOCK = 1000;
 const KEEPS_LINES = ['code', 'table'];
+const PLAIN_STOP = /[.!?](?<![A-Z.]\w{0,3}.)[”’"]?(?=\s[^a-z])/;
 
 /**
  * The blocks of `content`, with long ones cut between sentences or lines, since each spoken word
  * redraws its block. Each piece has the `whole` block that it is from.
  */
 export function shortBlocks({ text, blocks }) {
-  return blocks.flatMap((whole) => {
-    const keepsLines = KEEPS_LINES.includes(whole.type);
-    const longest = keepsLines ? 8 * LONGEST_BLOCK : LONGEST_BLOCK;
-    const pieces = [];
-    let { start } = whole;
-    while (whole.end - start > longest && whole.type !== 'image') {
-      const end = keepsLines
-        ? text.indexOf('\n', start + longest / 2)
-        : sentenceEndAfter(text, start, longest / 2);
-      if (end < 0 || end >= whole.end) break;
-      pieces.push({ ...whole, start, end, whole });
-      start = keepsLines ? end + 1 : skipSpaces(text, end);
-    }
-    return [...pieces, { ...whole, start, whole }];
-  });
+  return blocks.flatMap((block) =>
+    block.end - block.start > LONGEST_BLOCK && block.type !== 'image' ? cutUp(text, block) : block,
+  );
 }
 
-function sentenceEndAfter(text, start, length) {
-  let end = start;
-  while (end - start < length) end = sentenceFrom(text, end).end;
-  return end;
+function cutUp(text, whole) {
+  const keepsLines = KEEPS_LINES.includes(whole.type);
+  const longest = keepsLines ? 8 * LONGEST_BLOCK : LONGEST_BLOCK;
+  const pieces = [];
+  let { start } = whole;
+  while (whole.end - start > longest) {
+    const middle = start + longest / 2;
+    const end = keepsLines ? text.indexOf('\n', middle) : gapAfter(text, middle);
+    if (end < 0 || end >= whole.end) break;
+    pieces.push({ ...whole, start, end, whole });
+    start = keepsLines ? end + 1 : skipSpaces(text, end);
+  }
+  return [...pieces, { ...whole, start, whole }];
+}
+
+// A book has thousands of cuts, and each is only a line break, so a rough rule serves.
+function gapAfter(text, offset) {
+  const ahead = text.slice(offset, offset + LONGEST_BLOCK);
+  const stop = PLAIN_STOP.exec(ahead);
+  return stop ? offset + stop.index + stop[0].length : wordAt(text, offset + ahead.length).end;
 }

@@ -1,11 +1,14 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 import { space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
+import { Highlights } from './highlights.js';
 import WideBlock from './WideBlock.js';
-import { MONOSPACE } from './Words.js';
+import { MONOSPACE } from './Word.js';
 
-export default function CodeBlock({ block, text, type, word, onPress, onLongPress }) {
+export default function CodeBlock({ block, text, type, onPress, onLongPress }) {
+  const { word } = useContext(Highlights);
   const styles = useStyles();
   const fontSize = Math.round(type.textSize * 0.75);
   return (

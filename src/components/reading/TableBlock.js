@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { Text, View } from 'react-native';
 import { space } from '../../config/tokens.js';
 import { paletteStyles } from '../../context/appearance.js';
 import { t } from '../../i18n/index.js';
+import { Highlights } from './highlights.js';
 import WideBlock from './WideBlock.js';
 
 // In letters, each about this much of the font's size across.
@@ -10,11 +11,12 @@ const [NARROWEST, WIDEST, LETTER_WIDTH] = [3, 24, 0.62];
 // Two such columns fit on a phone.
 const WIDEST_OF_TWO = 15;
 
-export default function TableBlock({ block, text, type, word, onPress }) {
+export default function TableBlock({ block, text, type, onPress }) {
+  const { word } = useContext(Highlights);
   const styles = useStyles();
   const { rows, widths } = useMemo(() => layOut(text, block.start), [text, block.start]);
   const fontSize = Math.round(type.textSize * 0.8);
-  const hasHeader = block.hasHeader && block.start === block.whole.start;
+  const hasHeader = block.hasHeader && block.start === (block.whole ?? block).start;
 
   const cellStyles = widths.map((letters) => [
     styles.cell,

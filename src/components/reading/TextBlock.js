@@ -13,7 +13,7 @@ const DEEPEST_INDENT = 4;
 export default function TextBlock({ block, type, ...words }) {
   const styles = useStyles();
   const { textSize, typeface } = type;
-  const { level = 1, number, whole } = block;
+  const { level = 1, number, whole = block } = block;
   const [isFirst, isLast] = [block.start === whole.start, block.end === whole.end];
   const below = (lines) => ({ marginBottom: isLast ? textSize * lines : 0 });
 

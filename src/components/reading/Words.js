@@ -1,12 +1,12 @@
-import { memo, useCallback, useMemo, useRef } from 'react';
-import { Platform, Pressable, Text } from 'react-native';
+import { useCallback, useContext, useMemo, useRef } from 'react';
+import { Pressable, Text } from 'react-native';
 import { fontStyle } from '../../config/typefaces.js';
 import { paletteStyles } from '../../context/appearance.js';
-import { styledWords } from '../../text/styledWords.js';
-
-export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });
-
-const overlaps = (range, { start, end }) => range && start < range.end && end > range.start;
+import { overlaps } from '../../text/content.js';
+import { styledPhrases, styledWords } from '../../text/styledWords.js';
+import { Highlights } from './highlights.js';
+import { useTurn } from './useTurn.js';
+import Word from './Word.js';
 
 /**
  * Text whose words can be tapped and held. Offsets and ranges count from the item's beginning.
@@ -18,107 +18,67 @@ export default function Words({
   ranges,
   typeface,
   isBold,
-  isDimmed,
-  sentence,
-  word,
   onPress,
   onLongPress,
   style,
   ...props
 }) {
   const styles = useStyles();
-  const words = useMemo(() => styledWords(text, start, ranges), [text, start, ranges]);
-  // Text in a browser has no long press of its own, so the box around it stands in.
+  // An element for each word is slow to make, so the text is first drawn in a few phrases.
+  const isSplit = useTurn(start);
+  // Text in a browser has no long press of its own, so the box around it takes that.
   const touched = useRef(null);
-  const noteTouch = useCallback((each) => void (touched.current = each), []);
+  const onTouch = useCallback((word) => void (touched.current = word), []);
 
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
-      style={styles.box}
-      onLongPress={() => onLongPress(touched.current ?? words[0])}
+      style={[styles.box, !isSplit && styles.untouchable]}
+      onLongPress={() =>
+        onLongPress(
+          overlaps(touched.current, { start, end: start + text.length })
+            ? touched.current
+            : { start },
+        )
+      }
     >
       <Text
         maxFontSizeMultiplier={2}
-        style={[styles.plain, style, fontStyle(typeface, { isBold }), isDimmed && styles.dimmed]}
+        style={[styles.plain, style, fontStyle(typeface, { isBold })]}
         {...props}
       >
-        {words.map((each) => (
-          <Word
-            key={each.start}
-            {...{ typeface, isBold, onPress, onLongPress }}
-            word={each}
-            highlight={
-              (overlaps(word, each) && 'word') ||
-              (overlaps(sentence, each) && 'sentence') ||
-              undefined
-            }
-            onTouch={noteTouch}
-          />
-        ))}
+        <HighlightedWords
+          {...{ text, start, ranges, isSplit }}
+          wordProps={{ typeface, isBold, onPress, onLongPress, onTouch }}
+        />
       </Text>
     </Pressable>
   );
 }
 
-const Word = memo(function Word({
-  word,
-  highlight,
-  typeface,
-  isBold,
-  onPress,
-  onLongPress,
-  onTouch,
-}) {
+function HighlightedWords({ text, start, ranges, isSplit, wordProps }) {
   const styles = useStyles();
-
-  function renderRun({ text, types }, key) {
-    if (types.length === 0) return text;
-    const font = fontStyle(typeface, {
-      isBold: isBold || types.includes('strong'),
-      isItalic: types.includes('emphasis'),
-    });
-    return (
-      <Text
-        key={key}
-        style={[
-          font,
-          ...types.map((type) => styles[type]),
-          highlight === 'word' && key !== 'gap' && styles.word,
-        ]}
-      >
-        {text}
-      </Text>
-    );
-  }
-
-  return (
-    <>
-      <Text
-        role="none"
-        testID={highlight}
-        suppressHighlighting
-        style={styles[highlight]}
-        onPress={() => onPress(word)}
-        onLongPress={() => onLongPress(word)}
-        onPointerDown={() => onTouch(word)}
-      >
-        {word.runs.map(renderRun)}
-      </Text>
-      {renderRun(word.gap, 'gap')}
-    </>
+  const { sentence, word, isDimmed } = useContext(Highlights);
+  const words = useMemo(
+    () => isSplit && styledWords(text, start, ranges),
+    [isSplit, text, start, ranges],
   );
-});
+  const elements = useMemo(() => {
+    const highlightOf = (piece) =>
+      (overlaps(word, piece) && 'word') || (overlaps(sentence, piece) && 'sentence') || undefined;
+    const pieces = words || styledPhrases(text, start, ranges, [sentence, word].filter(Boolean));
+    return pieces.map((piece) => (
+      <Word key={piece.start} word={piece} highlight={highlightOf(piece)} {...wordProps} />
+    ));
+  }, [words, text, start, ranges, sentence, word, wordProps]);
+
+  return <Text style={isDimmed && styles.dimmed}>{elements}</Text>;
+}
 
 const useStyles = paletteStyles((palette) => ({
   box: { flexShrink: 1 },
+  untouchable: { pointerEvents: 'none' },
   plain: { color: palette.text },
   dimmed: { color: palette.dimmed },
-  sentence: { color: palette.spoken },
-  word: { color: palette.onAccent, backgroundColor: palette.accent, borderRadius: 3 },
-  link: { textDecorationLine: 'underline', textDecorationColor: palette.accent },
-  code: { fontFamily: MONOSPACE, color: palette.text, backgroundColor: palette.tint },
-  kept: { color: palette.text, backgroundColor: palette.kept },
-  found: { color: palette.text, backgroundColor: palette.found },
 }));

@@ -1,52 +1,51 @@
 import { memo, useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import CodeBlock from '../../components/reading/CodeBlock.js';
+import { Highlights } from '../../components/reading/highlights.js';
 import TableBlock from '../../components/reading/TableBlock.js';
 import TextBlock from '../../components/reading/TextBlock.js';
-import { textIn } from '../../text/content.js';
+import { overlaps, textIn } from '../../text/content.js';
 import Picture from './Picture.js';
 
-const COMPONENTS = { code: CodeBlock, table: TableBlock };
+const COMPONENTS = { code: CodeBlock, table: TableBlock, text: memo(TextBlock) };
 
-/**
- * Watches only the highlights that fall inside it, so a spoken word redraws one block. `marks` are
- * further ranges to draw, and `place` is the item's stored place if it is in this block.
- */
+const rangesIn = (block, ranges) => ranges.filter((range) => overlaps(range, block));
+
+/** `marks` are further ranges to draw, and `place` is the item's stored place if it is in this block. */
 function Block({ owner, content, block, marks, place, ...props }) {
-  const { start, end } = block;
-  const isOwn = (playback) => playback.item?.id === owner.id;
-  const inside =
-    (name) =>
-    ({ playback }) => {
-      const range = isOwn(playback) && playback[name];
-      return range && range.start < end && range.end > start ? range : null;
-    };
-  const sentence = useSelector(inside('sentence'));
-  const word = useSelector(inside('word'));
-  const isLoaded = useSelector(({ playback }) => isOwn(playback));
-  const isDimmed = useSelector(({ playback }) => isOwn(playback) && playback.status !== 'paused');
-  const ranges = useMemo(
-    () =>
-      [content.ranges, marks].flatMap((list) =>
-        list.filter((range) => range.start < end && range.end > start),
-      ),
-    [content, marks, start, end],
-  );
+  const highlights = useHighlights(owner.id, block, place);
+  const styling = useMemo(() => rangesIn(block, content.ranges), [block, content]);
+  // The same list while no mark falls here, or each new mark would redraw every word on screen.
+  const ranges = useMemo(() => {
+    const marked = rangesIn(block, marks);
+    return marked.length > 0 ? [...styling, ...marked] : styling;
+  }, [block, styling, marks]);
 
-  const Component = COMPONENTS[block.type] ?? TextBlock;
+  const Component = COMPONENTS[block.type] ?? COMPONENTS.text;
   const text = textIn(content, block);
   const drawn = Boolean(text) && (
-    <Component
-      {...props}
-      {...{ block, text, start, ranges, sentence, isDimmed }}
-      word={isLoaded ? word : place > 0 && { start: place, end: place + 1 }}
-    />
+    <Highlights value={highlights}>
+      <Component {...props} {...{ block, text, ranges }} start={block.start} />
+    </Highlights>
   );
   if (block.type !== 'image') return drawn;
   return (
     <Picture item={owner} image={block} caption={text}>
       {drawn}
     </Picture>
+  );
+}
+
+// Watches only what falls inside the block, so a spoken word redraws one block.
+function useHighlights(id, block, place) {
+  const stored = useMemo(() => (place > 0 ? { start: place, end: place + 1 } : null), [place]);
+  const inside = (range) => (overlaps(range, block) ? range : null);
+  return useSelector(
+    ({ playback: { item, sentence, word, status } }) =>
+      item?.id === id
+        ? { sentence: inside(sentence), word: inside(word), isDimmed: status !== 'paused' }
+        : { sentence: null, word: stored, isDimmed: false },
+    shallowEqual,
   );
 }
 

@@ -79,7 +79,7 @@ function useMarks(id) {
   const jump = useSelector((state) => selectReader(state, id).jump);
   return useMemo(() => {
     const kept = passages?.map(({ start, end }) => ({ type: 'kept', start, end })) ?? [];
-    return jump ? [...kept, { ...jump, type: 'found' }] : kept;
+    return jump?.end > jump?.start ? [...kept, { ...jump, type: 'found' }] : kept;
   }, [passages, jump]);
 }
 

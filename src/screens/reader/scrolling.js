@@ -1,19 +1,20 @@
 // Positions in a FlashList of blocks, by offset in the text.
+import { indexAt } from '../../text/content.js';
 
 const DRAWS_WITHIN = 60;
 const MOST_CORRECTIONS = 8;
 const CLOSE_ENOUGH = 0.02;
 
+const clamped = (fraction) => Math.max(0, Math.min(1, fraction));
+
+export const blockIndexAt = (blocks, offset) =>
+  Math.min(indexAt(blocks, offset), blocks.length - 1);
+
 function measure(list, blocks, offset) {
-  const index = Math.max(
-    0,
-    blocks.findLastIndex(({ start }) => start <= offset),
-  );
+  const index = blockIndexAt(blocks, offset);
   const { start, end } = blocks[index];
   const { y, height } = list.getLayout(index);
-  return (
-    list.getFirstItemOffset() + y + Math.min(1, (offset - start) / (end - start || 1)) * height
-  );
+  return list.getFirstItemOffset() + y + clamped((offset - start) / (end - start || 1)) * height;
 }
 
 /** How far down the window an offset is: 0 at its top and 1 at its bottom. */
@@ -28,9 +29,7 @@ export function offsetAtTop(list, blocks) {
   const index = Math.max(0, list.getFirstVisibleIndex());
   const { start, end } = blocks[index];
   const { y, height } = list.getLayout(index);
-  return top <= 0
-    ? 0
-    : Math.round(start + Math.max(0, Math.min(1, (top - y) / (height || 1))) * (end - start));
+  return top <= 0 ? 0 : Math.round(start + clamped((top - y) / (height || 1)) * (end - start));
 }
 
 /** Brings an offset to `fraction` of the way down the window. Returns its own cancel function. */

@@ -6,7 +6,7 @@ import { openingPosition } from '../../rules/heard.js';
 import { keepReadingPlace, keepScreenAwake } from '../../store/commands/reading.js';
 import { selectIsSpeaking } from '../../store/playback.js';
 import { readerChanged, selectReader } from '../../store/reader.js';
-import { fractionOfWindow, offsetAtTop, scrollToText } from './scrolling.js';
+import { blockIndexAt, fractionOfWindow, offsetAtTop, scrollToText } from './scrolling.js';
 
 // Fractions of the window's height: a word is left alone above LOWEST, or brought up to RESTING.
 const HIGHEST = 0.04;
@@ -99,6 +99,7 @@ export function useFollowVoice(item, content, blocks) {
 
   return {
     ref: list,
+    initialScrollIndex: opening.offset > 0 ? blockIndexAt(blocks, opening.offset) : null,
     onScroll,
     onScrollBeginDrag: takeInHand,
     onTouchMove: takeInHand,
