@@ -68,7 +68,7 @@ async function readDocument(app, url, response) {
   const { bytes, contentType } = response;
   const format = formatOf(url, contentType, bytes);
   const isText = format.type.startsWith('text/');
-  const feed = isText && mayBeFeed(bytes) && (await readFeed(app, response));
+  const feed = isText && mayBeFeed(bytes) && (await readFeed(app, response.text(), response.url));
   if (feed) return { outcome: Outcome.FEED, title: feed.title, feed };
   if (feed === null && /rss|atom|(?:text|application)\/xml/i.test(contentType))
     return { outcome: Outcome.LOAD_FAILED };

@@ -54,17 +54,19 @@ async function requestSite(app, id, signal) {
   if (wasCheckedAhead(site, app.clock.now()))
     Object.assign(site, { etag: null, lastModified: null });
   try {
-    return { site, response: await requestFeed(app.signal, site, signal) };
+    // The bytes are let go, since a large feed is slow to store.
+    const { bytes, text, ...response } = await requestFeed(app.signal, site, signal);
+    return { site, response, body: text() };
   } catch (error) {
     app.log.error(`checking ${site.feedUrl}`, error);
     return error.code === 'offline' ? null : { site };
   }
 }
 
-async function recordCheck(app, { site, response }) {
+async function recordCheck(app, { site, response, body }) {
   const now = app.clock.now();
   const letOthersIn = withYielding(app.clock);
-  const feed = response?.ok && (await readFeed(app, response, letOthersIn));
+  const feed = response?.ok && (await readFeed(app, body, response.url, letOthersIn));
   const { etag, lastModified } = feed ? response : site;
   const check = { lastCheckedAt: now, etag, lastModified };
   if (!feed && response?.status !== 304) {

@@ -79,7 +79,7 @@ async function tryFeed(app, address, isAdvertised) {
   const { ok, status, bytes } = response;
   if (!ok) return { mayBeThere: status === 429 || status >= 500 || (isAdvertised && status < 404) };
   if (!mayBeFeed(bytes)) return { mayBeThere: false };
-  const feed = await readFeed(app, response);
+  const feed = await readFeed(app, response.text(), response.url);
   // WordPress has one of these under every post.
   if (/^comments (?:on|for)\b/i.test(feed?.title)) return { mayBeThere: false };
   return {

@@ -19,9 +19,9 @@ export function requestFeed(http, { feedUrl, login, etag, lastModified }, signal
   });
 }
 
-/** The whole feed in a response, or null. */
-export function readFeed({ clock, log }, response, letOthersIn = withYielding(clock)) {
-  return runStepsYielding(parseFeedSteps(response.text(), response.url), letOthersIn).catch(
-    log.caught(`reading the feed ${response.url}`, null),
+/** The whole feed in the `text` that came from `url`, or null. */
+export function readFeed({ clock, log }, text, url, letOthersIn = withYielding(clock)) {
+  return runStepsYielding(parseFeedSteps(text, url), letOthersIn).catch(
+    log.caught(`reading the feed ${url}`, null),
   );
 }

@@ -1,9 +1,10 @@
+import { siteAt } from '../../rules/siteAddress.js';
 import { insertMutedWords } from '../../database/mutedWords.js';
 import { writeIcon } from '../../database/pictures.js';
 import { writeSeenKeys } from '../../database/seenEntries.js';
-import { findSite, insertSites, updateSite } from '../../database/sites.js';
+import { insertSites, listSites, updateSite } from '../../database/sites.js';
 import { renameSite } from '../feeds/editSite.js';
-import { findFollowed, toSite } from '../feeds/follow.js';
+import { toSite } from '../feeds/follow.js';
 import { findLaterDeletions } from './restoreDeletions.js';
 
 // What the listener has set for a site, as opposed to what its checks have found.
@@ -24,11 +25,12 @@ export async function restoreSites(app, records, restoring) {
   const { result, siteIds } = restoring;
   const idOf = (record) => record.id ?? toSite(record).id;
   const isDeletedSince = await findLaterDeletions(app, records.map(idOf), restoring);
+  const followed = await listSites(db);
 
   for (const record of records) {
     const { feedUrl, followedAt, changedAt, lastSuccessAt, newestPostAt } = record;
     const id = idOf(record);
-    const here = (await findSite(db, id)) ?? (await findFollowed(app, [feedUrl]));
+    const here = followed.find((site) => site.id === id) ?? siteAt(followed, feedUrl);
     if (here) {
       if (changedAt > here.changedAt) {
         if (record.title !== here.title) await renameSite(app, here.id, record.title);
