@@ -31,13 +31,13 @@ const unpackBlock = (block) =>
     : block;
 
 // Text is handed over as bytes, which reach SQLite without being converted on the way.
-const ROW = '(?, CAST(? AS TEXT), ?)';
+const ROW = '(?, CAST(? AS TEXT), CAST(? AS TEXT))';
 const encoder = new TextEncoder();
 
 function toRow(id, { text, ...structure }) {
   structure.blocks = structure.blocks.map(packBlock);
   // Empty bytes would be bound as NULL.
-  return [id, text && encoder.encode(text), JSON.stringify(structure)];
+  return [id, text && encoder.encode(text), encoder.encode(JSON.stringify(structure))];
 }
 
 // Frozen, since callers share it, and since the store would otherwise freeze it block by block.
