@@ -4,6 +4,7 @@ import {
   CLOSING_SECTION,
   LONGEST_BOILERPLATE,
   MAIL_FOOTER,
+  MAIL_WORD,
   REFERENCES,
   STREET_ADDRESS,
 } from './boilerplate.js';
@@ -61,11 +62,7 @@ function silenceReferences(section) {
 export function withoutMailFooter(shown) {
   const ending = shown.slice(-FOOTER_REACH);
   const says = ({ text }, pattern) => text?.length <= LONGEST_BOILERPLATE && pattern.test(text);
-  // Most posts are not letters, and indexOf finds that out far sooner than a regex does.
-  const maySay = ({ text }) =>
-    text && (text.includes('subscribe') || text.includes('receiv') || text.includes('references'));
-  const footer = ending.filter((each) => maySay(each) && says(each, MAIL_FOOTER));
-  if (footer.length === 0) return shown;
+  if (!ending.some((each) => says(each, MAIL_WORD) && says(each, MAIL_FOOTER))) return shown;
   const rest = ending.filter((each) => !says(each, MAIL_FOOTER) && !says(each, STREET_ADDRESS));
   return shown.slice(0, -FOOTER_REACH).concat(rest);
 }

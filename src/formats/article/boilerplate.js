@@ -63,6 +63,9 @@ export const MAIL_FOOTER = anyOf(
   /^you(?: are|.re)? receiv\w+ this\b|^(?:update|manage) (?:your )?(?:e-?mail )?preferences/,
 );
 
+/** Every MAIL_FOOTER has one of these, which are far quicker to rule out. */
+export const MAIL_WORD = /unsubscribe|receiv|preferences/i;
+
 /** Counts only beside a MAIL_FOOTER. */
 export const STREET_ADDRESS = anyOf(
   /^(?:[^.!?]|\b(?:inc|ltd|co)\.){0,80}\b(?:\d+[a-z]?,? (?:[\w.'’]+ ){1,4}(?:st(?:reet)?|ave(?:nue)?|r(?:oa)?d|lane|ln|b(?:oulevard|lvd)|dr(?:ive)?|way|place|square|row|court|quay)(?:\.?,|\n|$| (?:[NSEW]{1,2}|suite|pmb)\b| [#·|•])|p\.? ?o\.? box \d|[A-Z]{2},? \d{5}\b)/,

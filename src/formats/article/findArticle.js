@@ -3,6 +3,7 @@ import { Outcome } from '../../config/outcomes.js';
 import { isEnglish } from '../../text/language.js';
 import { countWords } from '../../text/words.js';
 import { isBlock, textOf } from '../markup/blocks.js';
+import { isCodeOrCell } from '../markup/codeAndTables.js';
 import { eachInSteps } from '../markup/eachInSteps.js';
 import { withoutTitle } from '../pageFacts/names.js';
 import { withoutBackMatter, withoutMailFooter } from './backMatter.js';
@@ -24,7 +25,7 @@ export function* findArticle(outline, names) {
   let wordCount = 0;
   let sample = '';
   yield* eachInSteps(shown, (block) => {
-    if (!isBlock(block) || block.use !== 'text' || block.text === null) return;
+    if (!isBlock(block) || block.use !== 'text' || isCodeOrCell(block)) return;
     blocks.push(block);
     wordCount += countWords(textOf(block));
     if (sample.length < LONGEST_SAMPLE) sample += `${block.text}\n`;

@@ -9,8 +9,8 @@ const LISTED_BLOCK_COST = 8;
 const LINK_COST = 1.5;
 // Each step outwards loses some of the score, so a wider box must add real prose to win.
 const PASSED_UP = 0.75;
-const TRUST_IN_CLUTTER = 0.3;
-const TRUST_IN_NAMED_BODY = 1.25;
+const CLUTTER_WEIGHT = 0.3;
+const NAMED_BODY_WEIGHT = 1.25;
 const MOST_OF_ARTICLE = 0.7;
 const HEADLINE_REACH = 5;
 const LONGEST_FOOTER = 8000;
@@ -18,32 +18,45 @@ const LEAST_STORY_PROSE = 250;
 
 /**
  * Steps that give the article's `box`, and the blocks of it from `first` up to `end` that are the
- * article. `headline` is a block, if one is known.
+ * article. `headline` is a block, if one is known. On the way, they correct roles in the outline.
  */
-export function* findBody({ blocks, boxes, root }, headline) {
+export function* findBody(outline, headline) {
+  const { blocks, boxes } = outline;
+  yield* scoreBoxes(outline, headline);
+  const body = widenBody(yield* findBestBox(outline, headline), blocks, headline);
+  readWordyTablesAsProse(boxes, body);
+  return body;
+}
+
+// Boxes are listed children first, so each score is whole before it is passed up.
+function* scoreBoxes({ blocks, boxes, root }, headline) {
   const story = storyOf(headline);
-  const wordyTables = [];
   yield* eachInSteps(blocks, scoreBlock);
   yield* eachInSteps(boxes, (box) => {
-    if (box.name === 'table' && box.setting.table.isWordy) wordyTables.push(box);
     if (box.name === 'article' && isNextStory(box, story, blocks)) box.role = 'hidden';
     if (box.role === 'apart' && isMisnamedFooter(box, root)) box.role = 'body';
     if (box.parent) box.parent.score += scorePassedUp(box, blocks);
   });
+}
 
+// Parents first, so that each box takes on the lowest weight around it.
+function* findBestBox({ boxes, root }, headline) {
   let best = root;
-  let bestMerit = 0;
+  let bestScore = 0;
   yield* eachInSteps([...boxes].reverse(), (box) => {
-    box.trust = Math.min(box.parent?.trust ?? 1, trustIn(box, headline));
-    const merit = box.score * box.trust * (box.role === 'body' ? TRUST_IN_NAMED_BODY : 1);
-    if (merit > 0 && merit >= bestMerit && !isPartOfText(box)) [best, bestMerit] = [box, merit];
+    box.weight = Math.min(box.parent?.weight ?? 1, weightOf(box, headline));
+    const score = box.score * box.weight * (box.role === 'body' ? NAMED_BODY_WEIGHT : 1);
+    if (score > 0 && score >= bestScore && !isPartOfText(box)) [best, bestScore] = [box, score];
   });
-  const body = widenBody(best, blocks, headline);
-  // Tables are not spoken, so one of paragraphs that is most of the article is read as prose.
-  for (const { length, setting } of wordyTables) {
-    if (length > MOST_OF_ARTICLE * body.box.prose) setting.table.isData = false;
+  return best;
+}
+
+// Tables are not spoken, so one of paragraphs that is most of the article is read as prose.
+function readWordyTablesAsProse(boxes, body) {
+  for (const { length, setting } of boxes.filter(({ name }) => name === 'table')) {
+    if (setting.table.isWordy && length > MOST_OF_ARTICLE * body.box.prose)
+      setting.table.isData = false;
   }
-  return body;
 }
 
 // However long a list, a table or a quotation is, the lines around it belong with it.
@@ -82,13 +95,11 @@ function isMisnamedFooter({ prose, attributes }, root) {
   return prose > Math.max(LONGEST_FOOTER, root.length / 2) && /footer/i.test(names);
 }
 
-function trustIn(box, headline) {
+function weightOf(box, headline) {
   if (holds(box, headline)) return 1;
   if (!isLeftOut(box)) return 1;
   if (box.role === 'hidden') return 0;
-  return box.role !== 'apart' || box.holdsMain || opensArticle(box, headline)
-    ? TRUST_IN_CLUTTER
-    : 0;
+  return box.role !== 'apart' || box.holdsMain || opensArticle(box, headline) ? CLUTTER_WEIGHT : 0;
 }
 
 // Bare paragraphs straight under the headline are not comments, whatever their box is called.

@@ -15,7 +15,10 @@ const CARD_LINE = /^.{0,30}\b(?:read|20\d\d|ago)\b.{0,20}$/i;
 const LONGEST_TEASER = 400;
 const MOST_TEASER_BLOCKS = 12;
 
-/** A finished box's role, where what it holds says more than its names did. */
+/**
+ * A box's role, where what it holds says more than its names did. This runs as the box closes, so
+ * `blocks` ends with its last one, and its parent doesn't list it yet.
+ */
 export function roleByShape(box, blocks) {
   const { name, role } = box;
   if (name === 'pre' || (name === 'header' && isSectionHeading(box))) return '';
@@ -48,11 +51,14 @@ const isPictureFigure = (box) =>
 // Some pages send their text once for each size of screen, and leave a style sheet to choose.
 function isSecondCopy(box, blocks) {
   if (box.length < SHORTEST_COPY || box.setting.table) return false;
-  const twin = box.parent.children.at(-1);
-  if (twin?.length !== box.length || twin.attributes.class === box.attributes.class) return false;
+  const previous = box.parent.children.at(-1);
+  if (previous?.length !== box.length || previous.attributes.class === box.attributes.class)
+    return false;
   const isSame = (one, other) => textOf(blocks[one]) === textOf(blocks[other]);
   return (
-    twin.role !== 'clutter' && isSame(twin.first, box.first) && isSame(twin.end - 1, box.end - 1)
+    previous.role !== 'clutter' &&
+    isSame(previous.first, box.first) &&
+    isSame(previous.end - 1, box.end - 1)
   );
 }
 

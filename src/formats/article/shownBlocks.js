@@ -1,5 +1,5 @@
 import { endsSentence, isMostly, textOf } from '../markup/blocks.js';
-import { isInDataTable } from '../markup/codeAndTables.js';
+import { isCodeOrCell } from '../markup/codeAndTables.js';
 import { eachInSteps } from '../markup/eachInSteps.js';
 import { CLOSING_SECTION, LONGEST_BOILERPLATE, POINTER, isCredit, isLabel } from './boilerplate.js';
 
@@ -13,7 +13,7 @@ const LEAST_WRAPPED_PROSE = 400;
 /** Steps that give the blocks and pictures of `body` that are shown, in order, each with its `use`. */
 export function* shownBlocks({ blocks, pictures }, { box: body, first, end }, options) {
   const { isWhole, dropsRepeats } = options;
-  const parents = new Map();
+  const isRepeat = dropsRepeats && createRepeatTest();
   const uses = new Map();
   const shown = [];
   let pictureCount = 0;
@@ -31,11 +31,7 @@ export function* shownBlocks({ blocks, pictures }, { box: body, first, end }, op
   }
 
   function addPicturesBefore(index) {
-    for (
-      ;
-      pictureCount < pictures.length && pictures[pictureCount].index <= index;
-      pictureCount += 1
-    ) {
+    for (; pictures[pictureCount]?.index <= index; pictureCount += 1) {
       const picture = pictures[pictureCount];
       if (picture.index >= first && findUse(picture.box)) shown.push(picture);
     }
@@ -45,7 +41,7 @@ export function* shownBlocks({ blocks, pictures }, { box: body, first, end }, op
     addPicturesBefore(block.index);
     const use = findUse(block.box);
     block.use = use && (isWhole ? judgeInDocument(block, use) : judgeOnPage(block, use));
-    if (!block.use || (dropsRepeats && isRepeat(block, parents))) return;
+    if (!block.use || (dropsRepeats && isRepeat(block))) return;
     if (block.use === 'caption' && previous?.use === 'caption') block.picture ??= previous.picture;
     if (!isWhole && headsNothing(previous, block) && shown.at(-1) === previous) shown.pop();
     shown.push((previous = block));
@@ -57,16 +53,20 @@ export function* shownBlocks({ blocks, pictures }, { box: body, first, end }, op
 // A box that holds most of the text is the text, whatever its class says.
 function isWrapper(box, body) {
   if (box.length === body.length && box.length > 0) return box.name !== 'figcaption';
+  // The body's prose leaves clutter out, so this compares the box with all the rest.
   return box.prose >= LEAST_WRAPPED_PROSE && box.prose > body.prose && box.role === 'clutter';
 }
 
 // A long paragraph that was already shown in another box is part of a second layout of the page.
-function isRepeat({ text, box, use }, parents) {
-  const { isQuote, cell, item } = box.setting;
-  if ((box.name !== 'p' && box.name !== 'div') || isQuote || cell || item) return false;
-  if (!(text?.length > SHORTEST_REPEAT) || use !== 'text' || text.includes('\n')) return false;
-  if (!parents.has(text)) parents.set(text, box.parent);
-  return parents.get(text) !== box.parent;
+function createRepeatTest() {
+  const firstParents = new Map();
+  return ({ text, box, use }) => {
+    const { isQuote, cell, item } = box.setting;
+    if ((box.name !== 'p' && box.name !== 'div') || isQuote || cell || item) return false;
+    if (!(text?.length > SHORTEST_REPEAT) || use !== 'text' || text.includes('\n')) return false;
+    if (!firstParents.has(text)) firstParents.set(text, box.parent);
+    return firstParents.get(text) !== box.parent;
+  };
 }
 
 // Everything under this heading was left out.
@@ -83,7 +83,7 @@ function judgeInDocument(block, use) {
 
 function judgeOnPage(block, use) {
   const { box } = block;
-  if (box.setting.pre?.isCode || isInDataTable(block)) return use;
+  if (isCodeOrCell(block)) return use;
   const text = textOf(block);
   // The caption of a table, a listing or a quotation.
   if (use === 'caption' && box.name.endsWith('caption') && box.parent.role === '') return 'note';

@@ -22,8 +22,9 @@ export function trimEnds(shown, headline) {
   const kept = blocks.slice(first, last + 1);
   const outside = first < 0 ? blocks : [...blocks.slice(0, first), ...blocks.slice(last + 1)];
   const boilerplate = new Set(outside.filter(isBoilerplate));
-  const trimmed = lengthOf(outside) - lengthOf([...boilerplate]);
-  if (first < 0 || trimmed > MOST_TRIMMED * (trimmed + lengthOf(kept))) {
+  const unknownLength = lengthOf(outside) - lengthOf([...boilerplate]);
+  // With no prose, or with too much at stake, only known boilerplate goes.
+  if (first < 0 || unknownLength > MOST_TRIMMED * (unknownLength + lengthOf(kept))) {
     return article.filter((each) => !boilerplate.has(each));
   }
   // Pictures next to the text that stays are the article's too.

@@ -21,14 +21,15 @@ const DOUBTFUL_FRACTION = 0.4;
 export function widenBody(best, blocks, headline) {
   const body = { box: best, first: best.first, end: best.end };
   const isUnderHeadline = headline?.index < best.first;
-  const above = { gain: 0, isOver: holds(best, headline) };
-  const below = { gain: 0, isOver: false };
+  const above = { gain: 0, isFinished: holds(best, headline) };
+  const below = { gain: 0, isFinished: false };
   const isLikeBest = createLikenessTest(best);
 
   function takeIn(side, neighbours, least) {
     for (const box of neighbours) {
-      side.isOver ||= side === above ? box.end <= headline?.index + 1 : box.role === 'apart';
-      if (side.isOver) return;
+      // The headline ends the search upwards, and comments, a menu or a footer end it downwards.
+      side.isFinished ||= side === above ? box.end <= headline?.index + 1 : box.role === 'apart';
+      if (side.isFinished) return;
       const score = isLeftOut(box) || isTeaser(box, blocks) ? -NEIGHBOUR_COST : box.score;
       side.gain += score < LEAST_DENSITY * box.length ? Math.min(0, score) : score;
       if (score <= 0) continue;
@@ -52,6 +53,7 @@ export function widenBody(best, blocks, headline) {
     takeIn(below, children.slice(at + 1, at + MOST_NEIGHBOURS), LEAST_GAIN);
   }
   const widest = isDoubtful(body, blocks) ? wholeRegion(body, headline) : body;
+  // These boxes hold the article, so none may be left out for its role.
   for (let box = best; box !== widest.box; box = box.parent) box.role = '';
   return widest;
 }

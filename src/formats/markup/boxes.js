@@ -30,7 +30,7 @@ export function createBox({ name, attributes }, role, parent, first) {
     length: 0,
     prose: 0,
     score: 0,
-    trust: 1,
+    weight: 1,
     hasImage: false,
     hasCodeOrTable: false,
     holdsMain: name === 'main' || role === 'body',
@@ -44,7 +44,7 @@ export function createBox({ name, attributes }, role, parent, first) {
 
 // An element's role says what the page uses it for:
 //   hidden    not shown, or not text at all
-//   apart     never holds the article: comments, menus, dialogs, footers
+//   apart     seldom holds the article: comments, menus, dialogs, footers
 //   clutter   left out of an article, though a wrapper with such a name may hold all of it
 //   caption   a picture's caption or credit, or a box around a picture and those
 //   note      a footnote, or a list of them

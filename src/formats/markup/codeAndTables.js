@@ -47,6 +47,8 @@ export const isCodeBlock = (block) =>
 
 export const isInDataTable = ({ box }) => box.setting.cell?.table.isData === true;
 
+export const isCodeOrCell = (block) => block.box.setting.pre?.isCode || isInDataTable(block);
+
 // A table that only lays text out has one column, a column of bullets, or cells of paragraphs.
 function judgeTable(table, blocks) {
   const layout = { isData: false, isWordy: false };

@@ -96,13 +96,16 @@ test('a guide of short lines is not too short', () => {
   expect(readArticle(`<div>${paragraphs(0, 1)}</div>${step.repeat(20)}`).state).toBe('ok');
 });
 
-test('a newsletter is the letter alone, in a feed and on a page', () => {
-  const letter = `<p><a href="//mail.example/1">View this email in your browser</a></p>
+test.each(['Unsubscribe', 'UNSUBSCRIBE'])(
+  'a newsletter that ends with %s is the letter alone',
+  (word) => {
+    const letter = `<p><a href="//mail.example/1">View this email in your browser</a></p>
     <div class="newsletter-body">${paragraphs()}</div>
-    <p>Had enough? <a href="//mail.example/2">Unsubscribe</a>.</p><p>Quay Press, 12 Dock Street, Saltby.</p>`;
-  expect(markupToText(letter)).toBe(STORY);
-  expect(readArticle(letter.replace(/<\/?div.*?>/g, '')).text).toBe(STORY);
-});
+    <p>Had enough? <a href="//mail.example/2">${word}</a>.</p><p>Quay Press, 12 Dock Street, Saltby.</p>`;
+    expect(markupToText(letter)).toBe(STORY);
+    expect(readArticle(letter.replace(/<\/?div.*?>/g, '')).text).toBe(STORY);
+  },
+);
 
 test('a charset that is named late is used', () => {
   const html = `<style>${' '.repeat(5000)}</style><meta charset="windows-1252"><p>Café`;
