@@ -30,14 +30,9 @@ const unpackBlock = (block) =>
     ? { type: 'paragraph', isSpoken: true, start: block[0], end: block[1] }
     : block;
 
-// Text is handed over as bytes, which reach SQLite without being converted on the way.
-const ROW = '(?, CAST(? AS TEXT), CAST(? AS TEXT))';
-const encoder = new TextEncoder();
-
 function toRow(id, { text, ...structure }) {
   structure.blocks = structure.blocks.map(packBlock);
-  // Empty bytes would be bound as NULL.
-  return [id, text && encoder.encode(text), encoder.encode(JSON.stringify(structure))];
+  return [id, text, JSON.stringify(structure)];
 }
 
 // Frozen, since callers share it, and since the store would otherwise freeze it block by block.
@@ -66,14 +61,17 @@ export async function readContent(db, id) {
 export async function insertContents(db, items) {
   const withText = items.filter(({ content }) => content?.blocks.length > 0);
   if (withText.length === 0) return;
+  // Bytes reach SQLite without being converted on the way. Empty ones would be bound as NULL.
+  const toBytes = (text) => text && new TextEncoder().encode(text);
+  const placeholders = `(${Array(3).fill('CAST(? AS TEXT)')})`;
   await db.run(
-    `INSERT INTO contents VALUES ${withText.map(() => ROW)} ON CONFLICT DO NOTHING`,
-    withText.flatMap(({ id, content }) => toRow(id, content)),
+    `INSERT INTO contents VALUES ${withText.map(() => placeholders)} ON CONFLICT DO NOTHING`,
+    withText.flatMap(({ id, content }) => toRow(id, content).map(toBytes)),
   );
 }
 
 export async function writeContent(db, { id, revision }, content) {
-  await db.run(`INSERT OR REPLACE INTO contents VALUES ${ROW}`, toRow(id, content));
+  await db.run('INSERT OR REPLACE INTO contents VALUES (?, ?, ?)', toRow(id, content));
   await updateRows(db, 'items', [id], { ...describeContent(content), revision: revision + 1 });
 }
 

@@ -5,6 +5,7 @@ const STORAGE_KEY = 'writesToRedo';
 /**
  * Lets the player use the database during an import or a restore, by joining that transaction. Its
  * writes would go with a rollback or a kill, so they are also noted outside, and then made again.
+ * The notes are JSON, so none of the player's writes may bind bytes.
  */
 export async function createPlayerAccess(connection, direct, { prefsStorage, log }) {
   // The long transactions that are open or queued, in order.

@@ -1,6 +1,6 @@
 const MOST_KEPT = 80;
 // A statement holds on to what was last bound to it.
-const LONGEST_KEPT_VALUE = 100_000;
+const MOST_BOUND_LENGTH = 100_000;
 
 /**
  * The query methods of an expo-sqlite `database`, keeping the latest statements prepared. Its own
@@ -20,8 +20,8 @@ export function keepPrepared(database) {
       await Promise.allSettled([statement.finalizeAsync()]);
       throw error;
     }
-    const isLarge = params.some((value) => value?.length > LONGEST_KEPT_VALUE);
-    if (isLarge || idle.has(sql)) await statement.finalizeAsync();
+    const boundLength = params.reduce((sum, value) => sum + (value?.length ?? 0), 0);
+    if (boundLength > MOST_BOUND_LENGTH || idle.has(sql)) await statement.finalizeAsync();
     else idle.set(sql, statement);
     if (idle.size > MOST_KEPT) await take(idle.keys().next().value).finalizeAsync();
     return result;

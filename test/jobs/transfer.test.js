@@ -135,3 +135,20 @@ test('an added PDF is kept until it is deleted, and adding it twice makes one it
   await discardUnused(app);
   expect([...app.files.kept]).toEqual([]);
 });
+
+test('two records of one feed are restored as one site', async () => {
+  const site = {
+    type: 'site',
+    feedUrl: 'https://a.example/',
+    homeUrl: 'https://a.example/',
+    title: 'A',
+  };
+  const lines = [
+    { earleafBackup: 2 },
+    { ...site, id: 'one' },
+    { ...site, id: 'two' },
+    { type: 'end', count: 2 },
+  ];
+  const backup = lines.map((line) => JSON.stringify(line)).join('\n');
+  expect(await importText(await openTestApp(), backup)).toMatchObject({ added: 1, duplicates: 1 });
+});

@@ -2,6 +2,7 @@ import { longAtomic } from '../../src/jobs/atomic.js';
 import { request } from '../../src/store/commands/command.js';
 import { playItem, playLast, skipToNext } from '../../src/store/commands/listening.js';
 import { seekTo } from '../../src/store/commands/reading.js';
+import { prose } from '../support/content.js';
 import { saveArticles } from '../support/seed.js';
 import { settle } from '../support/testApp.js';
 import { openTestStore } from '../support/testStore.js';
@@ -39,6 +40,16 @@ test.each(Object.keys(ENDINGS))(
     expect(Boolean(await restarted.stored('Imported'))).toBe(name === 'ends');
   },
 );
+
+test('a text that the player fetched during an import is whole after a kill', async () => {
+  const app = await openTestStore();
+  await saveArticles(app, ['A'], { text: '' });
+  app.web.servePage((await app.stored('A')).url, { title: 'A', text: prose(200) });
+  app.dispatch(importUntil(new Promise(() => {})));
+  await app.run(playItem('A'));
+  const restarted = await app.restart();
+  expect((await restarted.openItem('A')).content.text).toBe(prose(200));
+});
 
 test('the next item starts from its latest place while the database answers nobody', async () => {
   const app = await openTestStore();

@@ -1,8 +1,8 @@
-import { siteAt } from '../../rules/siteAddress.js';
 import { insertMutedWords } from '../../database/mutedWords.js';
 import { writeIcon } from '../../database/pictures.js';
 import { writeSeenKeys } from '../../database/seenEntries.js';
 import { insertSites, listSites, updateSite } from '../../database/sites.js';
+import { siteAt } from '../../rules/siteAddress.js';
 import { renameSite } from '../feeds/editSite.js';
 import { toSite } from '../feeds/follow.js';
 import { findLaterDeletions } from './restoreDeletions.js';
@@ -41,8 +41,9 @@ export async function restoreSites(app, records, restoring) {
       result.deleted += 1;
       continue;
     } else {
-      const site = toSite(record, followedAt ?? app.clock.now());
-      await insertSites(db, [{ ...site, ...choicesOf(record), id, lastSuccessAt, newestPostAt }]);
+      const site = { ...toSite(record, followedAt ?? app.clock.now()), ...choicesOf(record), id };
+      followed.push(site);
+      await insertSites(db, [{ ...site, lastSuccessAt, newestPostAt }]);
       await writeSeenKeys(db, id, record.seenEntries);
       result.added += 1;
     }

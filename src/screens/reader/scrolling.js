@@ -1,5 +1,4 @@
 // Positions in a FlashList of blocks, by offset in the text.
-import { indexAt } from '../../text/content.js';
 
 const DRAWS_WITHIN = 60;
 const MOST_CORRECTIONS = 8;
@@ -8,7 +7,10 @@ const CLOSE_ENOUGH = 0.02;
 const clamped = (fraction) => Math.max(0, Math.min(1, fraction));
 
 export const blockIndexAt = (blocks, offset) =>
-  Math.min(indexAt(blocks, offset), blocks.length - 1);
+  Math.max(
+    0,
+    blocks.findLastIndex(({ start }) => start <= offset),
+  );
 
 function measure(list, blocks, offset) {
   const index = blockIndexAt(blocks, offset);
