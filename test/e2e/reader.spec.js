@@ -87,6 +87,8 @@ test('a kept passage is listed, opens at its place and exports', async ({ app })
   await app.press('Contents');
   await app.sheet.getByRole('textbox').fill('marina');
   await app.press(/marina/, app.sheet);
+  await expect(app.sheet).toBeHidden();
+  await expect(wordIn(app, 'council')).toBeInViewport();
   await app.hold(wordIn(app, 'council'));
   await app.press('Sentence before');
   await app.press('Keep', app.sheet);

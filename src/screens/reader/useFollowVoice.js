@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { SECOND } from '../../config/time.js';
@@ -27,48 +27,42 @@ export function useFollowVoice(item, content, blocks) {
   const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef(null);
   const isByHand = useRef(false);
-  const cancelJump = useRef(null);
+  const cancelScroll = useRef(null);
   const storing = useRef(null);
 
-  useEffect(() => {
-    if (isLoaded && opening.offset > 0) return scrollToText(list.current, blocks, opening);
-  }, [isLoaded, opening, blocks]);
+  const scrollTo = useCallback(
+    (target) => {
+      cancelScroll.current?.();
+      isByHand.current = false;
+      cancelScroll.current = scrollToText(list.current, blocks, target);
+    },
+    [blocks],
+  );
+  useEffect(() => () => cancelScroll.current?.(), [blocks]);
 
   useEffect(() => {
-    if (!isLoaded || !jump || jump === opening.jump) return;
-    isByHand.current = false;
-    cancelJump.current = scrollToText(list.current, blocks, {
-      offset: jump.start,
-      fraction: jump.start > 0 ? RESTING : 1,
-    });
-    return cancelJump.current;
-  }, [isLoaded, opening, jump, blocks]);
+    if (isLoaded && opening.offset > 0) scrollTo(opening);
+  }, [isLoaded, opening, scrollTo]);
+
+  useEffect(() => {
+    if (isLoaded && jump && jump !== opening.jump)
+      scrollTo({ offset: jump.start, fraction: jump.start > 0 ? RESTING : 1 });
+  }, [isLoaded, opening, jump, scrollTo]);
 
   useEffect(() => {
     if (!isLoaded || isAway) return;
     let followed = isSpeaking ? null : spokenWord(store.getState(), id);
-    let cancelScroll;
     function follow() {
       const word = spokenWord(store.getState(), id);
       if (!word || word === followed) return;
       followed = word;
       const fraction = fractionOfWindow(list.current, blocks, word.start);
       if (fraction > HIGHEST && fraction < LOWEST) return;
-      isByHand.current = false;
-      cancelScroll?.();
-      cancelScroll = scrollToText(list.current, blocks, {
-        offset: word.start,
-        fraction: RESTING,
-        mayGlide,
-      });
+      scrollTo({ offset: word.start, fraction: RESTING, mayGlide });
     }
     follow();
-    const unsubscribe = store.subscribe(follow);
-    return () => {
-      unsubscribe();
-      cancelScroll?.();
-    };
-  }, [store, id, isLoaded, isAway, isSpeaking, blocks, mayGlide]);
+    return store.subscribe(follow);
+  }, [store, id, isLoaded, isAway, isSpeaking, blocks, mayGlide, scrollTo]);
 
   const isFollowing = isSpeaking && !isAway;
   useEffect(() => {
@@ -92,15 +86,20 @@ export function useFollowVoice(item, content, blocks) {
       );
   }
 
+  // The page must not move under a finger.
+  const holdStill = () => cancelScroll.current?.();
+
   function takeInHand() {
     isByHand.current = true;
-    cancelJump.current?.();
+    holdStill();
   }
 
   return {
     ref: list,
     initialScrollIndex: opening.offset > 0 ? blockIndexAt(blocks, opening.offset) : null,
     onScroll,
+    onTouchStart: holdStill,
+    onPointerDown: holdStill,
     onScrollBeginDrag: takeInHand,
     onTouchMove: takeInHand,
     onWheel: takeInHand,
