@@ -3,7 +3,7 @@ import { readAttributes } from './readAttributes.js';
 import { BLOCKS, CONTROLS, ENDED_BY, RAW, VOIDS } from './tags.js';
 
 // Atom's <xhtml:p> is a paragraph, but Word's <o:p> is not.
-const TAG_NAME = /<(\/?)((?:(?!o:)[a-zA-Z]+:)?([a-zA-Z][^\s/>]*))/y;
+const TAG_NAME = /<(\/?)((?:(?!o:)[a-zA-Z]\w*:)?([a-zA-Z][^\s/>]*))/y;
 const MOST_REMEMBERED = 4000;
 const LONGEST_REMEMBERED = 400;
 const LONGEST_CLASS = 20_000;
@@ -59,7 +59,7 @@ function readTag(html, at) {
   const name = match[3].toLowerCase();
   return {
     name,
-    writtenName: match[2],
+    fullName: match[2].toLowerCase(),
     kind: KINDS.get(name) ?? INLINE,
     attributes: end > afterName + 1 ? attributes : NO_ATTRIBUTES,
     isEnd: match[1] === '/',
@@ -74,8 +74,8 @@ function endsInAddress(html, end, { href }) {
 }
 
 /** Where the content of a raw element that begins at `start` ends, or -1 if it is never closed. */
-export function findRawEnd(html, start, { name, writtenName }) {
-  const ending = `</${writtenName.toLowerCase()}`;
+export function findRawEnd(html, start, { name, fullName }) {
+  const ending = `</${fullName}`;
   let from = start;
   let depth = 1;
   for (let at = html.indexOf('</', start); at >= 0; at = html.indexOf('</', at + 2)) {
@@ -86,4 +86,15 @@ export function findRawEnd(html, start, { name, writtenName }) {
     if (depth === 0) return at;
   }
   return -1;
+}
+
+export function indexOrEnd(html, sought, from) {
+  const index = html.indexOf(sought, from);
+  return index < 0 ? html.length : index;
+}
+
+/** Just past the comment, declaration or instruction that starts at `at`. */
+export function endOfComment(html, at) {
+  const ending = html.startsWith('<!--', at) ? '-->' : '>';
+  return indexOrEnd(html, ending, at + 2) + ending.length;
 }

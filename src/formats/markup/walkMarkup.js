@@ -2,7 +2,7 @@ import { MAX_NESTING, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { WALKED } from './eachInSteps.js';
-import { createTagReader, findRawEnd } from './readTag.js';
+import { createTagReader, endOfComment, findRawEnd, indexOrEnd } from './readTag.js';
 
 // Old pages leave a <font> open on every line, so only blocks are held to MAX_NESTING itself.
 const MOST_OPEN_TAGS = 10 * MAX_NESTING;
@@ -101,16 +101,6 @@ export function* walkMarkup(html, { open, close, text, raw }) {
     }
   }
   while (current !== root) leave(current);
-}
-
-function indexOrEnd(html, sought, from) {
-  const index = html.indexOf(sought, from);
-  return index < 0 ? html.length : index;
-}
-
-function endOfComment(html, at) {
-  const ending = html.startsWith('<!--', at) ? '-->' : '>';
-  return indexOrEnd(html, ending, at + 2) + ending.length;
 }
 
 function endOfRun(html, start) {
