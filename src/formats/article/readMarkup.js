@@ -1,7 +1,6 @@
 import { runSteps } from '../../text/steps.js';
 import { isBlock, textOf } from '../markup/blocks.js';
 import { readOutline } from '../markup/outline.js';
-import { outlineOfParagraphs } from '../markup/outlineBuilder.js';
 import { toParts } from '../markup/parts.js';
 import { toContent } from '../markup/toContent.js';
 import { withoutBackMatter, withoutMailFooter } from './backMatter.js';
@@ -25,9 +24,7 @@ export const readMarkup = (html, baseUrl, options) =>
 export function* readMarkupSteps(html, baseUrl, options = {}) {
   const { isWhole = false, onAnchor } = options;
   const roles = isWhole ? DOCUMENT_ROLES : createPageRoles();
-  const outline =
-    outlineOfParagraphs(html, roles) ??
-    (yield* readOutline(html, { roles, isWhole, keepsAnchors: Boolean(onAnchor) }));
+  const outline = yield* readOutline(html, { roles, isWhole, keepsAnchors: Boolean(onAnchor) });
   const { root, blocks } = outline;
   let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length }, { isWhole });
   if (!isWhole) {

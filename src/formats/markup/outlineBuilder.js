@@ -13,14 +13,12 @@ import { judgeCodeOrTable } from './codeAndTables.js';
 import { isFractionSlash, setNumeratorApart } from './inline.js';
 import { isIcon } from './pictures.js';
 import { NO_ATTRIBUTES } from './readTag.js';
-import { PLAIN } from './styles.js';
 import { LONGEST_RUN } from './walkMarkup.js';
 
 const BEFORE_BLANK_LINE = /(?=\n[ \t\r]*\n)/;
 // Blocks, pieces and pictures take memory however little they say, so they count towards the limit.
 const LEAST_BYTES_PER_BLOCK = 64;
 const LEAST_BYTES_PER_PIECE = 16;
-const LONGEST_UNWALKED = 30_000;
 
 /**
  * Gathers text into `blocks`, and block elements into a tree under `root`. `boxes` lists those that
@@ -42,20 +40,6 @@ export function createOutlineBuilder(roles) {
     lastPicture: null,
     size: 0,
   };
-}
-
-/** The outline of markup that has no tags but <p>, as many feed entries do, or else null. */
-export function outlineOfParagraphs(html, roles) {
-  if (html.length > LONGEST_UNWALKED) return null;
-  const builder = createOutlineBuilder(roles);
-  for (const run of `p>${html}`.split('<')) {
-    const tagEnd = run[0] === '/' ? 3 : 2;
-    if (!run.endsWith('p>', tagEnd) || run.length > LONGEST_RUN) return null;
-    addPiece(builder, run.slice(tagEnd), PLAIN);
-    endBlock(builder);
-  }
-  closeBox(builder);
-  return builder;
 }
 
 export function addText(builder, written, style) {
