@@ -25,7 +25,8 @@ export function installNativeModule(name, members) {
 }
 
 // The libraries warn of their own use of an old API, and of the views that Jest lacks.
-const LIBRARY_NOISE = /InteractionManager has been deprecated|scrollable node handle/;
+const LIBRARY_NOISE =
+  /InteractionManager has been deprecated|scrollable node handle|animatedRef is not init/;
 const { warn } = console;
 jest.spyOn(console, 'warn').mockImplementation((...words) => {
   if (!LIBRARY_NOISE.test(words[0])) warn(...words);
