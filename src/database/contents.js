@@ -1,4 +1,5 @@
 import { countSpokenWords, EMPTY_CONTENT, textIn } from '../text/content.js';
+import { packContent, unpackContent } from '../text/packedContent.js';
 import { plainContent } from '../text/plainContent.js';
 import { excerpt } from '../text/words.js';
 import { LIST, selectFor, updateRows } from './statements.js';
@@ -21,25 +22,15 @@ function openingOf(content) {
   return excerpt(opening.trimStart(), EXCERPT_LENGTH);
 }
 
-// Most blocks are spoken paragraphs, which are stored as only `[start, end]`.
-const packBlock = (block) =>
-  block.type === 'paragraph' && block.isSpoken ? [block.start, block.end] : block;
-
-const unpackBlock = (block) =>
-  Array.isArray(block)
-    ? { type: 'paragraph', isSpoken: true, start: block[0], end: block[1] }
-    : block;
-
-function toRow(id, { text, ...structure }) {
-  structure.blocks = structure.blocks.map(packBlock);
+function toRow(id, content) {
+  const { text, ...structure } = packContent(content);
   return [id, text, JSON.stringify(structure)];
 }
 
 // Frozen, since callers share it, and since the store would otherwise freeze it block by block.
 function toContent({ text, structure, isIncomplete }) {
-  const content = structure ? JSON.parse(structure) : plainContent(text);
-  const blocks = content.blocks.map(unpackBlock);
-  return Object.freeze({ ...content, text, blocks, isIncomplete: isIncomplete === 1 });
+  const content = structure ? unpackContent(JSON.parse(structure)) : plainContent(text);
+  return Object.freeze({ ...content, text, isIncomplete: isIncomplete === 1 });
 }
 
 /** Reads the content of `ids` at once, and returns a function from an id to its content. */

@@ -29,22 +29,23 @@ const zero = withDefault(whole, 0);
 const span = { start: whole, end: whole };
 const omissible = (read) => withDefault(read, undefined);
 
+const block = shape({
+  type: oneOf(BLOCK_TYPES),
+  ...span,
+  isSpoken: flag,
+  level: omissible(whole),
+  number: omissible(whole),
+  hasHeader: omissible(flag),
+  src: omissible(text),
+  alt: omissible(text),
+  width: omissible(whole),
+  height: omissible(whole),
+});
+
+// As text/packedContent.js packs it.
 const content = shape({
   text,
-  blocks: listOf(
-    shape({
-      type: oneOf(BLOCK_TYPES),
-      ...span,
-      isSpoken: flag,
-      level: omissible(whole),
-      number: omissible(whole),
-      hasHeader: omissible(flag),
-      src: omissible(text),
-      alt: omissible(text),
-      width: omissible(whole),
-      height: omissible(whole),
-    }),
-  ),
+  blocks: listOf((each) => (Array.isArray(each) ? [whole(each[0]), whole(each[1])] : block(each))),
   ranges: listOf(shape({ type: oneOf(RANGE_TYPES), ...span, href: omissible(address) })),
   sections: optional(listOf(shape({ title: text, level: whole, start: whole }))),
   author: optional(text),

@@ -17,10 +17,11 @@ import { writeBackup } from '../../formats/backup/backupFile.js';
 import { writeOpml } from '../../formats/opml.js';
 import { AppError } from '../../i18n/AppError.js';
 import { dayOf } from '../../text/calendar.js';
+import { packContent } from '../../text/packedContent.js';
 import { deletionsOf } from '../library/discardUnused.js';
 import { withYielding } from '../yielding.js';
 
-const WORDS_AT_ONCE = 50_000;
+const WORDS_AT_ONCE = 100_000;
 const FILE_PART_BYTES = MEGABYTE / 4;
 
 /** Shares everything the listener has as one file, without ever holding it all in memory. */
@@ -70,7 +71,7 @@ async function addItems({ db, files }, add, ids, folders) {
       aliases: own(aliases, item).map(({ alias }) => alias),
       listings: own(listings, item),
       passages: own(passages, item),
-      content: contentOf(item.id).blocks.length > 0 ? contentOf(item.id) : null,
+      content: contentOf(item.id).blocks.length > 0 ? packContent(contentOf(item.id)) : null,
     })),
   );
   for (const { fileName } of kept) {

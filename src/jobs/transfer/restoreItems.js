@@ -7,6 +7,7 @@ import { insertPlaces } from '../../database/places.js';
 import { deletionKeysOf, isSameStory } from '../../rules/identity.js';
 import { DELETED_STATUS, isSaved } from '../../rules/status.js';
 import { EMPTY_CONTENT } from '../../text/content.js';
+import { unpackContent } from '../../text/packedContent.js';
 import { loadItem, rangeIn } from '../content.js';
 import { mergeInto } from '../library/mergeItems.js';
 import { findLaterDeletions } from './restoreDeletions.js';
@@ -24,7 +25,7 @@ export async function restoreItems(app, records, restoring) {
   );
 
   const items = records.map((record) => {
-    const content = record.content ?? EMPTY_CONTENT;
+    const content = unpackContent(record.content ?? EMPTY_CONTENT);
     return {
       ...record,
       ...describeContent(content),
