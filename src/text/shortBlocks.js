@@ -2,11 +2,12 @@ import { skipSpaces, wordAt } from './words.js';
 
 const LONGEST_BLOCK = 1000;
 const KEEPS_LINES = ['code', 'table'];
+// Not the stop of an initial, of "Mrs." or of "e.g."
 const PLAIN_STOP = /[.!?](?<![A-Z.]\w{0,3}.)[”’"]?(?=\s[^a-z])/;
 
 /**
  * The blocks of `content`, with long ones cut between sentences or lines, since each spoken word
- * redraws its block. Each piece has the `whole` block that it is from.
+ * redraws its block. A cut piece has the `whole` block that it is from.
  */
 export function shortBlocks({ text, blocks }) {
   return blocks.flatMap((block) =>
