@@ -1,6 +1,6 @@
-import { readAttributes } from '../../../src/formats/markup/readAttributes.js';
 import { readMarkup } from '../../../src/formats/article/readMarkup.js';
 import { readPageSteps } from '../../../src/formats/article/readPage.js';
+import { readAttributes } from '../../../src/formats/markup/readAttributes.js';
 import { buildContent } from '../../../src/text/content.js';
 import { decodeText } from '../../../src/text/decoding.js';
 import { prose } from '../../support/content.js';
