@@ -98,7 +98,7 @@ export const PATCHED = {
   'expo-audio': [
     'setHandleAudioBecomingNoisy(true)',
     'REASON_AUDIO_BECOMING_NOISY) isPaused = false',
-    'isMeantToPlay = false }\n      interruptedPlayers.removeAll()',
+    '+      interruptedPlayers.removeAll()',
     'setWillPauseWhenDucked(true)',
     'check(focusAcquired)',
     'shouldRouteThroughEarpiece?.let',
