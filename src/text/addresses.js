@@ -80,8 +80,8 @@ export const isFrontPage = (address) => !/[/?#]/.test(addressKey(address));
 /** A public page or feed must not be able to make the phone call into its own network. */
 export function mayFollowLink(link, foundAt) {
   // Most links stay on their site, which is far quicker to tell.
-  const isSameOrigin = (originOf(link) ?? '') === originOf(foundAt);
-  return isSameOrigin || !isPrivate(link) || isPrivate(foundAt);
+  const staysOnSite = (originOf(link) ?? '') === originOf(foundAt);
+  return staysOnSite || !isPrivate(link) || isPrivate(foundAt);
 }
 
 function isPrivate(address) {

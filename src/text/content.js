@@ -1,3 +1,4 @@
+import { remembered } from './remembered.js';
 import { forEachInSteps } from './steps.js';
 import { countWords } from './words.js';
 
@@ -70,15 +71,14 @@ export function spokenText(content) {
     .trim();
 }
 
-const wordCounts = new WeakMap();
+const countInBlocks = remembered((blocks, content) =>
+  blocks.reduce(
+    (count, block) => (block.isSpoken ? count + countWords(textIn(content, block)) : count),
+    0,
+  ),
+);
 
-export function countSpokenWords(content) {
-  const { blocks } = content;
-  const add = (count, block) =>
-    block.isSpoken ? count + countWords(textIn(content, block)) : count;
-  if (!wordCounts.has(blocks)) wordCounts.set(blocks, blocks.reduce(add, 0));
-  return wordCounts.get(blocks);
-}
+export const countSpokenWords = (content) => countInBlocks(content.blocks, content);
 
 /** The index of the first of `ranges` that ends after `offset`, or their number if none does. */
 export function indexAt(ranges, offset) {

@@ -1,3 +1,4 @@
+import { overlaps } from './content.js';
 import { skipSpaces, wordAt } from './words.js';
 
 const inOrder = (offsets) => [...new Set(offsets)].sort((a, b) => a - b);
@@ -33,7 +34,7 @@ function styledPieces(text, start, ranges, cuts) {
     const withGap = text.slice(cut, cuts[index + 1]);
     const from = start + cut;
     const to = from + withGap.trimEnd().length;
-    const over = ranges.filter((range) => range.start < to && range.end > from);
+    const over = ranges.filter((range) => overlaps(range, { start: from, end: to }));
     const changes = over
       .flatMap((range) => [range.start, range.end])
       .filter((offset) => offset > from && offset < to);

@@ -21,6 +21,15 @@ beforeEach(async () => {
 
 const backUp = (prefs = {}) => sharedText(app, (sharing) => shareBackup(sharing, prefs));
 
+function backupOf(...records) {
+  const lines = [
+    { earleafBackup: 2, createdAt: NOW },
+    ...records,
+    { type: 'end', count: records.length },
+  ];
+  return lines.map((line) => JSON.stringify(line)).join('\n');
+}
+
 test('an import keeps dates, folders and Heard, skips duplicates, and fetches nothing', async () => {
   await saveLink(app, 'https://a.example/saved');
   const result = await importText(
@@ -96,8 +105,7 @@ test('a record that lacks its optional fields, or has unknown ones, is read', as
     savedAt: 1,
     mood: 'calm',
   };
-  const lines = [{ earleafBackup: 2, createdAt: NOW }, item, { type: 'end', count: 1 }];
-  await importText(app, lines.map((line) => JSON.stringify(line)).join('\n'));
+  await importText(app, backupOf(item));
   expect(await library(app)).toMatchObject([{ title: 'A', outcome: 'pending', isHeard: false }]);
 });
 
@@ -143,12 +151,6 @@ test('two records of one feed are restored as one site', async () => {
     homeUrl: 'https://a.example/',
     title: 'A',
   };
-  const lines = [
-    { earleafBackup: 2 },
-    { ...site, id: 'one' },
-    { ...site, id: 'two' },
-    { type: 'end', count: 2 },
-  ];
-  const backup = lines.map((line) => JSON.stringify(line)).join('\n');
+  const backup = backupOf({ ...site, id: 'one' }, { ...site, id: 'two' });
   expect(await importText(await openTestApp(), backup)).toMatchObject({ added: 1, duplicates: 1 });
 });
