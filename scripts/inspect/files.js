@@ -3,7 +3,6 @@ import { findSite } from '../../src/database/sites.js';
 import { readPage } from '../../src/formats/article/readPage.js';
 import { formatOfFile } from '../../src/formats/documents.js';
 import { parseFeed } from '../../src/formats/feed/parseFeed.js';
-import { readImport } from '../../src/formats/readImport.js';
 import { t } from '../../src/i18n/index.js';
 import { followSite } from '../../src/jobs/feeds/follow.js';
 import { storeFeed } from '../../src/jobs/feeds/storeFeed.js';
@@ -13,8 +12,8 @@ import { refuseIfLarger } from '../../src/text/bytes.js';
 import { spokenText } from '../../src/text/content.js';
 import { decodeText } from '../../src/text/decoding.js';
 import { splitSentences } from '../../src/text/sentences.js';
-import { runSteps } from '../../src/text/steps.js';
 import { latest } from '../../test/support/seed.js';
+import { readWholeImport } from '../../test/support/transfer.js';
 import { describeDocument, describeFeed, isoDate } from './describe.js';
 import { listenTo, openThrowawayApp, textsOf, withSpoken } from './throwawayApp.js';
 
@@ -54,9 +53,12 @@ async function inspectDocument(format, bytes, { name, url, contentType, isSpoken
   };
 }
 
-function describeArticle({ readContent, ...article }) {
-  const text = readContent ? spokenText(runSteps(readContent())) : null;
-  return { ...article, savedAt: isoDate(article.savedAt), text };
+function describeArticle({ content, ...article }) {
+  return {
+    ...article,
+    savedAt: isoDate(article.savedAt),
+    text: content ? spokenText(content) : null,
+  };
 }
 
 /** For each kind of file, a function from its bytes to what the app reads in them. */
@@ -77,12 +79,12 @@ export const fileInspectors = {
 
   async file(bytes, options) {
     const format = findDocumentFormat(bytes, options);
-    if (!format) return { kind: 'import', ...fileInspectors.import(bytes) };
+    if (!format) return { kind: 'import', ...(await fileInspectors.import(bytes)) };
     return { kind: format.extension, ...(await inspectDocument(format, bytes, options)) };
   },
 
-  import(bytes) {
-    const { feeds, articles, duplicates, failed } = readImport(bytes);
+  async import(bytes) {
+    const { feeds, articles, duplicates, failed } = await readWholeImport(bytes);
     return { feeds, articles: articles.map(describeArticle), duplicates, failed };
   },
 

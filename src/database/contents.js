@@ -2,7 +2,7 @@ import { countSpokenWords, EMPTY_CONTENT, textIn } from '../text/content.js';
 import { packContent, unpackContent } from '../text/packedContent.js';
 import { plainContent } from '../text/plainContent.js';
 import { excerpt } from '../text/words.js';
-import { LIST, selectFor, updateRows } from './statements.js';
+import { LIST, selectFor, updateEachRow } from './statements.js';
 
 const EXCERPT_LENGTH = 220;
 
@@ -61,9 +61,18 @@ export async function insertContents(db, items) {
   );
 }
 
-export async function writeContent(db, { id, revision }, content) {
-  await db.run('INSERT OR REPLACE INTO contents VALUES (?, ?, ?)', toRow(id, content));
-  await updateRows(db, 'items', [id], { ...describeContent(content), revision: revision + 1 });
+/** Takes items that each have a new `content`. */
+export async function replaceContents(db, items) {
+  await db.run(
+    `INSERT OR REPLACE INTO contents VALUES ${items.map(() => '(?, ?, ?)')}`,
+    items.flatMap(({ id, content }) => toRow(id, content)),
+  );
+  const described = ({ id, revision, content }) => ({
+    id,
+    ...describeContent(content),
+    revision: revision + 1,
+  });
+  await updateEachRow(db, 'items', items.map(described));
 }
 
 /** A map from each of `ids` to its plain text. */

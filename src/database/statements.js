@@ -37,6 +37,16 @@ export function updateRows(db, table, ids, fields) {
   ]);
 }
 
+/** As updateRows, for `rows` that each have an `id` and their own values of the same fields. */
+export function updateEachRow(db, table, rows) {
+  const columns = Object.keys(rows[0]).filter((column) => column !== 'id');
+  return db.run(
+    `UPDATE ${table} SET ${columns.map((column) => `${column} = value ->> '${column}'`)}
+     FROM json_each(?) WHERE ${table}.id = value ->> 'id'`,
+    [JSON.stringify(rows)],
+  );
+}
+
 /**
  * One page of rows in the `order` of two columns, as `{ rows, next }`. Pass `next` back as `after`
  * for the page that follows; seeking by it costs the same however deep the page is.

@@ -6,7 +6,7 @@ import { t } from '../i18n/index.js';
 import { collapseSpaces } from '../text/words.js';
 import { readAttributes } from './markup/readAttributes.js';
 import { tidyLabel } from './readLater/labels.js';
-import { exceedsRowLimit, tooManyRows } from './readLater/rowLimit.js';
+import { countMatches } from './readLater/rowLimit.js';
 import { forEachTag } from './readLater/tags.js';
 
 // Published lists leave quotes and HTML unescaped, so a quote ends a value only where a value can end.
@@ -15,16 +15,17 @@ const WELL_FORMED = /^(?:\s+[\w:.-]+="[^"]*"){0,50}\s*\/?>\s*$/;
 const NAME_AND_PASSWORD = /^(https?:\/\/)[^/?#]*@/i;
 const NOT_ALLOWED_IN_XML = /[\ud800-\udfff\ufffe\uffff]/gu;
 
-/** Steps that add each feed of an OPML file, well formed or not, to `collector`. */
-export function* readOpml(xml, collector) {
-  if (yield* exceedsRowLimit(xml, /xmlurl/gi)) throw tooManyRows();
+export const countOpmlRows = (stream, counter) => countMatches(stream, /xmlurl/gi, counter, 'feed');
+
+/** Adds each feed of an OPML file, well formed or not, to `collector`. */
+export async function readOpml(stream, collector) {
   const openGroups = [];
   let row = 0;
   let lastFeed = '';
   let isInFeed = false;
   let isWhole = false;
 
-  yield* forEachTag(xml, 'outline|body|opml', (tag, source) => {
+  await forEachTag(stream, 'outline|body|opml', (tag, source) => {
     isWhole = tag === '/body' || tag === '/opml';
     if (tag === '/outline' && !isInFeed) openGroups.pop();
     isInFeed = false;

@@ -1,4 +1,4 @@
-import { readContent, writeContent } from '../database/contents.js';
+import { readContent, replaceContents } from '../database/contents.js';
 import { findItem, updateNames } from '../database/items.js';
 import { findPassages, movePassage } from '../database/passages.js';
 import { writePlace } from '../database/places.js';
@@ -46,6 +46,6 @@ export const replaceContent = atomic(async ({ db }, item, content) => {
   for (const passage of await findPassages(db, [item.id])) {
     await movePassage(db, passage.id, rangeIn(content.text, item.content.text, passage));
   }
-  await writeContent(db, item, content);
+  await replaceContents(db, [{ ...item, content }]);
   if (content.author !== item.author) await updateNames(db, await findItem(db, item.id));
 });

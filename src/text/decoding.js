@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { TextDecoder as AnyDecoder, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 
 const LATE_CHARSET_BYTES = 64 * 1024;
@@ -14,6 +14,10 @@ export function decodeText(bytes, contentType = '') {
   const named = getEncoding(bytes, { ...options, maxBytes: LATE_CHARSET_BYTES });
   return named === encoding ? text : legacyHookDecode(bytes, named);
 }
+
+/** A TextDecoder for a file that starts with these bytes. */
+export const createDecoder = (opening) =>
+  new AnyDecoder(getEncoding(opening, { defaultEncoding: 'utf-8' }));
 
 // The control characters that no text has, by the MIME Sniffing standard.
 const BINARY_CHARACTERS = /[\0-\x08\x0b\x0e-\x1a\x1c-\x1f]/g;

@@ -1,4 +1,5 @@
 import { francAll } from 'franc-min';
+import { Outcome } from '../config/outcomes.js';
 
 const EXCERPTS = 5;
 const EXCERPT_LENGTH = 200;
@@ -35,3 +36,5 @@ function sampleOf(text) {
   const starts = Array.from({ length: EXCERPTS }, (_, index) => index * step + inset);
   return starts.map((start) => text.slice(start, start + EXCERPT_LENGTH)).join(' ');
 }
+
+export const judgeLanguage = (text) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);

@@ -23,6 +23,10 @@ export function* stepsBetween(from, to, steps) {
   return step.value;
 }
 
+/** The same, for work that awaits `onProgress(fraction)` itself. */
+export const progressBetween = (from, to, onProgress) => (fraction) =>
+  onProgress?.(from + (to - from) * fraction);
+
 /** Calls `visit(item, index)` for each of `items`, a few at a time. */
 export function* forEachInSteps(items, visit) {
   for (let index = 0; index < items.length; index += 1) {

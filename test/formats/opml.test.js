@@ -1,4 +1,4 @@
-import { assert, property, string } from 'fast-check';
+import { assert, asyncProperty, string } from 'fast-check';
 import { MAX_NESTING } from '../../src/config/limits.js';
 import { writeOpml } from '../../src/formats/opml.js';
 import { t } from '../../src/i18n/index.js';
@@ -32,16 +32,16 @@ test.each([
     `<outline text="Birds"><!-- <outline xmlUrl="https://example.net/"/> --><outline text="Owls" xmlUrl="${FEED}"/></outline>`,
     'Owls',
   ],
-])('reads %s', (outline, title) => {
-  expect(read(opml(outline + NEXT))).toMatchObject({
+])('reads %s', async (outline, title) => {
+  expect(await read(opml(outline + NEXT))).toMatchObject({
     feeds: [{ url: FEED, title, homeUrl: null }, { title: 'Next' }],
     failed: [],
   });
 });
 
-test('a feed listed in two folders is one feed', () => {
+test('a feed listed in two folders is one feed', async () => {
   const again = '<outline xmlUrl="http://www.example.org/feed/" htmlUrl="https://example.org/"/>';
-  expect(read(opml(NEXT + again))).toEqual({
+  expect(await read(opml(NEXT + again))).toEqual({
     feeds: [
       {
         url: 'https://example.org/feed',
@@ -56,17 +56,17 @@ test('a feed listed in two folders is one feed', () => {
   });
 });
 
-test('a feed’s group is its innermost folder', () => {
+test('a feed’s group is its innermost folder', async () => {
   const feed = (name, end = '/>') => `<outline xmlUrl="${FEED}/${name}"${end}`;
-  const { feeds } = read(
+  const { feeds } = await read(
     opml(`<outline text="Birds">${feed('a', '></outline>')}
       <outline title="Owls">${feed('b')}</outline><outline text="Empty"/>${feed('c')}</outline>${feed('d')}`),
   );
   expect(feeds.map(({ group }) => group)).toEqual(['Birds', 'Owls', 'Birds', null]);
 });
 
-test('lists the entries it can’t use', () => {
-  const { feeds, failed } = read(
+test('lists the entries it can’t use', async () => {
+  const { feeds, failed } = await read(
     opml(`<outline text="Local" xmlUrl="file:///feed.xml"/><outline text="Blank" type="rss"/>
       <outline text="Open xmlUrl="${FEED}"/>${NEXT}`),
   );
@@ -78,22 +78,24 @@ test('lists the entries it can’t use', () => {
   ]);
 });
 
-test('says when the file was cut short, and follows no half address', () => {
-  const { feeds, failed } = read(`<opml><body>${NEXT}<outline text="Cut" xmlUrl="https://exam`);
+test('says when the file was cut short, and follows no half address', async () => {
+  const { feeds, failed } = await read(
+    `<opml><body>${NEXT}<outline text="Cut" xmlUrl="https://exam`,
+  );
   expect(feeds).toHaveLength(1);
   expect(failed.at(-1).reason).toBe(t('import.cutShort'));
 });
 
-test('refuses folders nested past the limit', () => {
+test('refuses folders nested past the limit', async () => {
   const folders = '<outline text="In">'.repeat(MAX_NESTING + 1);
-  expect(refusalOf(opml(folders + NEXT)).code).toBe('tooDeep');
+  expect((await refusalOf(opml(folders + NEXT))).code).toBe('tooDeep');
 });
 
 test('gives a result or a refusal however it is damaged', () =>
   expectResultOrRefusal(bytesOf(opml(`<outline text="Birds">${NEXT}</outline>${NEXT}`)), read));
 
 describe('writeOpml', () => {
-  test('escapes what XML reserves and leaves out what it forbids', () => {
+  test('escapes what XML reserves and leaves out what it forbids', async () => {
     const site = {
       title: 'A & <b>\0"c"\uffff\ud800 🦉',
       feedUrl: `${FEED}?a=1&copy=2`,
@@ -101,37 +103,37 @@ describe('writeOpml', () => {
     };
     const xml = writeOpml([site]);
     expect(xml).toContain('text="A &amp; &lt;b&gt; &quot;c&quot; 🦉"');
-    expect(read(xml).feeds).toEqual([
+    expect((await read(xml)).feeds).toEqual([
       { url: site.feedUrl, title: 'A & <b> "c" 🦉', homeUrl: site.homeUrl, group: null },
     ]);
   });
 
-  test('nests sites in their groups', () => {
+  test('nests sites in their groups', async () => {
     const sites = ['Q & A', null, 'Q & A'].map((groupName, index) => ({
       feedUrl: `${FEED}/${index}`,
       groupName,
     }));
-    expect(read(writeOpml(sites)).feeds).toMatchObject([
+    expect((await read(writeOpml(sites))).feeds).toMatchObject([
       { url: `${FEED}/0`, group: 'Q & A' },
       { url: `${FEED}/2`, group: 'Q & A' },
       { url: `${FEED}/1`, group: null },
     ]);
   });
 
-  test('leaves out a name and password', () => {
+  test('leaves out a name and password', async () => {
     const address = 'https://sam:p@ss@example.com/feed';
     const xml = writeOpml([{ title: '', feedUrl: address, homeUrl: address }]);
     expect(xml).not.toMatch(/sam|@/);
-    expect(read(xml).feeds[0].url).toBe(FEED);
+    expect((await read(xml)).feeds[0].url).toBe(FEED);
   });
 
   test('any title survives the round trip', () => {
-    const survives = property(string({ maxLength: 40 }), (title) => {
-      const { feeds } = read(writeOpml([{ title, feedUrl: FEED, homeUrl: null }]));
+    const survives = asyncProperty(string({ maxLength: 40 }), async (title) => {
+      const { feeds } = await read(writeOpml([{ title, feedUrl: FEED, homeUrl: null }]));
       expect(feeds).toEqual([
         { url: FEED, title: collapseSpaces(title), homeUrl: null, group: null },
       ]);
     });
-    assert(survives, { seed: 7, numRuns: 300, examples: [['&amp;'], ['<!-- " xmlUrl="']] });
+    return assert(survives, { seed: 7, numRuns: 300, examples: [['&amp;'], ['<!-- " xmlUrl="']] });
   });
 });

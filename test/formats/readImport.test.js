@@ -20,35 +20,35 @@ test.each([
   ['%PDF-1.7\n', 'importIsDocument'],
   ['<svg></svg>', 'unknownFileKind'],
   ['GIF89a\0\0', 'unknownFileKind'],
-])('refuses %j as %s', (file, code) => {
-  expect(refusalOf(file).code).toBe(code);
+])('refuses %j as %s', async (file, code) => {
+  expect((await refusalOf(file)).code).toBe(code);
 });
 
-test('refuses a file past the size limit', () => {
-  expect(refusalOf(new Uint8Array(MAX_IMPORT_BYTES + 1)).code).toBe('tooLarge');
+test('refuses a file past the size limit', async () => {
+  expect((await refusalOf(Buffer.alloc(MAX_IMPORT_BYTES + 1, 'url\n'))).code).toBe('tooLarge');
 });
 
-test('takes rows up to the limit and no more', () => {
+test('takes rows up to the limit and no more', async () => {
   const table = (rows) => `url\n${'https://example.com/\n'.repeat(rows)}`;
-  expect(read(table(MAX_IMPORT_ROWS)).duplicates).toBe(MAX_IMPORT_ROWS - 1);
-  expect(refusalOf(table(MAX_IMPORT_ROWS + 1)).code).toBe('tooManyRows');
+  expect((await read(table(MAX_IMPORT_ROWS))).duplicates).toBe(MAX_IMPORT_ROWS - 1);
+  expect((await refusalOf(table(MAX_IMPORT_ROWS + 1))).code).toBe('tooManyRows');
 });
 
 test.each(['Favorites', 'Reading List', 'Inbox', 'Bookmarks'])(
   'a user’s own folder named %s is kept',
-  (name) => {
+  async (name) => {
     const link = 'https://a.example/';
     const files = [
       `URL,Title,Selection,Folder\n${link},A,,${name}`,
       `<title>Instapaper: Export</title><h1>${name}</h1><ol><li><a href="${link}">A</a></ol>`,
       `<dl><dt><h3>Work</h3><dl><dt><h3>${name}</h3><dl><dt><a href="${link}">A</a></dl></dl></dl>`,
     ];
-    expect(files.map((file) => read(file).articles[0].folder)).toEqual([name, name, name]);
+    for (const file of files) expect((await read(file)).articles[0].folder).toBe(name);
   },
 );
 
-test('in a Windows-1252 file, a link that has lost a letter fails its row', () => {
-  const { articles, failed } = read(
+test('in a Windows-1252 file, a link that has lost a letter fails its row', async () => {
+  const { articles, failed } = await read(
     Buffer.from('url\nhttps://a.example/tea\nhttps://a.example/café', 'latin1'),
   );
   expect([articles.length, failed]).toMatchObject([

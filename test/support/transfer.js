@@ -1,7 +1,23 @@
 import { fileOf } from '../../dev/standIns/files.js';
+import { readImport } from '../../src/formats/readImport.js';
 import { examineFile } from '../../src/jobs/transfer/examineFile.js';
+import { addressKey } from '../../src/text/addresses.js';
 
 export const textFile = (text) => fileOf('file', new TextEncoder().encode(text));
+
+/** What readImport finds in `bytes`, with the `content` of each article whose text is there. */
+export async function readWholeImport(bytes, options) {
+  const { forEachText, ...found } = await readImport(fileOf('file', bytes), options);
+  const articles = found.articles.batches.flatMap((unpack) => unpack());
+  const byAddress = new Map(articles.map((article) => [addressKey(article.url), article]));
+  await forEachText?.(async (texts) => {
+    for (const { url, readContent } of texts) {
+      const article = byAddress.get(addressKey(url));
+      if (article) article.content ??= await readContent();
+    }
+  });
+  return { ...found, articles };
+}
 
 export async function importText(app, text) {
   return (await examineFile(app, textFile(text))).store();

@@ -6,6 +6,7 @@ import { appendContent, EMPTY_CONTENT } from '../../text/content.js';
 import { stepsBetween } from '../../text/steps.js';
 import { readMarkupSteps } from '../article/readMarkup.js';
 import { readAttributes } from '../markup/readAttributes.js';
+import { refuseIfMore } from '../shared/refuseIfMore.js';
 import { resolveTarget } from './archive.js';
 
 const OPENING_LENGTH = 8192;
@@ -98,7 +99,4 @@ function declaredTypes(html) {
     .join(' ');
 }
 
-function refuseTooManyBlocks(count) {
-  if (count > MAX_EPUB_BLOCKS)
-    throw new AppError('tooManyParagraphs', { most: MAX_EPUB_BLOCKS.toLocaleString('en') });
-}
+const refuseTooManyBlocks = (count) => refuseIfMore(count, MAX_EPUB_BLOCKS, 'tooManyParagraphs');

@@ -4,7 +4,7 @@ import { Outcome } from '../../config/outcomes.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { EMPTY_CONTENT } from '../../text/content.js';
-import { isEnglish } from '../../text/language.js';
+import { judgeLanguage } from '../../text/language.js';
 import { runStepsYielding } from '../../text/steps.js';
 import { createPageDrawer } from './content/drawPage.js';
 import { readBookmarks } from './file/bookmarks.js';
@@ -80,7 +80,7 @@ function* readFile(file, options) {
     return unread(Outcome.PDF_DAMAGED, stated.title);
   if (scanned > MOST_SCANNED_PAGES || text === '') return unread(Outcome.PDF_SCANNED, title);
   const isIncomplete = hasGaps || hasTooLargePage || scanned > MOST_PICTURE_PAGES || !isWhole;
-  const outcome = isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH;
+  const outcome = judgeLanguage(text);
   return { outcome, title, content: { ...content, isIncomplete } };
 }
 

@@ -1,7 +1,7 @@
 import { MAX_TEXT_BLOCKS, MAX_TEXT_LINES } from '../../config/formatLimits.js';
-import { AppError } from '../../i18n/AppError.js';
 import { forEachInSteps, stepsBetween } from '../../text/steps.js';
 import { splitLines } from '../shared/lines.js';
+import { refuseIfMore } from '../shared/refuseIfMore.js';
 import { describeLine, endsSentence, startsInLowerCase } from './lines.js';
 import { findWrapWidth, joinWrappedLines } from './wrapping.js';
 
@@ -32,9 +32,7 @@ export function* findBlocks(text) {
   function endGroup() {
     if (group.length > 0) blocks.push(...toBlocks(joinWrappedLines(group, width)));
     group = [];
-    if (blocks.length > MAX_TEXT_BLOCKS) {
-      throw new AppError('tooManyParagraphs', { most: MAX_TEXT_BLOCKS.toLocaleString('en') });
-    }
+    refuseIfMore(blocks.length, MAX_TEXT_BLOCKS, 'tooManyParagraphs');
   }
 
   function addLine(written) {

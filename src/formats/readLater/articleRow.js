@@ -13,8 +13,11 @@ export function cellAt(cells, index) {
   return index === undefined ? '' : (cells[index] ?? '');
 }
 
-/** Makes a function from a row's cells to an article for the row collector. See describeFields. */
-export function createArticleReader({ columns, app = 'unknown' }) {
+/**
+ * Makes a function from a row's cells to an article for `collector`, which is given the article's
+ * text at once. See describeFields.
+ */
+export function createArticleReader({ columns, app = 'unknown' }, collector) {
   const listOf = remembering((name) => describeList(name, app));
   const saysArchived = createArchiveTest(columns);
 
@@ -22,6 +25,9 @@ export function createArticleReader({ columns, app = 'unknown' }) {
     const link = cellAt(cells, columns.link).trim();
     const list = listOf(cellAt(cells, columns.folder));
     const tags = cellAt(cells, columns.tags);
+    const text = cellAt(cells, columns.text);
+    const copyName = cellAt(cells, columns.copyName).trim();
+    if (text || copyName) collector.addText({ link, text, copyName });
     return {
       link,
       title: cellAt(cells, columns.title) || (link ? '' : cells.join(' ')),
@@ -31,8 +37,6 @@ export function createArticleReader({ columns, app = 'unknown' }) {
       folder: list.folder,
       tags: app === 'pinboard' ? tags.replaceAll(' ', ',') : tags,
       author: cellAt(cells, columns.author),
-      text: cellAt(cells, columns.text),
-      copyName: cellAt(cells, columns.copyName),
     };
   };
 }

@@ -2,27 +2,31 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { cellAt, createArticleReader } from './articleRow.js';
 import { forEachRow } from './csvRows.js';
-import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
+import { countMatches } from './rowLimit.js';
 import { readSavedDate } from './savedDates.js';
 
 // A spreadsheet may save its whole empty sheet below the data, but nothing saves more.
 const MOST_EMPTY_ROWS = 2 ** 20;
 const LINE_WITH_LINK = /:\/\/.*/g;
 
-/** Steps that add each row of a table to `collector`. `layout` is from findLayout. */
-export function* readCsvExport(text, layout, collector) {
-  const { delimiter, headerRow, columns } = layout;
+export async function countCsvRows(stream, counter, layout) {
   // An article's text has links on many lines.
-  if (!('text' in columns) && (yield* exceedsRowLimit(text, LINE_WITH_LINK))) throw tooManyRows();
-  const readArticle = createArticleReader(layout);
+  if ('text' in layout.columns) await readCsvExport(stream, counter, layout);
+  else await countMatches(stream, LINE_WITH_LINK, counter);
+}
+
+/** Adds each row of a table to `collector`. `layout` is from findLayout. */
+export async function readCsvExport(stream, collector, layout) {
+  const { delimiter, headerRow, columns } = layout;
+  const readArticle = createArticleReader(layout, collector);
   const looksMerged = (cells) => holdsOtherRows(cells, layout);
   let linkHeading = null;
   let row = 0;
   let filledRows = 0;
 
-  yield* forEachRow(text, { delimiter, looksMerged }, (cells, hasStrayQuote) => {
+  await forEachRow(stream, { delimiter, looksMerged }, (cells, hasStrayQuote) => {
     row += 1;
-    if (row - filledRows > MOST_EMPTY_ROWS) throw tooManyRows();
+    if (row - filledRows > MOST_EMPTY_ROWS) collector.count(MOST_EMPTY_ROWS);
     const link = cellAt(cells, columns.link).trim();
     if (row === headerRow) linkHeading = link || null;
     // Parts that were joined into one file each bring their header.

@@ -1,77 +1,67 @@
 import Papa from 'papaparse';
-import { stepsBetween } from '../../text/steps.js';
+import { PIECE_LENGTH } from '../../text/textStream.js';
 
-// Each try may scan to the end of the file, so after this many the rest is read line by line.
+// Each try may scan megabytes, so after this many the rest is read line by line.
 const MOST_RETRIES = 2;
-const LENGTH_PER_STEP = 16_384;
-const LINE_END = /\r\n?|\n/g;
+const LINE = /[^\n]*\n|[^\n]+/g;
 
 /** The cells of the first rows of `text`. */
 export function previewRows(text, delimiter, count) {
-  return Papa.parse(evenOut(text, delimiter), { delimiter, newline: '\n', preview: count }).data;
+  const source = evenOut(text, delimiter, '');
+  return Papa.parse(source, { delimiter, newline: '\n', preview: count }).data;
 }
 
 /**
- * Steps that call `visit(cells, hasStrayQuote)` for every row, empty ones too. A quote that is never
- * closed runs on over the rows below it, so its line is split with no regard for quotes and those
- * rows are read again. `looksMerged(cells)` points out where that happened and left valid CSV.
+ * Calls `visit(cells, hasStrayQuote)` for every row of a text stream, empty ones too. A cell may
+ * gain a space at either end. A quote that is never closed runs on over the rows below it, so its
+ * line is split with no regard for quotes and those rows are read again. `looksMerged(cells)` points
+ * out where that happened and left valid CSV.
  */
-export function forEachRow(text, { delimiter, looksMerged }, visit) {
-  function* read(source, retries) {
-    let unfinishedRow = '';
-    for (let at = 0; at < source.length;) {
-      const pieceEnd = lineEndAfter(source, at + Math.max(LENGTH_PER_STEP, unfinishedRow.length));
-      const piece = unfinishedRow + evenOut(source.slice(at, pieceEnd), delimiter);
-      const rows = parseRows(piece, delimiter);
-      const done = pieceEnd / source.length;
-      if (done < 1) unfinishedRow = piece.slice(rows.pop().start);
+export function forEachRow(stream, { delimiter, looksMerged }, visit) {
+  const read = ({ forEachPiece }, retries) =>
+    forEachPiece(async (piece, ending) => {
+      const source = evenOut(piece, delimiter, ' ');
+      const rows = parseWholeRows(source, delimiter, ending);
       for (const { cells, isBroken, start, end } of rows) {
         if (!isBroken && !looksMerged(cells)) visit(cells, false);
-        else yield* stepsBetween(done, done, repair(piece.slice(start, end), retries));
+        else await repair(source.slice(start, end), retries);
       }
-      at = pieceEnd;
-      yield done;
-    }
-  }
+      return rows.at(-1)?.end ?? 0;
+    });
 
-  function* repair(source, retries) {
-    const [first, ...swallowed] = (source.endsWith('\n') ? source.slice(0, -1) : source).split(
-      '\n',
-    );
+  async function repair(source, retries) {
+    const [first] = source.split('\n', 1);
     visit(first.split(delimiter), true);
-    if (swallowed.length === 0) return;
-    for (const piece of retries < MOST_RETRIES ? [swallowed.join('\n')] : swallowed) {
-      if (piece) yield* read(piece, retries + 1);
-      else visit([], false);
-    }
+    const swallowed = source.slice(first.length + 1);
+    for (const part of retries < MOST_RETRIES ? [swallowed] : (swallowed.match(LINE) ?? []))
+      await read(stream.reread(part), retries + 1);
   }
 
-  return read(text, 0);
+  return read(stream, 0);
 }
 
-function lineEndAfter(text, from) {
-  LINE_END.lastIndex = from;
-  return LINE_END.test(text) ? LINE_END.lastIndex : text.length;
-}
-
-function parseRows(piece, delimiter) {
+function parseWholeRows(piece, delimiter, { isLast, isLongest }) {
+  const lines = isLast ? piece : piece.slice(0, piece.lastIndexOf('\n', piece.length - 2) + 1);
   const rows = [];
   let start = 0;
-  Papa.parse(piece, {
+  Papa.parse(lines || piece, {
     delimiter,
     newline: '\n',
-    step({ data, errors, meta }) {
-      rows.push({ cells: data, isBroken: errors.length > 0, start, end: meta.cursor });
+    step({ data, errors, meta }, parser) {
+      if (isLongest || meta.cursor < lines.length || (lines && errors.length === 0))
+        rows.push({ cells: data, isBroken: errors.length > 0, start, end: meta.cursor });
       start = meta.cursor;
+      if (start > PIECE_LENGTH || start === lines.length) parser.abort();
     },
   });
   return rows;
 }
 
-// Papa takes one kind of line end in a file, and sees no opening quote after a space.
-function evenOut(text, delimiter) {
-  const lines = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
+// Papa takes one kind of line end in a file, and sees no opening quote after a space. With a space
+// for `filler`, everything stays where it was.
+function evenOut(text, delimiter, filler) {
+  const lines = text.replaceAll('\r\n', `${filler}\n`).replaceAll('\r', '\n');
   if (!lines.includes(`${delimiter} "`)) return lines;
-  const gapBeforeQuote = `[${delimiter}] (?="(?:"")*(?!")|""(?:[${delimiter}]|$))`;
-  return lines.replace(new RegExp(gapBeforeQuote, 'gm'), delimiter);
+  const quoteAfterGap = `[${delimiter}] "(?=(?:"")*(?!")|" ?(?:[${delimiter}]|$))`;
+  return lines.replace(new RegExp(quoteAfterGap, 'gm'), `${delimiter}"${filler}`);
 }

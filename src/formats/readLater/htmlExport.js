@@ -4,7 +4,7 @@ import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
 import { readAttributes } from '../markup/readAttributes.js';
 import { describeList } from './labels.js';
-import { exceedsRowLimit, tooManyRows } from './rowLimit.js';
+import { countMatches } from './rowLimit.js';
 import { forEachTag } from './tags.js';
 
 const OPENING_LENGTH = 16_384;
@@ -29,13 +29,14 @@ export function isHtmlExport(html) {
   return BARE_LIST.test(opening) && !PAGE_LAYOUT_TAG.test(opening);
 }
 
+export const countHtmlRows = (stream, counter) => countMatches(stream, LISTED_LINK, counter);
+
 /**
- * Steps that add each link of an HTML export to `collector`. Pocket and Instapaper write a list under
+ * Adds each link of an HTML export to `collector`. Pocket and Instapaper write a list under
  * each heading. Browsers nest a <DL> under each folder's heading, and never close <DT>, <DD> or <P>.
  */
-export function* readHtmlExport(html, collector) {
-  if (yield* exceedsRowLimit(html, LISTED_LINK)) throw tooManyRows();
-  const opening = html.slice(0, OPENING_LENGTH);
+export async function readHtmlExport(stream, collector) {
+  const opening = stream.opening.slice(0, OPENING_LENGTH);
   const app =
     APP_TITLE.exec(opening)?.[1]?.toLowerCase() ?? (/<dl/i.test(opening) ? 'browser' : 'unknown');
   const openFolders = [];
@@ -78,7 +79,7 @@ export function* readHtmlExport(html, collector) {
     itemTag = null;
   }
 
-  yield* forEachTag(html, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
+  await forEachTag(stream, 'a|d[ltd]|li|[ou]l|h[1-6]', (tag, source) => {
     if (tag === 'a') addLink(source);
     else if (tag === 'dt' || tag === 'dd' || tag === 'li') itemTag = tag;
     else if (tag === 'dl') openFolder();

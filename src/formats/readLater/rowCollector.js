@@ -1,44 +1,35 @@
-import { MAX_IMPORT_ROWS } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { t } from '../../i18n/index.js';
-import { addressKey, findAddress, resolveAddress } from '../../text/addresses.js';
-import { forEachInSteps } from '../../text/steps.js';
+import { findAddress, resolveAddress } from '../../text/addresses.js';
 import { excerpt } from '../../text/words.js';
 import { distinctTags, readTags, remembering, tidyLabel } from './labels.js';
-import { tooManyRows } from './rowLimit.js';
+import { copyOf, createDistinctList, createPackedList } from './packedList.js';
+import { createRowCounter } from './rowLimit.js';
 import { createDateReader } from './savedDates.js';
-import { findContentReader } from './savedText.js';
 
 const LONGEST_VALUE = 80;
 const UNDECODED = '\uFFFD';
 // Stricter than what can be typed into Add, since a stray cell such as "Node.js" is no address.
 const LACKS_ONLY_SCHEME = /^(?:feed:|www\.|[\w.-]{1,250}\.[a-z]{2,24}\/)\S*$/i;
 
-/**
- * Collects rows as each reader finds them written:
- * - `addFeed(row, { link, title, homeLink, group })`
- * - `addArticle(row, { link, title, date, isArchived, folder, tags })`, which may also have `author`,
- *   `usualDateOrder`, and the fields that findContentReader takes
- * - `addFailure(row, title, fault)`. A feed or an article may be just `{ title, fault }` too
- * - `startPart(name, findCopy)`, before each file of a ZIP, whose rows are numbered from 1 again
- * - `finish()`, the steps that give readImport's result
- */
+/** A collector (see rowLimit.js) whose `finish()` gives the steps to most of readImport's result. */
 export function createRowCollector(dateOrder) {
+  const counter = createRowCounter();
   const dates = createDateReader(dateOrder);
   const tagsOf = remembering(readTags);
-  const feeds = new Map();
-  const articles = new Map();
+  const feeds = createDistinctList(mergeFeed);
+  const articles = createDistinctList(mergeArticle);
   const failed = [];
   // The rows from the first one whose date only the rest of the file can settle.
-  const waiting = [];
-  let currentPart = { name: '' };
-  let count = 0;
+  const waiting = createPackedList();
+  let currentPart = '';
+  let hasTexts = false;
 
   function add(kind, row, entry) {
-    if ((count += 1) > MAX_IMPORT_ROWS) throw tooManyRows();
+    counter.count(1, kind);
     const found = { kind, row, entry, part: currentPart, date: entry.date?.trim() ?? '' };
     const isSettled = dates.note(found.date);
-    if (isSettled && waiting.length === 0) place(found);
+    if (isSettled && waiting.isEmpty()) place(found);
     else waiting.push(found);
   }
 
@@ -54,38 +45,44 @@ export function createRowCollector(dateOrder) {
       const value = describeRow(part, title || url);
       failed.push({ row, value, reason: t('import.roundedDate', { date }) });
     } else if (kind === 'feed') {
-      const feed = { url, title, homeUrl: readAddress(entry.homeLink), group: entry.group };
-      addOrMerge(feeds, feed, mergeFeed);
+      feeds.add({ url, title, homeUrl: readAddress(entry.homeLink), group: entry.group });
     } else {
       const { isArchived, folder, tags, author, usualDateOrder } = entry;
       const savedAt = dates.read({ row, date, usualDateOrder });
       const article = { url, title, savedAt, isArchived, folder, tags: tagsOf(tags) };
-      const readContent = findContentReader(entry, url, part.findCopy);
       if (author?.trim()) article.author = tidyLabel(author);
-      if (readContent) article.readContent = readContent;
-      addOrMerge(articles, article, mergeArticle);
+      articles.add(article);
     }
   }
 
   function* finish() {
-    yield* forEachInSteps(waiting, place);
-    waiting.length = 0;
+    const batches = waiting.batches();
+    for (const [index, unpack] of batches.entries()) {
+      yield index / batches.length;
+      unpack().forEach(place);
+    }
+    const count = counter.total();
     if (failed.length === count) throw new AppError('noUsableRows', failed[0]);
-    const duplicates = count - failed.length - feeds.size - articles.size;
-    return { feeds: [...feeds.values()], articles: [...articles.values()], duplicates, failed };
+    const found = {
+      feeds: feeds.finish().batches.flatMap((unpack) => unpack()),
+      articles: articles.finish(),
+    };
+    const duplicates = count - failed.length - found.feeds.length - found.articles.length;
+    return { ...found, duplicates, failed, hasTexts };
   }
 
   return {
+    ...counter,
     addFeed: (row, entry) => add('feed', row, entry),
     addArticle: (row, entry) => add('article', row, entry),
     addFailure: (row, title, fault) => add('failure', row, { title, fault }),
-    startPart: (name, findCopy) => (currentPart = { name, findCopy }),
-    isEmpty: () => count === 0,
+    addText: () => (hasTexts = true),
+    startPart: ({ name }) => (currentPart = name),
     finish,
   };
 }
 
-function readAddress(link) {
+export function readAddress(link) {
   if (/^https?:/i.test(link)) return resolveAddress(link);
   return LACKS_ONLY_SCHEME.test(link) ? findAddress(link) : null;
 }
@@ -97,14 +94,7 @@ function findFault(link, url) {
 }
 
 function describeRow(part, words) {
-  return [part.name, excerpt(words.trim(), LONGEST_VALUE)].filter(Boolean).join(': ');
-}
-
-function addOrMerge(byAddress, item, merge) {
-  const key = addressKey(item.url);
-  const first = byAddress.get(key);
-  if (first) merge(first, item);
-  else byAddress.set(key, item);
+  return copyOf([part, excerpt(words.trim(), LONGEST_VALUE)].filter(Boolean).join(': '));
 }
 
 function mergeFeed(first, repeat) {
@@ -120,5 +110,4 @@ function mergeArticle(first, repeat) {
   if (repeat.savedAt !== null) first.savedAt = Math.min(first.savedAt ?? Infinity, repeat.savedAt);
   if (repeat.tags.length > 0) first.tags = distinctTags([...first.tags, ...repeat.tags]);
   if (repeat.author) first.author ??= repeat.author;
-  if (repeat.readContent) first.readContent ??= repeat.readContent;
 }

@@ -1,22 +1,42 @@
-import { MAX_IMPORT_ROWS } from '../../config/limits.js';
-import { AppError } from '../../i18n/AppError.js';
+import { MAX_IMPORT_FEEDS, MAX_IMPORT_ROWS } from '../../config/limits.js';
+import { refuseIfMore } from '../shared/refuseIfMore.js';
 
-const MATCHES_PER_STEP = 5000;
-
-export function tooManyRows() {
-  return new AppError('tooManyRows', { most: MAX_IMPORT_ROWS.toLocaleString('en') });
-}
+export const isPastRowLimit = ({ code }) => code === 'tooManyRows' || code === 'tooManyFeeds';
 
 /**
- * Steps that say whether the global `pattern` matches more often than an import may have rows.
- * Counting takes a moment, where reading that many rows takes several seconds.
+ * The least that a collector does, which is to count rows and refuse one too many. Readers call:
+ * - `addFeed(row, { link, title, homeLink, group })`
+ * - `addArticle(row, { link, title, date, isArchived, folder, tags, author?, usualDateOrder? })`
+ * - `addText({ link, text, copyName })`, where `copyName` may name a file that has the text
+ * - `addFailure(row, title, fault)`
+ * - `startPart({ name, findCopy })`, before each file of a ZIP, whose rows are numbered from 1 again
  */
-export function* exceedsRowLimit(text, pattern) {
-  const search = new RegExp(pattern);
-  let count = 0;
-  while (count <= MAX_IMPORT_ROWS && search.test(text)) {
-    if (count % MATCHES_PER_STEP === 0) yield 0;
-    count += 1;
+export function createRowCounter() {
+  let total = 0;
+  let feeds = 0;
+  function count(rows, kind) {
+    refuseIfMore((total += rows), MAX_IMPORT_ROWS, 'tooManyRows');
+    if (kind === 'feed') refuseIfMore((feeds += rows), MAX_IMPORT_FEEDS, 'tooManyFeeds');
   }
-  return count > MAX_IMPORT_ROWS;
+  const countOne = () => count(1);
+  return {
+    count,
+    total: () => total,
+    addFeed: () => count(1, 'feed'),
+    addArticle: countOne,
+    addFailure: countOne,
+    addText() {},
+    startPart() {},
+  };
+}
+
+/** Counts a row of that `kind` for each match of the global `pattern` in a text stream. */
+export function countMatches(stream, pattern, counter, kind) {
+  return stream.forEachPiece((piece, { isLongest }) => {
+    const matches = piece.match(pattern) ?? [];
+    // The last may go on in the next piece.
+    const end = isLongest || matches.length === 0 ? piece.length : piece.lastIndexOf(matches.pop());
+    counter.count(matches.length, kind);
+    return end;
+  });
 }

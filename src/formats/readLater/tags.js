@@ -1,31 +1,39 @@
-const TAGS_PER_STEP = 200;
+import { PIECE_LENGTH } from '../../text/textStream.js';
 
 /**
- * Steps that call `visit(tag, source)` for each opening or closing tag that `names` matches.
+ * Calls `visit(tag, source)` for each opening or closing tag in a text stream that `names` matches.
  * `tag` is like 'a' or '/a', and `source` runs from there to the next such tag, less comments.
  *
  * Exporters often escape nothing. In a tokenizer, one stray quote or a title that mentions
  * <script> swallows the entries after it. Cutting the file up first confines the harm to one entry.
  */
-export function* forEachTag(markup, names, visit) {
+export function forEachTag(stream, names, visit) {
   const tags = new RegExp(String.raw`<(?:(\/?(?:${names}))(?=[\s>])|!--)`, 'gi');
-  const lastCommentEnd = markup.includes('<!--') ? markup.lastIndexOf('-->') : -1;
-  let tag = null;
-  let source = '';
-  let start = 0;
-  let count = 0;
-  for (let found = tags.exec(markup); found; found = tags.exec(markup)) {
-    if ((count += 1) % TAGS_PER_STEP === 0) yield found.index / markup.length;
-    if (!found[1] && found.index > lastCommentEnd) continue;
-    source += markup.slice(start, found.index);
-    if (found[1]) {
+  let mayHaveComments = true;
+
+  return stream.forEachPiece((markup, { isLast, isLongest }) => {
+    let tag = null;
+    let tagStart = 0;
+    let source = '';
+    let start = (tags.lastIndex = 0);
+    for (let found = tags.exec(markup); found; found = tags.exec(markup)) {
+      if (!found[1]) {
+        const commentEnd = mayHaveComments ? markup.indexOf('-->', found.index) : -1;
+        if (commentEnd < 0 && mayHaveComments && !isLongest) return tagStart;
+        if (!(mayHaveComments = commentEnd >= 0)) continue;
+        tags.lastIndex = commentEnd + '-->'.length;
+      }
+      source += markup.slice(start, found.index);
+      start = tags.lastIndex;
+      if (!found[1]) continue;
       if (tag) visit(tag, source);
+      if ((tagStart = found.index) > PIECE_LENGTH) return tagStart;
       tag = found[1].toLowerCase();
       source = '';
-    } else {
-      tags.lastIndex = markup.indexOf('-->', found.index) + '-->'.length;
     }
-    start = tags.lastIndex;
-  }
-  if (tag) visit(tag, source + markup.slice(start));
+    // The last entry may go on in the next piece.
+    if (!isLast && (tagStart > 0 || !isLongest)) return tagStart;
+    if (tag) visit(tag, source + markup.slice(start));
+    return markup.length;
+  });
 }

@@ -2,8 +2,10 @@ import { MAX_IMPORT_BYTES, MAX_PAGE_BYTES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { refuseIfLarger } from '../../text/bytes.js';
 import { decodeText } from '../../text/decoding.js';
-import { forEachInSteps, stepsBetween } from '../../text/steps.js';
-import { listZip, unpackEntry } from '../zip/readZip.js';
+import { forEachInSteps, progressBetween, runStepsYielding } from '../../text/steps.js';
+import { openTextStream } from '../../text/textStream.js';
+import { createEntryReader, listZipFile, unpackFileEntry } from '../zip/readZip.js';
+import { isPastRowLimit } from './rowLimit.js';
 
 const WORKBOOK_PART = /^(?:xl\/|Index\/Tables\/)/;
 const OFFICE_PART = /^(?:\[Content_Types\]\.xml|content\.xml|Index\/Document\.iwa)$/;
@@ -13,62 +15,72 @@ const FEED_LIST = /\.opml$/i;
 // Only the first kind that has saves is read. Beside it, the rest are highlights or history.
 // Omnivore's content folder holds the articles themselves.
 const KINDS_OF_LIST = [/\.[ct]sv$/i, /^(?!(?:.*\/)?content\/).*\.(?:html?|xml)$/i, /\.json$/i];
-const LIMIT_CODES = ['tooManyRows', 'tooDeep'];
+const FAULTS_OF_THE_WHOLE = ['tooDeep', 'damagedZip', 'fileUnreadable'];
 
-/** Steps that pass each export in a ZIP to the steps of `readText(text, collector)`. */
-export function* readZipExport(bytes, collector, readText) {
-  const { lists, pages } = yield* stepsBetween(0, 0, sortEntries(bytes));
+const isFaultOfPart = (error) =>
+  error instanceof AppError && !isPastRowLimit(error) && !FAULTS_OF_THE_WHOLE.includes(error.code);
+
+/**
+ * Resolves to `forEachList(read, collector, onProgress)`, which awaits `read(stream, collector)` for
+ * each export in a ZIP.
+ */
+export async function openZipExport(file, onProgress) {
+  const entries = await listZipFile(file, onProgress);
+  const zip = { file, ...(await runStepsYielding(sortEntries(entries), onProgress)) };
+  return (...args) => forEachList(zip, ...args);
+}
+
+async function forEachList({ file, lists, pages }, read, collector, onProgress) {
   const refusals = [];
   let unpackedSize = 0;
 
   function findCopy(name) {
     const page = pages.get(PAGE_FILE.exec(name)?.[1] ?? name);
-    return page?.size > 0 ? () => unpackPage(bytes, page) : null;
+    return page?.size > 0 && { size: page.size, read: (pause) => unpackPage(file, page, pause) };
   }
 
-  function* readParts(parts) {
+  async function readParts(parts, report) {
     unpackedSize += parts.reduce((sum, { size }) => sum + size, 0);
     refuseIfLarger(unpackedSize, MAX_IMPORT_BYTES);
     const unread = [];
     for (const [index, part] of inOrder(parts).entries()) {
-      const [from, half, to] = [0, 0.5, 1].map((share) => (index + share) / parts.length);
-      const text = decodeText(yield* stepsBetween(from, half, unpackEntry(bytes, part)));
-      collector.startPart(parts.length > 1 ? part.name : '', findCopy);
+      const reportPart = progressBetween(index / parts.length, (index + 1) / parts.length, report);
+      const stream = await openTextStream(await createEntryReader(file, part), reportPart);
+      collector.startPart({ name: parts.length > 1 ? part.name : '', findCopy });
       try {
-        yield* stepsBetween(half, to, readText(text, collector));
+        await read(stream, collector);
       } catch (error) {
-        if (!(error instanceof AppError) || LIMIT_CODES.includes(error.code)) throw error;
+        if (!isFaultOfPart(error)) throw error;
         unread.push({ name: part.name, error });
         refusals.push(error);
       }
-      yield to;
     }
     if (unread.length === parts.length) return;
     for (const { name, error } of unread) {
-      collector.startPart(name);
+      collector.startPart({ name });
       collector.addFailure(1, '', error.message);
     }
   }
 
   for (const kind of KINDS_OF_LIST) {
-    if (collector.isEmpty()) yield* readParts(lists.get(kind));
+    if (collector.total() === 0) await readParts(lists.get(kind), onProgress);
   }
-  yield* stepsBetween(1, 1, readParts(lists.get(FEED_LIST)));
-  if (collector.isEmpty()) {
+  await readParts(lists.get(FEED_LIST), progressBetween(1, 1, onProgress));
+  if (collector.total() === 0) {
     throw refusals.find(({ code }) => code === 'noSavedLinks') ?? new AppError('noExportInZip');
   }
 }
 
-function* sortEntries(bytes) {
+function* sortEntries(entries) {
   const lists = new Map([FEED_LIST, ...KINDS_OF_LIST].map((kind) => [kind, []]));
   const pages = new Map();
   let isOfficeFile = false;
-  yield* forEachInSteps(yield* listZip(bytes), (entry) => {
+  yield* forEachInSteps(entries, (entry) => {
     const { name } = entry;
     if (WORKBOOK_PART.test(name)) throw new AppError('importIsWorkbook');
     isOfficeFile ||= OFFICE_PART.test(name);
     if (HIDDEN_FILE.test(name)) return;
-    lists.forEach((entries, kind) => kind.test(name) && entries.push(entry));
+    lists.forEach((parts, kind) => kind.test(name) && parts.push(entry));
     const pageName = PAGE_FILE.exec(name.slice(name.lastIndexOf('/') + 1))?.[1];
     if (pageName) pages.set(pageName, entry);
   });
@@ -84,7 +96,7 @@ function inOrder(parts) {
     .map(({ part }) => part);
 }
 
-function* unpackPage(bytes, page) {
+async function unpackPage(file, page, pause) {
   refuseIfLarger(page.size, MAX_PAGE_BYTES);
-  return decodeText(yield* stepsBetween(0, 0, unpackEntry(bytes, page)));
+  return decodeText(await unpackFileEntry(file, page, pause));
 }

@@ -1,11 +1,11 @@
-import { AppError } from '../../i18n/AppError.js';
+import { refuseIfMore } from './refuseIfMore.js';
 
 const LONGEST_RUN = 8000;
 
 /** The lines of a text, which is refused if it has more than `most`. A line may end with a "\r". */
 export function splitLines(text, most) {
   const lines = text.trimEnd().split(text.includes('\n') ? '\n' : '\r', most + 1);
-  if (lines.length > most) throw new AppError('tooManyLines', { most: most.toLocaleString('en') });
+  refuseIfMore(lines.length, most, 'tooManyLines');
   return lines;
 }
 

@@ -1,6 +1,6 @@
 import { Outcome } from '../../config/outcomes.js';
 import { textIn } from '../../text/content.js';
-import { isEnglish } from '../../text/language.js';
+import { judgeLanguage } from '../../text/language.js';
 
 const MOST_SAMPLED_BLOCKS = 200;
 
@@ -11,5 +11,5 @@ export function judgeContent(content) {
   const step = Math.ceil(spoken.length / MOST_SAMPLED_BLOCKS);
   const sample = spoken.filter((_, index) => index % step === 0);
   const text = sample.map((block) => textIn(content, block)).join(' ');
-  return isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH;
+  return judgeLanguage(text);
 }

@@ -2,6 +2,7 @@
 import { strFromU8 } from 'fflate';
 import { MAX_ZIP_FILES } from '../../config/formatLimits.js';
 import { AppError } from '../../i18n/AppError.js';
+import { refuseIfMore } from '../shared/refuseIfMore.js';
 
 const END_SIGNATURE = 0x06054b50;
 const ZIP64_END_SIGNATURE = 0x06064b50;
@@ -35,9 +36,7 @@ export function locateDirectory(ending) {
 export function* readDirectory(directory) {
   const entries = [];
   for (let at = 0; uint32(directory, at) === ENTRY_SIGNATURE;) {
-    if (entries.length === MAX_ZIP_FILES) {
-      throw new AppError('tooManyFiles', { most: MAX_ZIP_FILES.toLocaleString('en') });
-    }
+    refuseIfMore(entries.length + 1, MAX_ZIP_FILES, 'tooManyFiles');
     const nameEnd = at + ENTRY_BYTES + uint16(directory, at + 28);
     const extrasEnd = nameEnd + uint16(directory, at + 30);
     const entry = {

@@ -1,6 +1,7 @@
 import { Inflate } from 'fflate';
 import { AppError } from '../../i18n/AppError.js';
-import { runSteps, runStepsYielding } from '../../text/steps.js';
+import { CHUNK_BYTES, joinBytes } from '../../text/bytes.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { ENDING_BYTES, locateDirectory, readDirectory, uint16 } from './directory.js';
 
 const SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
@@ -24,16 +25,36 @@ export function unpackEntry(bytes, entry) {
 }
 
 /** As listZip, for a `file` that is read in parts: `{ size, read(offset, length) }`. */
-export async function listZipFile(file) {
+export async function listZipFile(file, onProgress) {
   const ending = await readPart(file, Math.max(0, file.size - ENDING_BYTES), ENDING_BYTES);
   const { offset, size } = locateDirectory(ending);
-  return runSteps(readDirectory(await readPart(file, offset, size)));
+  return runStepsYielding(readDirectory(await readPart(file, offset, size)), onProgress);
 }
 
 /** As unpackEntry, reading no more of `file` than the entry. */
 export async function unpackFileEntry(file, entry, onProgress) {
-  const start = entry.offset + headerLength(await readPart(file, entry.offset, HEADER_BYTES));
-  return runStepsYielding(unpack(await readPart(file, start, entry.packedSize), entry), onProgress);
+  const packed = await readPart(file, await findData(file, entry), entry.packedSize);
+  return runStepsYielding(unpack(packed, entry), onProgress);
+}
+
+/** As createChunkReader, for an entry that is never held whole. */
+export async function createEntryReader(file, entry) {
+  const start = await findData(file, entry);
+  const unpackNext = createUnpacker(entry);
+  let chunk;
+  let at = 0;
+  return async () => {
+    const inChunk = at % CHUNK_BYTES;
+    if (inChunk === 0)
+      chunk = await readPart(file, start + at, Math.min(CHUNK_BYTES, entry.packedSize - at));
+    const done = Math.min(1, (at += PACKED_BYTES_PER_STEP) / entry.packedSize);
+    const packed = chunk.subarray(inChunk, inChunk + PACKED_BYTES_PER_STEP);
+    return { bytes: unpackNext(packed, done === 1), done };
+  };
+}
+
+async function findData(file, { offset }) {
+  return offset + headerLength(await readPart(file, offset, HEADER_BYTES));
 }
 
 function readPart(file, offset, length) {
@@ -43,28 +64,37 @@ function readPart(file, offset, length) {
 
 const headerLength = (header) => HEADER_BYTES + uint16(header, 26) + uint16(header, 28);
 
-function* unpack(packed, { isPacked, size }) {
-  const bytes = isPacked ? yield* inflate(packed, size) : packed;
-  if (bytes.length !== size) throw new AppError('damagedZip');
+function* unpack(packed, entry) {
+  const unpackNext = createUnpacker(entry);
+  if (!entry.isPacked || packed.length === 0) return unpackNext(packed, true);
+  const bytes = new Uint8Array(entry.size);
+  let filled = 0;
+  for (let at = 0; at < packed.length; at += PACKED_BYTES_PER_STEP) {
+    const end = at + PACKED_BYTES_PER_STEP;
+    const part = unpackNext(packed.subarray(at, end), end >= packed.length);
+    bytes.set(part, filled);
+    filled += part.length;
+    yield at / packed.length;
+  }
   return bytes;
 }
 
-function* inflate(packed, size) {
-  const bytes = new Uint8Array(size);
-  let filled = 0;
-  const stream = new Inflate((chunk) => {
-    // This throws as soon as there is more than the directory claims.
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  });
-  try {
-    for (let at = 0; at < packed.length; at += PACKED_BYTES_PER_STEP) {
-      const end = at + PACKED_BYTES_PER_STEP;
-      stream.push(packed.subarray(at, end), end >= packed.length);
-      yield at / packed.length;
+// Makes a function from each slice of an entry to what it unpacks to. That throws as soon as there
+// is more than the directory claims.
+function createUnpacker({ isPacked, size }) {
+  const parts = [];
+  const inflater = isPacked && new Inflate((part) => parts.push(part));
+  let left = size;
+  return (packed, isLast) => {
+    try {
+      if (inflater && packed.length > 0) inflater.push(packed, isLast);
+      else parts.push(packed);
+    } catch (cause) {
+      throw new AppError('damagedZip', {}, { cause });
     }
-  } catch (cause) {
-    throw new AppError('damagedZip', {}, { cause });
-  }
-  return bytes.subarray(0, filled);
+    const bytes = joinBytes(parts.splice(0));
+    left -= bytes.length;
+    if (left < 0 || (isLast && left > 0)) throw new AppError('damagedZip');
+    return bytes;
+  };
 }

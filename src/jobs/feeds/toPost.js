@@ -11,7 +11,7 @@ import { looksCutOff, promisesMore } from '../../rules/summaries.js';
 import { hostOf, mayFollowLink } from '../../text/addresses.js';
 import { EMPTY_CONTENT } from '../../text/content.js';
 import { fingerprint } from '../../text/fingerprint.js';
-import { isEnglish } from '../../text/language.js';
+import { judgeLanguage } from '../../text/language.js';
 import { excerpt, tidyName } from '../../text/words.js';
 
 /** An entry's body as `{ content, isAggregated, linkedUrl }`. */
@@ -77,7 +77,7 @@ export function* toPost(app, { entry, key }, site, survey) {
   }
   if (isOffSite) return { ...note, outcome: Outcome.PENDING };
   if (!url || isAggregated || (survey.isShared(url) && wordCount > 0))
-    return { ...note, outcome: judgeLanguage(content) };
+    return { ...note, outcome: judgeLanguage(content.text) };
 
   const isIncomplete = isShort
     ? looksCutOff(content, { ...entry, wordCount })
@@ -87,13 +87,11 @@ export function* toPost(app, { entry, key }, site, survey) {
   return Object.assign(note, {
     id: idOfAddress(url),
     kind: ItemKind.POST,
-    outcome: mayHaveMore ? Outcome.PENDING : judgeLanguage(content),
+    outcome: mayHaveMore ? Outcome.PENDING : judgeLanguage(content.text),
     isIncomplete,
     content: isIncomplete ? { ...content, isIncomplete } : content,
   });
 }
-
-const judgeLanguage = ({ text }) => (isEnglish(text) ? Outcome.OK : Outcome.NON_ENGLISH);
 
 /** Whether a feed is a podcast's or a video channel's, with nothing to read. */
 export function* hasOnlyEpisodes(app, site, entries) {

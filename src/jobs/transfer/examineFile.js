@@ -1,9 +1,6 @@
-import { MAX_IMPORT_BYTES } from '../../config/limits.js';
 import { isBackup } from '../../formats/backup/backupFile.js';
 import { detectFormat } from '../../formats/documents.js';
-import { isForImport, readImportSteps, refuseOtherKinds } from '../../formats/readImport.js';
-import { refuseIfLarger } from '../../text/bytes.js';
-import { runStepsYielding } from '../../text/steps.js';
+import { isForImport, readImport } from '../../formats/readImport.js';
 import { addFile } from '../library/addFile.js';
 import { withYielding } from '../yielding.js';
 import { measureBackup, restoreBackup } from './restore.js';
@@ -33,9 +30,7 @@ export async function examineFile(app, file, { dateOrder, onProgress } = {}) {
   const format = findDocumentFormat(opening, { name: file.name });
   if (format) return { kind: 'document', store: () => addFile(app, file, format, report) };
 
-  refuseOtherKinds(opening);
-  refuseIfLarger(file.size, MAX_IMPORT_BYTES);
-  const found = await runStepsYielding(readImportSteps(await file.read(), { dateOrder }), report);
+  const found = await readImport(file, { dateOrder, onProgress: report });
   const size = { sites: found.feeds.length, articles: found.articles.length };
   return { kind: 'import', size, store: () => storeImport(app, found, report) };
 }

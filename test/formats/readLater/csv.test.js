@@ -46,12 +46,12 @@ test.each([
   [
     'wallabag',
     `Title;URL;Content;"MIME Type";"Creation date"\nOwls;${LINK};"<html><a href=""https://example.org/"">a; b</a>";text/html;14/11/2023 22:13:20`,
-    { readContent: expect.any(Function) },
+    { content: expect.objectContaining({ text: expect.any(String) }) },
   ],
   ['a table with no header', `Owls,${LINK},1700000000`, {}],
   ['a table in another language', `Titel;Adresse;Datum\nOwls;${LINK};14.11.2023 22:13:20`, {}],
-])('reads %s', (_, csv, rest) => {
-  expect(read(csv)).toEqual({
+])('reads %s', async (_, csv, rest) => {
+  expect(await read(csv)).toEqual({
     feeds: [],
     articles: [article('owls', 'Owls', SAVED, rest)],
     duplicates: 0,
@@ -85,8 +85,8 @@ describe('a table as people save it', () => {
       'empty rows': `${clean.replaceAll('\n', '\n \n,,,,\n')}\n\n`,
       'a repeated header': write([rows[0], rows[1], rows[0], rows[2]]),
     }),
-  )('with %s', (_, file) => {
-    expect(read(file)).toMatchObject({
+  )('with %s', async (_, file) => {
+    expect(await read(file)).toMatchObject({
       articles: [
         article('1,2', 'Owls, "barn"; café', SAVED),
         article('wrens', 'Wrens', null, { isArchived: true, tags: ['a', 'b'] }),
@@ -104,29 +104,34 @@ test.each([
   'barn owls, night, night',
   '["barn owls","night"]',
   "['barn owls', 'night']",
-])('reads the tags in %s', (tags) => {
-  expect(read(Papa.unparse([{ url: LINK, tags }])).articles[0].tags).toEqual([
+])('reads the tags in %s', async (tags) => {
+  expect((await read(Papa.unparse([{ url: LINK, tags }]))).articles[0].tags).toEqual([
     'barn owls',
     'night',
   ]);
 });
 
-test.each(['\n', '\r\n', '\r'])('cells of many lines survive in a long file with %j', (newline) => {
-  const rows = Array.from({ length: 300 }, (_, index) => ({
-    url: `${LINK}/${index}`,
-    note: `a, "b"${newline}`.repeat(index === 7 ? 20_000 : 50),
-    title: `Owl ${index}`,
-  }));
-  expect(titlesOf(read(Papa.unparse(rows, { newline })))).toEqual(rows.map(({ title }) => title));
-});
+test.each(['\n', '\r\n', '\r'])(
+  'cells of many lines survive in a long file with %j',
+  async (newline) => {
+    const rows = Array.from({ length: 300 }, (_, index) => ({
+      url: `${LINK}/${index}`,
+      note: `a, "b"${newline}`.repeat(index === 7 ? 20_000 : 50),
+      title: `Owl ${index}`,
+    }));
+    expect(titlesOf(await read(Papa.unparse(rows, { newline })))).toEqual(
+      rows.map(({ title }) => title),
+    );
+  },
+);
 
-test('reads a plain list of links, commas and all', () => {
-  const { articles } = read('https://example.com/a,b\nhttps://example.com/c\nexample.com/d');
+test('reads a plain list of links, commas and all', async () => {
+  const { articles } = await read('https://example.com/a,b\nhttps://example.com/c\nexample.com/d');
   expect(articles).toEqual([article('a,b', ''), article('c', ''), article('d', '')]);
 });
 
-test('merges repeats into the first, with the earliest date', () => {
-  const result = read(`url,title,folder,timestamp
+test('merges repeats into the first, with the earliest date', async () => {
+  const result = await read(`url,title,folder,timestamp
 ${LINK},${LINK},Unread,1800000000
 http://www.example.com/owls/?utm_source=x,Owls,Birds,1700000000
 ${LINK}#top,Other,Archive,`);
@@ -136,8 +141,8 @@ ${LINK}#top,Other,Archive,`);
   expect(result.duplicates).toBe(2);
 });
 
-test('lists each failed row by its place in the file', () => {
-  const result = read(`title,url,time_added
+test('lists each failed row by its place in the file', async () => {
+  const result = await read(`title,url,time_added
 
 Note,,1700000000
 Tool,javascript:open('https://example.com/'),1700000000
@@ -174,14 +179,14 @@ describe('a quote that is never closed', () => {
       ['"A" list', '"B', '"C', '"D', 'E'],
       ['"A" list', '"B', '"C', '"D', 'E'],
     ],
-  ])('swallows none of %j', (written, titles) => {
-    const result = read(table(written));
+  ])('swallows none of %j', async (written, titles) => {
+    const result = await read(table(written));
     expect(titlesOf(result)).toEqual(titles);
     expect(result.failed).toEqual([]);
   });
 
-  test('fails its own row when the cells can’t be told apart', () => {
-    const result = read(`${table(['"A, B', 'C'])}\nCut,"https://example.com/cu`);
+  test('fails its own row when the cells can’t be told apart', async () => {
+    const result = await read(`${table(['"A, B', 'C'])}\nCut,"https://example.com/cu`);
     expect(titlesOf(result)).toEqual(['C']);
     expect(result.failed).toMatchObject(
       [2, 4].map((row) => ({ row, reason: t('import.unclosedQuote') })),

@@ -21,8 +21,8 @@ const BROWSER = bookmarks(`<DL><p>
   <DT><A HREF="https://example.com/done" TAGS="a>b,linkding:archived">Done</A>
 </DL><p>`);
 
-test('reads a browser’s bookmarks into their innermost folders', () => {
-  expect(read(BROWSER)).toMatchObject({
+test('reads a browser’s bookmarks into their innermost folders', async () => {
+  expect(await read(BROWSER)).toMatchObject({
     articles: [
       article('a?b=1&copy=2&d=3', 'Q & A', SAVED),
       article('owls', 'Owls', SAVED, { folder: 'Night' }),
@@ -33,34 +33,34 @@ test('reads a browser’s bookmarks into their innermost folders', () => {
   });
 });
 
-test('Safari’s root and Reading List are no folders', () => {
+test('Safari’s root and Reading List are no folders', async () => {
   const file = bookmarks(`<DT><A HREF="https://example.com/a">A</A>
     <DT><H3 id="com.apple.ReadingList">Leseliste</H3><DL><DT><A HREF="https://example.com/b">B</A></DL>`);
-  expect(read(file).articles).toEqual([article('a', 'A'), article('b', 'B')]);
+  expect((await read(file)).articles).toEqual([article('a', 'A'), article('b', 'B')]);
 });
 
-test('reads Pocket’s two lists', () => {
+test('reads Pocket’s two lists', async () => {
   const file = `<html><title>Pocket Export</title>
     <h1>Unread</h1><ul><li><a href="https://example.com/a" time_added="1700000000">https://example.com/a</a></li></ul>
     <h1>Read Archive</h1><ul><li><a href="https://example.com/b" time_added="1700000000">B</a></li></ul>`;
-  expect(read(file).articles).toEqual([
+  expect((await read(file)).articles).toEqual([
     article('a', '', SAVED),
     article('b', 'B', SAVED, { isArchived: true }),
   ]);
 });
 
-test('reads Instapaper’s folders, past titles that weren’t escaped', () => {
+test('reads Instapaper’s folders, past titles that weren’t escaped', async () => {
   const file = `<html><title>Instapaper: Export</title>
     <h1>Starred</h1><ol><li><a href="https://example.com/a">Using <script> and <!-- well</a></ol>
     <h1>Birds</h1><ol><li><a href="https://example.com/b">B</a></ol>`;
-  expect(read(file).articles).toEqual([
+  expect((await read(file)).articles).toEqual([
     article('a', 'Using <script> and <!-- well'),
     article('b', 'B', null, { folder: 'Birds' }),
   ]);
 });
 
-test('a link with an unclosed quote fails alone', () => {
-  const { articles, failed } = read(
+test('a link with an unclosed quote fails alone', async () => {
+  const { articles, failed } = await read(
     bookmarks(`<DT><A HREF="https://example.com/a ADD_DATE="1700000000">A</A>
       <DT><A HREF="https://example.com/b">B</A>
       <DT><A HREF="https://example.com/cu`),
@@ -69,10 +69,10 @@ test('a link with an unclosed quote fails alone', () => {
   expect(failed).toMatchObject([{ row: 1 }, { row: 3 }]);
 });
 
-test('only folders count as nesting', () => {
+test('only folders count as nesting', async () => {
   const link = '<DT><A HREF="https://example.com/a">A</A><p>';
-  expect(read(bookmarks(link.repeat(MAX_NESTING + 1))).duplicates).toBe(MAX_NESTING);
-  expect(refusalOf(bookmarks('<DL>'.repeat(MAX_NESTING + 1) + link)).code).toBe('tooDeep');
+  expect((await read(bookmarks(link.repeat(MAX_NESTING + 1)))).duplicates).toBe(MAX_NESTING);
+  expect((await refusalOf(bookmarks('<DL>'.repeat(MAX_NESTING + 1) + link))).code).toBe('tooDeep');
 });
 
 test('gives a result or a refusal however it is damaged', () =>

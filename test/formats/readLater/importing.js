@@ -1,14 +1,13 @@
-import { readImport } from '../../../src/formats/readImport.js';
-import { runSteps } from '../../../src/text/steps.js';
+import { readWholeImport } from '../../support/transfer.js';
 
 export const bytesOf = (file) => (typeof file === 'string' ? new TextEncoder().encode(file) : file);
 
-export const read = (file, options) => readImport(bytesOf(file), options);
+export const read = (file, options) => readWholeImport(bytesOf(file), options);
 
 /** The error that `file` is refused with. */
-export function refusalOf(file) {
+export async function refusalOf(file) {
   try {
-    read(file);
+    await read(file);
   } catch (error) {
     return error;
   }
@@ -28,4 +27,4 @@ export function article(path, title, saved, rest) {
   };
 }
 
-export const savedTextOf = ({ readContent }) => readContent && runSteps(readContent()).text;
+export const savedTextOf = ({ content }) => content?.text;

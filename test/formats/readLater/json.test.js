@@ -23,7 +23,7 @@ test.each([
   [
     'wallabag',
     [WALLABAG],
-    { isArchived: true, tags, author: 'Ann Alder', readContent: expect.any(Function) },
+    { isArchived: true, tags, author: 'Ann Alder', content: expect.any(Object) },
   ],
   [
     'Pinboard',
@@ -81,8 +81,8 @@ test.each([
     { folder: 'Birds' },
   ],
   ['one save', { url, title, time: SAVED }, {}],
-])('reads %s', (_, value, rest) => {
-  expect(readJson(value)).toEqual({
+])('reads %s', async (_, value, rest) => {
+  expect(await readJson(value)).toEqual({
     feeds: [],
     articles: [article('owls', title, SAVED, rest)],
     duplicates: 0,
@@ -90,18 +90,18 @@ test.each([
   });
 });
 
-test('reads an object on each line', () => {
-  expect(read(`{"url":"${url}"}\n{"url":"${url}/2"}\n`).articles).toHaveLength(2);
+test('reads an object on each line', async () => {
+  expect((await read(`{"url":"${url}"}\n{"url":"${url}/2"}\n`)).articles).toHaveLength(2);
 });
 
-test('keeps markup and plain text, but not wallabag’s notice of failure', () => {
+test('keeps markup and plain text, but not wallabag’s notice of failure', async () => {
   const texts = [
     '<p>Owls &amp; wrens.</p>',
     'Owls hunt.\nWrens sing.',
     "wallabag can't retrieve contents for this article.",
     '',
   ];
-  const { articles } = readJson(
+  const { articles } = await readJson(
     texts.map((content, index) => ({ url: `${url}/${index}`, content })),
   );
   expect(articles.map(savedTextOf)).toEqual([
@@ -112,33 +112,31 @@ test('keeps markup and plain text, but not wallabag’s notice of failure', () =
   ]);
 });
 
-test('lists the entries it can’t use', () => {
+test('lists the entries it can’t use', async () => {
   expect(
-    readJson([{ title: 'Note' }, null, { title: 'Blank', url: null }, { url }]).failed,
+    (await readJson([{ title: 'Note' }, null, { title: 'Blank', url: null }, { url }])).failed,
   ).toEqual([
     { row: 1, value: 'Note', reason: t('import.noAddress') },
     { row: 2, value: 'Blank', reason: t('import.noAddress') },
   ]);
 });
 
-test('in a long list whose inner objects start like the saves, each keeps its own text', () => {
+test('in a long list whose inner objects start like the saves, each keeps its own text', async () => {
   const saves = Array.from({ length: 2000 }, (_, id) => ({
     id,
     url: `${url}/${id}`,
     content: `Owl number ${id} said {"id"}.`,
     tags: [{ id: 1, label: 'birds' }],
   }));
-  expect(read(JSON.stringify(saves)).articles.map(savedTextOf)).toEqual(
+  expect((await read(JSON.stringify(saves))).articles.map(savedTextOf)).toEqual(
     saves.map(({ content }) => content),
   );
 });
 
-test('refuses nesting past the limit', () => {
+test('refuses nesting past the limit', async () => {
   const depth = MAX_NESTING + 2;
-  expect(refusalOf(`${'{"a":'.repeat(depth)}1${'}'.repeat(depth)}`).code).toBe('tooDeep');
+  expect((await refusalOf(`${'{"a":'.repeat(depth)}1${'}'.repeat(depth)}`)).code).toBe('tooDeep');
 });
 
 test('gives a result or a refusal however it is damaged', () =>
-  expectResultOrRefusal(bytesOf(JSON.stringify([WALLABAG, WALLABAG])), (bytes) =>
-    read(bytes).articles.map(savedTextOf),
-  ));
+  expectResultOrRefusal(bytesOf(JSON.stringify([WALLABAG, WALLABAG])), read));

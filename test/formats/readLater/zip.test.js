@@ -16,30 +16,30 @@ const POCKET = zip({
   'content_1.html': '<html><p>A saved article</p></html>',
 });
 
-test('reads every part in order, and names the part of a failed row', () => {
-  expect(read(POCKET)).toMatchObject({
+test('reads every part in order, and names the part of a failed row', async () => {
+  expect(await read(POCKET)).toMatchObject({
     articles: [{ title: 'A' }, { title: 'B' }, { title: 'C' }],
     duplicates: 1,
     failed: [{ row: 4, value: 'part_000001.csv: Note' }],
   });
 });
 
-test('reads a ZIP that was written as a stream', () => {
+test('reads a ZIP that was written as a stream', async () => {
   const chunks = [];
   const stream = new Zip((_, chunk) => chunks.push(chunk));
   const file = new ZipDeflate('part_000000.csv');
   stream.add(file);
   file.push(bytesOf(part('A')), true);
   stream.end();
-  expect(read(Buffer.concat(chunks)).articles).toMatchObject([{ title: 'A' }]);
+  expect((await read(Buffer.concat(chunks))).articles).toMatchObject([{ title: 'A' }]);
 });
 
-test('reads Omnivore’s lists in order, with the text of each article', () => {
+test('reads Omnivore’s lists in order, with the text of each article', async () => {
   const list = (slug, state) =>
     JSON.stringify([
       { slug, title: slug, description: 'About', url: `https://example.com/${slug}`, state },
     ]);
-  const { articles, failed } = read(
+  const { articles, failed } = await read(
     zip({
       'metadata_100_to_120.json': list('wrens', 'Active'),
       'metadata_20_to_40.json': list('owls', 'Archived'),
@@ -55,16 +55,16 @@ test('reads Omnivore’s lists in order, with the text of each article', () => {
   expect(failed).toEqual([]);
 });
 
-test('a browser’s history is not imported with its bookmarks', () => {
+test('a browser’s history is not imported with its bookmarks', async () => {
   const file = zip({
     'Bookmarks.html': '<dl><dt><a href="https://example.com/a">A</a></dl>',
     'History.json': '{"history": [{"url": "https://example.com/b"}]}',
   });
-  expect(read(file).articles).toMatchObject([{ title: 'A' }]);
+  expect((await read(file)).articles).toMatchObject([{ title: 'A' }]);
 });
 
-test('lists a part that can’t be read, and keeps the others', () => {
-  expect(read(zip({ 'a.csv': 'tag,uses\nbirds,3', 'b.csv': part('B') }))).toMatchObject({
+test('lists a part that can’t be read, and keeps the others', async () => {
+  expect(await read(zip({ 'a.csv': 'tag,uses\nbirds,3', 'b.csv': part('B') }))).toMatchObject({
     articles: [{ title: 'B' }],
     failed: [{ value: 'a.csv', reason: t('error.noLinkColumn') }],
   });
@@ -91,8 +91,8 @@ test.each([
     claimingSize(zip({ 'a.csv': part('A') }, { level: 0 }), MAX_IMPORT_BYTES + 1),
     'tooLarge',
   ],
-])('refuses %s', (_, file, code) => {
-  expect(refusalOf(file).code).toBe(code);
+])('refuses %s', async (_, file, code) => {
+  expect((await refusalOf(file)).code).toBe(code);
 });
 
 test('gives a result or a refusal however it is damaged', () =>
