@@ -34,7 +34,7 @@ export function createBrowserFiles() {
     },
     async share(name, type, fill) {
       const pieces = [];
-      await fill(async (text) => void pieces.push(text));
+      await fill(async (text) => void pieces.push(new Blob([text])));
       const href = URL.createObjectURL(new Blob(pieces, { type }));
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },

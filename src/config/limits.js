@@ -4,6 +4,8 @@ export const MEGABYTE = 1024 * 1024;
 
 // Input past one of these is refused. Each is well above what people really bring.
 export const MAX_FEED_BYTES = 20 * MEGABYTE;
+export const MAX_FEED_ENTRIES = 10_000;
+export const MAX_FEED_ELEMENTS = 200_000;
 export const MAX_PAGE_BYTES = 10 * MEGABYTE;
 export const MAX_PDF_BYTES = 100 * MEGABYTE;
 export const MAX_PDF_PAGES = 2000;

@@ -1,14 +1,8 @@
-import { LIST, selectFor } from './statements.js';
-
 // An alias is something else that an item is known by: the key of an address that redirects to it,
 // or the id of an item that turned out to be the same story.
 
 export function writeAlias(db, alias, itemId) {
   return db.run('INSERT OR REPLACE INTO aliases VALUES (?, ?)', [alias, itemId]);
-}
-
-export function listAliasesOf(db, itemIds) {
-  return selectFor(db, `SELECT alias, itemId FROM aliases WHERE itemId IN ${LIST}`, itemIds);
 }
 
 /** Points all that refers to one item at another. */

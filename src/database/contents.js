@@ -27,25 +27,20 @@ function toRow(id, content) {
   return [id, text, JSON.stringify(structure)];
 }
 
-// Frozen, since callers share it, and since the store would otherwise freeze it block by block.
-function toContent({ text, structure, isIncomplete }) {
-  const content = structure ? unpackContent(JSON.parse(structure)) : plainContent(text);
-  return Object.freeze({ ...content, text, isIncomplete: isIncomplete === 1 });
-}
-
-/** Reads the content of `ids` at once, and returns a function from an id to its content. */
-export async function readContents(db, ids) {
-  const rows = await selectFor(
-    db,
-    `SELECT id, text, structure, isIncomplete FROM contents JOIN items USING (id) WHERE id IN ${LIST}`,
-    ids,
-  );
-  const byId = new Map(rows.map((row) => [row.id, toContent(row)]));
-  return (id) => byId.get(id) ?? EMPTY_CONTENT;
+/** The packed content that these columns hold. */
+export function toPackedContent(text, structure, isIncomplete) {
+  const packed = structure ? JSON.parse(structure) : packContent(plainContent(text));
+  return Object.assign(packed, { text, isIncomplete: isIncomplete === 1 });
 }
 
 export async function readContent(db, id) {
-  return (await readContents(db, [id]))(id);
+  const row = await db.first(
+    'SELECT text, structure, isIncomplete FROM contents JOIN items USING (id) WHERE id = ?',
+    [id],
+  );
+  if (!row) return EMPTY_CONTENT;
+  // Frozen, since callers share it, and since the store would otherwise freeze it block by block.
+  return Object.freeze(unpackContent(toPackedContent(row.text, row.structure, row.isIncomplete)));
 }
 
 /** Takes anything with an `id` and a `content`. Content that is already stored stays. */

@@ -70,7 +70,7 @@ export async function lookUpAddresses(db, urls) {
 const searchTextOf = ({ title, siteName, url, author, tags }) =>
   searchForm(`${title} ${siteName} ${url ?? ''} ${author ?? ''} ${tags ?? ''}`);
 
-const STORED_AS_GIVEN = [
+export const STORED_AS_GIVEN = [
   'id',
   'kind',
   'url',
@@ -144,18 +144,6 @@ export function listUnusedItems(db) {
 /** Their content, place and listings go with them. */
 export function deleteItems(db, ids) {
   return db.run(`DELETE FROM items WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
-}
-
-/** Every item's id, in the order that they arrived, in groups of about `words` words of text. */
-export async function groupAllItems(db, words) {
-  // The 100 stands for the rest of an item's record.
-  const rows = await db.all(
-    `SELECT json_group_array(id ORDER BY sequence) AS ids FROM (
-       SELECT id, sequence, sum(wordCount + 100) OVER (ORDER BY sequence) / ${words} AS part
-       FROM items)
-     GROUP BY part ORDER BY part`,
-  );
-  return rows.map(({ ids }) => JSON.parse(ids));
 }
 
 /** The items that a site lists or once listed, and that go by its name. */

@@ -1,6 +1,9 @@
-export async function readSeenKeys(db, siteId) {
-  const row = await db.first('SELECT keys FROM seenEntries WHERE siteId = ?', [siteId]);
-  return row ? JSON.parse(row.keys) : [];
+import { LIST, selectFor } from './statements.js';
+
+/** Reads the keys of `siteIds` at once, and returns a function from a site's id to its own. */
+export async function readSeenKeys(db, siteIds) {
+  const rows = await selectFor(db, `SELECT * FROM seenEntries WHERE siteId IN ${LIST}`, siteIds);
+  return (id) => JSON.parse(rows.find(({ siteId }) => siteId === id)?.keys ?? '[]');
 }
 
 export function writeSeenKeys(db, siteId, keys) {

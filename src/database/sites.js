@@ -24,6 +24,11 @@ export function updateSite(db, id, fields) {
   return updateRows(db, 'sites', [id], fields);
 }
 
+/** Stores what a check of `site` found, unless the site has had a new address since. */
+export function updateCheckedSite(db, { id, feedUrl }, fields) {
+  return updateRows(db, 'sites', [id], fields, { feedUrl });
+}
+
 /** Its posts go with it. */
 export function deleteSite(db, id) {
   return db.run('DELETE FROM sites WHERE id = ?', [id]);

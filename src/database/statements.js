@@ -28,12 +28,17 @@ export async function insertRows(db, table, rows, defaults = {}) {
   return inserted;
 }
 
-/** Sets `fields` on the rows with these `ids`. Their names come from our code, never from input. */
-export function updateRows(db, table, ids, fields) {
-  const assignments = Object.keys(fields).map((column) => `${column} = ?`);
-  return db.run(`UPDATE ${table} SET ${assignments} WHERE id IN ${LIST}`, [
+/**
+ * Sets `fields` on the rows with these `ids`, where they still have the `expected` values. The names
+ * come from our code, never from input.
+ */
+export function updateRows(db, table, ids, fields, expected = {}) {
+  const equations = (values) => Object.keys(values).map((column) => `${column} = ?`);
+  const conditions = [`id IN ${LIST}`, ...equations(expected)].join(' AND ');
+  return db.run(`UPDATE ${table} SET ${equations(fields)} WHERE ${conditions}`, [
     ...Object.values(fields),
     JSON.stringify(ids),
+    ...Object.values(expected),
   ]);
 }
 

@@ -1,10 +1,11 @@
-import { REQUEST_TIMEOUT } from '../config/limits.js';
+import { MEGABYTE, REQUEST_TIMEOUT } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { mayFollowLink, resolveAddress } from '../text/addresses.js';
-import { joinBytes, refuseIfLarger } from '../text/bytes.js';
+import { GrowingBytes, refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
 
 const USER_AGENT = 'Mozilla/5.0 (compatible; Earleaf)';
+const LARGEST_COPIED = 2 * MEGABYTE;
 
 /**
  * Http
@@ -99,26 +100,30 @@ function watchProgress(clock, { timeLimit, signal }) {
 async function readBody({ body, headers }, contentType, { maxBytes, openingBytes = 0 }, watch) {
   const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
   const reader = body.getReader();
-  const chunks = [];
-  let size = 0;
+  let cap = 0;
+  // A large body gets all the room it may need, which costs nothing until it is filled.
+  const received = new GrowingBytes((length) => {
+    if (length <= promised && promised <= cap) return promised;
+    return length > LARGEST_COPIED ? cap + MEGABYTE : 2 * length;
+  });
   let failure = null;
   let isDone = false;
 
   async function readUpTo(wanted) {
-    while (!isDone && size < wanted) {
+    while (!isDone && received.length < wanted) {
       const { value } = await watch.next(reader.read()).catch((error) => (failure = error));
       isDone = !value;
-      if (value) chunks.push(value);
-      size += value?.length ?? 0;
+      if (value) received.write(value);
     }
   }
 
   await readUpTo(openingBytes);
-  const cap = maxBytes(contentType, joinBytes(chunks));
+  cap = maxBytes(contentType, received.written());
   refuseIfLarger(promised, cap);
   await readUpTo(cap + 1);
-  refuseIfLarger(size, cap);
-  if (failure && size === 0) throw failure;
+  const bytes = received.written();
+  refuseIfLarger(bytes.length, cap);
+  if (failure && bytes.length === 0) throw failure;
   // Android can report a dropped download as a finished one.
-  return { bytes: joinBytes(chunks), isCutShort: failure !== null || size < promised };
+  return { bytes, isCutShort: failure !== null || bytes.length < promised };
 }

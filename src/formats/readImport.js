@@ -11,11 +11,12 @@ import { countCsvRows, readCsvExport } from './readLater/csvExport.js';
 import { countHtmlRows, isHtmlExport, readHtmlExport } from './readLater/htmlExport.js';
 import { countJsonRows, readJsonExport } from './readLater/jsonExport.js';
 import { createRowCollector } from './readLater/rowCollector.js';
-import { createRowCounter, isPastRowLimit } from './readLater/rowLimit.js';
+import { createRowCounter } from './readLater/rowLimit.js';
 import { forEachSavedText } from './readLater/savedText.js';
 import { openZipExport } from './readLater/zipExport.js';
 import { isZip } from './zip/readZip.js';
 
+const CHUNK_BYTES = 32_768;
 const OPENING_LENGTH = 8192;
 const FIRST_KNOWN_TAG = /<(?:(opml|outline)|((?:\w+:)?(?:rss|feed|rdf))|html|dl|a)[\s>]/i;
 const JSON_START = /^(?:\{\s*["}]|\[\s*[{\]](?!\(| \w))/;
@@ -55,7 +56,7 @@ async function openExport(file, onProgress) {
   refuseIfLarger(file.size, MAX_IMPORT_BYTES);
   if (isZip(opening)) return openZipExport(file, onProgress);
   return async (read, collector, report) =>
-    read(await openTextStream(createChunkReader(file), report), collector);
+    read(await openTextStream(createChunkReader(file, CHUNK_BYTES), report), collector);
 }
 
 // Counting takes a moment, where reading that many rows takes several seconds.
@@ -64,7 +65,7 @@ async function refuseTooManyRows(forEachList, onProgress) {
     await forEachList(readList('count'), createRowCounter(), onProgress);
   } catch (error) {
     // Any other refusal is for the reading to make, since the count is only rough.
-    if (!(error instanceof AppError) || isPastRowLimit(error)) throw error;
+    if (!(error instanceof AppError) || error.code.startsWith('tooMany')) throw error;
   }
 }
 

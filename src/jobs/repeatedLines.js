@@ -7,6 +7,7 @@ import { loadItem, replaceContent } from './content.js';
  * function that takes those lines out of what is spoken of a content.
  */
 export async function learnRepeatedLines(app, url, items) {
+  if (items.length === 0) return (content) => content;
   const remembered = await readSiteLines(app.db, url);
   const posts = rememberLines(remembered, items);
   await writeSiteLines(app.db, url, posts);

@@ -18,12 +18,17 @@ export function createQueue(context, itemPlayer) {
   // Changes take turns, since each waits on the database between reading the queue and writing it.
   const inTurn = pLimit(1);
   let pauses = 0;
+  let isUnstored = false;
 
   playback.subscribe((state, previous) => {
     const { item, isStarted, upNext, status, playedOn } = state;
     const today = (isActive(state) || isActive(previous)) && dayOf(app.clock.now());
     const hasNewItems = item?.id !== previous.item?.id || upNext !== previous.upNext;
-    if (hasNewItems || isStarted !== previous.isStarted || playedOn !== previous.playedOn) {
+    isUnstored ||=
+      hasNewItems || isStarted !== previous.isStarted || playedOn !== previous.playedOn;
+    // The item that is starting has first call on the database.
+    if (isUnstored && (status !== 'loading' || state.isFetching)) {
+      isUnstored = false;
       writeQueue(app.db, { entries: entriesOf(state), isStarted, playedOn }).catch(onError);
     }
     if (status === 'playing' && (hasNewItems || previous.status !== 'playing')) {

@@ -16,7 +16,8 @@ const ENOUGH_WORDS = 200;
 export function createReadAhead({ app, playback, onError }) {
   const { db, clock } = app;
   let ahead = { items: [] };
-  let latestRead = 0;
+  let isReading = false;
+  let isStale = false;
   const held = (id) => ahead.items.find((item) => item.id === id);
 
   async function read(ids) {
@@ -33,14 +34,22 @@ export function createReadAhead({ app, playback, onError }) {
     return { items, entitlement: items.length > 0 && (await readEntitlement(db)) };
   }
 
+  // Changes that come during a read share the next one, so that reads can't pile up.
   async function update() {
-    const { status, upNext } = playback.state;
-    // The item that is starting has first call on the database.
-    if (status === 'loading') return;
-    const thisRead = (latestRead += 1);
-    const wanted = status === 'playing' ? upNext.slice(0, MOST_ITEMS) : [];
-    const found = await read(wanted.map(({ id }) => id));
-    if (thisRead === latestRead) ahead = found;
+    isStale = true;
+    if (isReading) return;
+    isReading = true;
+    try {
+      // The item that is starting has first call on the database.
+      while (isStale && playback.state.status !== 'loading') {
+        isStale = false;
+        const { status, upNext } = playback.state;
+        const wanted = status === 'playing' ? upNext.slice(0, MOST_ITEMS) : [];
+        ahead = await read(wanted.map(({ id }) => id));
+      }
+    } finally {
+      isReading = false;
+    }
   }
 
   playback.subscribe(({ status, upNext }, previous) => {

@@ -1,7 +1,7 @@
 import { MEGABYTE } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 
-export const CHUNK_BYTES = MEGABYTE / 4;
+const BYTES_PER_READ = MEGABYTE / 4;
 
 export function refuseIfLarger(size, maxBytes) {
   if (size > maxBytes) throw new AppError('tooLarge', { megabytes: maxBytes / MEGABYTE });
@@ -18,12 +18,43 @@ export function joinBytes(parts) {
   return joined;
 }
 
-/** Makes a function that resolves to the next `bytes` of a file, and the fraction that is `done`. */
-export function createChunkReader(file) {
-  let offset = 0;
+/**
+ * Makes a function that resolves to the next `bytes` of a file, or of the `size` bytes from `start`,
+ * and the fraction that is `done`. `chunkBytes` is a power of two.
+ */
+export function createChunkReader(file, chunkBytes, { start = 0, size = file.size } = {}) {
+  let held;
+  let at = 0;
   return async () => {
-    const bytes = await file.read(offset, CHUNK_BYTES);
-    offset += CHUNK_BYTES;
-    return { bytes, done: Math.min(1, offset / file.size) };
+    const from = at % BYTES_PER_READ;
+    if (from === 0) held = await file.read(start + at, Math.min(BYTES_PER_READ, size - at));
+    at += chunkBytes;
+    return { bytes: held.subarray(from, from + chunkBytes), done: Math.min(1, at / size) };
   };
+}
+
+/** Bytes that grow. When they need more room, they take `roomFor(length)`. */
+export class GrowingBytes {
+  constructor(roomFor = (length) => length * 1.5) {
+    this.roomFor = roomFor;
+    this.bytes = new Uint8Array(0);
+    this.length = 0;
+  }
+
+  write(part) {
+    const length = this.length + part.length;
+    if (length > this.bytes.length) {
+      const grown = new Uint8Array(
+        this.length > 0 ? Math.max(length, this.roomFor(length)) : length,
+      );
+      grown.set(this.bytes);
+      this.bytes = grown;
+    }
+    this.bytes.set(part, this.length);
+    this.length = length;
+  }
+
+  written() {
+    return this.bytes.subarray(0, this.length);
+  }
 }

@@ -43,16 +43,16 @@ export const BLOCK_GAP = '\n\n';
 export function buildContent(parts, facts) {
   const blocks = [];
   const ranges = [];
-  const texts = [];
+  let whole = '';
   let end = 0;
   for (const { text, ranges: ownRanges, ...block } of parts) {
     const start = text && end > 0 ? end + BLOCK_GAP.length : end;
     end = start + text.length;
-    if (text) texts.push(text);
+    if (text) whole += whole ? BLOCK_GAP + text : text;
     blocks.push({ isSpoken: SPOKEN_TYPES.includes(block.type), ...block, start, end });
     ownRanges?.forEach((range) => ranges.push(shifted(range, start)));
   }
-  return { ...EMPTY_CONTENT, ...facts, text: texts.join(BLOCK_GAP), blocks, ranges };
+  return { ...EMPTY_CONTENT, ...facts, text: whole, blocks, ranges };
 }
 
 const shifted = (range, by) => ({ ...range, start: range.start + by, end: range.end + by });

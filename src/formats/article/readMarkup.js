@@ -1,3 +1,5 @@
+import { MAX_PAGE_BYTES } from '../../config/limits.js';
+import { refuseIfLarger } from '../../text/bytes.js';
 import { runSteps } from '../../text/steps.js';
 import { isBlock, textOf } from '../markup/blocks.js';
 import { readOutline } from '../markup/outline.js';
@@ -25,6 +27,7 @@ export function* readMarkupSteps(html, baseUrl, options = {}) {
   const { isWhole = false, onAnchor } = options;
   const roles = isWhole ? DOCUMENT_ROLES : createPageRoles();
   const outline = yield* readOutline(html, { roles, isWhole, keepsAnchors: Boolean(onAnchor) });
+  refuseIfLarger(outline.size, MAX_PAGE_BYTES);
   const { root, blocks } = outline;
   let shown = yield* shownBlocks(outline, { box: root, first: 0, end: blocks.length }, { isWhole });
   if (!isWhole) {

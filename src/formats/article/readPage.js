@@ -4,6 +4,7 @@ import { hostOf } from '../../text/addresses.js';
 import { runSteps } from '../../text/steps.js';
 import { WALKED, withoutProgress } from '../markup/eachInSteps.js';
 import { readOutline } from '../markup/outline.js';
+import { isFull } from '../markup/outlineBuilder.js';
 import { toParts } from '../markup/parts.js';
 import { toContent } from '../markup/toContent.js';
 import { findByline } from '../pageFacts/byline.js';
@@ -53,11 +54,12 @@ export function* readPageSteps(html, url) {
   yield WALKED;
   const parts = yield* toParts(article.shown, [], declared.baseUrl);
   const image = findLeadPicture(declared);
+  const isIncomplete = isCutShort || isFull(outline);
   return {
     outcome: article.outcome,
     title: names.title,
     siteName: names.siteName,
-    content: yield* toContent(parts, { ...byline, image, isIncomplete: isCutShort }),
+    content: yield* toContent(parts, { ...byline, image, isIncomplete }),
     feeds,
     isCutShort,
     icon: findIcon(declared),

@@ -1,8 +1,10 @@
+import { MAX_FEED_ENTRIES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
 import { mapInSteps } from '../../text/steps.js';
 import { plainTextAsMarkup, sampleOf, tidyTitle } from './fields.js';
+import { keepNewest } from './newest.js';
 
 const asText = (value) =>
   typeof value === 'string' || typeof value === 'number' ? `${value}` : '';
@@ -12,14 +14,13 @@ export function* parseJsonFeed(json, feedUrl) {
   if (!asText(feed.version).includes('jsonfeed') || !Array.isArray(feed.items)) {
     throw new AppError('notAFeed');
   }
+  const listed = feed.items.filter((item) => item && typeof item === 'object');
+  const items = yield* keepNewest(listed, MAX_FEED_ENTRIES, readDate);
   return {
     title: tidyTitle(asText(feed.title)),
     homeUrl: resolveAddress(asText(feed.home_page_url), feedUrl),
     icon: resolveAddress(asText(feed.icon) || asText(feed.favicon), feedUrl),
-    entries: yield* mapInSteps(
-      feed.items.filter((item) => item && typeof item === 'object'),
-      (item) => readItem(item, feed, feedUrl),
-    ),
+    entries: yield* mapInSteps(items, (item) => readItem(item, feed, feedUrl)),
   };
 }
 
@@ -31,6 +32,9 @@ function parseJson(json) {
     throw new AppError(isCutShort ? 'feedCutShort' : 'notAFeed', {}, { cause });
   }
 }
+
+const readDate = (item) =>
+  parseDate(asText(item.date_published)) ?? parseDate(asText(item.date_modified));
 
 function readAuthor({ authors, author }) {
   const names = [authors ?? author].flat().map((person) => asText(person?.name));
@@ -44,7 +48,7 @@ function readItem(item, feed, feedUrl) {
     guid: asText(item.id) || null,
     url: resolveAddress(link, feedUrl) ?? resolveAddress(asText(item.id)),
     title: tidyTitle(asText(item.title)),
-    publishedAt: parseDate(asText(item.date_published)) ?? parseDate(asText(item.date_modified)),
+    publishedAt: readDate(item),
     author: readAuthor(item) ?? readAuthor(feed),
     image: resolveAddress(asText(item.image) || asText(item.banner_image), feedUrl),
     hasOnlySummary: !body,

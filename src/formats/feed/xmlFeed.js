@@ -1,3 +1,4 @@
+import { MAX_FEED_ENTRIES } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { hostOf, isMediaType, resolveAddress } from '../../text/addresses.js';
 import { parseDate } from '../../text/parseDate.js';
@@ -12,6 +13,7 @@ import {
   readValue,
   sampleOf,
 } from './fields.js';
+import { keepNewest } from './newest.js';
 import { parseXml } from './xmlTree.js';
 
 // RSS 2.0, RSS 1.0 and Atom borrow each other's fields, so one list of names serves them all.
@@ -28,7 +30,7 @@ const DATES = [
 ];
 
 export function* parseXmlFeed(xml, feedUrl) {
-  const root = findRoot(yield* parseXml(xml));
+  const root = findRoot(yield* parseXml(xml, keepNewerHalf));
   if (!root) throw new AppError('notAFeed');
   if (!root.isClosed) throw new AppError('feedCutShort');
   if (root.name.endsWith(':feed')) dropPrefix(root, root.name.slice(0, -'feed'.length));
@@ -43,15 +45,21 @@ export function* parseXmlFeed(xml, feedUrl) {
     !base || (channel !== root && base === feedUrl && homeUrl && hostOf(homeUrl) !== hostOf(base));
   // In Atom, the feed's author wrote every entry that names no other.
   const author = channel === root ? readAuthor(root, fieldsOf(root)) : null;
+  const entries = yield* keepNewest(findEntries(root, []), MAX_FEED_ENTRIES, dateOf);
   return {
     title: readTitle(findField(fieldsOf(channel), TITLES)),
     homeUrl,
     icon: readIcon(channel, base),
-    entries: yield* mapInSteps(findEntries(root, []), (entry) =>
+    entries: yield* mapInSteps(entries, (entry) =>
       readEntry(entry, isAway ? homeUrl : base, author),
     ),
   };
 }
+
+const dateOf = (element) => readDate(fieldsOf(element));
+
+// A feed's own fields have no date, which counts as new.
+const keepNewerHalf = (children) => keepNewest(children, Math.ceil(children.length / 2), dateOf);
 
 // A server's warnings, printed above the feed, can leave tags open around it.
 function findRoot(element) {

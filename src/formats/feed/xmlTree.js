@@ -1,6 +1,5 @@
-import { MAX_FEED_BYTES, MAX_NESTING } from '../../config/limits.js';
+import { MAX_FEED_ELEMENTS, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
-import { refuseIfLarger } from '../../text/bytes.js';
 import { wordSet } from '../../text/words.js';
 import { createTagReader, endOfComment, indexOrEnd } from '../markup/readTag.js';
 import { CDATA_END, CDATA_START, createFieldEndFinder } from './fieldEnd.js';
@@ -10,16 +9,16 @@ const TEXT_FIELDS = wordSet(`
   title subtitle description summary content encoded link guid id pubdate date published updated
   issued created modified category creator author comments icon url
 `);
-// An element takes memory however little it says, so each counts this much towards the size limit.
-const LEAST_BYTES_PER_ELEMENT = 20;
+const FULLEST_AFTER_THINNING = 0.9;
 const STEP_LENGTH = 32_000;
 
 /**
  * Steps that give a feed's XML as a tree of `{ name, attributes, children, source, isClosed }`. Text
  * fields, where broken markup lives, are kept as written in `source`. So they can't break the tree,
- * and only those in use are ever decoded.
+ * and only those in use are ever decoded. Whenever the tree grows too large, the steps of
+ * `thin(children)` choose which of the longest list of children stay.
  */
-export function* parseXml(xml) {
+export function* parseXml(xml, thin) {
   const tree = createTreeBuilder();
   const tagAt = createTagReader(xml);
   const findFieldEnd = createFieldEndFinder(xml);
@@ -46,6 +45,7 @@ export function* parseXml(xml) {
   for (let at = xml.indexOf('<'); at >= 0; at = xml.indexOf('<', readFrom(at))) {
     if (at < stepEnd) continue;
     yield at / xml.length;
+    if (tree.isFull()) yield* tree.makeRoom(thin);
     stepEnd = at + STEP_LENGTH;
   }
   return tree.root;
@@ -63,7 +63,7 @@ function createTreeBuilder() {
 
   function open(name, attributes) {
     if (path.length > MAX_NESTING) throw new AppError('tooDeep');
-    refuseIfLarger((count += 1) * LEAST_BYTES_PER_ELEMENT, MAX_FEED_BYTES);
+    count += 1;
     const element = createElement(name, attributes);
     path[path.length - 1].children.push(element);
     path.push(element);
@@ -79,8 +79,19 @@ function createTreeBuilder() {
     while (path.length > depth) path.pop();
   }
 
-  return { root, open, close };
+  function* makeRoom(thin) {
+    const parent = path.reduce((a, b) => (b.children.length > a.children.length ? b : a));
+    // The last may still be open.
+    const last = parent.children.pop();
+    parent.children = [...(yield* thin(parent.children)), last];
+    count = sizeOf(root);
+    if (count > MAX_FEED_ELEMENTS * FULLEST_AFTER_THINNING) throw new AppError('tooManyElements');
+  }
+
+  return { root, open, close, makeRoom, isFull: () => count > MAX_FEED_ELEMENTS };
 }
+
+const sizeOf = ({ children }) => children.reduce((size, child) => size + sizeOf(child), 1);
 
 function createElement(name, attributes) {
   return { name, attributes, children: [], source: '', isClosed: false };

@@ -9,6 +9,7 @@ import {
   breakLine,
   closeBox,
   createOutlineBuilder,
+  isFull,
   openBox,
 } from './outlineBuilder.js';
 import { isFormulaPicture, pictureInside } from './pictures.js';
@@ -34,6 +35,7 @@ const TOP = {
  * - `anchors`, the ids of its elements, if `keepsAnchors`;
  * - `clues`, the elements that `isClue(tag)` picks, with where their markup starts and ends.
  * `roles.ofTag(tag)` gives an element's role as it opens, and `roles.ofBox(box, blocks)` as it closes.
+ * Once the outline `isFull`, the rest of the markup is left unread.
  */
 export function* readOutline(html, { roles, isWhole, keepsAnchors, staysOnSite, isClue }) {
   const builder = createOutlineBuilder(roles);
@@ -172,7 +174,7 @@ export function* readOutline(html, { roles, isWhole, keepsAnchors, staysOnSite, 
     }
   }
 
-  yield* walkMarkup(html, { open, close, text, raw });
+  yield* walkMarkup(html, { open, close, text, raw, shouldStop: () => isFull(builder) });
   closeBox(builder);
   return builder;
 }

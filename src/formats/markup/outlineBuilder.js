@@ -1,5 +1,4 @@
 import { MAX_PAGE_BYTES } from '../../config/limits.js';
-import { refuseIfLarger } from '../../text/bytes.js';
 import {
   LINE_BREAK,
   SPACE,
@@ -41,6 +40,8 @@ export function createOutlineBuilder(roles) {
     size: 0,
   };
 }
+
+export const isFull = ({ size }) => size > MAX_PAGE_BYTES;
 
 export function addText(builder, written, style) {
   if (!builder.box.setting.pre) return addPiece(builder, written, style);
@@ -95,7 +96,7 @@ export function addPicture(builder, attributes, style) {
   builder.lastPicture = { attributes, style, box, index, anchorCount: anchors.length };
   pictures.push(builder.lastPicture);
   box.hasImage = true;
-  refuseIfLarger((builder.size += LEAST_BYTES_PER_BLOCK), MAX_PAGE_BYTES);
+  builder.size += LEAST_BYTES_PER_BLOCK;
 }
 
 /** Adds a picture from <noscript>, in place of the lazy copy just before it. */
@@ -118,7 +119,6 @@ function endBlock(builder) {
   box.prose += block.length - block.linkLength;
   blocks.push(block);
   builder.size += LEAST_BYTES_PER_BLOCK + block.pieces.length * LEAST_BYTES_PER_PIECE;
-  refuseIfLarger(builder.size, MAX_PAGE_BYTES);
   builder.block = createBlock(blocks.length);
 }
 

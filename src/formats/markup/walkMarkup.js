@@ -14,9 +14,10 @@ export const LONGEST_RUN = 4000;
 /**
  * Steps that call `open(tag, offset)`, `close(offset)` and `text(written)` in document order, with
  * every open matched by a close. The offsets enclose the element's content. For a script, a drawing
- * and the like they call only `raw(tag, written)`. Entities are left as written.
+ * and the like they call only `raw(tag, written)`. Entities are left as written. `shouldStop()` is
+ * asked between steps.
  */
-export function* walkMarkup(html, { open, close, text, raw }) {
+export function* walkMarkup(html, { open, close, text, raw, shouldStop }) {
   refuseIfLarger(html.length, MAX_PAGE_BYTES);
   const tagAt = createTagReader(html);
   const innermost = new Map();
@@ -96,6 +97,7 @@ export function* walkMarkup(html, { open, close, text, raw }) {
       at = stop;
     }
     if (at > nextPause && at < html.length) {
+      if (shouldStop?.()) break;
       yield (WALKED * at) / html.length;
       nextPause = at + CHARACTERS_PER_STEP;
     }

@@ -95,14 +95,23 @@ function* readPages(file, pages) {
   let brokenPages = 0;
   let scannedPages = 0;
   let hasTooLargePage = false;
-  for (const [index, page] of pages.entries()) {
+  function* readPage(page) {
     const drawn = page && (yield* drawPage(page));
     const characters = drawn ? yield* layout.addPage(drawn.fragments, page.box) : 0;
     if (drawn?.isTooLarge) hasTooLargePage = true;
     else if (!drawn || (drawn.isBroken && characters === 0)) brokenPages += 1;
     else if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2)
       scannedPages += 1;
-    yield (index + 1) / pages.length;
+  }
+  try {
+    for (const [index, page] of pages.entries()) {
+      yield* readPage(page);
+      yield (index + 1) / pages.length;
+    }
+  } catch (error) {
+    // Only unpacking tells that a file is too large, and what was read until then is worth keeping.
+    if (error.code !== 'tooLarge' || layout.legibleCharacters === 0) throw error;
+    hasTooLargePage = true;
   }
   const { legibleCharacters, illegibleCharacters } = layout;
   const illegible = illegibleCharacters / (legibleCharacters + illegibleCharacters || 1);

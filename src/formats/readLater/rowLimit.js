@@ -1,8 +1,6 @@
 import { MAX_IMPORT_FEEDS, MAX_IMPORT_ROWS } from '../../config/limits.js';
 import { refuseIfMore } from '../shared/refuseIfMore.js';
 
-export const isPastRowLimit = ({ code }) => code === 'tooManyRows' || code === 'tooManyFeeds';
-
 /**
  * The least that a collector does, which is to count rows and refuse one too many. Readers call:
  * - `addFeed(row, { link, title, homeLink, group })`

@@ -4,8 +4,8 @@ import { refuseIfLarger } from '../../text/bytes.js';
 import { decodeText } from '../../text/decoding.js';
 import { forEachInSteps, progressBetween, runStepsYielding } from '../../text/steps.js';
 import { openTextStream } from '../../text/textStream.js';
+import { wordSet } from '../../text/words.js';
 import { createEntryReader, listZipFile, unpackFileEntry } from '../zip/readZip.js';
-import { isPastRowLimit } from './rowLimit.js';
 
 const WORKBOOK_PART = /^(?:xl\/|Index\/Tables\/)/;
 const OFFICE_PART = /^(?:\[Content_Types\]\.xml|content\.xml|Index\/Document\.iwa)$/;
@@ -15,10 +15,11 @@ const FEED_LIST = /\.opml$/i;
 // Only the first kind that has saves is read. Beside it, the rest are highlights or history.
 // Omnivore's content folder holds the articles themselves.
 const KINDS_OF_LIST = [/\.[ct]sv$/i, /^(?!(?:.*\/)?content\/).*\.(?:html?|xml)$/i, /\.json$/i];
-const FAULTS_OF_THE_WHOLE = ['tooDeep', 'damagedZip', 'fileUnreadable'];
-
-const isFaultOfPart = (error) =>
-  error instanceof AppError && !isPastRowLimit(error) && !FAULTS_OF_THE_WHOLE.includes(error.code);
+// These cost only the part that has them.
+const FAULTS_OF_A_PART = wordSet(`
+  emptyImport unknownFileKind importIsFeed importIsPage damagedJson
+  noLinkColumn noSavedLinks noFeedsListed noLinksInJson
+`);
 
 /**
  * Resolves to `forEachList(read, collector, onProgress)`, which awaits `read(stream, collector)` for
@@ -50,7 +51,7 @@ async function forEachList({ file, lists, pages }, read, collector, onProgress) 
       try {
         await read(stream, collector);
       } catch (error) {
-        if (!isFaultOfPart(error)) throw error;
+        if (!FAULTS_OF_A_PART.has(error.code)) throw error;
         unread.push({ name: part.name, error });
         refusals.push(error);
       }

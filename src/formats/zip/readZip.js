@@ -1,6 +1,6 @@
 import { Inflate } from 'fflate';
 import { AppError } from '../../i18n/AppError.js';
-import { CHUNK_BYTES, joinBytes } from '../../text/bytes.js';
+import { createChunkReader, joinBytes } from '../../text/bytes.js';
 import { runStepsYielding } from '../../text/steps.js';
 import { ENDING_BYTES, locateDirectory, readDirectory, uint16 } from './directory.js';
 
@@ -39,17 +39,13 @@ export async function unpackFileEntry(file, entry, onProgress) {
 
 /** As createChunkReader, for an entry that is never held whole. */
 export async function createEntryReader(file, entry) {
-  const start = await findData(file, entry);
+  const data = { start: await findData(file, entry), size: entry.packedSize };
+  if (data.start + data.size > file.size) throw new AppError('damagedZip');
+  const readPacked = createChunkReader(file, PACKED_BYTES_PER_STEP, data);
   const unpackNext = createUnpacker(entry);
-  let chunk;
-  let at = 0;
   return async () => {
-    const inChunk = at % CHUNK_BYTES;
-    if (inChunk === 0)
-      chunk = await readPart(file, start + at, Math.min(CHUNK_BYTES, entry.packedSize - at));
-    const done = Math.min(1, (at += PACKED_BYTES_PER_STEP) / entry.packedSize);
-    const packed = chunk.subarray(inChunk, inChunk + PACKED_BYTES_PER_STEP);
-    return { bytes: unpackNext(packed, done === 1), done };
+    const { bytes, done } = await readPacked();
+    return { bytes: unpackNext(bytes, done === 1), done };
   };
 }
 

@@ -36,6 +36,7 @@ export default {
   'error.noUsableRows':
     'None of its rows could be used. The first is row {row}, “{value}”. {reason}',
   'error.tooManyRows': 'It has more than {most} rows. Split it and import each part.',
+  'error.tooManyElements': 'It has more parts than Earleaf can read.',
   'error.tooManyFeeds': 'It lists more than {most} sites, which is more than Earleaf can follow.',
   'error.ambiguousDates':
     'The date “{value}” in row {row} could have the day or the month first, and the other dates don’t settle which.',

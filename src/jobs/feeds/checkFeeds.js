@@ -1,5 +1,5 @@
 import { deleteExpiredListings } from '../../database/listings.js';
-import { findSite, listSites, updateSite } from '../../database/sites.js';
+import { findSite, listSites, updateCheckedSite } from '../../database/sites.js';
 import { afterRedirect } from '../../rules/siteAddress.js';
 import { isDue, retryTime, wasCheckedAhead } from '../../rules/siteHealth.js';
 import { dayOf } from '../../text/calendar.js';
@@ -36,7 +36,9 @@ export async function checkUncheckedSites(app) {
 
 /** Stores each feed as it arrives. Only a failure to store is thrown, and only at the end. */
 async function checkSites(app, sites, isUrgent) {
-  const checks = sites.map(({ id }) => app.once(`check ${id}`, () => checkSite(app, id, isUrgent)));
+  const checks = sites.map(({ id, feedUrl }) =>
+    app.once(`check ${id} ${feedUrl}`, () => checkSite(app, id, isUrgent)),
+  );
   await Promise.allSettled(checks);
   await Promise.all(checks);
 }
@@ -73,7 +75,7 @@ async function recordCheck(app, { site, response, body }) {
     if (response?.ok === false)
       app.log.error(`checking ${site.feedUrl}`, new Error(`HTTP ${response.status}`));
     const retryAt = retryTime(response?.retryAfter, now);
-    return updateSite(app.db, site.id, { ...check, failCount: site.failCount + 1, retryAt });
+    return updateCheckedSite(app.db, site, { ...check, failCount: site.failCount + 1, retryAt });
   }
   const confirmedAt = Math.max(site.confirmedAt, Math.min(now, parseDate(response.date)));
   const success = {
@@ -86,5 +88,5 @@ async function recordCheck(app, { site, response, body }) {
   };
   return feed
     ? storeFeed(app, site, { feed, check: success }, letOthersIn)
-    : updateSite(app.db, site.id, success);
+    : updateCheckedSite(app.db, site, success);
 }

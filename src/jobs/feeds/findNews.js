@@ -7,8 +7,12 @@ import { tidyName } from '../../text/words.js';
 import { toPost } from './toPost.js';
 
 const SAMPLE_POSTS = 4;
+const POSTS_PER_BATCH = 100;
 
-/** What is new in a site's feed, as `{ posts, samples, newKeys }`, and the site's new `fields`. */
+/**
+ * What is new in a site's feed, as `{ posts, laterBatches, samples, newKeys }`, and the site's new
+ * `fields`. So that a huge feed's posts are never all held, each later batch is the steps to its own.
+ */
 export function* findNews(app, stored, { seenKeys, feed, check }) {
   const names = namesFrom(feed, stored);
   const site = { ...stored, ...names };
@@ -29,7 +33,10 @@ export function* findNews(app, stored, { seenKeys, feed, check }) {
     }
     return posts;
   }
-  const posts = yield* toPosts(wanted);
+  const posts = yield* toPosts(wanted.slice(0, POSTS_PER_BATCH));
+  const laterBatches = [];
+  for (let from = POSTS_PER_BATCH; from < wanted.length; from += POSTS_PER_BATCH)
+    laterBatches.push(toPosts(wanted.slice(from, from + POSTS_PER_BATCH)));
   // A few older entries show what a site says in every post, even if it seldom posts.
   const older = posts.length > 0 ? unseen.filter((found) => !isWanted(found)) : [];
   const samples = yield* toPosts(older.slice(0, Math.max(0, SAMPLE_POSTS - posts.length)));
@@ -42,6 +49,7 @@ export function* findNews(app, stored, { seenKeys, feed, check }) {
   const isInDoubt = (found) => !isWanted(found) && dateOf(found) > confirmedAt - POST_LIFETIME;
   return {
     posts,
+    laterBatches,
     samples,
     newKeys: remember(unseen.filter(isInDoubt)),
     fields: { ...check, ...names, newestPostAt, confirmedAt },

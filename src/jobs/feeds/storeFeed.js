@@ -8,36 +8,33 @@ import { withYielding } from '../yielding.js';
 import { addPosts } from './addPosts.js';
 import { findNews } from './findNews.js';
 
-const POSTS_PER_STEP = 100;
-
 /** Adds a feed's new entries as posts, together with the fields of the site's `check` or not at all. */
 export async function storeFeed(app, site, answer, letOthersIn = withYielding(app.clock)) {
-  const seenKeys = await readSeenKeys(app.db, site.id);
+  const seenKeys = (await readSeenKeys(app.db, [site.id]))(site.id);
   const news = await runStepsYielding(findNews(app, site, { ...answer, seenKeys }), letOthersIn);
-  const write = atomic(writeNews, { isLong: news.posts.length > POSTS_PER_STEP });
+  const write = atomic(writeNews, { isLong: news.laterBatches.length > 0 });
   const changedSite = await write(app, site, { ...news, icon: answer.feed.icon }, letOthersIn);
-  if (changedSite) await storeFeed(app, changedSite, answer, letOthersIn);
+  // What an earlier address answered says nothing of the site now.
+  if (changedSite?.feedUrl === site.feedUrl) await storeFeed(app, changedSite, answer, letOthersIn);
 }
 
 // If the site changed while its feed was being read, writes nothing and resolves to it as it is now.
 async function writeNews(app, asRead, news, letOthersIn) {
   const { db } = app;
   const { id } = asRead;
-  const { posts, samples, fields, icon } = news;
+  const { posts, laterBatches, samples, fields, icon } = news;
   const stored = await findSite(db, id);
   if (JSON.stringify(stored) !== JSON.stringify(asRead)) return stored;
 
   const site = { ...stored, ...fields };
-  const skipRepeated =
-    posts.length > 0 && (await learnRepeatedLines(app, site.homeUrl, [...posts, ...samples]));
-  // Of rows that tie the later leads, so a feed's first entry goes in last.
-  const inOrder = [...posts].reverse();
-  for (let from = 0; from < inOrder.length; from += POSTS_PER_STEP) {
-    if (from > 0) await letOthersIn();
-    const some = inOrder.slice(from, from + POSTS_PER_STEP);
-    for (const post of some) post.content = skipRepeated(post.content);
-    await addPosts(app, site, some);
+  const skipRepeated = await learnRepeatedLines(app, site.homeUrl, [...posts, ...samples]);
+  async function add(batch) {
+    for (const post of batch) post.content = skipRepeated(post.content);
+    if (batch.length > 0) await addPosts(app, site, batch.reverse());
   }
+  // Of rows that tie the later leads, so a feed's first entry goes in last.
+  for (const steps of laterBatches.reverse()) await add(await runStepsYielding(steps, letOthersIn));
+  await add(posts);
   if (icon) await writeIcon(db, site.homeUrl, icon, { isFallback: true });
   await writeSeenKeys(db, id, news.newKeys);
   await updateSite(db, id, fields);

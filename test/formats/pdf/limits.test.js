@@ -78,6 +78,20 @@ describe('a drawing past the limit for a page', () => {
   });
 });
 
+test('a file that unpacks past the limit keeps the pages before that', async () => {
+  const large = stream(
+    deflateSync(new Uint8Array(MAX_UNPACKED_BYTES / 10)),
+    '/Filter /FlateDecode',
+  );
+  const pack = (content) => (content ? stream(content) : large);
+  const pages = [LINE, ...Array(11).fill(''), drawLines(['Too far.'])];
+  expect(await readDrawn(pages, { pack })).toMatchObject({
+    state: 'ok',
+    text: 'Still here.',
+    isIncomplete: true,
+  });
+});
+
 test('a long drawing is read in many steps', async () => {
   const onProgress = jest.fn();
   await readPdf(drawnPdf({ contents: [LINE + '0 0 m 9 9 l S '.repeat(80_000)] }), { onProgress });

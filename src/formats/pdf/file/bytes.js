@@ -1,3 +1,5 @@
+import { GrowingBytes } from '../../../text/bytes.js';
+
 export function hasWordAt(bytes, word, at) {
   for (let index = 0; index < word.length; index += 1) {
     if (bytes[at + index] !== word.charCodeAt(index)) return false;
@@ -20,23 +22,15 @@ export function readBigEndian(bytes, at, size) {
   return value;
 }
 
-/** Bytes that grow. `count` hears of each part before it is kept, and may throw. */
-export class Output {
+/** `count` hears of each part before it is kept, and may throw. */
+export class Output extends GrowingBytes {
   constructor(count) {
+    super();
     this.count = count;
-    this.bytes = new Uint8Array(0);
-    this.length = 0;
   }
 
   write(part) {
     this.count(part.length);
-    const length = this.length + part.length;
-    if (length > this.bytes.length) {
-      const grown = new Uint8Array(Math.max(length, Math.ceil(this.length * 1.5)));
-      grown.set(this.bytes);
-      this.bytes = grown;
-    }
-    this.bytes.set(part, this.length);
-    this.length = length;
+    super.write(part);
   }
 }

@@ -5,8 +5,9 @@ import { CHARACTERS, DIGITS, KINDS, SPACE } from './characters.js';
 import { asDictionary } from './Dictionary.js';
 import { undoPrediction } from './prediction.js';
 
-// Deflate expands a thousandfold at most, so a slice this small is never long work.
 const SLICE_BYTES = 2 * 1024;
+// Deflate can expand a thousandfold, and where it does, even one slice is long work.
+const DENSE_SLICE_BYTES = 256;
 const LONGEST_DEFLATE_BLOCK = 64 * 1024;
 const ZLIB_HEADER_BYTES = 2;
 const LONGEST_EMPTY_STREAM = 32;
@@ -39,7 +40,7 @@ export function* applyFilters(packed, stream, count, mostBytes = Infinity) {
     const output = new Output(count);
     const steps = FILTERS.get(name)(bytes, output, settings);
     while (output.length <= mostBytes && !steps.next().done) yield;
-    bytes = undoPrediction(output.bytes.subarray(0, output.length), settings);
+    bytes = undoPrediction(output.written(), settings);
   }
   return bytes;
 }
@@ -47,12 +48,14 @@ export function* applyFilters(packed, stream, count, mostBytes = Infinity) {
 // The zlib wrapper is passed over, since files with a wrong or missing checksum are common.
 function* inflate(input, output) {
   let unanswered = 0;
+  let slice = SLICE_BYTES;
   const inflater = new Inflate((part) => {
-    unanswered = part.length > 0 ? 0 : unanswered + SLICE_BYTES;
+    unanswered = part.length > 0 ? 0 : unanswered + slice;
+    slice = part.length > 32 * slice ? DENSE_SLICE_BYTES : SLICE_BYTES;
     output.write(part);
   });
-  for (let at = ZLIB_HEADER_BYTES; at < input.length; at += SLICE_BYTES) {
-    inflater.push(input.subarray(at, at + SLICE_BYTES));
+  for (let at = ZLIB_HEADER_BYTES; at < input.length;) {
+    inflater.push(input.subarray(at, (at += slice)));
     // Input that stops giving output is junk after the end, which the inflater would only hoard.
     if (unanswered > LONGEST_DEFLATE_BLOCK) break;
     yield;

@@ -1,3 +1,4 @@
+import { remembered } from '../../../text/remembered.js';
 import { unlessBroken } from '../file/damage.js';
 import { indexRanges } from '../file/ranges.js';
 import { END, KEYWORD, Scanner } from '../file/Scanner.js';
@@ -11,18 +12,15 @@ const ENTRY_SIZES = new Map([
   ['begincidrange', 3],
 ]);
 
-const knownMaps = new WeakMap();
+const parseOnce = remembered(parseCharacterMap);
 
 /**
  * A CMap stream, which takes codes to text or to character ids, as `{ codeSpaces, lookUp }`. One
  * that is missing or broken knows no codes.
  */
-export function readCharacterMap(file, stream) {
-  if (!knownMaps.has(stream)) knownMaps.set(stream, parseCharacterMap(file, stream));
-  return knownMaps.get(stream);
-}
+export const readCharacterMap = (file, stream) => parseOnce(stream, file);
 
-function parseCharacterMap(file, stream) {
+function parseCharacterMap(stream, file) {
   const codeSpaces = [];
   const singles = new Map();
   const ranges = [];
