@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, space } from '../config/tokens.js';
@@ -14,13 +14,24 @@ export default function SwipeActions({ toRight, toLeft, children }) {
   const styles = useStyles();
   const swipeable = useRef(null);
   const isSwiping = useRef(false);
+  // Most cards are never swiped, and a list draws sooner without what lies under them.
+  const [wasSwiped, setWasSwiped] = useState(false);
+
+  function onSwipe() {
+    isSwiping.current = true;
+    setWasSwiped(true);
+  }
 
   const reveal = ({ icon, label }) => (
     <View aria-hidden style={styles.action}>
-      <Icon name={icon} />
-      <AppText variant="tag" tone="accent">
-        {label}
-      </AppText>
+      {wasSwiped && (
+        <>
+          <Icon name={icon} />
+          <AppText variant="tag" tone="accent">
+            {label}
+          </AppText>
+        </>
+      )}
     </View>
   );
 
@@ -30,7 +41,7 @@ export default function SwipeActions({ toRight, toLeft, children }) {
       containerStyle={styles.container}
       renderLeftActions={() => reveal(toRight)}
       renderRightActions={() => reveal(toLeft)}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableOpenStartDrag={onSwipe}
       onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={(direction) => {
         swipeable.current.close();

@@ -5,7 +5,7 @@ import { fetchTexts } from '../jobs/fullText.js';
 import { distinct } from '../rules/queueOrder.js';
 import { dayOf } from '../text/calendar.js';
 import { entriesOf, isActive } from './playback.js';
-import { createReadAhead } from './readAhead.js';
+import { createReadAhead, openIfReady } from './readAhead.js';
 
 const FETCHED_AHEAD = 3;
 
@@ -45,8 +45,10 @@ export function createQueue(context, itemPlayer) {
     const pausesBefore = pauses;
     const { playing } = await inTurn(async () => {
       const wanted = edit(entriesOf(playback.state));
-      const ready = options.isNext ? getItemAhead(wanted[0]?.id) : null;
-      const { item, entries } = ready ? { item: ready, entries: wanted } : await lookUp(wanted);
+      const ahead = options.isNext ? getItemAhead(wanted[0]?.id) : null;
+      const { item, entries } = ahead ? { item: ahead, entries: wanted } : await lookUp(wanted);
+      // Loading redraws the screen, so what speech needs is read first.
+      const ready = ahead ?? (shouldPlay ? await openIfReady(app, item) : null);
       const [first, ...upNext] = entries;
       if (!first) return clear();
 

@@ -61,3 +61,9 @@ export function createReadAhead({ app, playback, onError }) {
 
   return (id) => (held(id) && isUnlimited(ahead.entitlement, clock.now()) ? held(id) : null);
 }
+
+/** An item with its content, if it needs no fetch and is sure to be let in. Otherwise null. */
+export async function openIfReady({ db, clock, openItem }, item) {
+  const isReady = item && !needsFetch(item) && isUnlimited(await readEntitlement(db), clock.now());
+  return isReady ? openItem(item.id) : null;
+}

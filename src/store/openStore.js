@@ -61,12 +61,16 @@ export const openStore = sharedPerServices(async (services, { navigation, onUpgr
         immutableCheck: false,
         serializableCheck: false,
       }).concat(queries.middleware, lookups.middleware),
+    // By default, what a query finds is drawn a frame late.
+    enhancers: (getDefault) => getDefault({ autoBatch: { type: 'tick' } }),
   });
 
   watchPlayer(store, context);
   watchClock(store, app);
   await Promise.all([watchConnection(store, app), store.dispatch(setUpFirstScreen())]);
   watchDatabase(store, context);
+  // So that the first screen is drawn once, with the picks on it.
+  await store.dispatch(queries.endpoints.picks.initiate());
   watchOpening(store, app);
   watchPlan(store, app);
   watchShares(store, app);
