@@ -9,10 +9,12 @@ const listOf = (table, value, order) =>
 
 const FIELDS = [...STORED_AS_GIVEN, 'position', 'placedAt', 'readingPosition', 'listedAt'];
 
-// One value crosses from SQLite's thread far sooner than thousands. In JSON, a fraction would be rounded.
+// A few long values cross from SQLite's thread far sooner than thousands of short ones. Texts stay
+// out of the JSON, which is slow to escape them, and so does a fraction, which it would round.
 const SELECT_WHOLE = `
-  SELECT json_group_array(json_array(${asJson([...FIELDS, 'folder'])}, quote(progress),
-    json(aliases), json(listings), json(passages), text, structure)) AS items
+  SELECT group_concat(coalesce(text, ''), ?) AS texts,
+    json_group_array(json_array(${asJson([...FIELDS, 'folder'])}, quote(progress),
+      json(aliases), json(listings), json(passages), structure)) AS items
   FROM (SELECT ${ITEM_COLUMNS}, text, structure,
       (SELECT name FROM folders WHERE folders.id = folderId) AS folder,
       ${listOf('aliases', 'alias', 'alias')} AS aliases,
@@ -35,15 +37,20 @@ export async function groupAllItems(db, words) {
 
 /** Items with their `folder`'s name, `aliases`, `listings`, `passages` and packed `content`. */
 export async function readWholeItems(db, ids) {
-  const { items } = await db.first(SELECT_WHOLE, [JSON.stringify(ids)]);
-  return JSON.parse(items).map(([row, progress, aliases, listings, passages, text, structure]) => {
-    const content = text === null ? null : toPackedContent(text, structure, row.isIncomplete);
-    return Object.assign(toItem(row), {
-      progress: Number(progress),
-      aliases,
-      listings,
-      passages,
-      content,
-    });
-  });
+  const separator = `\x1e${Math.random()}\x1f`;
+  const found = await db.first(SELECT_WHOLE, [separator, JSON.stringify(ids)]);
+  const texts = (found.texts ?? '').split(separator);
+  return JSON.parse(found.items).map(
+    ([row, progress, aliases, listings, passages, structure], index) => {
+      const text = texts[index];
+      const content = text || structure ? toPackedContent(text, structure, row.isIncomplete) : null;
+      return Object.assign(toItem(row), {
+        progress: Number(progress),
+        aliases,
+        listings,
+        passages,
+        content,
+      });
+    },
+  );
 }

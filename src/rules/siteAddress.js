@@ -1,14 +1,18 @@
 import { addressKey } from '../text/addresses.js';
 import { isLessSecure, isSameOrigin } from '../text/logins.js';
+import { remembered } from '../text/remembered.js';
 import { idOfAddress } from './identity.js';
 
 const DAYS_BEFORE_MOVING = 3;
 
+const keysOf = remembered(({ feedUrl, redirectUrl }) =>
+  [feedUrl, redirectUrl].filter(Boolean).map(addressKey),
+);
+
 /** The one of `sites` that is known by `feedUrl`: its first, its present or its redirected address. */
 export function siteAt(sites, feedUrl) {
   const [id, key] = [idOfAddress(feedUrl), addressKey(feedUrl)];
-  const isAt = (url) => url && addressKey(url) === key;
-  return sites.find((site) => site.id === id || isAt(site.feedUrl) || isAt(site.redirectUrl));
+  return sites.find((site) => site.id === id || keysOf(site).includes(key));
 }
 
 /** The changes to a site whose feed was served from `finalUrl` on the day `today`. */

@@ -6,7 +6,7 @@ import { upgradeRecord } from './version1Records.js';
 
 // A backup is JSON Lines: a header, one record a line, and a last line that counts the records.
 const VERSION = 2;
-const BYTES_AT_ONCE = MEGABYTE / 2;
+const BYTES_AT_ONCE = MEGABYTE;
 const HEADER = /^\s*\{"earleafBackup":(\d+)(?:,"createdAt":(\d+))?/;
 
 const ownFields = (type, source) => ({ type, ...RECORDS[type](source) });

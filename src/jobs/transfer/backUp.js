@@ -16,7 +16,7 @@ import { dayOf } from '../../text/calendar.js';
 import { deletionsOf } from '../library/discardUnused.js';
 import { withYielding } from '../yielding.js';
 
-const WORDS_AT_ONCE = 100_000;
+const WORDS_AT_ONCE = 250_000;
 const SITES_AT_ONCE = 50;
 const FILE_PART_BYTES = MEGABYTE / 4;
 

@@ -1,6 +1,6 @@
 import { insertMutedWords } from '../../database/mutedWords.js';
 import { writeIcon } from '../../database/pictures.js';
-import { writeSeenKeys } from '../../database/seenEntries.js';
+import { insertSeenKeys } from '../../database/seenEntries.js';
 import { insertSites, listSites, updateSite } from '../../database/sites.js';
 import { siteAt } from '../../rules/siteAddress.js';
 import { renameSite } from '../feeds/editSite.js';
@@ -26,16 +26,14 @@ export async function restoreSites(app, records, restoring) {
   const idOf = (record) => record.id ?? toSite(record).id;
   const isDeletedSince = await findLaterDeletions(app, records.map(idOf), restoring);
   const followed = await listSites(db);
+  const [added, seenKeys, changed] = [[], [], []];
 
   for (const record of records) {
     const { feedUrl, followedAt, changedAt, lastSuccessAt, newestPostAt } = record;
     const id = idOf(record);
     const here = followed.find((site) => site.id === id) ?? siteAt(followed, feedUrl);
     if (here) {
-      if (changedAt > here.changedAt) {
-        if (record.title !== here.title) await renameSite(app, here.id, record.title);
-        await updateSite(db, here.id, choicesOf(record));
-      }
+      if (changedAt > here.changedAt) changed.push({ here, record });
       result.duplicates += 1;
     } else if (isDeletedSince(id, Math.max(followedAt, changedAt))) {
       result.deleted += 1;
@@ -43,11 +41,17 @@ export async function restoreSites(app, records, restoring) {
     } else {
       const site = { ...toSite(record, followedAt ?? app.clock.now()), ...choicesOf(record), id };
       followed.push(site);
-      await insertSites(db, [{ ...site, lastSuccessAt, newestPostAt }]);
-      await writeSeenKeys(db, id, record.seenEntries);
+      added.push({ ...site, lastSuccessAt, newestPostAt });
+      seenKeys.push({ siteId: id, keys: record.seenEntries });
       result.added += 1;
     }
     siteIds.set(id, here?.id ?? id);
+  }
+  await insertSites(db, added);
+  await insertSeenKeys(db, seenKeys);
+  for (const { here, record } of changed) {
+    if (record.title !== here.title) await renameSite(app, here.id, record.title);
+    await updateSite(db, here.id, choicesOf(record));
   }
 }
 

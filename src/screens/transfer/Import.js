@@ -1,22 +1,23 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner.js';
 import Column from '../../components/Column.js';
 import EmptyState from '../../components/EmptyState.js';
 import Page from '../../components/Page.js';
-import ProgressBar from '../../components/ProgressBar.js';
 import RowGroup from '../../components/RowGroup.js';
-import Spinner from '../../components/Spinner.js';
 import { t } from '../../i18n/index.js';
 import { readFile, chooseFile, confirmImport, resetImport } from '../../store/commands/transfer.js';
 import { selectIsTransferring } from '../../store/transfer.js';
 import ExportRow from './ExportRow.js';
+import ImportProgress from './ImportProgress.js';
 import ImportResults from './ImportResults.js';
+
+const selectAllButProgress = ({ transfer: { progress, ...rest } }) => rest;
 
 export default function Import({ navigation }) {
   const dispatch = useDispatch();
-  const transfer = useSelector((state) => state.transfer);
+  const transfer = useSelector(selectAllButProgress, shallowEqual);
   const isBusy = useSelector(selectIsTransferring);
-  const { step, progress, cause } = transfer;
+  const { step, cause } = transfer;
   const button = (key, action) => ({ label: t(key), onPress: () => dispatch(action) });
 
   return (
@@ -26,12 +27,7 @@ export default function Import({ navigation }) {
       ) : (
         <Column>
           <EmptyState {...STEPS[step](transfer, button)} />
-          {isBusy &&
-            (progress === undefined ? (
-              <Spinner />
-            ) : (
-              <ProgressBar label={t('transfer.progress')} fraction={progress} />
-            ))}
+          {isBusy && <ImportProgress />}
           {step === 'preview' && cause && <Banner icon="alert-circle-outline" message={cause} />}
           {step === 'choose' && (
             <RowGroup title={t('transfer.export')}>
