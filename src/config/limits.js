@@ -11,7 +11,7 @@ export const MAX_PDF_BYTES = 100 * MEGABYTE;
 export const MAX_PDF_PAGES = 2000;
 export const MAX_IMPORT_BYTES = 100 * MEGABYTE;
 export const MAX_IMPORT_ROWS = 200_000;
-export const MAX_IMPORT_FEEDS = 20_000;
+export const MAX_IMPORT_FEEDS = 10_000;
 export const MAX_UNPACKED_BYTES = 200 * MEGABYTE;
 // A PDF page is unpacked in one go, so it gets only a fraction. That keeps a refusal quick.
 export const MAX_PDF_PAGE_BYTES = MAX_UNPACKED_BYTES / 8;

@@ -43,25 +43,25 @@ export async function readContent(db, id) {
   return Object.freeze(unpackContent(toPackedContent(row.text, row.structure, row.isIncomplete)));
 }
 
-/** Takes anything with an `id` and a `content`. Content that is already stored stays. */
-export async function insertContents(db, items) {
-  const withText = items.filter(({ content }) => content?.blocks.length > 0);
-  if (withText.length === 0) return;
+function writeRows(db, items, onConflict) {
   // Bytes reach SQLite without being converted on the way. Empty ones would be bound as NULL.
   const toBytes = (text) => text && new TextEncoder().encode(text);
   const placeholders = `(${Array(3).fill('CAST(? AS TEXT)')})`;
-  await db.run(
-    `INSERT INTO contents VALUES ${withText.map(() => placeholders)} ON CONFLICT DO NOTHING`,
-    withText.flatMap(({ id, content }) => toRow(id, content).map(toBytes)),
+  return db.run(
+    `INSERT INTO contents VALUES ${items.map(() => placeholders)} ON CONFLICT DO ${onConflict}`,
+    items.flatMap(({ id, content }) => toRow(id, content).map(toBytes)),
   );
+}
+
+/** Takes anything with an `id` and a `content`. Content that is already stored stays. */
+export async function insertContents(db, items) {
+  const withText = items.filter(({ content }) => content?.blocks.length > 0);
+  if (withText.length > 0) await writeRows(db, withText, 'NOTHING');
 }
 
 /** Takes items that each have a new `content`. */
 export async function replaceContents(db, items) {
-  await db.run(
-    `INSERT OR REPLACE INTO contents VALUES ${items.map(() => '(?, ?, ?)')}`,
-    items.flatMap(({ id, content }) => toRow(id, content)),
-  );
+  await writeRows(db, items, 'UPDATE SET text = excluded.text, structure = excluded.structure');
   const described = ({ id, revision, content }) => ({
     id,
     ...describeContent(content),

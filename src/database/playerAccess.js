@@ -2,10 +2,12 @@ import pLimit from 'p-limit';
 
 const STORAGE_KEY = 'writesToRedo';
 
+const asText = (value) => (ArrayBuffer.isView(value) ? new TextDecoder().decode(value) : value);
+
 /**
  * Lets the player use the database during an import or a restore, by joining that transaction. Its
  * writes would go with a rollback or a kill, so they are also noted outside, and then made again.
- * The notes are JSON, so none of the player's writes may bind bytes.
+ * The notes are JSON, so any bytes that the player's writes bind must be UTF-8 text.
  */
 export async function createPlayerAccess(connection, direct, { prefsStorage, log }) {
   // The long transactions that are open or queued, in order.
@@ -31,7 +33,7 @@ export async function createPlayerAccess(connection, direct, { prefsStorage, log
     transaction: (work) => work(joined),
     async run(sql, params) {
       const changes = await direct.run(sql, params);
-      note([...writes, [sql, params ?? []]]);
+      note([...writes, [sql, params?.map(asText) ?? []]]);
       return changes;
     },
   };

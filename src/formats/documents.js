@@ -1,6 +1,7 @@
 import { MAX_EPUB_BYTES, MAX_MARKDOWN_BYTES, MAX_TEXT_BYTES } from '../config/formatLimits.js';
 import { MAX_FEED_BYTES, MAX_PDF_BYTES } from '../config/limits.js';
 import { refuseIfLarger } from '../text/bytes.js';
+import { countSpokenWordsSteps } from '../text/content.js';
 import { decodeText, isText } from '../text/decoding.js';
 import { runStepsYielding } from '../text/steps.js';
 import { readPageSteps } from './article/readPage.js';
@@ -45,7 +46,7 @@ const FORMATS = [
     isBook: true,
     maxBytes: MAX_EPUB_BYTES,
     detect: isEpub,
-    read: (bytes, { onProgress } = {}) => runStepsYielding(readEpubSteps(bytes), onProgress),
+    read: (bytes, { onProgress }) => runStepsYielding(readEpubSteps(bytes), onProgress),
     readPicture: readEpubPicture,
   },
   textFormat({
@@ -70,13 +71,23 @@ const FORMATS = [
     detect: () => true,
     readSteps: readPlainTextSteps,
   }),
-];
+].map(withWordsCounted);
+
+// Whatever takes a document asks for its length next.
+function withWordsCounted(format) {
+  async function read(bytes, options = {}) {
+    const document = await format.read(bytes, options);
+    await runStepsYielding(countSpokenWordsSteps(document.content), () => options.onProgress?.(1));
+    return document;
+  }
+  return { ...format, read };
+}
 
 function textFormat({ detect, readSteps, ...format }) {
   return {
     ...format,
     detect: (opening) => opening.text !== null && detect(opening),
-    async read(bytes, { url, contentType, onProgress } = {}) {
+    async read(bytes, { url, contentType, onProgress }) {
       refuseIfLarger(bytes.length, format.maxBytes);
       return runStepsYielding(readSteps(decodeText(bytes, contentType), url), onProgress);
     },

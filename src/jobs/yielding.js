@@ -1,4 +1,4 @@
-const LONGEST_HOLD = 30;
+const LONGEST_HOLD = 15;
 
 /** Wraps a long job's `onProgress`, so that awaiting it lets the screen draw every so often. */
 export function withYielding(clock, onProgress) {

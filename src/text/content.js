@@ -1,5 +1,5 @@
 import { remembered } from './remembered.js';
-import { forEachInSteps } from './steps.js';
+import { forEachInSteps, runSteps } from './steps.js';
 import { countWords } from './words.js';
 
 /**
@@ -71,14 +71,20 @@ export function spokenText(content) {
     .trim();
 }
 
-const countInBlocks = remembered((blocks, content) =>
-  blocks.reduce(
-    (count, block) => (block.isSpoken ? count + countWords(textIn(content, block)) : count),
-    0,
-  ),
-);
+const tallyOf = remembered(() => ({ words: null }));
 
-export const countSpokenWords = (content) => countInBlocks(content.blocks, content);
+/** Steps that do what countSpokenWords does. A long text's count is slow, and so it is remembered. */
+export function* countSpokenWordsSteps(content) {
+  const tally = tallyOf(content.blocks);
+  if (tally.words !== null) return tally.words;
+  let words = 0;
+  yield* forEachInSteps(content.blocks, (block) => {
+    if (block.isSpoken) words += countWords(textIn(content, block));
+  });
+  return (tally.words = words);
+}
+
+export const countSpokenWords = (content) => runSteps(countSpokenWordsSteps(content));
 
 /** The index of the first of `ranges` that ends after `offset`, or their number if none does. */
 export function indexAt(ranges, offset) {

@@ -1,4 +1,5 @@
 import { describeFeed } from '../../scripts/inspect/describe.js';
+import { MAX_FEED_ELEMENTS, MAX_FEED_ENTRIES } from '../../src/config/limits.js';
 import { parseFeed } from '../../src/formats/feed/parseFeed.js';
 import { decodeText } from '../../src/text/decoding.js';
 import { expectResultOrRefusal } from '../support/damage.js';
@@ -179,4 +180,33 @@ test.each([
   '<opml><body/></opml>',
 ])('%j is not a feed', (body) => {
   expect(() => read(body)).toThrow('This isn’t an RSS, Atom or JSON feed.');
+});
+
+describe('of a huge feed', () => {
+  // The newest is in the middle.
+  const posts = Array.from({ length: 80_000 }, (_, index) => ({
+    title: `Post ${index}`,
+    date_published: new Date(1.7e12 - Math.abs(index - 40_000) * 1000).toISOString(),
+  }));
+  const toItem = (post) =>
+    `<item><title>${post.title}</title><pubDate>${post.date_published}</pubDate></item>`;
+
+  test.each([
+    ['XML', () => rss(posts.map(toItem).join(''))],
+    ['JSON', () => JSON.stringify({ version: 'jsonfeed', title: 'Harbour', items: posts })],
+  ])('in %s, the newest entries are read in its order', (_, write) => {
+    const { title, entries } = parseFeed(write(), URL);
+    expect([title, entries.length, entries[0].title, entries.at(-1).title]).toEqual([
+      'Harbour',
+      MAX_FEED_ENTRIES,
+      'Post 35000',
+      'Post 44999',
+    ]);
+  });
+
+  test('that can’t be thinned, nothing is', () => {
+    const entryOf = (parts) => `<item>${'<a/>'.repeat(parts)}</item>`;
+    const feed = rss(entryOf(MAX_FEED_ELEMENTS - 100) + entryOf(50_000));
+    expect(() => read(feed)).toThrow(expect.objectContaining({ code: 'tooManyElements' }));
+  });
 });

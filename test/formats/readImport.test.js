@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '../../src/config/limits.js';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_FEEDS, MAX_IMPORT_ROWS } from '../../src/config/limits.js';
 import { read, refusalOf } from './readLater/importing.js';
 
 test.each([
@@ -32,6 +32,13 @@ test('takes rows up to the limit and no more', async () => {
   const table = (rows) => `url\n${'https://example.com/\n'.repeat(rows)}`;
   expect((await read(table(MAX_IMPORT_ROWS))).duplicates).toBe(MAX_IMPORT_ROWS - 1);
   expect((await refusalOf(table(MAX_IMPORT_ROWS + 1))).code).toBe('tooManyRows');
+});
+
+test('takes sites up to the limit and no more', async () => {
+  const list = (sites) =>
+    `<opml>${'<outline xmlUrl="https://example.com/"/>'.repeat(sites)}</opml>`;
+  expect((await read(list(MAX_IMPORT_FEEDS))).duplicates).toBe(MAX_IMPORT_FEEDS - 1);
+  expect((await refusalOf(list(MAX_IMPORT_FEEDS + 1))).code).toBe('tooManyFeeds');
 });
 
 test.each(['Favorites', 'Reading List', 'Inbox', 'Bookmarks'])(

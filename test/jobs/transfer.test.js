@@ -13,6 +13,7 @@ import { pdfFile } from '../support/pdfFile.js';
 import { library, listenUpTo, numbered, saveArticles, titlesOf } from '../support/seed.js';
 import { openTestApp } from '../support/testApp.js';
 import { importText, sharedText } from '../support/transfer.js';
+import { zip } from '../support/zipFile.js';
 
 let app, newPhone;
 beforeEach(async () => {
@@ -76,6 +77,40 @@ test('dateless rows keep the file’s order, and routes are different pages', as
   expect(titlesOf(await library(app))).toEqual(titles);
   await importText(newPhone, await backUp());
   expect(titlesOf(await library(newPhone))).toEqual(titles);
+});
+
+describe('an export’s texts', () => {
+  const saves = numbered('https://a.example/', 120).map((url, index) => ({
+    url,
+    title: `Story ${index}`,
+    author: 'Ann Alder',
+    content: prose(200 + 10 * index),
+  }));
+  const stored = () =>
+    app.db.all('SELECT author, wordCount, outcome FROM items ORDER BY wordCount');
+
+  test('go to their own links, also to one that was saved without any', async () => {
+    await importText(app, `url,author\n${saves[0].url},Ann Alder`);
+    await importText(app, JSON.stringify(saves));
+    await importText(app, JSON.stringify([{ ...saves[1], content: prose(5000) }]));
+    expect(await stored()).toEqual(
+      saves.map((_, index) => ({
+        author: 'Ann Alder',
+        wordCount: 200 + 10 * index,
+        outcome: 'ok',
+      })),
+    );
+  });
+
+  test('that fill the disk leave nothing of a ZIP imported', async () => {
+    await app.db.exec(`CREATE TRIGGER noRoom BEFORE INSERT ON contents
+      WHEN (SELECT count(*) FROM contents) = 60 BEGIN SELECT raise(ABORT, 'disk is full'); END`);
+    const file = fileOf('saves.zip', zip({ 'saves.json': JSON.stringify(saves) }));
+    await expect((await examineFile(app, file)).store()).rejects.toMatchObject({
+      code: 'diskFull',
+    });
+    expect(await stored()).toEqual([]);
+  });
 });
 
 test('the later place wins, at the same words of the text that is here', async () => {

@@ -8,7 +8,7 @@ import { exportOpml } from '../../src/store/commands/transfer.js';
 import { lookups } from '../../src/store/lookups.js';
 import { queries } from '../../src/store/queries.js';
 import { followFeed, latest, library, titled, titlesOf } from '../support/seed.js';
-import { passTime } from '../support/testApp.js';
+import { passTime, settle } from '../support/testApp.js';
 import { openTestStore } from '../support/testStore.js';
 
 let app;
@@ -85,6 +85,27 @@ test('a new address must be a feed that isn’t followed, and the site keeps its
   const { feedUrl } = app.web.publish('Moved', [{ title: 'Nets' }, ...harbour.entries]);
   await app.run(sites.changeAddress(harbour.id, feedUrl));
   expect(await findSite(app.db, harbour.id)).toMatchObject({ feedUrl, title: 'Harbour' });
+  expect(await shown()).toEqual(['Election night', 'Nets', 'The election', 'Tides']);
+});
+
+test.each([
+  [
+    'a feed',
+    {
+      body: '<rss><channel><item><title>Stale</title><description>Old.</description></item></channel></rss>',
+    },
+  ],
+  ['a failure', { status: 500 }],
+])('%s from a site’s old address counts for nothing once it has a new one', async (_, answer) => {
+  let answerLate;
+  app.web.serve(harbour.feedUrl, () => new Promise((resolve) => (answerLate = resolve)));
+  const refreshing = app.dispatch(sites.refresh({ isAsked: true }));
+  await settle();
+  const { feedUrl } = app.web.publish('Moved', titled('Nets'));
+  await app.run(sites.changeAddress(harbour.id, feedUrl));
+  answerLate(answer);
+  await refreshing;
+  expect(await findSite(app.db, harbour.id)).toMatchObject({ feedUrl, failCount: 0 });
   expect(await shown()).toEqual(['Election night', 'Nets', 'The election', 'Tides']);
 });
 

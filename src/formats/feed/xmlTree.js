@@ -10,6 +10,7 @@ const TEXT_FIELDS = wordSet(`
   issued created modified category creator author comments icon url
 `);
 const FULLEST_AFTER_THINNING = 0.9;
+const NO_CHILDREN = [];
 const STEP_LENGTH = 32_000;
 
 /**
@@ -29,15 +30,19 @@ export function* parseXml(xml, thin) {
     if (!tag) return endOfNonTag(xml, at);
     const { name, fullName, attributes } = tag;
     const inside = at + tag.length;
-    const element = !tag.isEnd && tree.open(fullName, attributes);
-    if (!element || tag.isSelfClosing) tree.close(fullName);
     // An Atom link needs no closing.
-    else if (TEXT_FIELDS.has(name) && !('href' in attributes)) {
+    if (!tag.isEnd && !tag.isSelfClosing && TEXT_FIELDS.has(name) && !('href' in attributes)) {
       const { end, resumeAt } = findFieldEnd(inside, fullName);
-      element.source = xml.slice(inside, end);
-      tree.close(fullName);
+      tree.add({
+        name: fullName,
+        attributes,
+        children: NO_CHILDREN,
+        source: xml.slice(inside, end),
+      });
       return resumeAt;
     }
+    if (!tag.isEnd) tree.open(fullName, attributes);
+    if (tag.isEnd || tag.isSelfClosing) tree.close(fullName);
     return inside;
   }
 
@@ -61,13 +66,16 @@ function createTreeBuilder() {
   const path = [root];
   let count = 0;
 
+  function add(element) {
+    count += 1;
+    path[path.length - 1].children.push(element);
+  }
+
   function open(name, attributes) {
     if (path.length > MAX_NESTING) throw new AppError('tooDeep');
-    count += 1;
     const element = createElement(name, attributes);
-    path[path.length - 1].children.push(element);
+    add(element);
     path.push(element);
-    return element;
   }
 
   // Closes whatever was left open inside it too. A stray closing tag is ignored.
@@ -88,7 +96,7 @@ function createTreeBuilder() {
     if (count > MAX_FEED_ELEMENTS * FULLEST_AFTER_THINNING) throw new AppError('tooManyElements');
   }
 
-  return { root, open, close, makeRoom, isFull: () => count > MAX_FEED_ELEMENTS };
+  return { root, add, open, close, makeRoom, isFull: () => count > MAX_FEED_ELEMENTS };
 }
 
 const sizeOf = ({ children }) => children.reduce((size, child) => size + sizeOf(child), 1);

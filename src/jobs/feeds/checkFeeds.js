@@ -58,16 +58,15 @@ async function requestSite(app, id, signal) {
   try {
     // The bytes are let go, since a large feed is slow to store.
     const { bytes, text, ...response } = await requestFeed(app.signal, site, signal);
-    return { site, response, body: text() };
+    return { site, response, letOthersIn: withYielding(app.clock), body: text() };
   } catch (error) {
     app.log.error(`checking ${site.feedUrl}`, error);
     return error.code === 'offline' ? null : { site };
   }
 }
 
-async function recordCheck(app, { site, response, body }) {
+async function recordCheck(app, { site, response, body, letOthersIn }) {
   const now = app.clock.now();
-  const letOthersIn = withYielding(app.clock);
   const feed = response?.ok && (await readFeed(app, body, response.url, letOthersIn));
   const { etag, lastModified } = feed ? response : site;
   const check = { lastCheckedAt: now, etag, lastModified };

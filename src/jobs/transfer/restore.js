@@ -57,11 +57,12 @@ export const restoreBackup = longAtomic(
       fileParts: [],
     };
     const createdAt = await readBackup(file, async (records, fractionRead) => {
+      restoring.letOthersIn = () => onProgress(fractionRead);
       for (const [type, restore] of Object.entries(RESTORERS)) {
         const batch = ofType(records, type);
         if (batch.length > 0) await restore(app, batch, restoring);
       }
-      await onProgress(fractionRead);
+      await restoring.letOthersIn();
     });
     await applyMuting(app);
     return { ...restoring.result, createdAt };

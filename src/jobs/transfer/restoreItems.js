@@ -6,8 +6,9 @@ import { insertPassages } from '../../database/passages.js';
 import { insertPlaces } from '../../database/places.js';
 import { deletionKeysOf, isSameStory } from '../../rules/identity.js';
 import { DELETED_STATUS, isSaved } from '../../rules/status.js';
-import { EMPTY_CONTENT } from '../../text/content.js';
+import { countSpokenWordsSteps, EMPTY_CONTENT } from '../../text/content.js';
 import { unpackContent } from '../../text/packedContent.js';
+import { runStepsYielding } from '../../text/steps.js';
 import { loadItem, rangeIn } from '../content.js';
 import { mergeInto } from '../library/mergeItems.js';
 import { findLaterDeletions } from './restoreDeletions.js';
@@ -24,16 +25,18 @@ export async function restoreItems(app, records, restoring) {
     restoring,
   );
 
-  const items = records.map((record) => {
+  const items = [];
+  for (const record of records) {
     const content = unpackContent(record.content ?? EMPTY_CONTENT);
-    return {
+    await runStepsYielding(countSpokenWordsSteps(content), restoring.letOthersIn);
+    items.push({
       ...record,
       ...describeContent(content),
       author: content.author ?? record.author,
       content,
       folderId: folderIds.get(record.folder) ?? null,
-    };
-  });
+    });
+  }
   // Backup 1 has a story once for each feed that listed it. Copies follow, and join the first.
   const urls = new Set();
   const firsts = new Set(items.filter(({ url }) => !url || (!urls.has(url) && urls.add(url))));

@@ -6,7 +6,7 @@ import { isPage } from '../../rules/identity.js';
 import { isSaved } from '../../rules/status.js';
 import { countSpokenWords } from '../../text/content.js';
 import { judgeLanguage } from '../../text/language.js';
-import { progressBetween } from '../../text/steps.js';
+import { mapInSteps, progressBetween, runStepsYielding } from '../../text/steps.js';
 import { longAtomic } from '../atomic.js';
 import { addSites, toSite } from '../feeds/follow.js';
 import { fitFolderName } from '../library/folders.js';
@@ -20,8 +20,8 @@ const SHARE_OF_ROWS = 0.1;
 export const storeImport = longAtomic(async (app, found, onProgress) => {
   const { feeds, articles, duplicates, failed, forEachText } = found;
   const now = app.clock.now();
-  const sites = feeds.map((feed) => toSite({ ...feed, feedUrl: feed.url }, now));
-  let added = await addSites(app, sites);
+  const toSites = mapInSteps(feeds, (feed) => toSite({ ...feed, feedUrl: feed.url }, now));
+  let added = await addSites(app, await runStepsYielding(toSites, () => onProgress(0)));
   const reportRows = progressBetween(0, forEachText ? SHARE_OF_ROWS : 1, onProgress);
   // Of rows that tie the later leads, so the file's first row goes in last.
   const batches = [...articles.batches].reverse();

@@ -12,6 +12,14 @@ test.each([
   expect(() => readPage(unit.repeat(count))).toThrow(expect.objectContaining({ code }));
 });
 
+test('a page of too many blocks is read as far as it fits, and says so', () => {
+  const { content } = readPage(
+    paragraphs() + '<p>And so on.</p>'.repeat(140_000) + '<p>The end.</p>',
+  );
+  expect(content.isIncomplete).toBe(true);
+  expect(content.text.startsWith(STORY) && !content.text.includes('The end.')).toBe(true);
+});
+
 test('nesting up to the limit is read', () => {
   expect(readPage('<div>'.repeat(MAX_NESTING - 1) + paragraphs()).text).toBe(STORY);
 });
