@@ -197,7 +197,7 @@ test('a story that two feeds list is one row, one save and one pick, and stays d
 });
 
 test('posts that tie keep the feed’s order', async () => {
-  const titles = numbered('Note', 60);
+  const titles = numbered('Note', 250);
   await followFeed(
     app,
     'Harbour',

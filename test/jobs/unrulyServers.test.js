@@ -117,3 +117,14 @@ test('decodes by the charset in the header', async () => {
   await checkAllFeeds(app);
   expect(titlesOf(await latest(app))).toEqual(['Café']);
 });
+
+test.each([
+  ['with its length', (response, body) => response.end(body)],
+  ['in chunks', (response, body) => response.write(body, () => response.end())],
+])('a body of several megabytes that is sent %s arrives exactly', async (_, send) => {
+  const body = prose(600_000);
+  routes['/large'] = (response) => send(response, body);
+  const options = { maxBytes: () => 5 * MEGABYTE, openingBytes: 100, timeLimit: REQUEST_TIMEOUT };
+  const { text, isCutShort } = await app.http.get(server.url('/large'), options);
+  expect([text() === body, isCutShort]).toEqual([true, false]);
+});

@@ -2,6 +2,7 @@ import { MAX_FEED_ELEMENTS, MAX_NESTING } from '../../config/limits.js';
 import { AppError } from '../../i18n/AppError.js';
 import { wordSet } from '../../text/words.js';
 import { createTagReader, endOfComment, indexOrEnd } from '../markup/readTag.js';
+import { withLast } from '../markup/withLast.js';
 import { CDATA_END, CDATA_START, createFieldEndFinder } from './fieldEnd.js';
 
 // The elements that hold text in RSS or Atom, whatever their prefix.
@@ -68,7 +69,8 @@ function createTreeBuilder() {
 
   function add(element) {
     count += 1;
-    path[path.length - 1].children.push(element);
+    const parent = path[path.length - 1];
+    parent.children = withLast(parent.children, element);
   }
 
   function open(name, attributes) {

@@ -13,10 +13,11 @@ import { isFractionSlash, setNumeratorApart } from './inline.js';
 import { isIcon } from './pictures.js';
 import { NO_ATTRIBUTES } from './readTag.js';
 import { LONGEST_RUN } from './walkMarkup.js';
+import { withLast } from './withLast.js';
 
 const BEFORE_BLANK_LINE = /(?=\n[ \t\r]*\n)/;
 // Blocks, pieces and pictures take memory however little they say, so they count towards the limit.
-const LEAST_BYTES_PER_BLOCK = 64;
+const LEAST_BYTES_PER_BLOCK = 112;
 const LEAST_BYTES_PER_PIECE = 16;
 
 /**
@@ -70,9 +71,7 @@ function addPiece(builder, written, style) {
   }
   builder.lastPicture = null;
   if (words.length < 9 && isFractionSlash(words)) setNumeratorApart(block, block.pieces.length - 1);
-  // An array that is pushed to reserves room for many more, and most blocks have one piece.
-  if (block.pieces.length === 0) block.pieces = [createPiece(written, style)];
-  else block.pieces.push(createPiece(written, style));
+  block.pieces = withLast(block.pieces, createPiece(written, style));
   block.length += words.length;
 }
 

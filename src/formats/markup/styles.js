@@ -1,3 +1,5 @@
+import { withLast } from './withLast.js';
+
 /** How a piece of text is set. `href` is as written, and `isSiteLink` says it stays on the site. */
 export const PLAIN = {
   href: null,
@@ -27,11 +29,14 @@ export function rangesOf(pieces, resolveLink) {
   let previousEnd = 0;
 
   function extend(type, { start, end }, href) {
-    ranges ??= [];
     latest ??= { link: null, emphasis: null, strong: null, code: null };
     const range = latest[type];
-    if (range?.end === previousEnd && range.href === href) range.end = end;
-    else ranges.push((latest[type] = href ? { type, start, end, href } : { type, start, end }));
+    if (range?.end === previousEnd && range.href === href) {
+      range.end = end;
+      return;
+    }
+    latest[type] = href ? { type, start, end, href } : { type, start, end };
+    ranges = withLast(ranges ?? [], latest[type]);
   }
 
   for (let index = 0; index < pieces.length; index += 1) {

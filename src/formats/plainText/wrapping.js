@@ -52,16 +52,19 @@ export function joinWrappedLines(lines, usualWidth) {
     ? usualWidth
     : (lines.length > 2 && widthShownBy(breaks)) || usualWidth;
 
-  const joined = [{ ...lines[0] }];
+  const joined = [{ first: lines[0], parts: [lines[0].text] }];
   for (const [line, next] of breaks) {
-    const last = joined[joined.length - 1];
-    if (continues(last, line, next, width)) {
+    const { first, parts } = joined[joined.length - 1];
+    if (continues(first, line, next, width)) {
       // A word that was broken after its hyphen, or a dash, takes no space.
-      last.text += (/\S[-—]$/.test(line.text.slice(-2)) ? '' : ' ') + next.marker + next.text;
-      last.isJoined = true;
-    } else joined.push({ ...next });
+      parts.push(/\S[-—]$/.test(line.text.slice(-2)) ? '' : ' ', next.marker, next.text);
+    } else joined.push({ first: next, parts: [next.text] });
   }
-  return joined;
+  return joined.map(({ first, parts }) => ({
+    ...first,
+    text: parts.join(''),
+    isJoined: parts.length > 1,
+  }));
 }
 
 // Some line of a wrapped paragraph starts with a small letter.
