@@ -1,4 +1,5 @@
 import { AppError } from '../../src/i18n/AppError.js';
+import { joinBytes } from '../../src/text/bytes.js';
 
 /** A file that holds `bytes`. */
 export function fileOf(name, bytes) {
@@ -11,10 +12,20 @@ export function fileOf(name, bytes) {
   };
 }
 
+/** `keepInParts`, for a `keep` that takes only whole files. */
+export const gatheringParts = (keep) => (name) => {
+  const parts = [];
+  return async (bytes, isLast) => {
+    parts.push(bytes);
+    if (isLast) await keep(name, joinBytes(parts));
+  };
+};
+
 /** Picks with a file input, shares as a download, and keeps files in the browser's cache storage. */
 export function createBrowserFiles() {
   const openCache = () => caches.open('kept-files');
   const addressOf = (name) => `https://kept.invalid/${encodeURIComponent(name)}`;
+  const keep = async (name, bytes) => (await openCache()).put(addressOf(name), new Response(bytes));
 
   async function find(name) {
     const kept = await (await openCache()).match(addressOf(name));
@@ -38,7 +49,8 @@ export function createBrowserFiles() {
       const href = URL.createObjectURL(new Blob(pieces, { type }));
       Object.assign(document.createElement('a'), { href, download: name }).click();
     },
-    keep: async (name, bytes) => (await openCache()).put(addressOf(name), new Response(bytes)),
+    keep,
+    keepInParts: gatheringParts(keep),
     discard: async (name) => void (await (await openCache()).delete(addressOf(name))),
     find,
     async open(name, type) {

@@ -11,8 +11,9 @@ const FIELDS = [...STORED_AS_GIVEN, 'position', 'placedAt', 'readingPosition', '
 
 // A few long values cross from SQLite's thread far sooner than thousands of short ones. Texts stay
 // out of the JSON, which is slow to escape them, and so does a fraction, which it would round.
+// printf keeps a stray NUL from ending the texts that follow it.
 const SELECT_WHOLE = `
-  SELECT group_concat(coalesce(text, ''), ?) AS texts,
+  SELECT group_concat(printf('%s', text), ?) AS texts,
     json_group_array(json_array(${asJson([...FIELDS, 'folder'])}, quote(progress),
       json(aliases), json(listings), json(passages), structure)) AS items
   FROM (SELECT ${ITEM_COLUMNS}, text, structure,
@@ -25,10 +26,10 @@ const SELECT_WHOLE = `
 
 /** Every item's id, in the order that they arrived, in groups of about `words` words of text. */
 export async function groupAllItems(db, words) {
-  // The 100 stands for the rest of an item's record.
+  // An item's own fields are as much work as a thousand words.
   const rows = await db.all(
     `SELECT json_group_array(id ORDER BY sequence) AS ids FROM (
-       SELECT id, sequence, sum(wordCount + 100) OVER (ORDER BY sequence) / ${words} AS part
+       SELECT id, sequence, sum(max(wordCount, 1000)) OVER (ORDER BY sequence) / ${words} AS part
        FROM items)
      GROUP BY part ORDER BY part`,
   );

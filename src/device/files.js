@@ -29,6 +29,7 @@ const keptFile = (name) => new File(keptFolder(), diskName(name));
  *   of a new file, and then offers that file on the share sheet.
  * - `keep(name, bytes)` stores a file, `find(name)` resolves to it or null, and `discard(name)`
  *   deletes it. `open(name, mimeType)` shows it, or rejects with the AppError `fileMissing`.
+ * - `keepInParts(name)` gives `add(bytes, isLast)`. The file is kept only once it is whole.
  * - `keepOnly(names)` deletes every other kept file, and what earlier launches picked or shared.
  */
 export function createFiles({ clock, log }) {
@@ -54,6 +55,17 @@ export function createFiles({ clock, log }) {
         keptFolder().create({ idempotent: true });
         keptFile(name).write(bytes);
       });
+    },
+    keepInParts(name) {
+      const unfinished = writing(() => scratchFile(name));
+      writing(() => unfinished.create());
+      return async (bytes, isLast) =>
+        writing(() => {
+          unfinished.write(bytes, { append: true });
+          if (!isLast) return;
+          keptFolder().create({ idempotent: true });
+          unfinished.moveSync(keptFile(name), { overwrite: true });
+        });
     },
     find: async (name) => (keptFile(name).exists ? readableFile(keptFile(name), name) : null),
     discard: async (name) => discard(keptFile(name)),

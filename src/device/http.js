@@ -1,11 +1,10 @@
-import { MEGABYTE, REQUEST_TIMEOUT } from '../config/limits.js';
+import { REQUEST_TIMEOUT } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 import { mayFollowLink, resolveAddress } from '../text/addresses.js';
 import { GrowingBytes, refuseIfLarger } from '../text/bytes.js';
 import { decodeText } from '../text/decoding.js';
 
 const USER_AGENT = 'Mozilla/5.0 (compatible; Earleaf)';
-const LARGEST_COPIED = 2 * MEGABYTE;
 
 /**
  * Http
@@ -100,12 +99,8 @@ function watchProgress(clock, { timeLimit, signal }) {
 async function readBody({ body, headers }, contentType, { maxBytes, openingBytes = 0 }, watch) {
   const promised = headers.has('content-encoding') ? 0 : Number(headers.get('content-length'));
   const reader = body.getReader();
-  let cap = 0;
-  // A large body gets all the room it may need, which costs nothing until it is filled.
-  const received = new GrowingBytes((length) => {
-    if (length <= promised && promised <= cap) return promised;
-    return length > LARGEST_COPIED ? cap + MEGABYTE : 2 * length;
-  });
+  const received = new GrowingBytes();
+  let cap = Infinity;
   let failure = null;
   let isDone = false;
 
@@ -113,16 +108,18 @@ async function readBody({ body, headers }, contentType, { maxBytes, openingBytes
     while (!isDone && received.length < wanted) {
       const { value } = await watch.next(reader.read()).catch((error) => (failure = error));
       isDone = !value;
-      if (value) received.write(value);
+      if (isDone) return;
+      refuseIfLarger(received.length + value.length, cap);
+      received.write(value);
     }
   }
 
   await readUpTo(openingBytes);
   cap = maxBytes(contentType, received.written());
-  refuseIfLarger(promised, cap);
-  await readUpTo(cap + 1);
+  refuseIfLarger(Math.max(promised, received.length), cap);
+  received.most = promised || cap;
+  await readUpTo(Infinity);
   const bytes = received.written();
-  refuseIfLarger(bytes.length, cap);
   if (failure && bytes.length === 0) throw failure;
   // Android can report a dropped download as a finished one.
   return { bytes, isCutShort: failure !== null || bytes.length < promised };

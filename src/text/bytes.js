@@ -2,6 +2,7 @@ import { MEGABYTE } from '../config/limits.js';
 import { AppError } from '../i18n/AppError.js';
 
 const BYTES_PER_READ = MEGABYTE / 4;
+const LARGEST_COPIED = MEGABYTE;
 
 export function refuseIfLarger(size, maxBytes) {
   if (size > maxBytes) throw new AppError('tooLarge', { megabytes: maxBytes / MEGABYTE });
@@ -33,10 +34,13 @@ export function createChunkReader(file, chunkBytes, { start = 0, size = file.siz
   };
 }
 
-/** Bytes that grow. When they need more room, they take `roomFor(length)`. */
+/**
+ * Bytes that grow. Once they are large they take room for the `most` that there may be, if that is
+ * known. It costs nothing until it is filled, and they are then never copied again.
+ */
 export class GrowingBytes {
-  constructor(roomFor = (length) => length * 1.5) {
-    this.roomFor = roomFor;
+  constructor(most = 0) {
+    this.most = most;
     this.bytes = new Uint8Array(0);
     this.length = 0;
   }
@@ -44,8 +48,9 @@ export class GrowingBytes {
   write(part) {
     const length = this.length + part.length;
     if (length > this.bytes.length) {
+      const room = this.length > 0 ? Math.ceil(length * 1.5) : length;
       const grown = new Uint8Array(
-        this.length > 0 ? Math.max(length, this.roomFor(length)) : length,
+        length > LARGEST_COPIED && length <= this.most ? this.most : room,
       );
       grown.set(this.bytes);
       this.bytes = grown;

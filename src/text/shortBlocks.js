@@ -1,9 +1,8 @@
-import { skipSpaces, wordAt } from './words.js';
+import { sentenceFrom } from './sentences.js';
+import { skipSpaces } from './words.js';
 
 const LONGEST_BLOCK = 1000;
 const KEEPS_LINES = ['code', 'table'];
-// Not the stop of an initial, of "Mrs." or of "e.g."
-const PLAIN_STOP = /[.!?](?<![A-Z.]\w{0,3}.)[”’"]?(?=\s[^a-z])/;
 
 /**
  * The blocks of `content`, with long ones cut between sentences or lines, since each spoken word
@@ -22,17 +21,10 @@ function cutUp(text, whole) {
   let { start } = whole;
   while (whole.end - start > longest) {
     const middle = start + longest / 2;
-    const end = keepsLines ? text.indexOf('\n', middle) : gapAfter(text, middle);
+    const end = keepsLines ? text.indexOf('\n', middle) : (sentenceFrom(text, middle)?.end ?? -1);
     if (end < 0 || end >= whole.end) break;
     pieces.push({ ...whole, start, end, whole });
     start = keepsLines ? end + 1 : skipSpaces(text, end);
   }
   return [...pieces, { ...whole, start, whole }];
-}
-
-// A book has thousands of cuts, and each is only a line break, so a rough rule serves.
-function gapAfter(text, offset) {
-  const ahead = text.slice(offset, offset + LONGEST_BLOCK);
-  const stop = PLAIN_STOP.exec(ahead);
-  return stop ? offset + stop.index + stop[0].length : wordAt(text, offset + ahead.length).end;
 }

@@ -106,6 +106,17 @@ describe.each([
       await expect(files.open('dropped.pdf')).rejects.toMatchObject({ code: 'fileMissing' });
     },
   );
+
+  test('a file that is kept in parts replaces another only once it is whole', async () => {
+    const { files, lastViewed } = setUp();
+    const view = () => files.open('parts.pdf').then(lastViewed);
+    await files.keep('parts.pdf', encode('%PDF first'));
+    const add = files.keepInParts('parts.pdf');
+    await add(encode('%PDF '), false);
+    expect(await view()).toBe('%PDF first');
+    await add(encode('second'), true);
+    expect(await view()).toBe('%PDF second');
+  });
 });
 
 test('a failed write is explained', async () => {

@@ -129,6 +129,13 @@ test('the later place wins, at the same words of the text that is here', async (
   expect(await library(newPhone)).toHaveLength(3);
 });
 
+test('in a backup, each item keeps its own text, whatever those beside it hold', async () => {
+  const texts = { A: '', B: 'Odd \0 \x1e0.5\x1f "marks".', C: '', D: 'The ferry is late.' };
+  for (const [id, text] of Object.entries(texts)) await saveArticles(app, [id], { text });
+  await importText(newPhone, await backUp());
+  for (const id of 'ACD') expect((await loadItem(newPhone, id)).content.text).toBe(texts[id]);
+});
+
 test('a record that lacks its optional fields, or has unknown ones, is read', async () => {
   const item = {
     type: 'item',

@@ -1,8 +1,9 @@
-import { fileOf } from '../../dev/standIns/files.js';
+import { fileOf, gatheringParts } from '../../dev/standIns/files.js';
 
 /** The Files service in memory. `kept` maps names to bytes, and `shared` is the last text shared. */
 export function createMemoryFiles() {
   const kept = new Map();
+  const keep = async (name, bytes) => void kept.set(name, bytes);
   const files = {
     kept,
     shared: null,
@@ -11,7 +12,8 @@ export function createMemoryFiles() {
       await fill(async (piece) => pieces.push(piece));
       files.shared = pieces.join('');
     },
-    keep: async (name, bytes) => void kept.set(name, bytes),
+    keep,
+    keepInParts: gatheringParts(keep),
     find: async (name) => (kept.has(name) ? fileOf(name, kept.get(name)) : null),
     discard: async (name) => void kept.delete(name),
     async keepOnly(names) {

@@ -7,6 +7,7 @@ import { upgradeRecord } from './version1Records.js';
 // A backup is JSON Lines: a header, one record a line, and a last line that counts the records.
 const VERSION = 2;
 const BYTES_AT_ONCE = MEGABYTE;
+const LINES_AT_ONCE = 250;
 const HEADER = /^\s*\{"earleafBackup":(\d+)(?:,"createdAt":(\d+))?/;
 
 const ownFields = (type, source) => ({ type, ...RECORDS[type](source) });
@@ -71,7 +72,8 @@ async function readLines(file, onLines) {
     lines[0] = unfinished + lines[0];
     unfinished = hasMore ? lines.pop() : '';
     refuseIfLarger(unfinished.length, MAX_BACKUP_RECORD_BYTES);
-    await onLines(lines, end / file.size);
+    do await onLines(lines.splice(0, LINES_AT_ONCE), end / file.size);
+    while (lines.length > 0);
   }
 }
 

@@ -4,7 +4,6 @@ import { listFileNames } from '../../database/items.js';
 import { readQueue, writeQueue } from '../../database/playQueue.js';
 import { readBackup } from '../../formats/backup/backupFile.js';
 import { isSaved } from '../../rules/status.js';
-import { joinBytes } from '../../text/bytes.js';
 import { longAtomic } from '../atomic.js';
 import { applyMuting } from '../feeds/muting.js';
 import { SAMPLE_IDS } from '../picks.js';
@@ -54,7 +53,8 @@ export const restoreBackup = longAtomic(
       folderIds: new Map(),
       siteIds: new Map(),
       itemIds: new Map(),
-      fileParts: [],
+      // From a file's name to what takes its parts, or to false if no item wants it.
+      fileWriters: new Map(),
     };
     const createdAt = await readBackup(file, async (records, fractionRead) => {
       restoring.letOthersIn = () => onProgress(fractionRead);
@@ -69,14 +69,14 @@ export const restoreBackup = longAtomic(
   },
 );
 
-async function restoreFiles({ db, files }, records, { fileParts }) {
+async function restoreFiles({ db, files }, records, { fileWriters }) {
   for (const { fileName, base64, isLast } of records) {
-    fileParts.push(fromBase64(base64));
-    if (!isLast) continue;
-    const bytes = joinBytes(fileParts.splice(0));
-    const isMissing = (await files.find(fileName))?.size !== bytes.length;
-    if (isMissing && (await listFileNames(db)).includes(fileName))
-      await files.keep(fileName, bytes);
+    if (!fileWriters.has(fileName)) {
+      const isWanted = (await listFileNames(db)).includes(fileName);
+      fileWriters.set(fileName, isWanted && files.keepInParts(fileName));
+    }
+    const addPart = fileWriters.get(fileName);
+    if (addPart) await addPart(fromBase64(base64), isLast);
   }
 }
 
