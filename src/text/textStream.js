@@ -25,8 +25,8 @@ export async function openTextStream(readChunk, onProgress) {
     while (done < 1 && more.length < length) {
       const chunk = await readChunk();
       ({ done } = chunk);
-      decoder ??= createDecoder(chunk.bytes);
-      more += decoder.decode(chunk.bytes, { stream: done < 1 });
+      if (chunk.bytes.length > 0) decoder ??= createDecoder(chunk.bytes);
+      more += decoder?.decode(chunk.bytes, { stream: done < 1 }) ?? '';
       await pause();
     }
     return more;

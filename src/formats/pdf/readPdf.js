@@ -95,6 +95,7 @@ function* readPages(file, pages) {
   let brokenPages = 0;
   let scannedPages = 0;
   let hasTooLargePage = false;
+
   function* readPage(page) {
     const drawn = page && (yield* drawPage(page));
     const characters = drawn ? yield* layout.addPage(drawn.fragments, page.box) : 0;
@@ -103,6 +104,7 @@ function* readPages(file, pages) {
     else if (characters <= LONGEST_STAMP && drawn.imageArea > areaOf(page.box) / 2)
       scannedPages += 1;
   }
+
   try {
     for (const [index, page] of pages.entries()) {
       yield* readPage(page);

@@ -41,6 +41,7 @@ export function forEachRow(stream, { delimiter, looksMerged }, visit) {
 }
 
 function parseWholeRows(piece, delimiter, { isLast, isLongest }) {
+  // A line end that closes the piece may be half of a \r\n.
   const lines = isLast ? piece : piece.slice(0, piece.lastIndexOf('\n', piece.length - 2) + 1);
   const rows = [];
   let start = 0;
@@ -48,8 +49,9 @@ function parseWholeRows(piece, delimiter, { isLast, isLongest }) {
     delimiter,
     newline: '\n',
     step({ data, errors, meta }, parser) {
-      if (isLongest || meta.cursor < lines.length || (lines && errors.length === 0))
-        rows.push({ cells: data, isBroken: errors.length > 0, start, end: meta.cursor });
+      const isBroken = errors.length > 0;
+      const mayGoOn = !isLongest && (!lines || (isBroken && meta.cursor === lines.length));
+      if (!mayGoOn) rows.push({ cells: data, isBroken, start, end: meta.cursor });
       start = meta.cursor;
       if (start > PIECE_LENGTH || start === lines.length) parser.abort();
     },
