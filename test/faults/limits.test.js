@@ -25,7 +25,7 @@ function inspectUnderCaps(kind, content) {
 test.each([
   ['feed', '20 MB', () => feedOf(megabytesOf('<item/>', 21))],
   ['feed', 'too deeply', () => feedOf(megabytesOf('<a>', 10))],
-  ['feed', 'limit', () => feedOf(megabytesOf('<a/>', 19))],
+  ['feed', 'more parts than', () => feedOf(megabytesOf('<a/>', 19))],
   ['page', '10 MB', () => megabytesOf('<p>Words.</p>', 11)],
   ['page', 'too deeply', () => megabytesOf('<div>', 9)],
   ['pdf', '100 MB', () => `%PDF-1.7\n${megabytesOf(' ', 101)}`],

@@ -58,8 +58,13 @@ export function* parseXmlFeed(xml, feedUrl) {
 
 const dateOf = (element) => readDate(fieldsOf(element));
 
-// A feed's own fields have no date, which counts as new.
-const keepNewerHalf = (children) => keepNewest(children, Math.ceil(children.length / 2), dateOf);
+const isEntry = ({ name }) => name === 'item' || name === 'entry';
+
+function* keepNewerHalf(children) {
+  const entries = children.filter(isEntry);
+  const newer = yield* keepNewest(entries, Math.ceil(entries.length / 2), dateOf);
+  return children.filter((child) => !isEntry(child)).concat(newer);
+}
 
 // A server's warnings, printed above the feed, can leave tags open around it.
 function findRoot(element) {
@@ -76,7 +81,7 @@ function dropPrefix(element, prefix) {
 // An entry that is never closed holds the ones after it.
 function findEntries(parent, found) {
   parent.children.forEach((child) => {
-    if (child.name === 'item' || child.name === 'entry') found.push(child);
+    if (isEntry(child)) found.push(child);
     if (child.children.length > 0) findEntries(child, found);
   });
   return found;
