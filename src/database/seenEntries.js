@@ -1,4 +1,4 @@
-import { insertRows, LIST, selectFor } from './statements.js';
+import { LIST, selectFor } from './statements.js';
 
 /** Reads the keys of `siteIds` at once, and returns a function from a site's id to its own. */
 export async function readSeenKeys(db, siteIds) {
@@ -6,12 +6,9 @@ export async function readSeenKeys(db, siteIds) {
   return (id) => JSON.parse(rows.find(({ siteId }) => siteId === id)?.keys ?? '[]');
 }
 
-export function writeSeenKeys(db, siteId, keys) {
-  return db.run('INSERT OR REPLACE INTO seenEntries VALUES (?, ?)', [siteId, JSON.stringify(keys)]);
-}
-
-/** Takes `{ siteId, keys }` for sites that have none yet. */
-export function insertSeenKeys(db, sites) {
-  const rows = sites.map(({ siteId, keys }) => ({ siteId, keys: JSON.stringify(keys) }));
-  return insertRows(db, 'seenEntries', rows);
+/** Takes an object from each site's id to its keys. */
+export function writeSeenKeys(db, keysBySite) {
+  return db.run('INSERT OR REPLACE INTO seenEntries SELECT key, value FROM json_each(?)', [
+    JSON.stringify(keysBySite),
+  ]);
 }

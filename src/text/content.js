@@ -44,11 +44,10 @@ export function buildContent(parts, facts) {
   const blocks = [];
   const ranges = [];
   let whole = '';
-  let end = 0;
   for (const { text, ranges: ownRanges, ...block } of parts) {
-    const start = text && end > 0 ? end + BLOCK_GAP.length : end;
-    end = start + text.length;
     if (text) whole += whole ? BLOCK_GAP + text : text;
+    const end = whole.length;
+    const start = end - text.length;
     blocks.push({ isSpoken: SPOKEN_TYPES.includes(block.type), ...block, start, end });
     ownRanges?.forEach((range) => ranges.push(shifted(range, start)));
   }

@@ -36,7 +36,7 @@ async function writeNews(app, asRead, news, letOthersIn) {
   for (const steps of laterBatches.reverse()) await add(await runStepsYielding(steps, letOthersIn));
   await add(posts);
   if (icon) await writeIcon(db, site.homeUrl, icon, { isFallback: true });
-  await writeSeenKeys(db, id, news.newKeys);
+  await writeSeenKeys(db, { [id]: news.newKeys });
   await updateSite(db, id, fields);
   return null;
 }

@@ -1,6 +1,6 @@
 import { insertMutedWords } from '../../database/mutedWords.js';
 import { writeIcon } from '../../database/pictures.js';
-import { insertSeenKeys } from '../../database/seenEntries.js';
+import { writeSeenKeys } from '../../database/seenEntries.js';
 import { insertSites, listSites, updateSite } from '../../database/sites.js';
 import { siteAt } from '../../rules/siteAddress.js';
 import { renameSite } from '../feeds/editSite.js';
@@ -26,7 +26,9 @@ export async function restoreSites(app, records, restoring) {
   const idOf = (record) => record.id ?? toSite(record).id;
   const isDeletedSince = await findLaterDeletions(app, records.map(idOf), restoring);
   const followed = await listSites(db);
-  const [added, seenKeys, changed] = [[], [], []];
+  const added = [];
+  const changed = [];
+  const seenKeys = {};
 
   for (const record of records) {
     const { feedUrl, followedAt, changedAt, lastSuccessAt, newestPostAt } = record;
@@ -42,13 +44,13 @@ export async function restoreSites(app, records, restoring) {
       const site = { ...toSite(record, followedAt ?? app.clock.now()), ...choicesOf(record), id };
       followed.push(site);
       added.push({ ...site, lastSuccessAt, newestPostAt });
-      seenKeys.push({ siteId: id, keys: record.seenEntries });
+      seenKeys[id] = record.seenEntries;
       result.added += 1;
     }
     siteIds.set(id, here?.id ?? id);
   }
   await insertSites(db, added);
-  await insertSeenKeys(db, seenKeys);
+  await writeSeenKeys(db, seenKeys);
   for (const { here, record } of changed) {
     if (record.title !== here.title) await renameSite(app, here.id, record.title);
     await updateSite(db, here.id, choicesOf(record));
